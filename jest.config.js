@@ -1,0 +1,68 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const generated = ['<rootDir>/apps/[^/]+/dist/', '<rootDir>/\\.cache/', '<rootDir>/dev/\\.data/'];
+const source = '\\.m?[jt]sx?$';
+
+/** Dependencies that ship only ES modules, which jest has to compile. */
+const modulesOnly = [
+  '@noble',
+  '@react-native-async-storage',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'saxen',
+  'unicode-',
+];
+const reactNative = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  '@?firebase',
+];
+const compileOnly = (packages) => `/node_modules/(?!.*node_modules/)(?!${packages.join('|')})`;
+
+const onNode = {
+  testEnvironment: 'node',
+  transform: { [source]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [compileOnly(modulesOnly)],
+  modulePathIgnorePatterns: generated,
+};
+
+function onPhone(platform, { watchPlugins, ...preset }, files) {
+  const babel = { presets: ['babel-preset-expo'], caller: { name: 'metro', platform } };
+  const { '\\.[jt]sx?$': withoutPreset, ...assets } = preset.transform;
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: files.map((file) => `<rootDir>/{apps/mobile,dev}/**/${file}`),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { [source]: ['babel-jest', babel], ...assets },
+    transformIgnorePatterns: [
+      compileOnly([...modulesOnly, ...reactNative]),
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/native/mocks.js'],
+    modulePathIgnorePatterns: generated,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...onNode,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{apps,packages,dev,test,bench,scripts}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(emulator|e2e)/', '\\.native\\.'],
+    },
+    onPhone('ios', iosPreset, ['*.test.tsx', '*.native.test.ts']),
+    onPhone('android', androidPreset, ['*.native.test.{ts,tsx}']),
+    { ...onNode, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
+  ],
+  collectCoverageFrom: ['{apps,packages}/*/src/**/*.{ts,tsx}', '!**/__tests__/**', '!**/*.d.ts'],
+  coverageReporters: ['text-summary', 'json-summary', 'html'],
+};
