@@ -1,0 +1,46 @@
+import { useState, type CSSProperties } from 'react';
+import { View } from 'react-native';
+
+import { space, touchTarget, typeScale } from '../theme/scale';
+import { useTheme } from '../theme/useTheme';
+import type { DateFieldProps } from './DateField';
+import { Field } from './Field';
+import { useFieldBox } from './useFieldBox';
+
+// With no latest day, browsers accept a year of six digits.
+const LAST_DAY = '9999-12-31';
+
+export function DateField({ value, onChange, earliest, latest, ...field }: DateFieldProps) {
+  const { colours } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field {...field}>
+      <View style={useFieldBox(field.error, focused)}>
+        <input
+          type="date"
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          required={field.required}
+          value={value ?? ''}
+          min={earliest}
+          max={latest ?? LAST_DAY}
+          onChange={(event) => onChange(event.target.value || undefined)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={{ ...inputStyle, color: value ? colours.text : colours.muted }}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const inputStyle: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  height: touchTarget,
+  padding: `0 ${space.large}px`,
+  border: 'none',
+  background: 'none',
+  fontFamily: typeScale.body.fontFamily,
+  fontSize: typeScale.body.fontSize,
+};

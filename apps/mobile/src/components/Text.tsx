@@ -1,0 +1,55 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { Tone } from '../theme/palette';
+import { typeScale } from '../theme/scale';
+import { useTheme } from '../theme/useTheme';
+
+export type TextTone = Tone | 'text' | 'muted' | 'onAccent';
+
+type Props = Readonly<
+  TextProps & {
+    variant?: keyof typeof typeScale;
+    tone?: TextTone;
+    heading?: 1 | 2 | 3;
+    align?: 'center' | 'right';
+    /** Figures of equal width, for columns and for counts that change. */
+    tabular?: boolean;
+    /** Takes the free space in a row. */
+    grow?: boolean;
+  }
+>;
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  heading,
+  align,
+  tabular,
+  grow,
+  style,
+  ...rest
+}: Props) {
+  const { colours } = useTheme();
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        styles[variant],
+        { color: colours[tone] },
+        align && styles[align],
+        tabular && styles.tabular,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,45 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type Notice = Readonly<{
+  message: string;
+  failed?: boolean;
+  action?: Readonly<{ label: string; onPress: () => unknown }>;
+}>;
+
+const GLANCE_MS = 3500;
+const READ_AND_ACT_MS = 7000;
+
+let showing: Notice | undefined;
+
+function show(notice: Notice) {
+  showing = notice;
+  Toast.show({
+    props: notice,
+    visibilityTime: notice.failed || notice.action ? READ_AND_ACT_MS : GLANCE_MS,
+    onHide: () => {
+      showing = undefined;
+    },
+  });
+  AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+type Options = Readonly<{ undo?: () => unknown; action?: Notice['action'] }>;
+
+export function notify(message: string, { undo, action }: Options = {}) {
+  show({ message, action: undo ? { label: 'Undo', onPress: undo } : action });
+}
+
+export function messageOf(problem: unknown): string {
+  return problem instanceof Error ? problem.message : String(problem);
+}
+
+/** Takes a sentence, or an error whose message is one. */
+export function notifyError(problem: unknown) {
+  show({ message: messageOf(problem), failed: true });
+}
+
+/** A notice raised inside a sheet would otherwise vanish with the sheet. */
+export function handNoticeOn() {
+  if (showing) show(showing);
+}

@@ -1,0 +1,62 @@
+import type { Access } from '@emberseal/domain/access/model';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '../theme/useTheme';
+import { mayOpen } from './destinations';
+import { HomeTabs } from './HomeTabs';
+import { linking } from './linking';
+import { NotForYouScreen } from './NotForYouScreen';
+import { routeNames, routes } from './routes';
+import { Shell } from './Shell';
+import { StackFrame } from './StackFrame';
+import { HOME, isTab } from './tabs';
+
+const Stack = createNativeStackNavigator();
+
+export function AppNavigator({ person }: Readonly<{ person: Access | null }>) {
+  const still = useReducedMotion();
+  const names = routeNames.filter(
+    (name) => !isTab(name) && Boolean(routes[name].signedOut) === !person,
+  );
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Emberseal'].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator
+        // A link opened while signed out, such as a label's, is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        layout={({ state, navigation, children }) => (
+          <Shell {...{ person, state, navigation }}>{children}</Shell>
+        )}
+        screenLayout={({ children }) => <StackFrame>{children}</StackFrame>}
+        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+      >
+        {person && <Stack.Screen name={HOME} component={HomeTabs} />}
+        {names.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={
+              !person || mayOpen(name, person.role) ? routes[name].screen : () => NotForYouScreen
+            }
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme() {
+  const { dark, colours } = useTheme();
+  return useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colours.page } }),
+    [dark, colours],
+  );
+}

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useIsWide } from '../theme/useIsWide';
+import { RouteFrame } from './RouteFrame';
+import { routes } from './routes';
+import { TabBar } from './TabBar';
+import { TAB_NAMES } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+export function HomeTabs() {
+  const wide = useIsWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => !wide && <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} getComponent={routes[name].screen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

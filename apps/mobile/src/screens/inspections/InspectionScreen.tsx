@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function InspectionScreen() {
+  return <Screen title="Inspection" />;
+}

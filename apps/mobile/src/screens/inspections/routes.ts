@@ -1,0 +1,30 @@
+import { managers } from '@emberseal/domain/access/permissions';
+
+import type { Routes } from '../../navigation/routeTypes';
+
+export type InspectionsParams = {
+  Inspections: undefined;
+  Inspection: { siteId: string; inspectionId: string; itemId?: string };
+  InspectionSummary: { siteId: string; inspectionId: string };
+  ScheduleInspection: { siteId?: string; inspectionId?: string; type?: string } | undefined;
+};
+
+export const inspectionsRoutes: Routes<InspectionsParams> = {
+  Inspections: {
+    path: 'inspections',
+    screen: () => require('./InspectionsScreen').InspectionsScreen,
+  },
+  Inspection: {
+    path: 'sites/:siteId/inspections/:inspectionId',
+    screen: () => require('./InspectionScreen').InspectionScreen,
+  },
+  InspectionSummary: {
+    path: 'sites/:siteId/inspections/:inspectionId/summary',
+    screen: () => require('./InspectionSummaryScreen').InspectionSummaryScreen,
+  },
+  ScheduleInspection: {
+    path: 'inspections/schedule',
+    allow: managers,
+    screen: () => require('./ScheduleInspectionScreen').ScheduleInspectionScreen,
+  },
+};

@@ -1,0 +1,48 @@
+import { managers } from '@emberseal/domain/access/permissions';
+
+import { flag, staff, type Routes } from '../../navigation/routeTypes';
+
+export type IssuesParams = {
+  Issues:
+    | {
+        siteId?: string;
+        assigneeId?: string;
+        severity?: string;
+        status?: string;
+        overdue?: boolean;
+      }
+    | undefined;
+  Issue: { siteId: string; issueId: string };
+  NewIssue: {
+    siteId: string;
+    itemId?: string;
+    inspectionId?: string;
+    planId?: string;
+    x?: number;
+    y?: number;
+  };
+  Defects: undefined;
+};
+
+export const issuesRoutes: Routes<IssuesParams> = {
+  Issues: {
+    path: 'issues',
+    parse: { overdue: flag },
+    screen: () => require('./IssuesScreen').IssuesScreen,
+  },
+  Issue: {
+    path: 'sites/:siteId/issues/:issueId',
+    screen: () => require('./IssueScreen').IssueScreen,
+  },
+  NewIssue: {
+    path: 'sites/:siteId/new-issue',
+    parse: { x: Number, y: Number },
+    allow: staff,
+    screen: () => require('./NewIssueScreen').NewIssueScreen,
+  },
+  Defects: {
+    path: 'defects',
+    allow: managers,
+    screen: () => require('./DefectsScreen').DefectsScreen,
+  },
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function LabelScreen() {
+  return <Screen title="Label" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function PortfolioScreen() {
+  return <Screen title="Portfolio" />;
+}

@@ -1,0 +1,9 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type StorageParams = {
+  Storage: undefined;
+};
+
+export const storageRoutes: Routes<StorageParams> = {
+  Storage: { path: 'storage', screen: () => require('./StorageScreen').StorageScreen },
+};

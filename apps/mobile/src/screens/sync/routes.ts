@@ -1,0 +1,9 @@
+import type { Routes } from '../../navigation/routeTypes';
+
+export type SyncParams = {
+  Sync: undefined;
+};
+
+export const syncRoutes: Routes<SyncParams> = {
+  Sync: { path: 'sync', screen: () => require('./SyncScreen').SyncScreen },
+};

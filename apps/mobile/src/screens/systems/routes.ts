@@ -1,0 +1,13 @@
+import { staff, type Routes } from '../../navigation/routeTypes';
+
+export type SystemsParams = {
+  Systems: undefined;
+};
+
+export const systemsRoutes: Routes<SystemsParams> = {
+  Systems: {
+    path: 'systems',
+    allow: staff,
+    screen: () => require('./SystemsScreen').SystemsScreen,
+  },
+};
