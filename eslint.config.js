@@ -85,6 +85,11 @@ module.exports = defineConfig(
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|wasm)$'] }],
     },
   },
+  {
+    // React Navigation evaluates a screen on its first visit when it is named with require().
+    files: ['apps/mobile/src/screens/*/routes.ts', TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['test/native/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['apps/**'], ignores: [TESTS], rules: forbidImports(devAndTests) },
   {

@@ -25,7 +25,9 @@ const reactNative = [
 ];
 const compileOnly = (packages) => `/node_modules/(?!.*node_modules/)(?!${packages.join('|')})`;
 
+// Counts from two compilers do not add up, so each folder's coverage comes from one of them.
 const onNode = {
+  coveragePathIgnorePatterns: ['<rootDir>/apps/mobile/src/(?!db/|sync/)'],
   testEnvironment: 'node',
   transform: { [source]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [compileOnly(modulesOnly)],
@@ -45,6 +47,7 @@ function onPhone(platform, { watchPlugins, ...preset }, files) {
       compileOnly([...modulesOnly, ...reactNative]),
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
     ],
+    coveragePathIgnorePatterns: ['<rootDir>/(packages|apps/functions|apps/mobile/src/(db|sync))/'],
     setupFilesAfterEnv: ['<rootDir>/test/native/mocks.js'],
     modulePathIgnorePatterns: generated,
   };
@@ -61,7 +64,13 @@ module.exports = {
     },
     onPhone('ios', iosPreset, ['*.test.tsx', '*.native.test.ts']),
     onPhone('android', androidPreset, ['*.native.test.{ts,tsx}']),
-    { ...onNode, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
+    {
+      ...onNode,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/emulator/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/stack/jestSetup.ts',
+      globalTeardown: '<rootDir>/test/stack/jestTeardown.ts',
+    },
   ],
   collectCoverageFrom: ['{apps,packages}/*/src/**/*.{ts,tsx}', '!**/__tests__/**', '!**/*.d.ts'],
   coverageReporters: ['text-summary', 'json-summary', 'html'],

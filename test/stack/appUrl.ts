@@ -1,0 +1,3 @@
+import { testStack, urlOf } from '../../dev/stack/address';
+
+export const APP_URL = process.env.RUNNING_TEST_APP || urlOf(testStack, 'app');

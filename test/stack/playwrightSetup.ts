@@ -1,0 +1,5 @@
+import { startTestStack } from './testStack';
+
+export default function setUp() {
+  return startTestStack();
+}
