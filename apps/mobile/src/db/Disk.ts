@@ -1,0 +1,58 @@
+import { NotSaved, StoreClosed } from './errors';
+import type { KeyValues } from './KeyValues';
+
+/** SQLite on older phones binds at most 999 values to a statement. */
+export const ATOMIC_KEYS = 900;
+
+function batches<T>(list: readonly T[]): T[][] {
+  return Array.from({ length: Math.ceil(list.length / ATOMIC_KEYS) }, (_, index) =>
+    list.slice(index * ATOMIC_KEYS, (index + 1) * ATOMIC_KEYS),
+  );
+}
+
+export type Entry = [key: string, text: string];
+
+/** One named AsyncStorage, in batches that a phone accepts. Once closed, it writes nothing more. */
+export class Disk {
+  private closed = false;
+
+  constructor(private readonly storage: KeyValues) {}
+
+  keys(): Promise<string[]> {
+    return this.storage.getAllKeys();
+  }
+
+  async read(keys: readonly string[]): Promise<(string | null)[]> {
+    const texts = await Promise.all(
+      batches(keys).map(async (batch) => {
+        const found = await this.storage.getMany(batch);
+        return batch.map((key) => found[key] ?? null);
+      }),
+    );
+    return texts.flat();
+  }
+
+  /** In order, and all or nothing up to `ATOMIC_KEYS` entries. */
+  async write(entries: readonly Entry[]): Promise<void> {
+    for (const batch of batches(entries)) {
+      await this.change(() => this.storage.setMany(Object.fromEntries(batch)));
+    }
+  }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    for (const batch of batches(keys)) await this.change(() => this.storage.removeMany(batch));
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  private async change(work: () => Promise<void>): Promise<void> {
+    if (this.closed) throw new StoreClosed();
+    try {
+      await work();
+    } catch (cause) {
+      throw new NotSaved(cause);
+    }
+  }
+}

@@ -1,0 +1,229 @@
+import { Mutex } from 'async-mutex';
+
+import { SHARED, type Address, type Collection } from '@emberseal/domain/commands/collections';
+import { Refusal } from '@emberseal/domain/commands/define';
+import type { Sender } from '@emberseal/domain/commands/execute';
+import type { Delivery, Head, SyncReply } from '@emberseal/domain/sync/wire';
+
+import { Copy } from './Copy';
+import { Disk } from './Disk';
+import type { OpenStorage } from './KeyValues';
+import type { Watchable } from './Observable';
+import { isDue, Outbox, type Queued } from './Outbox';
+import { Overlay } from './Overlay';
+import type { Arrival, ScopeCopy } from './ScopeCopy';
+import { gapsIn, type Gap } from './summaries';
+import { Damaged } from './Table';
+import { View } from './View';
+import { Work } from './Work';
+
+export const storageName = (userId: string, part: 'work' | 'copy') => `emberseal-${userId}-${part}`;
+
+/** What the user is waiting for goes ahead of downloads. */
+const URGENT = 1;
+const BACKGROUND = 0;
+
+/** Joins a reply's rows by collection, moving each cursor over the commits that follow on from it. */
+function arrivalsOf(held: ScopeCopy, deliveries: readonly Delivery[]): Arrival[] {
+  const arrivals = new Map<Collection, Arrival>();
+  for (const { scope, collection, rows, span } of deliveries) {
+    if (scope !== held.scope) continue;
+    const before = arrivals.get(collection) ?? { rows: [], ...held.contents(collection) };
+    const follows = span && before.cursor.id === null && before.cursor.seq >= span.from;
+    const cursor = follows
+      ? { seq: Math.max(span.to, before.cursor.seq), id: null }
+      : before.cursor;
+    arrivals.set(collection, { collection, rows: [...before.rows, ...rows], cursor });
+  }
+  return [...arrivals.values()];
+}
+
+/** One user's data on this device. Every change to it goes through here, one at a time. */
+export class Store {
+  readonly view: View;
+  readonly outbox: Watchable<readonly Queued[]>;
+  private readonly queue: Outbox;
+  private readonly turn = new Mutex();
+
+  private constructor(
+    readonly work: Work,
+    private readonly copy: Copy,
+    private readonly sender: () => Sender,
+  ) {
+    this.queue = new Outbox(work);
+    this.outbox = this.queue.shelf;
+    this.view = new View(
+      copy,
+      (task) => this.inTurn(URGENT, task),
+      () => sender().access.role,
+    );
+  }
+
+  static async open(openStorage: OpenStorage, sender: () => Sender): Promise<Store> {
+    const disk = (part: 'work' | 'copy') =>
+      new Disk(openStorage(storageName(sender().access.id, part)));
+    const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(disk('copy'))]);
+    const store = new Store(work, copy, sender);
+    for (const scope of new Set(store.outbox.get().map(({ command }) => command.scope))) {
+      await store.inTurn(URGENT, () => store.replay(scope));
+    }
+    return store;
+  }
+
+  /** Applies commands and stores them, all or none. They are saved once this resolves. */
+  enqueue(entries: readonly Pick<Queued, 'command' | 'clock'>[]): Promise<void> {
+    return this.inTurn(URGENT, async () => {
+      const trials = new Map<string, Overlay>();
+      for (const scope of new Set(entries.map(({ command }) => command.scope))) {
+        const commands = entries.flatMap(({ command }) => (command.scope === scope ? command : []));
+        const trial = new Overlay(scope, this.view.peek);
+        await trial.replay(commands, this.sender(), this.copy);
+        trials.set(scope, trial);
+      }
+
+      await this.queue.add(
+        entries.map((entry) => {
+          const { id, scope } = entry.command;
+          const result = trials.get(scope)?.runs.get(id)?.result;
+          if (result?.status === 'refused') throw result.fault ?? new Refusal(result.reason);
+          const site = this.view.summary(scope).get()?.site.name ?? '';
+          return { ...entry, description: { thing: '', change: '', ...result?.description, site } };
+        }),
+      );
+
+      for (const [scope, trial] of trials) {
+        const overlay = this.view.overlays.get(scope) ?? this.blankOverlay(scope);
+        for (const run of trial.runs.values()) overlay.take(run);
+        this.view.overlays.set(scope, overlay);
+        this.view.announce(scope, trial.addresses());
+      }
+    });
+  }
+
+  /** Takes the server's answer: each result is stored before its command leaves the outbox. */
+  settle({ outcomes, deliveries }: SyncReply): Promise<void> {
+    const scopeOf = (id: string) => this.queue.shelf.find(id)?.command.scope;
+    return this.inTurn(BACKGROUND, async () => {
+      const changed = new Map<string, Address[]>();
+      for (const { scope } of deliveries) changed.set(scope, []);
+      for (const { id } of outcomes) changed.set(scopeOf(id) ?? SHARED, []);
+      const applied = outcomes.flatMap(({ id, status }) => (status === 'applied' ? id : []));
+      try {
+        for (const scope of new Set(deliveries.map((delivery) => delivery.scope))) {
+          const held = await this.copy.hold(scope);
+          const settled = [...new Set([...held.cover.settled, ...applied])].filter(
+            (id) => scopeOf(id) === scope,
+          );
+          changed.set(scope, await held.receive(arrivalsOf(held, deliveries), settled));
+        }
+        await this.queue.settle(outcomes);
+      } finally {
+        for (const [scope, addresses] of changed) await this.replay(scope, addresses);
+      }
+    });
+  }
+
+  /** Stores a downloaded page of rows, unless its cursor was moved while it was on its way. */
+  receive(scope: string, gap: Gap, arrival: Arrival): Promise<void> {
+    return this.inTurn(BACKGROUND, async () => {
+      const held = this.copy.scopes.get(scope);
+      if (held?.contents(gap.collection).cursor !== gap.cursor) return;
+      await this.replay(scope, await held.receive([arrival]));
+    });
+  }
+
+  expect(heads: readonly Head[]): Promise<void> {
+    return this.inTurn(BACKGROUND, async () => {
+      const moved = await this.copy.expect(heads);
+      if (moved.length) this.view.announceSummaries(moved);
+    });
+  }
+
+  scopes(): string[] {
+    return [...this.copy.scopes.keys()];
+  }
+
+  gaps(scope: string): Gap[] {
+    const held = this.copy.scopes.get(scope);
+    return held ? gapsIn(held.cover, this.sender().access.role) : [];
+  }
+
+  /** Wipes what was downloaded for a scope. Its unsent commands stay. */
+  drop(scope: string): Promise<void> {
+    return this.inTurn(BACKGROUND, async () => {
+      try {
+        await this.copy.drop(scope);
+      } finally {
+        await this.replay(scope);
+        this.view.announceAll(scope);
+      }
+    });
+  }
+
+  /** Puts a refused command back in the queue, or throws it away on purpose. */
+  reconsider(id: string, choice: 'retry' | 'discard'): Promise<void> {
+    return this.inTurn(URGENT, async () => {
+      const queued = this.queue.shelf.find(id);
+      if (!queued || isDue(queued)) return;
+      try {
+        await this.queue[choice](id);
+      } finally {
+        await this.replay(queued.command.scope);
+      }
+    });
+  }
+
+  /** Lets work that has begun finish, and then refuses every write. */
+  close(): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      this.copy.close();
+      await this.work.close();
+    }, URGENT);
+  }
+
+  private blankOverlay(scope: string): Overlay {
+    return new Overlay(scope, (address) => this.copy.peek(address));
+  }
+
+  private async replay(scope: string, changed: readonly Address[] = []): Promise<void> {
+    const settled = new Set(this.copy.scopes.get(scope)?.cover.settled);
+    const commands = this.outbox
+      .get()
+      .filter(
+        (queued) => queued.command.scope === scope && isDue(queued) && !settled.has(queued.id),
+      )
+      .map(({ command }) => command);
+    const earlier = this.view.overlays.get(scope);
+    const overlay = this.blankOverlay(scope);
+    await this.mending(async () => {
+      const left = commands.filter(({ id }) => !overlay.runs.has(id));
+      await overlay.replay(left, this.sender(), this.copy, earlier);
+    });
+    if (commands.length) this.view.overlays.set(scope, overlay);
+    else this.view.overlays.delete(scope);
+    this.view.announce(scope, [
+      ...changed,
+      ...(earlier?.addresses() ?? []),
+      ...overlay.addresses(),
+    ]);
+  }
+
+  private inTurn<T>(priority: number, task: () => Promise<T>): Promise<T> {
+    return this.turn.runExclusive(() => this.mending(task), priority);
+  }
+
+  /** Work that meets a damaged page has written nothing yet, so it can run again once mended. */
+  private async mending<T>(task: () => Promise<T>): Promise<T> {
+    const mended = new Set<unknown>();
+    for (;;) {
+      try {
+        return await task();
+      } catch (error) {
+        if (!(error instanceof Damaged) || mended.has(error.table)) throw error;
+        mended.add(error.table);
+        await this.copy.scopes.get(error.table.scope)?.rebuild(error.table.collection);
+        this.view.announceAll(error.table.scope);
+      }
+    }
+  }
+}

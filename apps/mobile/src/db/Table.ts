@@ -1,0 +1,241 @@
+import type { Collection, Row } from '@emberseal/domain/commands/collections';
+import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { StoredRow } from '@emberseal/domain/sync/wire';
+
+import type { Disk, Entry } from './Disk';
+import {
+  NO_CONTENTS,
+  PAGE_SIZE,
+  pageKey,
+  readParts,
+  type Contents,
+  type Page,
+  type Parsed,
+  type Part,
+  type Slot,
+} from './pages';
+import { entriesOf, indexesOn, recount, type Indexed } from './projections';
+
+export class Damaged extends Error {
+  constructor(readonly table: Table) {
+    super(`A stored page of ${table.collection} is damaged.`);
+  }
+}
+
+/** A change that is ready to write. Memory follows only once the write has succeeded. */
+export interface Staged {
+  entries: Entry[];
+  contents: Contents;
+  changed: Slot[];
+  adopt(): void;
+}
+
+/** One collection of one scope, as the server last gave it, in pages that load on demand. */
+export class Table {
+  private pages = new Map<number, Page>();
+  private directory: Map<string, number> | undefined;
+  private readonly indexes = new Map<IndexName, Map<number, Indexed[]>>();
+  /** Someone asked for every row, so new pages stay in memory too. */
+  private wanted = false;
+
+  constructor(
+    private readonly disk: Disk,
+    readonly scope: string,
+    readonly collection: Collection,
+    private readonly contents: () => Contents,
+  ) {}
+
+  peek(id: string): Row | null | undefined {
+    if (!this.directory) return this.contents().pages ? undefined : null;
+    const number = this.directory.get(id);
+    if (number === undefined) return null;
+    const page = this.pages.get(number);
+    return page && (page.slots.find((slot) => slot[0] === id)?.[2] ?? null);
+  }
+
+  peekAll(): Row[] | undefined {
+    if (this.pages.size < this.contents().pages) return undefined;
+    this.wanted = true;
+    const rows: Row[] = [];
+    for (const number of this.numbers()) {
+      for (const slot of this.pages.get(number)?.slots ?? []) if (slot[2]) rows.push(slot[2]);
+    }
+    return rows;
+  }
+
+  peekIds(): Iterable<string> | undefined {
+    return this.contents().pages ? this.directory?.keys() : [];
+  }
+
+  peekIndex(name: IndexName): Iterable<Indexed[]> | undefined {
+    if (!this.contents().indexed[name]?.length) this.indexes.set(name, new Map());
+    return this.indexes.get(name)?.values();
+  }
+
+  async fetch(ids: readonly string[]): Promise<void> {
+    const directory = await this.fetchDirectory();
+    await this.fetchPages(ids.flatMap((id) => directory.get(id) ?? []));
+  }
+
+  async fetchAll(): Promise<void> {
+    await this.fetchPages(this.numbers());
+    if (this.directory) return;
+    this.directory = new Map();
+    for (const [number, page] of this.pages) {
+      for (const slot of page.slots) this.directory.set(slot[0], number);
+    }
+  }
+
+  async fetchIndex(name: IndexName): Promise<void> {
+    if (this.peekIndex(name)) return;
+    const parts = await this.read<Indexed[]>(`index-${name}`, this.contents().indexed[name] ?? []);
+    this.indexes.set(name, new Map(parts.map(([number, { value }]) => [number, value])));
+  }
+
+  /** Frees the memory. Everything can be fetched again. */
+  forget(): void {
+    this.pages = new Map();
+    this.directory = undefined;
+    this.wanted = false;
+  }
+
+  /** Places rows from the server. A row replaces only one with a lower sequence number. */
+  async stage(incoming: readonly StoredRow[]): Promise<Staged> {
+    const contents = { ...this.contents(), tallies: { ...this.contents().tallies } };
+    const directory = await this.fetchDirectory();
+    const homes = incoming.flatMap(({ id }) => directory.get(id) ?? []);
+    await this.fetchPages(contents.pages ? [...homes, contents.pages - 1] : []);
+
+    const drafts = new Map<number, Page>();
+    const moved = new Map<string, number>();
+    const changed: Slot[] = [];
+    const pageAt = (number: number) => drafts.get(number) ?? this.pages.get(number);
+    const draftOf = (number: number): Page => {
+      const { slots = [], size = 0 } = pageAt(number) ?? {};
+      const draft = drafts.get(number) ?? { slots: [...slots], size };
+      drafts.set(number, draft);
+      return draft;
+    };
+
+    for (const { id, seq, json } of incoming) {
+      const home = moved.get(id) ?? directory.get(id) ?? -1;
+      const old = pageAt(home)?.slots.find((slot) => slot[0] === id);
+      if (old && old[1] >= seq) continue;
+      const slot: Slot = [id, seq, json === null ? null : JSON.parse(json)];
+      const size = id.length + (json?.length ?? 0);
+      recount(contents.tallies, this.collection, old?.[2] ?? null, slot[2]);
+      changed.push(slot);
+
+      if (old) {
+        const page = draftOf(home);
+        page.size -= id.length + JSON.stringify(old[2]).length;
+        // Rows grow as they are filled in, so one that would swell its page moves to the end.
+        const stays = page.slots.length === 1 || page.size + size <= 2 * PAGE_SIZE;
+        page.slots.splice(page.slots.indexOf(old), 1, ...(stays ? [slot] : []));
+        if (stays) {
+          page.size += size;
+          continue;
+        }
+      }
+      if ((pageAt(contents.pages - 1)?.size ?? PAGE_SIZE) >= PAGE_SIZE) contents.pages += 1;
+      const last = draftOf(contents.pages - 1);
+      last.slots.push(slot);
+      last.size += size;
+      moved.set(id, contents.pages - 1);
+    }
+    return { ...this.staged(drafts, contents), changed };
+  }
+
+  /** Remakes all that is derived from the rows. A page that cannot be read is downloaded again. */
+  async rebuild(): Promise<Staged> {
+    const keys = this.numbers().map((number) => this.key('rows', number));
+    const parts = await readParts<Slot[]>(this.disk, keys);
+    const { cursor } = parts.includes(null) ? NO_CONTENTS : this.contents();
+    const contents = { pages: parts.length, cursor, tallies: {}, indexed: {} };
+    const pages = parts.map((part) => ({ slots: part?.value ?? [], size: part?.size ?? 0 }));
+    for (const { slots } of pages) {
+      for (const slot of slots) recount(contents.tallies, this.collection, null, slot[2]);
+    }
+    this.forget();
+    this.indexes.clear();
+    return { ...this.staged(new Map(pages.entries()), contents), changed: [] };
+  }
+
+  private staged(drafts: Map<number, Page>, contents: Contents): Omit<Staged, 'changed'> {
+    const entries: Entry[] = [];
+    const afterwards: (() => void)[] = [];
+    const indexed = { ...contents.indexed };
+
+    for (const [number, { slots }] of drafts) {
+      const text = JSON.stringify(slots);
+      const ids = slots.map((slot) => slot[0]);
+      entries.push(
+        [this.key('rows', number), text],
+        [this.key('ids', number), JSON.stringify(ids)],
+      );
+      afterwards.push(() => {
+        for (const id of ids) this.directory?.set(id, number);
+        // A long download passes through memory without staying in it.
+        const passing = !this.wanted && !this.pages.has(number) && drafts.size > 2;
+        if (!passing) this.pages.set(number, { slots, size: text.length });
+      });
+    }
+
+    for (const name of indexesOn(this.collection)) {
+      const filled = new Set(indexed[name]);
+      for (const [number, { slots }] of drafts) {
+        const found = entriesOf(
+          name,
+          this.scope,
+          slots.map((slot) => slot[2]),
+        );
+        afterwards.push(() => this.indexes.get(name)?.set(number, found));
+        filled.delete(number);
+        if (found.length === 0) continue;
+        filled.add(number);
+        entries.push([this.key(`index-${name}`, number), JSON.stringify(found)]);
+      }
+      indexed[name] = [...filled];
+    }
+
+    const adopt = () => afterwards.forEach((step) => step());
+    return { entries, contents: { ...contents, indexed }, adopt };
+  }
+
+  private async fetchDirectory(): Promise<Map<string, number>> {
+    if (this.directory) return this.directory;
+    const directory = new Map<string, number>();
+    for (const [number, { value }] of await this.read<string[]>('ids', this.numbers())) {
+      for (const id of value) directory.set(id, number);
+    }
+    this.directory = directory;
+    return directory;
+  }
+
+  private async fetchPages(numbers: number[]): Promise<void> {
+    const missing = [...new Set(numbers)].filter((number) => !this.pages.has(number));
+    for (const [number, { value, size }] of await this.read<Slot[]>('rows', missing)) {
+      this.pages.set(number, { slots: value, size });
+    }
+  }
+
+  private async read<T>(part: Part, numbers: number[]): Promise<[number, Parsed<T>][]> {
+    const parts = await readParts<T>(
+      this.disk,
+      numbers.map((number) => this.key(part, number)),
+    );
+    return numbers.map((number, index) => {
+      const parsed = parts[index];
+      if (!parsed) throw new Damaged(this);
+      return [number, parsed];
+    });
+  }
+
+  private numbers(): number[] {
+    return Array.from({ length: this.contents().pages }, (_, number) => number);
+  }
+
+  private key(part: Part, page: number): string {
+    return pageKey(this.scope, this.collection, part, page);
+  }
+}

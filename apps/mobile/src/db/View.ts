@@ -1,0 +1,209 @@
+import type { Role } from '@emberseal/domain/access/model';
+import {
+  addressKey,
+  COLLECTION_NAMES,
+  SHARED,
+  type Address,
+  type Collection,
+  type Row,
+  type Rows,
+} from '@emberseal/domain/commands/collections';
+import type { Lookup } from '@emberseal/domain/commands/transaction';
+import type { HistoryEvent } from '@emberseal/domain/history/model';
+import { INDEXES, type IndexEntry, type IndexName } from '@emberseal/domain/indexes/registry';
+
+import type { Copy } from './Copy';
+import type { Watchable } from './Observable';
+import type { Overlay } from './Overlay';
+import { entriesOf, indexesOn, type Indexed } from './projections';
+import { BLANK_COVER } from './ScopeCopy';
+import { summarise, type SiteSummary } from './summaries';
+import { Topics } from './Topics';
+
+/** `get` gives undefined until the answer has been loaded from storage. */
+export interface Query<T> extends Watchable<T | undefined> {
+  load(): Promise<T>;
+}
+
+/** Runs work that reads storage, one piece at a time. */
+export type TakeTurn = <T>(work: () => Promise<T>) => Promise<T>;
+
+const SUMMARIES = 'summaries';
+const indexTopic = (name: IndexName) => `index:${name}`;
+const summaryTopic = (scope: string) => `${scope}/summary`;
+
+/** Sites that stay in memory after their screens have closed. */
+const SITES_KEPT_WARM = 2;
+
+/** What screens show: the server's copy, with the outbox replayed on top. */
+export class View {
+  readonly overlays = new Map<string, Overlay>();
+  private readonly topics = new Topics();
+  private readonly loaded = new Set<string>();
+
+  constructor(
+    private readonly copy: Copy,
+    private readonly takeTurn: TakeTurn,
+    private readonly role: () => Role,
+  ) {}
+
+  readonly peek: Lookup = (address) =>
+    (this.overlays.get(address.scope) ?? this.copy).peek(address);
+
+  readonly summaries: Watchable<readonly SiteSummary[]> = {
+    subscribe: (listener) => this.topics.subscribe(SUMMARIES, listener),
+    get: () =>
+      this.topics.remember(SUMMARIES, '', () =>
+        this.scopes().flatMap((scope) => this.summary(scope).get() ?? []),
+      ),
+  };
+
+  summary(scope: string): Watchable<SiteSummary | null> {
+    const cover = () => this.copy.scopes.get(scope)?.cover ?? BLANK_COVER;
+    return {
+      subscribe: (listener) => this.topics.subscribe(summaryTopic(scope), listener),
+      get: () =>
+        this.topics.remember(summaryTopic(scope), '', () =>
+          summarise(cover(), this.overlays.get(scope), this.role()),
+        ),
+    };
+  }
+
+  row<C extends Collection>(scope: string, collection: C, id: string): Query<Rows[C] | null> {
+    const address = { scope, collection, id };
+    const get = () => this.peek(address) as Rows[C] | null | undefined;
+    return this.query(addressKey(address), get, () =>
+      this.use(scope)?.table(collection).fetch([id]),
+    );
+  }
+
+  /** In no particular order. */
+  rows<C extends Collection>(scope: string, collection: C): Query<readonly Rows[C][]> {
+    const topic = `${scope}/${collection}`;
+    const all = () => this.allRows(scope, collection) as Rows[C][] | undefined;
+    const get = () => this.topics.remember(topic, '', all);
+    return this.query(topic, get, () => this.use(scope)?.table(collection).fetchAll());
+  }
+
+  /** Every stored event of an item or other subject, oldest first. Only their pages are read. */
+  history(scope: string, subjectId: string): Query<readonly HistoryEvent[]> {
+    const collection = scope === SHARED ? 'activity' : 'events';
+    const addresses = (): Address[] | undefined => {
+      const held = this.copy.scopes.get(scope);
+      const stored = held ? held.table(collection).peekIds() : [];
+      if (!stored) return undefined;
+      const unsent = this.overlays.get(scope)?.rows.get(collection)?.keys() ?? [];
+      const ids = [...stored, ...unsent].filter((id) => id.startsWith(`${subjectId}_`));
+      return [...new Set(ids)].map((id) => ({ scope, collection, id }));
+    };
+    const events = () => {
+      const found = addresses()?.map(this.peek);
+      if (!found || found.includes(undefined)) return undefined;
+      return (found as (HistoryEvent | null)[])
+        .filter((event): event is HistoryEvent => event?.subjectId === subjectId)
+        .sort((a, b) => a.position - b.position);
+    };
+    const topic = `${scope}/${collection}`;
+    const get = () => this.topics.remember(topic, subjectId, events);
+    return this.query(topic, get, () =>
+      this.use(scope)
+        ?.table(collection)
+        .fetch(addresses()?.map(({ id }) => id) ?? []),
+    );
+  }
+
+  /** One index across every site, read without loading any site's rows. */
+  index<N extends IndexName>(name: N): Query<readonly IndexEntry<N>[]> {
+    const all = () => this.allEntries(name) as IndexEntry<N>[] | undefined;
+    const get = () => this.topics.remember(indexTopic(name), '', all);
+    return this.query(indexTopic(name), get, () =>
+      Promise.all(
+        [...this.copy.scopes.values()].map((held) =>
+          held.table(INDEXES[name].collection).fetchIndex(name),
+        ),
+      ),
+    );
+  }
+
+  /** Tells the screens that show these rows of a scope, or its summary. */
+  announce(scope: string, addresses: readonly Address[] = []): void {
+    const collections = [...new Set(addresses.map(({ collection }) => collection))];
+    this.topics.announce([
+      ...addresses.map(addressKey),
+      ...collections.map((collection) => `${scope}/${collection}`),
+      ...collections.flatMap(indexesOn).map(indexTopic),
+      summaryTopic(scope),
+      SUMMARIES,
+    ]);
+  }
+
+  announceSummaries(scopes: readonly string[]): void {
+    this.topics.announce([...scopes.map(summaryTopic), SUMMARIES]);
+  }
+
+  announceAll(scope: string): void {
+    const indexes = COLLECTION_NAMES.flatMap(indexesOn).map(indexTopic);
+    this.topics.announce([...this.topics.under(`${scope}/`), ...indexes, SUMMARIES]);
+  }
+
+  private scopes(): string[] {
+    return [...new Set([...this.copy.scopes.keys(), ...this.overlays.keys()])];
+  }
+
+  private query<T>(topic: string, get: () => T | undefined, fetch: () => unknown): Query<T> {
+    const fetched = async (): Promise<T> => {
+      for (;;) {
+        const value = get();
+        if (value !== undefined) return value;
+        await fetch();
+      }
+    };
+    return {
+      get,
+      subscribe: (listener) => this.topics.subscribe(topic, listener),
+      load: () => (get() === undefined ? this.takeTurn(fetched) : fetched()),
+    };
+  }
+
+  /** Marks a scope as the latest in use, and frees those that nothing shows or has changed. */
+  private use(scope: string) {
+    const isNew = !this.loaded.delete(scope);
+    if (scope !== SHARED) this.loaded.add(scope);
+    for (const idle of isNew ? [...this.loaded].slice(0, -SITES_KEPT_WARM) : []) {
+      const shown = this.topics
+        .heard()
+        .some((topic) => topic.startsWith(`${idle}/`) && topic !== summaryTopic(idle));
+      if (shown || this.overlays.has(idle)) continue;
+      this.loaded.delete(idle);
+      this.copy.scopes.get(idle)?.forget();
+      this.topics.announce(this.topics.under(`${idle}/`));
+    }
+    return this.copy.scopes.get(scope);
+  }
+
+  private allRows(scope: string, collection: Collection): Row[] | undefined {
+    const held = this.copy.scopes.get(scope);
+    const stored = held ? held.table(collection).peekAll() : [];
+    const changed = this.overlays.get(scope)?.rows.get(collection);
+    if (!stored || !changed) return stored;
+    const rows = stored.filter(({ id }) => !changed.has(id));
+    for (const row of changed.values()) if (row) rows.push(row);
+    return rows;
+  }
+
+  private allEntries(name: IndexName): Indexed[] | undefined {
+    const { collection } = INDEXES[name];
+    const entries: Indexed[] = [];
+    for (const scope of this.scopes()) {
+      const held = this.copy.scopes.get(scope);
+      const pages = held ? held.table(collection).peekIndex(name) : [];
+      if (!pages) return undefined;
+      const changed = this.overlays.get(scope)?.rows.get(collection);
+      for (const page of pages) {
+        for (const entry of page) if (!changed?.has(entry.id)) entries.push(entry);
+      }
+      for (const entry of entriesOf(name, scope, changed?.values() ?? [])) entries.push(entry);
+    }
+    return entries;
+  }
+}

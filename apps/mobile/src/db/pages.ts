@@ -1,0 +1,67 @@
+import type { Collection, Row } from '@emberseal/domain/commands/collections';
+import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { Cursor } from '@emberseal/domain/sync/wire';
+
+import type { Disk } from './Disk';
+import type { Tallies } from './projections';
+
+/** In characters. A page takes new rows until it is this long. */
+export const PAGE_SIZE = 64_000;
+
+/** A tombstone keeps its slot, so that an older version of its row cannot come back. */
+export type Slot = [id: string, seq: number, row: Row | null];
+
+export interface Page {
+  slots: Slot[];
+  size: number;
+}
+
+/** What is known of a table without reading its pages. */
+export interface Contents {
+  pages: number;
+  cursor: Cursor;
+  tallies: Tallies;
+  /** For each index, the pages that have entries in it. */
+  indexed: Partial<Record<IndexName, number[]>>;
+}
+
+export const NO_CONTENTS: Contents = {
+  pages: 0,
+  cursor: { seq: 0, id: null },
+  tallies: {},
+  indexed: {},
+};
+
+/** Beside each page's rows lie its ids and its entries in each index, written with it. */
+export type Part = 'rows' | 'ids' | `index-${IndexName}`;
+
+export const scopePrefix = (scope: string) => `scope/${scope}/`;
+
+export function pageKey(scope: string, collection: Collection, part: Part, page: number): string {
+  return `${scopePrefix(scope)}${collection}/${part}/${page}`;
+}
+
+export interface Parsed<T> {
+  value: T;
+  size: number;
+}
+
+function parse<T>(text: string | null): Parsed<T> | null {
+  try {
+    const value: unknown = JSON.parse(text ?? '');
+    return text && value && typeof value === 'object'
+      ? { value: value as T, size: text.length }
+      : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Null for each value that is missing or damaged. One bad value does not hide the others. */
+export async function readParts<T>(disk: Disk, keys: string[]): Promise<(Parsed<T> | null)[]> {
+  const alone = (key: string) => disk.read([key]).catch(() => [null]);
+  const texts = await disk
+    .read(keys)
+    .catch(async () => (await Promise.all(keys.map(alone))).flat());
+  return texts.map((text) => parse<T>(text));
+}

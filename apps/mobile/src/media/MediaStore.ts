@@ -1,0 +1,4 @@
+// SKELETON for `media` to replace.
+export interface MediaStore {
+  remove(key: string): Promise<void>;
+}

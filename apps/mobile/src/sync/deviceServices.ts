@@ -1,0 +1,40 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { AppState, Platform } from 'react-native';
+
+import { claimStore } from '../db/claimStore';
+import { Observable } from '../db/Observable';
+import type { Connection, Services } from './Services';
+
+type Chosen = Pick<Services, 'server' | 'mediaStore' | 'appUrl' | 'reportError'>;
+
+function watchConnection(): Observable<Connection> {
+  const connection = new Observable<Connection>('metered');
+  // The probe would call a third party, and sync finds out for itself whether the server answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    if (isConnected === false) connection.set('none');
+    else connection.set(type === 'cellular' ? 'metered' : 'unmetered');
+  });
+  return connection;
+}
+
+/** Completes what an entry point chooses with what every phone and browser provides. */
+export function deviceServices(chosen: Chosen): Services {
+  return {
+    ...chosen,
+    openStorage: createAsyncStorage,
+    claimStore,
+    connection: watchConnection(),
+    onForeground(listener) {
+      const watching = AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+      return () => watching.remove();
+    },
+    platform: Platform.OS,
+    deviceTime: () => Date.now(),
+    newId: randomUUID,
+  };
+}

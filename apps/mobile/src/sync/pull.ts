@@ -1,0 +1,48 @@
+import { SHARED } from '@emberseal/domain/commands/collections';
+
+import type { Store } from '../db/Store';
+import type { Gap } from '../db/summaries';
+import type { Server } from './Server';
+
+export const ROWS_A_REQUEST = 500;
+const REQUESTS_AT_ONCE = 6;
+
+interface Need {
+  scope: string;
+  gap: Gap;
+}
+
+/** Forms first, then every site's name, then each site's work, and history last. */
+function urgency({ scope, gap: { collection } }: Need): number {
+  if (collection === 'events' || collection === 'activity') return 3;
+  if (scope === SHARED) return 0;
+  return collection === 'sites' ? 1 : 2;
+}
+
+export function needsOf(store: Store): Need[] {
+  return store.scopes().flatMap((scope) => store.gaps(scope).map((gap) => ({ scope, gap })));
+}
+
+async function pullPage(server: Server, store: Store, orgId: string, { scope, gap }: Need) {
+  const { collection, cursor: after, latest } = gap;
+  const rows = await server.readRows({ orgId, scope, collection, after, limit: ROWS_A_REQUEST });
+  const last = rows.at(-1) ?? after;
+  const cursor =
+    rows.length === ROWS_A_REQUEST
+      ? { seq: last.seq, id: last.id }
+      : { seq: Math.max(last.seq, latest), id: null };
+  await store.receive(scope, gap, { collection, rows, cursor });
+}
+
+/** Downloads the next few pages that the device lacks. False when there were none. */
+export async function pullSome(server: Server, store: Store, orgId: string): Promise<boolean> {
+  const needs = needsOf(store);
+  const first = needs.reduce((lowest, need) => Math.min(lowest, urgency(need)), Infinity);
+  const next = needs.filter((need) => urgency(need) === first).slice(0, REQUESTS_AT_ONCE);
+  // All are awaited even when one fails, so that a pull never overlaps the push that follows.
+  const results = await Promise.allSettled(
+    next.map((need) => pullPage(server, store, orgId, need)),
+  );
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  return next.length > 0;
+}

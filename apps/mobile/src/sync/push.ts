@@ -1,0 +1,43 @@
+import { LIMITS } from '@emberseal/domain/limits';
+import { editTime } from '@emberseal/domain/sync/clock';
+import { WIRE_FORMAT, type Command } from '@emberseal/domain/sync/wire';
+import { byteLength } from '@emberseal/domain/text/counting';
+
+import { isDue } from '../db/Outbox';
+import type { Store } from '../db/Store';
+import type { Account } from './Account';
+import { granted, Unreachable, type Server } from './Server';
+
+/** The head of the queue, each command timed no earlier than the one before it. */
+function nextBatch(store: Store, account: Account, notBefore: number): Command[] {
+  const { contact } = account.session.get();
+  const batch: Command[] = [];
+  let bytes = 0;
+  for (const queued of store.outbox.get()) {
+    if (!isDue(queued)) continue;
+    bytes += byteLength(JSON.stringify(queued.command));
+    if (batch.length === LIMITS.batchCommands || (batch.length && bytes > LIMITS.batchBytes)) break;
+    const previous = batch.at(-1)?.at ?? notBefore;
+    const at = Math.max(previous + 1, editTime(queued.clock, contact, account.deviceTime()));
+    batch.push({ ...queued.command, at });
+  }
+  return batch;
+}
+
+/** Sends the outbox in order until every command in it has been answered. */
+export async function push(server: Server, store: Store, account: Account): Promise<void> {
+  let commands = nextBatch(store, account, 0);
+  while (commands.length) {
+    const { code, secret } = account.key();
+    const userId = account.access.get().id;
+    const request = { format: WIRE_FORMAT, userId, device: { code, secret }, commands };
+    const reply = granted(await server.call('sync', request));
+    if (reply.outcomes.length === 0) throw new Unreachable();
+    await Promise.all([account.heardFrom(reply.now), store.settle(reply)]);
+
+    const answered = new Set(reply.outcomes.map(({ id }) => id));
+    const unanswered = commands.find(({ id }) => !answered.has(id));
+    const notBefore = unanswered ? unanswered.at - 1 : (commands.at(-1)?.at ?? 0);
+    commands = nextBatch(store, account, notBefore);
+  }
+}

@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+
+const STORED = 'YYYY-MM-DD';
+
+export const DAY = 24 * 60 * 60 * 1000;
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && dayjs(text).format(STORED) === text;
+}
+
+/** The day on which an instant falls on this device. */
+export function localDay(instant: number): string {
+  return dayjs(instant).format(STORED);
+}
+
+/** The day on which an instant falls in a time zone, such as the organisation's. */
+export function dayIn(timeZone: string, instant: number): string {
+  const options = { timeZone, day: '2-digit', month: '2-digit', year: 'numeric' } as const;
+  return new Intl.DateTimeFormat('en-GB', options).format(instant).split('/').reverse().join('-');
+}
+
+/** A day that the month lacks gives its last one: 29 February plus 12 months is 28 February. */
+export function addMonths(day: string, months: number): string {
+  return dayjs(day).add(months, 'month').format(STORED);
+}
+
+export function addDays(day: string, days: number): string {
+  return dayjs(day).add(days, 'day').format(STORED);
+}
+
+export function daysBetween(from: string, to: string): number {
+  return dayjs(to).diff(from, 'day');
+}
+
+/** "8 Jan 2027", from a calendar date or an instant. */
+export function dateText(when: string | number): string {
+  return dayjs(when).format('D MMM YYYY');
+}
+
+/** "8 Jan", where the year is plain from its surroundings. */
+export function shortDateText(when: string | number): string {
+  return dayjs(when).format('D MMM');
+}
+
+export function timeText(instant: number): string {
+  return dayjs(instant).format('HH:mm');
+}
+
+export function dateTimeText(instant: number): string {
+  return `${dateText(instant)}, ${timeText(instant)}`;
+}

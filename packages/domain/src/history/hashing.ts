@@ -1,0 +1,15 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import stableJson from 'fast-json-stable-stringify';
+
+import type { HistoryEvent } from './model';
+
+/** SHA-256 of a value's JSON, with keys sorted and no spaces. */
+export function hashOf(value: unknown): string {
+  return bytesToHex(sha256(utf8ToBytes(stableJson(value))));
+}
+
+/** Covers every part of the event but the hash itself, and so the event before it too. */
+export function eventHash(event: HistoryEvent): string {
+  return hashOf({ ...event, hash: undefined });
+}

@@ -1,0 +1,3 @@
+export const inspectionIndexes = {};
+
+export const inspectionTallies = [];

@@ -1,0 +1,30 @@
+import type { Documents } from '../commands/define';
+
+/** Files that a site's rows name but that are still on their author's device. */
+export interface AwaitedFiles {
+  /** The first digit of the hashes in it: sixteen rows share the load. */
+  id: string;
+  marks: string[];
+}
+
+export const awaitedRowId = (hash: string) => hash.charAt(0);
+
+/** Enough of a hash to tell a site's files apart, at a quarter of the size. */
+export const awaitedMark = (hash: string) => hash.slice(0, 16);
+
+export function isAwaited(docs: Pick<Documents, 'get'>, hash: string): boolean {
+  return docs.get('awaited', awaitedRowId(hash))?.marks.includes(awaitedMark(hash)) ?? false;
+}
+
+export function setAwaited(docs: Documents, hashes: readonly string[], awaited: boolean): void {
+  for (const hash of hashes) {
+    if (isAwaited(docs, hash) === awaited) continue;
+    const id = awaitedRowId(hash);
+    const mark = awaitedMark(hash);
+    const marks = docs.get('awaited', id)?.marks ?? [];
+    docs.put('awaited', {
+      id,
+      marks: awaited ? [...marks, mark] : marks.filter((other) => other !== mark),
+    });
+  }
+}

@@ -1,0 +1,5 @@
+export interface TestedSystem {
+  id: string;
+  maker: string;
+  reference: string;
+}
