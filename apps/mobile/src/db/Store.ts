@@ -11,7 +11,7 @@ import type { OpenStorage } from './KeyValues';
 import type { Watchable } from './Observable';
 import { isDue, Outbox, type Queued } from './Outbox';
 import { Overlay } from './Overlay';
-import type { Arrival, ScopeCopy } from './ScopeCopy';
+import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
 import { gapsIn, type Gap } from './summaries';
 import { Damaged } from './Table';
 import { View } from './View';
@@ -141,6 +141,15 @@ export class Store {
 
   scopes(): string[] {
     return [...this.copy.scopes.keys()];
+  }
+
+  /** The last commit of a scope that the device has heard of, and the last that it holds. */
+  known(scope: string): { latest: number; downloaded: number } {
+    const { latest, tables } = this.copy.scopes.get(scope)?.cover ?? BLANK_COVER;
+    return {
+      latest: Math.max(0, ...Object.values(latest)),
+      downloaded: Math.max(0, ...Object.values(tables).map(({ cursor }) => cursor.seq)),
+    };
   }
 
   gaps(scope: string): Gap[] {

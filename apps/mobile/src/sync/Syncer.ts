@@ -32,7 +32,9 @@ export class Syncer {
   /** Whether a round would have anything to ask of the server. */
   async hasWork(): Promise<boolean> {
     const held = new Set(this.store.scopes());
-    const heads = [...this.heard.values()].filter(({ scope }) => held.has(scope));
+    const heads = [...this.heard.values()].filter(
+      ({ scope, seq }) => held.has(scope) && seq > this.store.known(scope).latest,
+    );
     this.heard.clear();
     if (heads.length) await this.store.expect(heads);
     return this.inDoubt || this.store.outbox.get().some(isDue) || needsOf(this.store).length > 0;
@@ -66,6 +68,10 @@ export class Syncer {
     for (const scope of this.store.scopes().filter((held) => !reachable.has(held))) {
       await this.wipeFilesOf(scope);
       await this.store.drop(scope);
+    }
+    // A copy that is ahead of the server means that the server was restored from a backup.
+    for (const { scope, seq } of heads) {
+      if (this.store.known(scope).downloaded > seq) await this.store.drop(scope);
     }
     await this.account.checkedIn(access, device);
     await this.store.expect(heads);
