@@ -37,7 +37,7 @@ export function Button({ label, icon, onPress, variant = 'filled', ...props }: P
   const { ink, fill, border } = looks[variant];
   return (
     <Tappable
-      aria-label={props['aria-label'] ?? label}
+      aria-label={props['aria-label']}
       aria-busy={busy}
       onPress={action.run}
       style={[

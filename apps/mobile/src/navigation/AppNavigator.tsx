@@ -1,9 +1,9 @@
-import type { Access } from '@emberseal/domain/access/model';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { usePerson } from '../application/account/person';
 import { useTheme } from '../theme/useTheme';
 import { mayOpen } from './destinations';
 import { HomeTabs } from './HomeTabs';
@@ -16,7 +16,13 @@ import { HOME, isTab } from './tabs';
 
 const Stack = createNativeStackNavigator();
 
-export function AppNavigator({ person }: Readonly<{ person: Access | null }>) {
+type Props = Readonly<{
+  /** The next person starts afresh, not at the address where the last one left off. */
+  afterSignOut: boolean;
+}>;
+
+export function AppNavigator({ afterSignOut }: Props) {
+  const person = usePerson();
   const still = useReducedMotion();
   const names = routeNames.filter(
     (name) => !isTab(name) && Boolean(routes[name].signedOut) === !person,
@@ -24,6 +30,7 @@ export function AppNavigator({ person }: Readonly<{ person: Access | null }>) {
   return (
     <NavigationContainer
       linking={linking}
+      {...(afterSignOut && { initialState: { routes: [{ name: 'SignIn' }] } })}
       theme={useNavigationTheme()}
       documentTitle={{
         formatter: (options) => [options?.title, 'Emberseal'].filter(Boolean).join(' · '),

@@ -2,17 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useSession } from '../application/session';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
 
 /** Keeps a fault inside its own screen, so that every other one still works. */
 export function RouteFrame({ children }: Readonly<{ children: ReactNode }>) {
+  const { services } = useSession();
   // A browser would let the Tab key walk into the tabs that lie behind this one.
   const covered = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={covered ? styles.covered : styles.frame}>
       <ErrorBoundary
-        onError={console.error}
+        onError={services.reportError}
         frame={(message) => <Screen title="Something went wrong">{message}</Screen>}
       >
         {children}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '../components/Logo';
 import { Row } from '../components/Row';
+import { useSyncLook } from '../components/SyncBadge';
 import { Text } from '../components/Text';
 import { space } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
@@ -18,6 +19,7 @@ export function Sidebar({ person, showing, onOpen }: Props) {
   const { colours } = useTheme();
   const { top, bottom, left } = useSafeAreaInsets();
   const counts = useDestinationCounts();
+  const sync = useSyncLook();
   const section = showing in DESTINATIONS ? showing : (SECTIONS[showing] ?? 'Portfolio');
   const link = (name: Destination) => ({
     ...DESTINATIONS[name],
@@ -55,7 +57,7 @@ export function Sidebar({ person, showing, onOpen }: Props) {
         ))}
       </ScrollView>
       <View style={[styles.sidebar, styles.content]}>
-        <SidebarLink {...link('Sync')} />
+        <SidebarLink {...link('Sync')} text={sync.label} icon={sync.icon} />
         <SidebarLink {...link('Settings')} text={person.name} icon="account-circle-outline" />
       </View>
     </View>

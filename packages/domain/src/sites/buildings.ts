@@ -5,7 +5,8 @@ import type { Named } from '../commands/collections';
 import { defineCommand, refuse, type Documents } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
 import { Id, Name, Nullable, Shape } from '../schema/primitives';
-import { CENSUS, type Building, type Census } from './model';
+import { holdsNothing } from './census';
+import { CENSUS, type Building } from './model';
 import { aboutSite } from './siteIn';
 
 export const MOST_FLOORS = 200;
@@ -22,10 +23,6 @@ export function inOrder<Row extends Pick<Building, 'id' | 'order' | 'removed'>>(
   return rows
     .filter((row) => !row.removed)
     .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
-}
-
-export function isEmptyBuilding(census: Census | null | undefined, buildingId: string): boolean {
-  return !census?.holds[buildingId];
 }
 
 function buildingIn(docs: Pick<Documents, 'get'>, buildingId: string): Building {
@@ -100,7 +97,7 @@ export const removeBuilding = defineCommand({
   apply(docs, { buildingId }, { scope }) {
     const building = buildingIn(docs, buildingId);
     if (building.removed) return;
-    if (!isEmptyBuilding(docs.get(...CENSUS), buildingId)) {
+    if (!holdsNothing(docs.get(...CENSUS), buildingId)) {
       refuse(`${building.name} still has plans or items, so it cannot be removed.`);
     }
     docs.put('buildings', { ...building, removed: true });
