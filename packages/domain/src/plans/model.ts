@@ -1,5 +1,8 @@
+import { Type, type Static } from '@sinclair/typebox';
+
 import type { Author } from '../access/model';
-import type { FileRef } from '../media/model';
+import { FileRef } from '../media/model';
+import { Id, Shape } from '../schema/primitives';
 
 export interface Plan {
   id: string;
@@ -17,11 +20,12 @@ export interface Plan {
 }
 
 /** One zoom level of a drawing, cut into square tiles listed row by row. */
-export interface TileLayer {
-  width: number;
-  height: number;
-  tiles: FileRef[];
-}
+export const TileLayer = Shape({
+  width: Type.Integer({ minimum: 1 }),
+  height: Type.Integer({ minimum: 1 }),
+  tiles: Type.Array(FileRef, { minItems: 1, maxItems: 1024 }),
+});
+export type TileLayer = Static<typeof TileLayer>;
 
 /** One revision of a plan, as a tile manifest. It never changes. */
 export interface Drawing {
@@ -35,9 +39,12 @@ export interface Drawing {
   layers: TileLayer[];
 }
 
+const Fraction = Type.Number({ minimum: 0, maximum: 1 });
+
 /** A place on a plan, as fractions of its width and height, so that it survives a new drawing. */
-export interface Pin {
-  planId: string;
-  x: number;
-  y: number;
-}
+export const Pin = Shape({ planId: Id, x: Fraction, y: Fraction });
+export type Pin = Static<typeof Pin>;
+
+export type Point = Readonly<{ x: number; y: number }>;
+export type Size = Readonly<{ width: number; height: number }>;
+export type Area = Size & Readonly<{ left: number; top: number }>;
