@@ -5,7 +5,8 @@ import { radius, space } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 
 type Props = Readonly<{
-  label: string;
+  /** Left out where words beside the bar already say what it shows. */
+  label?: string;
   segments: readonly Readonly<{ value: number; tone: Tone }>[];
   /** What the segments leave of this shows as bare track. */
   total: number;
@@ -19,6 +20,7 @@ export function ProgressBar({ label, segments, total }: Props) {
   return (
     <View
       accessible
+      aria-hidden={!label}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,6 +1,8 @@
 import { refuse, type Documents } from '../commands/define';
 import { CENSUS, type Census } from './model';
 
+type Counted = Pick<Documents, 'get' | 'put'>;
+
 export function censusOf(docs: Pick<Documents, 'get'>): Census {
   return docs.get(...CENSUS) ?? { id: CENSUS[1], auditable: 0, holds: {} };
 }
@@ -10,7 +12,7 @@ export function holdsNothing(census: Census | null, holderId: string): boolean {
   return !census?.holds[holderId];
 }
 
-export function countAuditable(docs: Documents, change: number): void {
+export function countAuditable(docs: Counted, change: number): void {
   if (change === 0) return;
   const census = censusOf(docs);
   docs.put('census', { ...census, auditable: census.auditable + change });
@@ -21,7 +23,7 @@ export function countAuditable(docs: Documents, change: number): void {
  * or on a plan that has since been removed brings it back.
  */
 export function countHeld(
-  docs: Documents,
+  docs: Counted,
   collection: 'buildings' | 'plans',
   holderId: string,
   change: 1 | -1,

@@ -7,11 +7,13 @@ import { changesBetween } from '../history/changesBetween';
 import { CalendarDate, Id, Name, Nullable, Shape, ShortText } from '../schema/primitives';
 import { aboutSite, siteIn } from './siteIn';
 
-export const SiteDetails = Shape({ name: Name, reference: ShortText });
+const DETAILS = { name: Name, reference: ShortText };
+
+export const SiteDetails = Type.Partial(Shape(DETAILS));
 
 export const createSite = defineCommand({
   scope: 'newSite',
-  schema: Shape({ ...SiteDetails.properties, teamId: Nullable(Id) }),
+  schema: Shape({ ...DETAILS, teamId: Nullable(Id) }),
   allow: managers,
   ...aboutSite('New site'),
   reads: ({ teamId }) => (teamId ? [['teams', teamId]] : []),
@@ -39,7 +41,7 @@ export const createSite = defineCommand({
 /** Names only what changed, so that two managers editing different details both succeed. */
 export const editSite = defineCommand({
   scope: 'site',
-  schema: Type.Partial(SiteDetails),
+  schema: SiteDetails,
   allow: siteManagers,
   ...aboutSite('Site details edited'),
   apply(docs, { name, reference }, { scope }) {

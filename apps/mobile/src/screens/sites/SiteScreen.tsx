@@ -1,5 +1,62 @@
-import { Screen } from '../../components/Screen';
+import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 
-export function SiteScreen() {
-  return <Screen title="Site" />;
+import { useSiteSummary } from '../../application/rows';
+import { useSyncState } from '../../application/syncState';
+import { EmptyState } from '../../components/EmptyState';
+import { Loading } from '../../components/Loading';
+import { Screen } from '../../components/Screen';
+import { SiteSyncBadge } from '../../components/SyncBadge';
+import { Tabs } from '../../components/Tabs';
+import type { ScreenProps } from '../../navigation/routes';
+import { PlansTab } from './PlansTab';
+import { SiteMenu } from './SiteMenu';
+
+export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
+  const { siteId, tab = 'plans' } = route.params;
+  const summary = useSiteSummary(siteId);
+  if (!summary) return <MissingSite />;
+  const { site, tallies } = summary;
+  return (
+    <Screen
+      title={site.name}
+      subtitle={site.reference}
+      width="wide"
+      scroll={false}
+      trailing={<SiteSyncBadge summary={summary} />}
+      actions={<SiteMenu site={site} />}
+      toolbar={
+        <Tabs
+          value={tab}
+          onChange={(next) => navigation.setParams({ tab: next })}
+          tabs={[
+            { value: 'plans', label: 'Plans' },
+            { value: 'records', label: 'Records' },
+            { value: 'issues', label: 'Issues', count: tallies[OPEN_ISSUES] },
+            { value: 'inspections', label: 'Inspections' },
+            { value: 'documents', label: 'Documents' },
+          ]}
+        />
+      }
+    >
+      {tab === 'plans' && <PlansTab summary={summary} />}
+    </Screen>
+  );
+}
+
+function MissingSite() {
+  const { phase } = useSyncState();
+  return (
+    <Screen title="Site">
+      {phase === 'syncing' ? (
+        <Loading label="Looking for this site" />
+      ) : (
+        <EmptyState
+          icon="domain-off"
+          tone="neutral"
+          title="This site is not on this device"
+          message="Either it has not downloaded yet, or your teams have no access to it."
+        />
+      )}
+    </Screen>
+  );
 }

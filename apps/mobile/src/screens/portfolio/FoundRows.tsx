@@ -1,0 +1,34 @@
+import type { IndexEntry } from '@emberseal/domain/indexes/registry';
+import type { Site } from '@emberseal/domain/sites/model';
+
+import { useSiteSummary } from '../../application/rows';
+import { Badge } from '../../components/Badge';
+import { IconDisc } from '../../components/IconDisc';
+import { ListRow } from '../../components/ListRow';
+import { useGo } from '../../navigation/useGo';
+
+export function FoundSite({ site }: Readonly<{ site: Site }>) {
+  const go = useGo();
+  return (
+    <ListRow
+      leading={<IconDisc icon="domain" />}
+      title={site.name}
+      subtitle={site.reference}
+      trailing={site.archived && <Badge icon="archive-outline" label="Archived" />}
+      onPress={() => go.to('Site', { siteId: site.id })}
+    />
+  );
+}
+
+export function FoundItem({ item }: Readonly<{ item: IndexEntry<'items'> }>) {
+  const go = useGo();
+  const site = useSiteSummary(item.siteId)?.site;
+  return (
+    <ListRow
+      leading={<IconDisc icon="map-marker-outline" />}
+      title={item.number}
+      subtitle={[site?.name, item.location].filter(Boolean).join(' · ')}
+      onPress={() => go.to('Record', { siteId: item.siteId, itemId: item.id })}
+    />
+  );
+}

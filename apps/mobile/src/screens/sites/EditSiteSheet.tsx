@@ -1,0 +1,39 @@
+import type { Site } from '@emberseal/domain/sites/model';
+import { useState } from 'react';
+
+import { useCommands } from '../../application/commands';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useForm } from '../../components/useForm';
+import { siteProblems } from './siteProblems';
+
+type Props = Readonly<{ site: Site; onClose: () => void }>;
+
+export function EditSiteSheet({ site, onClose }: Props) {
+  const { run } = useCommands();
+  // Only what was retyped is sent, so a colleague's change to the other detail stands.
+  const [initial] = useState({ name: site.name, reference: site.reference });
+  const form = useForm({
+    initial,
+    problems: siteProblems,
+    async onSubmit({ name, reference }) {
+      await run('site.edit', site.id, {
+        ...(name !== initial.name && { name }),
+        ...(reference !== initial.reference && { reference }),
+      });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Edit site"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" {...form.submit} />}
+    >
+      <TextField required label="Site name" autoCapitalize="words" {...form.text('name')} />
+      <TextField label="Reference" autoCapitalize="characters" {...form.text('reference')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { fold, matcher, searcher } from '../matching';
+import { portfolioSearch } from '../portfolioSearch';
+import { recordText } from '../recordText';
+
+describe('matching', () => {
+  it.each([
+    ['HARBOUR', 'Harbour View'],
+    ['cafe', 'Café'],
+    ['café', 'CAFE'],
+    ['lodz', 'Łódź'],
+    ['софия', 'СОФИЯ'],
+    ["mary's", 'St Mary’s'],
+    ['300x200', '300×200'],
+    ['  view   harb ', 'Harbour View'],
+    ['(east', 'Riser (east)'],
+    ['', 'anything'],
+  ])('finds "%s" in "%s"', (query, text) => {
+    expect(matcher(query)(fold(text))).toBe(true);
+  });
+
+  it('needs every word, and reads no character as a pattern', () => {
+    expect(matcher('harbour mill')('harbour view')).toBe(false);
+    expect(matcher('.*')('harbour view')).toBe(false);
+  });
+
+  it('looks only at what still matched as letters are added, and at everything after a deletion', () => {
+    const textOf = jest.fn((row: string) => row);
+    const search = searcher(['riser', 'roof', 'lobby'], textOf);
+    expect(search('r')).toEqual(['riser', 'roof']);
+    textOf.mockClear();
+    expect(search('ri')).toEqual(['riser']);
+    expect(textOf).toHaveBeenCalledTimes(2);
+    expect(search('o')).toEqual(['roof', 'lobby']);
+  });
+});
+
+it('reads a record’s words, in repeating groups too, but no ids, dates or signatures', () => {
+  const text = recordText({
+    room: 'Café',
+    materials: ['Batt', 'Mastic'],
+    services: [{ id: 'row', values: { service: 'Copper pipe', size: 22 } }],
+    system: '0b7e1c52-9f3a-4c1d-8e55-2a6f0d9b7c41',
+    date: '2027-01-08',
+    signed: { name: 'Signer', at: 0, path: 'M0 0', width: 1, height: 1 },
+  });
+  expect(text).toBe('cafe\nbatt\nmastic\ncopper pipe');
+});
+
+describe('the portfolio’s search', () => {
+  const search = portfolioSearch({
+    sites: [{ name: 'Harbour View', reference: 'HV-01' }],
+    items: [
+      { id: 'first', number: 'K7-0001', labelCode: 'OLD-77' },
+      { id: 'second', number: 'K7-0002', labelCode: null },
+    ],
+    records: [
+      { itemId: 'first', text: 'riser' },
+      { itemId: 'first', text: 'beside k7-0002' },
+    ],
+    issues: [{ text: 'gap in the riser' }],
+  });
+  const items = (query: string) => search(query).items.map(({ id }) => id);
+
+  it('finds a site by its reference, an item by its label, and words in any of its records', () => {
+    expect(search('hv-01').sites).toHaveLength(1);
+    expect(items('old-77')).toEqual(['first']);
+    expect(items('Riser beside')).toEqual(['first']);
+    expect(search('RISER').issues).toHaveLength(1);
+  });
+
+  it('puts the item with that number before one that only mentions it', () => {
+    expect(items('k7-0002')).toEqual(['second', 'first']);
+  });
+});
