@@ -1,1 +1,3 @@
-export const systemCommands = {};
+import { saveSystem } from './saveSystem';
+
+export const systemCommands = { 'system.save': saveSystem };
