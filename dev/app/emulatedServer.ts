@@ -1,0 +1,18 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { FirebaseServer } from '../../apps/mobile/src/sync/firebase/FirebaseServer';
+import { portOf, urlOf, type StackAddress } from '../stack/address';
+
+/** The app's real server, pointed at a stack's emulators. They accept any API key. */
+export function emulatedServer(stack: StackAddress, name?: string): FirebaseServer {
+  const server = new FirebaseServer({ projectId: stack.projectId, apiKey: 'emulator' }, name);
+  const { auth, functions, live, lite } = server.firebase;
+  connectAuthEmulator(auth, urlOf(stack, 'auth'), { disableWarnings: true });
+  connectFunctionsEmulator(functions, stack.host, portOf(stack, 'functions'));
+  connectFirestoreEmulator(live, stack.host, portOf(stack, 'firestore'));
+  connectLiteEmulator(lite, stack.host, portOf(stack, 'firestore'));
+  return server;
+}
