@@ -1,10 +1,16 @@
 import { managers } from '@emberseal/domain/access/permissions';
 
-import type { Routes } from '../../navigation/routeTypes';
+import { flag, type Routes } from '../../navigation/routeTypes';
 
 export type InspectionsParams = {
   Inspections: undefined;
-  Inspection: { siteId: string; inspectionId: string; itemId?: string };
+  Inspection: {
+    siteId: string;
+    inspectionId: string;
+    itemId?: string;
+    /** That item's record was saved just now, on the way round. */
+    recorded?: boolean;
+  };
   InspectionSummary: { siteId: string; inspectionId: string };
   ScheduleInspection: { siteId?: string; inspectionId?: string; type?: string } | undefined;
 };
@@ -16,6 +22,7 @@ export const inspectionsRoutes: Routes<InspectionsParams> = {
   },
   Inspection: {
     path: 'sites/:siteId/inspections/:inspectionId',
+    parse: { recorded: flag },
     screen: () => require('./InspectionScreen').InspectionScreen,
   },
   InspectionSummary: {

@@ -20,6 +20,8 @@ export type IssuesParams = {
     planId?: string;
     x?: number;
     y?: number;
+    title?: string;
+    description?: string;
   };
   Defects: undefined;
 };

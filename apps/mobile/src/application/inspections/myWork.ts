@@ -1,0 +1,18 @@
+import { addDays } from '@emberseal/domain/calendar/dates';
+import { DUE_DAYS } from '@emberseal/domain/inspections/agenda';
+import { dueInspectionsTally } from '@emberseal/domain/inspections/indexes';
+
+import { useClock } from '../commands';
+import { useSiteSummaries } from '../rows';
+import { useMe } from '../session';
+import { countDueBy } from './countDueBy';
+
+/** My teams' unfinished inspections, from the start-up tallies. `due` includes the overdue. */
+export function useInspectionWork(): { due: number; overdue: number } {
+  const { teamIds } = useMe();
+  const summaries = useSiteSummaries();
+  const today = useClock().today();
+  const dueBy = (day: string) =>
+    teamIds.reduce((sum, id) => sum + countDueBy(summaries, dueInspectionsTally(id), day), 0);
+  return { due: dueBy(addDays(today, DUE_DAYS)), overdue: dueBy(addDays(today, -1)) };
+}

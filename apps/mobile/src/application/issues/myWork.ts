@@ -1,0 +1,41 @@
+import { addDays } from '@emberseal/domain/calendar/dates';
+import {
+  assignedTally,
+  dueIssuesTally,
+  NEW_CRITICAL_ISSUES,
+  OPEN_ISSUES,
+  READY_ISSUES,
+} from '@emberseal/domain/issues/indexes';
+import { SEVERITIES } from '@emberseal/domain/issues/model';
+
+import { useClock } from '../commands';
+import { countDueBy } from '../inspections/countDueBy';
+import { useSiteSummaries } from '../rows';
+import { useMe } from '../session';
+
+/** Counts from the start-up tallies, each with the filters that open its list in the issue log. */
+export function useIssueWork() {
+  const me = useMe();
+  const summaries = useSiteSummaries().filter(({ site }) => !site.archived);
+  const total = (key: string) =>
+    summaries.reduce((sum, { tallies }) => sum + (tallies[key] ?? 0), 0);
+  return {
+    open: { count: total(OPEN_ISSUES), params: {} },
+    mine: { count: total(assignedTally(me.id)), params: { assigneeId: me.id } },
+    newCritical: {
+      count: total(NEW_CRITICAL_ISSUES),
+      params: { severity: 'critical', status: 'open' },
+    },
+    ready: { count: total(READY_ISSUES), params: { status: 'ready' } },
+  };
+}
+
+export function useOverdueIssues() {
+  const summaries = useSiteSummaries();
+  const yesterday = addDays(useClock().today(), -1);
+  return SEVERITIES.map((severity) => ({
+    severity,
+    count: countDueBy(summaries, dueIssuesTally(severity), yesterday),
+    params: { severity, overdue: true },
+  }));
+}

@@ -1,0 +1,97 @@
+import type { Author } from '../access/model';
+import type { Item } from '../items/model';
+import { markAt } from './checklist';
+import { lastWords } from './findings';
+import { NO_COUNTS, type Addendum, type Counts, type Inspection, type Result } from './model';
+import { countsOn, finalMarksOf, walkOf, type WalkSources } from './walk';
+import { totalsOf } from './wording';
+
+export interface SummaryLine {
+  item: Item;
+  /** "Block A · Level 3". */
+  floor: string;
+  result: Result;
+}
+
+export interface Summary {
+  counts: Counts;
+  coverage: { seen: number; total: number };
+  floors: { key: string; name: string; counts: Counts }[];
+  /** Every item with a result, in walking order. The lists below are drawn from it. */
+  lines: SummaryLine[];
+  newlyFailed: SummaryLine[];
+  stillFailing: SummaryLine[];
+  putRight: SummaryLine[];
+  /** Passed, but by someone who had not seen another's fail, which therefore still counts. */
+  disputed: SummaryLine[];
+  unreached: SummaryLine[];
+  /** Why items could not be reached, commonest first. */
+  reasons: { reason: string; count: number }[];
+  addenda: (Addendum & { item: Item })[];
+  inspectors: Author[];
+}
+
+function hasUnansweredFail({ findings }: Result): boolean {
+  const answered = findings.flatMap(({ cleared }) => cleared.map(({ id }) => id));
+  return lastWords(findings).some(
+    ({ id, verdict }) => verdict === 'fail' && !answered.includes(id),
+  );
+}
+
+function reasonsOf(unreached: readonly SummaryLine[]): Summary['reasons'] {
+  const counts = new Map<string, number>();
+  for (const { result } of unreached) {
+    const { reason = '' } = result.values;
+    counts.set(reason, (counts.get(reason) ?? 0) + 1);
+  }
+  return [...counts]
+    .map(([reason, count]) => ({ reason, count }))
+    .sort((a, b) => b.count - a.count);
+}
+
+/** The figures of an inspection, for its summary screen and its report. Give it a site's rows. */
+export function summaryOf(
+  inspection: Inspection,
+  sources: WalkSources & { results: readonly Result[] },
+): Summary {
+  const walk = walkOf(inspection.id, sources, finalMarksOf(inspection));
+  const own = sources.results.filter(({ inspectionId }) => inspectionId === inspection.id);
+  const results = new Map(own.map((result) => [result.itemId, result]));
+
+  const floors = new Map<string, Summary['floors'][number]>();
+  const lines: SummaryLine[] = [];
+  for (const stop of walk.stops) {
+    const { key, name } = stop.floor;
+    const mark = markAt(inspection.marks, stop);
+    if (mark === 'gone') continue;
+    const floor = floors.get(key) ?? { key, name, counts: { ...NO_COUNTS } };
+    floor.counts[mark] += 1;
+    floors.set(key, floor);
+    const result = results.get(stop.itemId);
+    if (result?.values.verdict) lines.push({ item: stop.item, floor: name, result });
+  }
+
+  const given = (verdict: string) => lines.filter((line) => line.result.values.verdict === verdict);
+  const failed = given('fail');
+  const passed = given('pass');
+  const unreached = given('not_accessible');
+  const counts = countsOn(walk, inspection);
+  const { seen, total } = totalsOf(counts);
+  const authors = own.flatMap(({ findings }) => findings.map(({ by }) => by));
+  return {
+    counts,
+    coverage: { seen, total },
+    floors: [...floors.values()],
+    lines,
+    newlyFailed: failed.filter(({ result }) => !result.before.failing),
+    stillFailing: failed.filter(({ result }) => result.before.failing),
+    putRight: passed.filter(({ result }) => result.before.failing && !hasUnansweredFail(result)),
+    disputed: passed.filter(({ result }) => hasUnansweredFail(result)),
+    unreached,
+    reasons: reasonsOf(unreached),
+    addenda: sources.items
+      .flatMap((item) => results.get(item.id)?.addenda.map((late) => ({ ...late, item })) ?? [])
+      .sort((a, b) => a.at - b.at),
+    inspectors: [...new Map(authors.map((author) => [author.id, author])).values()],
+  };
+}

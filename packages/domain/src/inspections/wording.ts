@@ -1,0 +1,45 @@
+import { figure } from '../text/counting';
+import type { Counts, InspectionType, Verdict } from './model';
+
+export const TYPE_NAMES: Record<InspectionType, string> = {
+  annual_audit: 'Annual audit',
+  periodic: 'Periodic inspection',
+  installation: 'Installation inspection',
+};
+
+export const RESULT_NAMES: Record<Verdict | 'pending', string> = {
+  pass: 'Passed',
+  fail: 'Failed',
+  not_accessible: 'Not accessible',
+  pending: 'Pending',
+};
+
+/** "Passed annual audit". */
+export function resultTitle(verdict: Verdict, type: InspectionType): string {
+  const link = verdict === 'not_accessible' ? ' at ' : ' ';
+  return `${RESULT_NAMES[verdict]}${link}${TYPE_NAMES[type].toLowerCase()}`;
+}
+
+/** An item that could not be reached is checked off, but was never seen. */
+export function totalsOf(counts: Counts) {
+  const seen = counts.pass + counts.fail;
+  const checked = seen + counts.not_accessible;
+  return { seen, checked, total: checked + counts.pending };
+}
+
+/** "1,812 of 2,000 seen". */
+export function coverageText({ seen, total }: { seen: number; total: number }): string {
+  return `${figure(seen)} of ${figure(total)} seen`;
+}
+
+/** "148 of 212 checked · 6 failed · 11 not accessible". */
+export function progressText(counts: Counts): string {
+  const { checked, total } = totalsOf(counts);
+  return [
+    `${figure(checked)} of ${figure(total)} checked`,
+    counts.fail > 0 && `${figure(counts.fail)} failed`,
+    counts.not_accessible > 0 && `${figure(counts.not_accessible)} not accessible`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

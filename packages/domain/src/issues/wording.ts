@@ -1,0 +1,54 @@
+import { dateText } from '../calendar/dates';
+import { Attachment } from '../media/model';
+import type { Cell, Change } from '../merge/model';
+import { fits } from '../schema/validator';
+import type { Severity } from './model';
+import type { Progress } from './progress';
+
+export const SEVERITY_NAMES: Record<Severity, string> = {
+  critical: 'Critical',
+  high: 'High',
+  medium: 'Medium',
+  low: 'Low',
+};
+
+export const PROGRESS_NAMES: Record<Progress, string> = {
+  open: 'Open',
+  in_progress: 'In progress',
+  ready: 'Ready to close',
+  closed: 'Closed',
+};
+
+const FIELD_NAMES: Record<string, string> = {
+  title: 'Title',
+  description: 'Description',
+  remedy: 'Remedy',
+  severity: 'Severity',
+  assignee: 'Assignee',
+  dueDate: 'Due date',
+  photos: 'Photo',
+};
+
+export const cellName = ({ field }: Cell) => FIELD_NAMES[field] ?? 'Detail';
+
+export function cellText({ field }: Cell, value: unknown): string {
+  if (value === null || value === undefined) return 'None';
+  if (typeof value === 'object') return 'name' in value ? String(value.name) : 'Photos';
+  if (field === 'dueDate') return dateText(String(value));
+  return field === 'severity' ? SEVERITY_NAMES[value as Severity] : String(value);
+}
+
+export function addedPhotos(changes: readonly Change[]): Attachment[] {
+  return changes.flatMap(({ to }) => (fits(Attachment, to) ? to : []));
+}
+
+/** An edit's changes in words. Added photos are shown as pictures instead. */
+export function issueChangeLines(changes: readonly Change[]) {
+  return changes
+    .filter(({ field, to }) => field !== 'photos' || to === null)
+    .map((change) => ({
+      label: cellName(change),
+      from: cellText(change, change.from),
+      to: cellText(change, change.to),
+    }));
+}
