@@ -1,6 +1,9 @@
+import type { Digest } from '@emberseal/domain/media/contentHash';
+
 import type { ClaimStore } from '../db/claimStore';
 import type { OpenStorage } from '../db/KeyValues';
 import type { Unsubscribe, Watchable } from '../db/Observable';
+import type { OpenFiles } from '../media/DeviceFiles';
 import type { MediaStore } from '../media/MediaStore';
 import type { Server } from './Server';
 
@@ -16,6 +19,8 @@ export interface Services {
   appUrl: string;
   reportError(error: unknown): void;
   openStorage: OpenStorage;
+  openFiles: OpenFiles;
+  sha256: Digest;
   claimStore: ClaimStore;
   connection: Watchable<Connection>;
   onForeground(listener: () => void): Unsubscribe;

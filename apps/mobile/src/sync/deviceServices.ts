@@ -1,10 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 
 import { claimStore } from '../db/claimStore';
 import { Observable } from '../db/Observable';
+import { openFiles } from '../media/openFiles';
 import type { Connection, Services } from './Services';
 
 type Chosen = Pick<Services, 'server' | 'mediaStore' | 'appUrl' | 'reportError'>;
@@ -25,6 +26,9 @@ export function deviceServices(chosen: Chosen): Services {
   return {
     ...chosen,
     openStorage: createAsyncStorage,
+    openFiles,
+    sha256: async (bytes) =>
+      new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
     claimStore,
     connection: watchConnection(),
     onForeground(listener) {

@@ -1,6 +1,7 @@
 import { Type, type Static } from '@sinclair/typebox';
 
 import { Id, Instant, OneOf, Sha256, Shape, ShortText } from '../schema/primitives';
+import { Marks } from './marks';
 
 /** A file, named by its content. */
 export const FileRef = Shape({
@@ -18,6 +19,7 @@ export const FileRef = Shape({
   bytes: Type.Integer({ minimum: 1 }),
 });
 export type FileRef = Static<typeof FileRef>;
+export type FileType = FileRef['type'];
 
 export const Attachment = Shape({
   id: Id,
@@ -25,15 +27,44 @@ export const Attachment = Shape({
   name: ShortText,
   by: Shape({ id: Id, name: ShortText }),
   at: Instant,
+  /** The bytes as they were captured. Nothing ever changes them. */
   original: FileRef,
-  /** An upright JPEG of viewing size: of a photo, or of a video's poster frame. */
+  /** An upright JPEG of viewing size: of a photo with its markup, or of a video's poster frame. */
   view: Type.Optional(FileRef),
   thumbnail: Type.Optional(FileRef),
+  /** Upright and at most 4,096 px a side: the size of a flattened copy, and the grid of its marks. */
   width: Type.Optional(Type.Integer({ minimum: 1 })),
   height: Type.Optional(Type.Integer({ minimum: 1 })),
   seconds: Type.Optional(Type.Number({ minimum: 0 })),
+  markup: Type.Optional(
+    Shape({
+      marks: Marks,
+      flattened: FileRef,
+      /** The viewing copy and thumbnail without the marks. */
+      plain: Shape({ view: FileRef, thumbnail: FileRef }),
+    }),
+  ),
 });
 export type Attachment = Static<typeof Attachment>;
+export type AttachmentKind = Attachment['kind'];
+
+/** Every file of an attachment, once each. */
+export function filesOf({ thumbnail, view, original, markup }: Attachment): FileRef[] {
+  const marked = markup ? [markup.plain.thumbnail, markup.plain.view, markup.flattened] : [];
+  return distinctFiles([thumbnail, view, ...marked, original].filter((file) => file !== undefined));
+}
+
+export function distinctFiles(files: readonly FileRef[]): FileRef[] {
+  return [...new Map(files.map((file) => [file.hash, file])).values()];
+}
+
+export const bytesIn = (files: readonly FileRef[]) =>
+  files.reduce((sum, { bytes }) => sum + bytes, 0);
+
+/** The photo as it was before anyone drew on it. */
+export function withoutMarkup({ markup, ...photo }: Attachment): Attachment {
+  return { ...photo, ...markup?.plain };
+}
 
 /** Rows hold hashes and never keys, so no command can name a file of another site. */
 export function fileKey(orgId: string, scope: string, file: Pick<FileRef, 'hash'>): string {

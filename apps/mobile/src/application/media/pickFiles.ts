@@ -1,0 +1,2 @@
+export type { PickedFile } from '../../media/LocalFile';
+export { pickFiles } from '../../media/pickFiles';

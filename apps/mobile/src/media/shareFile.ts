@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { safeFileName } from '@emberseal/domain/media/fileTypes';
+
+import { erase } from './diskFile';
+
+export interface SharedFile {
+  /** With its extension. Anything that a file system would misread is taken out. */
+  name: string;
+  type: string;
+  content: Uint8Array | AsyncIterable<Uint8Array>;
+}
+
+/** The receiving app may read a file well after the share sheet has closed. */
+const KEPT_MS = 60 * 60_000;
+
+function sharingFolder(): Directory {
+  const folder = new Directory(Paths.cache, 'shared');
+  folder.create({ idempotent: true });
+  for (const old of folder.list()) {
+    if (old instanceof File && (old.lastModified ?? 0) < Date.now() - KEPT_MS) old.delete();
+  }
+  return folder;
+}
+
+/** Writes the file a chunk at a time, and opens the system's share sheet on it. */
+export async function shareFile({ name, type, content }: SharedFile): Promise<void> {
+  const file = new File(sharingFolder(), safeFileName(name));
+  file.create({ overwrite: true });
+  try {
+    for await (const chunk of 'length' in content ? [content] : content) {
+      file.write(chunk, { append: true });
+    }
+  } catch (error) {
+    erase(file);
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType: type, dialogTitle: file.name });
+}

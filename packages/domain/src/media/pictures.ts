@@ -1,0 +1,22 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The longest side and JPEG quality of each copy that is made of a picture. */
+export const COPIES = {
+  full: { side: 4096, quality: 0.9 },
+  view: { side: 1600, quality: 0.8 },
+  thumbnail: { side: 320, quality: 0.7 },
+} as const;
+
+export type Copy = Readonly<{ side: number; quality: number }>;
+
+/** Never enlarges. */
+export function sizeWithin({ width, height }: Size, side: number): Size {
+  const scale = Math.min(1, side / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
