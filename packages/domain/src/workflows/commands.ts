@@ -1,1 +1,3 @@
-export const workflowCommands = {};
+import { publishWorkflow } from './publishWorkflow';
+
+export const workflowCommands = { 'workflow.publish': publishWorkflow };

@@ -1,0 +1,66 @@
+import type { Named } from '../commands/collections';
+import { hashOf } from '../history/hashing';
+import type { Item } from './model';
+
+/** What a QR label holds. `code` is an item's id or, on a blank label, its printed number. */
+export function labelUrl(appUrl: string, code: string): string {
+  return `${appUrl.replace(/\/$/, '')}/label/${encodeURIComponent(code)}`;
+}
+
+/** The code in a scanned text: the end of one of our own links, or all of anyone else's sticker. */
+export function codeIn(scanned: string): string {
+  const text = scanned.trim();
+  const [, code] = /\/label\/([^/?#\s]+)\/?$/.exec(text) ?? [];
+  try {
+    return code ? decodeURIComponent(code) : text;
+  } catch {
+    return text;
+  }
+}
+
+/** Case, spaces and the kind of dash never tell two codes apart. */
+const plainCode = (code: string) => code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
+
+/** Numbers and label codes share one set of rows, so that a scan finds one item on a site. */
+export function codeRow(code: string) {
+  return ['codes', hashOf(plainCode(code)).slice(0, 32)] as const satisfies Named;
+}
+
+type Labelled = Pick<Item, 'id' | 'number' | 'labelCode'>;
+
+function matching<Entry extends Labelled>(
+  items: readonly Entry[],
+  code: string,
+  spell: (code: string) => string,
+): Entry[] {
+  const wanted = spell(code);
+  if (!wanted) return [];
+  return items.filter(
+    ({ id, number, labelCode }) =>
+      id === code || spell(number) === wanted || (labelCode && spell(labelCode) === wanted),
+  );
+}
+
+export function itemsWithCode<Entry extends Labelled>(items: readonly Entry[], code: string) {
+  return matching(items, code, plainCode);
+}
+
+/** "k7 142" is how a gloved hand types K7-0142. */
+const looseCode = (code: string) =>
+  code
+    .toUpperCase()
+    .split(/[\s./_‐-―-]+/)
+    .map((part) => part.replace(/^0+(?=\d)/, ''))
+    .filter(Boolean)
+    .join('-');
+
+const undashed = (code: string) => plainCode(code).replaceAll('-', '');
+
+export function itemsWithTypedCode<Entry extends Labelled>(items: readonly Entry[], code: string) {
+  const exact = itemsWithCode(items, code);
+  if (exact.length) return exact;
+  return [...new Set([...matching(items, code, looseCode), ...matching(items, code, undashed)])];
+}
+
+export const labelInUse = (holder: Pick<Item, 'number'>) =>
+  `That label is already in use on this site, on ${holder.number}.`;

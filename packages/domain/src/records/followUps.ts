@@ -1,0 +1,51 @@
+import type { Context, Documents } from '../commands/define';
+import { withoutSignatures } from '../forms/carry';
+import type { Template } from '../forms/model';
+import { hashOf } from '../history/hashing';
+import type { Item } from '../items/model';
+import { keeping } from './answering';
+import type { ItemRecord } from './model';
+import { templateIn } from './recordIn';
+import { blankRecord } from './saveRecord';
+
+/**
+ * Derived from the locked record and its count of withdrawn follow-ups, so that two offline
+ * devices arrive at the same one. Every follow-up that the current record already has is withdrawn.
+ */
+export function nextFollowUpId(item: Item, lockedId = item.current?.recordId ?? null): string {
+  for (let withdrawn = 0; ; withdrawn++) {
+    const id = hashOf([item.id, lockedId, withdrawn]).slice(0, 32);
+    if (!item.recordIds.includes(id)) return id;
+  }
+}
+
+/** Whether a device could have derived this id for a follow-up that the server put elsewhere. */
+export function isUnusedFollowUpId(item: Item, id: string): boolean {
+  return [null, ...item.recordIds].some((lockedId) => nextFollowUpId(item, lockedId) === id);
+}
+
+function followUp(
+  docs: Documents,
+  context: Context,
+  item: Item,
+  template: Template,
+  kind: 'correction' | 'work',
+): ItemRecord {
+  const follows = { recordId: item.current?.recordId ?? null, kind };
+  const names = { id: nextFollowUpId(item), itemId: item.id, follows };
+  // Late work never brings a deleted item back. A manager can restore both.
+  return { ...blankRecord(docs, context, template, names), deleted: item.deleted };
+}
+
+/** Its author's edits bring whatever "Same as last" carried, since they may have cleared it. */
+export function newWork(docs: Documents, context: Context, item: Item, template: Template) {
+  return followUp(docs, context, item, template, 'work');
+}
+
+export function correction(docs: Documents, context: Context, item: Item, locked: ItemRecord) {
+  const template = templateIn(docs, locked.templateId);
+  return {
+    ...followUp(docs, context, item, template, 'correction'),
+    ...keeping(locked, withoutSignatures(template, locked.values)),
+  };
+}
