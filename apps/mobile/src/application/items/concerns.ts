@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { evidenceOf, stillToCome } from '@emberseal/domain/records/evidence';
+import type { Evidence, ItemRecord } from '@emberseal/domain/records/model';
+import { warningsFor } from '@emberseal/domain/systems/warnings';
+
+import { useRow, useRows } from '../rows';
+
+/** How many of these attachments are still on their author's device. */
+export function useStillToCome(siteId: string, evidence: Evidence | undefined): number {
+  const rows = useRows(siteId, 'awaited');
+  const awaited = (mark: string) => rows?.some(({ marks }) => marks.includes(mark)) ?? false;
+  return stillToCome(evidence ?? [], awaited).length;
+}
+
+/** What would need a reason if the record were approved now. */
+export function useConcerns(siteId: string, record: ItemRecord | null) {
+  const { templateId, values } = record ?? {};
+  const template = useRow(SHARED, 'templates', templateId);
+  const systems = useRows(SHARED, 'systems');
+  const { warnings = [], evidence } = useMemo(() => {
+    if (!template || !systems || !values) return {};
+    const library = { get: (_: 'systems', id: string) => systems.find((each) => each.id === id) };
+    return {
+      warnings: warningsFor(template, values, library),
+      evidence: evidenceOf(template, values),
+    };
+  }, [template, systems, values]);
+  return { warnings, filesToCome: useStillToCome(siteId, evidence) };
+}

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+
+import type { Item } from '@emberseal/domain/items/model';
+import type { ItemRecord } from '@emberseal/domain/records/model';
+import { isLocked } from '@emberseal/domain/records/rules';
+
+import { useCan } from '../../application/commands';
+import { usePlanToPinOn } from '../../application/items/places';
+import { useTransitions } from '../../application/items/stages';
+import { useGo } from '../../navigation/useGo';
+import { IconButton } from '../IconButton';
+import { Menu, type MenuAction } from '../Menu';
+import { LabelSheet } from './LabelSheet';
+import { useItemDeeds } from './useItemDeeds';
+import { useTakeStep } from './useTakeStep';
+
+type Offers = readonly (MenuAction | false | undefined)[];
+
+type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord | null }>;
+
+/** A header's buttons for an item. `more` puts the host screen's own actions in the same menu. */
+export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more?: Offers }>) {
+  const { siteId, item } = subject;
+  const go = useGo();
+  const [showingLabel, setShowingLabel] = useState(false);
+  const actions: Offers = [
+    ...more,
+    ...useFollowUps(subject),
+    ...usePinActions(subject),
+    !item.deleted && {
+      label: 'Label and QR code',
+      icon: 'qrcode',
+      onPress: () => setShowingLabel(true),
+    },
+    ...useEndings(subject),
+  ];
+  return (
+    <>
+      <IconButton
+        icon="history"
+        label="History"
+        onPress={() => go.to('History', { siteId, itemId: item.id })}
+      />
+      <Menu title={item.number} actions={actions} />
+      {showingLabel && (
+        <LabelSheet siteId={siteId} item={item} onClose={() => setShowingLabel(false)} />
+      )}
+    </>
+  );
+}
+
+const isCurrent = ({ item, record }: Subject) =>
+  !item.deleted && record?.id === item.current?.recordId;
+
+function useFollowUps(subject: Subject): Offers {
+  const { siteId, item, record } = subject;
+  const go = useGo();
+  if (!useCan('record.followUp', siteId) || !isCurrent(subject)) return [];
+  const start = (followUp: 'correction' | 'work') => () =>
+    go.to('Record', { siteId, itemId: item.id, followUp });
+  return [
+    record !== null &&
+      isLocked(record) && {
+        label: 'Correct this record',
+        description: 'Starts from a copy of its answers',
+        icon: 'pencil-outline',
+        onPress: start('correction'),
+      },
+    record?.status !== 'draft' && {
+      label: 'Record new work',
+      description: 'A repair, a new service or a fresh check',
+      icon: 'wrench-outline',
+      onPress: start('work'),
+    },
+  ];
+}
+
+function usePinActions({ siteId, item }: Subject): Offers {
+  const go = useGo();
+  const planId = usePlanToPinOn(siteId, item);
+  const mayPlace = useCan('item.place', siteId);
+  if (!planId || item.deleted) return [];
+  return [
+    item.pin !== null && {
+      label: 'Show on plan',
+      icon: 'map-outline',
+      onPress: () => go.to('Plan', { siteId, planId, itemId: item.id }),
+    },
+    mayPlace && {
+      label: item.pin ? 'Move pin' : 'Place on plan',
+      icon: item.pin ? 'cursor-move' : 'map-marker-plus-outline',
+      onPress: () => go.to('Plan', { siteId, planId, placeItemId: item.id }),
+    },
+  ];
+}
+
+function useEndings(subject: Subject): Offers {
+  const { siteId, item, record } = subject;
+  const deeds = useItemDeeds(siteId, item);
+  const take = useTakeStep(siteId, item, record);
+  const voiding = useTransitions(siteId, record).filter(({ direction }) => direction === 'void');
+  const mayRemove = useCan('item.remove', siteId) && !item.deleted;
+  const mayDelete = useCan('record.delete', siteId) && isCurrent(subject);
+  return [
+    ...voiding.map((step): MenuAction => ({
+      label: step.label,
+      description: 'Locks the record without accepting it',
+      icon: 'cancel',
+      onPress: () => take(step),
+    })),
+    mayRemove &&
+      (item.removed
+        ? { label: 'Reinstate item', icon: 'restore', onPress: deeds.reinstate }
+        : {
+            label: 'Mark as removed',
+            description: 'Its wall or service is gone',
+            icon: 'minus-circle-outline',
+            onPress: deeds.markRemoved,
+          }),
+    mayDelete &&
+      record !== null && {
+        label: 'Delete record',
+        icon: 'delete-outline',
+        danger: true,
+        onPress: () => deeds.deleteRecord(record),
+      },
+  ];
+}

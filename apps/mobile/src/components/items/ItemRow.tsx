@@ -1,0 +1,50 @@
+import { memo, type ReactNode } from 'react';
+
+import type { Item } from '@emberseal/domain/items/model';
+import { statusOf } from '@emberseal/domain/items/status';
+
+import { ListRow } from '../ListRow';
+import { Thumbnail } from '../media/Thumbnail';
+import { UnsentBadge } from '../SyncBadge';
+import { EvidenceBadge } from './EvidenceBadge';
+import { StatusBadge } from './StatusBadge';
+import { digestLine } from './wording';
+
+export const THUMBNAIL_SIZE = 48;
+
+type Props = Readonly<{
+  siteId: string;
+  item: Item;
+  onPress: (item: Item) => unknown;
+  selected?: boolean;
+  after?: ReactNode;
+}>;
+
+export const ItemRow = memo(function ItemRow({ siteId, item, onPress, ...row }: Props) {
+  const { current } = item;
+  return (
+    <ListRow
+      {...row}
+      title={item.number}
+      subtitle={current ? digestLine(current) : 'No work recorded yet'}
+      onPress={() => onPress(item)}
+      leading={
+        <Thumbnail
+          scope={siteId}
+          file={current?.after ?? current?.before ?? null}
+          size={THUMBNAIL_SIZE}
+          label="Photo"
+        />
+      }
+      trailing={
+        <>
+          <UnsentBadge scope={siteId} collection="items" id={item.id} />
+          {current?.state === 'accepted' && current.evidence && (
+            <EvidenceBadge siteId={siteId} missing={current.evidence} />
+          )}
+          <StatusBadge status={statusOf(item)} deleted={item.deleted} />
+        </>
+      }
+    />
+  );
+});
