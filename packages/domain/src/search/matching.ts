@@ -1,7 +1,7 @@
-const BEYOND_ASCII = /[\u0080-\uffff]/;
+const BEYOND_ASCII = /[\u0080-\uffff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
-/** Characters that do not come apart into a letter and an accent, as a British keyboard types them. */
+/** Starts with the characters that are not a letter plus an accent, and remembers the rest. */
 const PLAIN: Record<string, string> = {
   ł: 'l',
   ø: 'o',
@@ -19,25 +19,39 @@ const PLAIN: Record<string, string> = {
   '–': '-',
   '—': '-',
 };
-const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+const plain = (character: string) =>
+  (PLAIN[character] ??= character.normalize('NFKD').toLowerCase().replace(ACCENTS, ''));
 
 /** Text without its case and accents. Fold each row once and keep the result. */
 export function fold(text: string): string {
-  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(NOT_PLAIN, (character) => PLAIN[character] ?? character);
+  return text.toLowerCase().replace(BEYOND_ASCII, plain);
 }
+
+const wordsOf = (query: string) => fold(query).split(/\s+/).filter(Boolean);
 
 /** Tests folded text for every word of a query, in any order. An empty query matches all. */
 export function matcher(query: string): (folded: string) => boolean {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  // The longest word rules out the most rows.
-  const [longest = '', ...others] = words.sort((a, b) => b.length - a.length);
-  if (others.length === 0) return (folded) => folded.includes(longest);
-  return (folded) => folded.includes(longest) && others.every((word) => folded.includes(word));
+  const words = wordsOf(query);
+  return (folded) => words.every((word) => folded.includes(word));
+}
+
+interface Shortlist<Row> {
+  rows: readonly Row[];
+  texts: readonly string[];
+}
+
+// A bare loop, because on a phone's interpreter a call for each row costs more than the matching.
+function narrowed<Row>({ rows, texts }: Shortlist<Row>, word: string): Shortlist<Row> {
+  const keptRows: Row[] = [];
+  const keptTexts: string[] = [];
+  for (let place = 0, kept = 0, end = texts.length; place < end; place++) {
+    const text = texts[place] as string;
+    if (!text.includes(word)) continue;
+    keptTexts[kept] = text;
+    keptRows[kept++] = rows[place] as Row;
+  }
+  return { rows: keptRows, texts: keptTexts };
 }
 
 /** Searches a fixed list as someone types. Each further letter looks only at what still matched. */
@@ -45,13 +59,16 @@ export function searcher<Row>(
   rows: readonly Row[],
   foldedTextOf: (row: Row) => string,
 ): (query: string) => readonly Row[] {
-  let last = { query: '', found: rows };
-  return (typed) => {
-    const query = fold(typed).trim();
-    if (query === last.query) return last.found;
-    const matches = matcher(query);
-    const candidates = query.startsWith(last.query) ? last.found : rows;
-    last = { query, found: candidates.filter((row) => matches(foldedTextOf(row))) };
-    return last.found;
+  let all: Shortlist<Row> | undefined;
+  let last: { words: string[]; found: Shortlist<Row> } | undefined;
+  return (query) => {
+    const words = wordsOf(query);
+    if (words.length === 0) return rows;
+    all ??= { rows, texts: rows.map((row) => foldedTextOf(row)) };
+    const narrower = last?.words.every((word, place) => words[place]?.includes(word));
+    const from = narrower ? last : undefined;
+    const untried = words.filter((word) => !from?.words.includes(word));
+    last = { words, found: untried.reduce(narrowed, from?.found ?? all) };
+    return last.found.rows;
   };
 }

@@ -23,27 +23,31 @@ export function recordTextByItem(
   return texts;
 }
 
-/** One search over everything that a person reaches. Items named by the query come first. */
+const nameOf = ({ number, labelCode }: ItemLike) =>
+  fold(labelCode ? `${number}\n${labelCode}` : number);
+
+/** One search over all that a person reaches. A typed number finds its own item first. */
 export function portfolioSearch<
   Site extends SiteLike,
   Item extends ItemLike,
   Issue extends { text: string },
 >({ sites, items, records, issues }: Sources<Site, Item, Issue>) {
   const answers = recordTextByItem(records);
-  const itemTexts = items.map((item) => {
-    const name = fold(item.labelCode ? `${item.number}\n${item.labelCode}` : item.number);
-    return { item, name, text: `${name}\n${answers.get(item.id) ?? ''}` };
-  });
   const findSites = searcher(sites, ({ name, reference }) => fold(`${name}\n${reference}`));
-  const findItems = searcher(itemTexts, ({ text }) => text);
+  const findNamed = searcher(items, nameOf);
+  const findAnswered = searcher(items, ({ id }) => answers.get(id) ?? '');
   const findIssues = searcher(issues, ({ text }) => text);
 
-  return (query: string) => {
-    const typed = fold(query).trim();
-    const named: Item[] = [];
-    const mentioned: Item[] = [];
-    for (const { item, name } of findItems(query))
-      (name.includes(typed) ? named : mentioned).push(item);
-    return { sites: findSites(query), items: named.concat(mentioned), issues: findIssues(query) };
-  };
+  function findItems(query: string): readonly Item[] {
+    const named = findNamed(query);
+    return named.length > 0
+      ? [...new Set([...named, ...findAnswered(query)])]
+      : findAnswered(query);
+  }
+
+  return (query: string) => ({
+    sites: findSites(query),
+    items: findItems(query),
+    issues: findIssues(query),
+  });
 }

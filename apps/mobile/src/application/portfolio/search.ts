@@ -8,12 +8,14 @@ export function usePortfolioSearch(query: string) {
   const summaries = useSiteSummaries();
   const items = useIndex('items');
   const records = useIndex('recordText');
+  const issues = useIndex('issues');
   const search = useMemo(
     () =>
       items &&
       records &&
-      portfolioSearch({ sites: summaries.map(({ site }) => site), items, records, issues: [] }),
-    [summaries, items, records],
+      issues &&
+      portfolioSearch({ sites: summaries.map(({ site }) => site), items, records, issues }),
+    [summaries, items, records, issues],
   );
   return useMemo(() => search?.(query), [search, query]);
 }

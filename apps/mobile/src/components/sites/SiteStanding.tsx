@@ -1,3 +1,5 @@
+import { dateText } from '@emberseal/domain/calendar/dates';
+import { coverageText } from '@emberseal/domain/inspections/wording';
 import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 import { statusTally } from '@emberseal/domain/items/indexes';
 import { STATUSES, type Status } from '@emberseal/domain/items/status';
@@ -55,6 +57,12 @@ export function SiteStanding({
           <AuditBadge site={site} />
         )}
       </Row>
+      {site.lastAudit && (
+        <Text
+          variant="small"
+          tone="muted"
+        >{`Last audit ${dateText(site.lastAudit.completedAt)} · ${coverageText(site.lastAudit)}`}</Text>
+      )}
     </Stack>
   );
 }

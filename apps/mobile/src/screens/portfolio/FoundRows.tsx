@@ -4,6 +4,7 @@ import type { Site } from '@emberseal/domain/sites/model';
 import { useSiteSummary } from '../../application/rows';
 import { Badge } from '../../components/Badge';
 import { IconDisc } from '../../components/IconDisc';
+import { StatusBadge } from '../../components/items/StatusBadge';
 import { ListRow } from '../../components/ListRow';
 import { useGo } from '../../navigation/useGo';
 
@@ -28,7 +29,22 @@ export function FoundItem({ item }: Readonly<{ item: IndexEntry<'items'> }>) {
       leading={<IconDisc icon="map-marker-outline" />}
       title={item.number}
       subtitle={[site?.name, item.location].filter(Boolean).join(' · ')}
+      trailing={<StatusBadge status={item.status} />}
       onPress={() => go.to('Record', { siteId: item.siteId, itemId: item.id })}
+    />
+  );
+}
+
+export function FoundIssue({ issue }: Readonly<{ issue: IndexEntry<'issues'> }>) {
+  const go = useGo();
+  const site = useSiteSummary(issue.siteId)?.site;
+  const closed = issue.status === 'closed';
+  return (
+    <ListRow
+      leading={<IconDisc icon="alert-circle-outline" tone={closed ? 'neutral' : 'bad'} />}
+      title={issue.title}
+      subtitle={[site?.name, issue.itemNumber, closed && 'Closed'].filter(Boolean).join(' · ')}
+      onPress={() => go.to('Issue', { siteId: issue.siteId, issueId: issue.id })}
     />
   );
 }

@@ -7,7 +7,7 @@ import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import { FoundItem, FoundSite } from './FoundRows';
+import { FoundIssue, FoundItem, FoundSite } from './FoundRows';
 
 /** Few enough that a common word in the items does not bury the issues beneath them. */
 const MOST_SHOWN = 50;
@@ -42,6 +42,7 @@ export const SearchResults = memo(function SearchResults({ query }: Readonly<{ q
       data={[
         ...section('Sites', found.sites, (site) => <FoundSite site={site} />),
         ...section('Items', found.items, (item) => <FoundItem item={item} />),
+        ...section('Issues', found.issues, (issue) => <FoundIssue issue={issue} />),
       ]}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

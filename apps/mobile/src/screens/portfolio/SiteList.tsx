@@ -11,6 +11,9 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/scale';
+import { useIsWide } from '../../theme/useIsWide';
+import { MyWork } from './MyWork';
+import { Overview } from './Overview';
 import { SiteCard } from './SiteCard';
 
 function useColumns(): number[] {
@@ -24,6 +27,7 @@ export function SiteList({ create }: Readonly<{ create: Action | false }>) {
   const [wantsArchive, setWantsArchive] = useState(false);
   const inArchive = wantsArchive && archived.length > 0;
   const sites = inArchive ? archived : active;
+  const wide = useIsWide();
   const columns = useColumns();
   const lineStarts = sites.filter((_, index) => index % columns.length === 0);
 
@@ -35,6 +39,8 @@ export function SiteList({ create }: Readonly<{ create: Action | false }>) {
       separator="medium"
       header={
         <>
+          <MyWork />
+          {wide && <Overview sites={active} />}
           <Row style={styles.heading}>
             <Text grow variant="label" tone="muted" heading={2}>
               {counted(sites.length, 'site')}

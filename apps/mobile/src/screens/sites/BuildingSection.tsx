@@ -7,6 +7,7 @@ import { useCan, useCommands } from '../../application/commands';
 import { useRow } from '../../application/rows';
 import { confirm } from '../../components/dialogs';
 import { Menu } from '../../components/Menu';
+import { BuildingPlans } from '../../components/plans/BuildingPlans';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -32,6 +33,7 @@ export function BuildingSection(props: Props) {
         </Stack>
         {mayEdit && <BuildingMenu {...props} />}
       </Row>
+      <BuildingPlans siteId={siteId} building={building} />
     </Stack>
   );
 }
