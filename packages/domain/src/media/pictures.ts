@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../plans/model';
 
 /** The longest side and JPEG quality of each copy that is made of a picture. */
 export const COPIES = {
