@@ -11,7 +11,7 @@ import { figure } from '../text/counting';
 import { aboutPlan, planIn } from './aboutPlan';
 import { TileLayer } from './model';
 import { PlanDetails } from './planDetails';
-import { shapeDiffers, TILE_SIZE, tilesIn } from './tiles';
+import { shapeDiffers, sizeOf, TILE_SIZE, tilesIn } from './tiles';
 
 const NewDrawing = Shape({
   id: Id,
@@ -34,8 +34,7 @@ function isPyramid({ layers, tileSize }: NewDrawing): boolean {
 /** Stores a revision, and gives what its plan shows of it. */
 function putDrawing(docs: Documents, planId: string, drawing: NewDrawing, { stamp }: Context) {
   const { thumbnail, ...manifest } = drawing;
-  const width = Math.max(...drawing.layers.map((layer) => layer.width));
-  const height = Math.max(...drawing.layers.map((layer) => layer.height));
+  const { width, height } = sizeOf(drawing);
   if (Math.max(width, height) > LIMITS.planSidePixels) {
     refuse(`A plan can be up to ${figure(LIMITS.planSidePixels)} pixels a side.`);
   }

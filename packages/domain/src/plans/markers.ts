@@ -1,5 +1,5 @@
 import type { Sight } from './camera';
-import type { Area, Point } from './model';
+import type { Point } from './model';
 
 type Placed = Point & Readonly<{ id: string }>;
 
@@ -101,17 +101,6 @@ export function showsNumber<Pin>(
       Math.abs(across) < NUMBER.width / 2 + radiusOf(other);
     return !beside && !beneath;
   });
-}
-
-export function boundsOf(points: readonly Point[]): Area {
-  let [left, top, right, bottom] = [1, 1, 0, 0];
-  for (const { x, y } of points) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
-  }
-  return { left, top, width: right - left, height: bottom - top };
 }
 
 const LEAST_SHARE = 0.08;

@@ -4,12 +4,18 @@ import { siteManagers } from '../access/permissions';
 import { defineCommand, refuse } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
 import { Id, Name, Shape, ShortText } from '../schema/primitives';
+import { schemaProblem } from '../schema/validator';
 import { censusOf, countHeld, holdsNothing } from '../sites/census';
 import { CENSUS } from '../sites/model';
 import { aboutSite } from '../sites/siteIn';
 import { aboutPlan, planIn } from './aboutPlan';
 
 export const PlanDetails = Shape({ name: Name, level: ShortText });
+
+export const planProblems = ({ name, level }: { name: string; level: string }) => ({
+  name: schemaProblem(PlanDetails, { name, level: '' }),
+  level: schemaProblem(PlanDetails, { name: 'Plan', level }),
+});
 
 export const editPlan = defineCommand({
   scope: 'site',

@@ -29,6 +29,14 @@ export function layerSizes({ width, height }: Size, tileSize = TILE_SIZE): Size[
   return [...layerSizes(half, tileSize), { width, height }];
 }
 
+/** A drawing's full size, which is that of its finest layer. */
+export function sizeOf({ layers }: Readonly<{ layers: readonly Size[] }>): Size {
+  return {
+    width: Math.max(...layers.map(({ width }) => width)),
+    height: Math.max(...layers.map(({ height }) => height)),
+  };
+}
+
 /** The tiles that touch an area, given in fractions of the plan. Edge tiles are cut short. */
 export function tilesIn(layer: Size, tileSize = TILE_SIZE, area = WHOLE_PLAN): Tile[] {
   const span = (start: number, length: number, pixels: number) => {

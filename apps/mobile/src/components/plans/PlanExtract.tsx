@@ -1,0 +1,82 @@
+import { statusOf } from '@emberseal/domain/items/status';
+import { extractAround } from '@emberseal/domain/plans/framing';
+import { PIN_SIZE } from '@emberseal/domain/plans/markers';
+import type { Drawing, Pin, Size } from '@emberseal/domain/plans/model';
+import { layersUpTo, sizeOf } from '@emberseal/domain/plans/tiles';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlanDrawing } from '../../application/plans/usePlanDrawing';
+import { useRow } from '../../application/rows';
+import { radius } from '../../theme/scale';
+import { useTheme } from '../../theme/useTheme';
+import { STATUS_LOOKS, type StatusLook } from '../items/statusLook';
+import { Tappable } from '../Tappable';
+import { paper } from './paper';
+import { Halo, PinMark } from './PinMark';
+import { sharpPixels, Tiles } from './Tiles';
+import { useFrame } from './useFrame';
+
+type Props = Readonly<{
+  siteId: string;
+  pin: Pin;
+  /** Gives the pin that item's status. */
+  itemId?: string;
+  height: number;
+  onPress?: () => unknown;
+}>;
+
+const NEW_PIN: StatusLook = { tone: 'accent', glyph: 'plus', hollow: false };
+
+/** The part of a plan around one pin. */
+export function PlanExtract({ siteId, pin, itemId, height, onPress }: Props) {
+  const { colours } = useTheme();
+  const { plan, drawing } = usePlanDrawing(siteId, pin.planId);
+  const item = useRow(siteId, 'items', itemId);
+  const { frame, onLayout } = useFrame();
+  const look = item ? STATUS_LOOKS[statusOf(item)] : NEW_PIN;
+  const style = [styles.extract, { height, borderColor: colours.divider }];
+  const content = (
+    <View aria-hidden onLayout={onLayout} style={styles.inside}>
+      {drawing && frame && <Surroundings {...{ siteId, drawing, frame, pin, look }} />}
+    </View>
+  );
+  return onPress ? (
+    <Tappable aria-label="Show on plan" onPress={onPress} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View accessible role="img" aria-label={`The pin on ${plan?.name ?? 'its plan'}`} style={style}>
+      {content}
+    </View>
+  );
+}
+
+type SurroundingsProps = Pick<Props, 'siteId' | 'pin'> &
+  Readonly<{ drawing: Drawing; frame: Size; look: StatusLook }>;
+
+function Surroundings({ siteId, drawing, frame, pin, look }: SurroundingsProps) {
+  const { shown, area } = extractAround({ picture: sizeOf(drawing), frame }, pin);
+  const layer = layersUpTo(drawing.layers, sharpPixels(shown.width)).at(-1);
+  const sheet = { ...shown, left: -area.left * shown.width, top: -area.top * shown.height };
+  return (
+    <View style={[styles.sheet, sheet]}>
+      {layer && <Tiles {...{ siteId, layer, area }} tileSize={drawing.tileSize} />}
+      <View style={[styles.pin, { left: pin.x * shown.width, top: pin.y * shown.height }]}>
+        <Halo />
+        <PinMark look={look} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  extract: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radius.card,
+    backgroundColor: paper,
+  },
+  inside: { flex: 1, pointerEvents: 'none' },
+  sheet: { position: 'absolute' },
+  pin: { position: 'absolute', margin: -PIN_SIZE / 2 },
+});

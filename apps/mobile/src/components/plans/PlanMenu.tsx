@@ -1,0 +1,102 @@
+import type { Plan } from '@emberseal/domain/plans/model';
+import { planProblems } from '@emberseal/domain/plans/planDetails';
+import { holdsNothing } from '@emberseal/domain/sites/census';
+import type { Census } from '@emberseal/domain/sites/model';
+import { useState } from 'react';
+
+import { useCommands } from '../../application/commands';
+import { useGo } from '../../navigation/useGo';
+import { Button } from '../Button';
+import { confirm } from '../dialogs';
+import { Menu } from '../Menu';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+import { useForm } from '../useForm';
+
+type Props = Readonly<{
+  siteId: string;
+  plan: Plan;
+  /** Its building's plans, in order. */
+  plans: readonly Plan[];
+  census: Census | null;
+}>;
+
+export function PlanMenu({ siteId, plan, plans, census }: Props) {
+  const go = useGo();
+  const { run } = useCommands();
+  const [renaming, setRenaming] = useState(false);
+  const { id: planId, buildingId, name } = plan;
+  const place = plans.indexOf(plan);
+
+  function move(by: number) {
+    const planIds = plans.map(({ id }) => id).filter((id) => id !== planId);
+    planIds.splice(place + by, 0, planId);
+    return run('plan.order', siteId, { planIds });
+  }
+
+  async function remove() {
+    const sure = await confirm({
+      title: `Remove ${name}?`,
+      message: 'It has no pins, so no record is affected.',
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (sure) await run('plan.remove', siteId, { planId });
+  }
+
+  return (
+    <>
+      <Menu
+        title={name}
+        label={`Actions for ${name}`}
+        actions={[
+          { label: 'Rename', icon: 'pencil-outline', onPress: () => setRenaming(true) },
+          {
+            label: 'Replace drawing',
+            description: 'Pins stay where they are.',
+            icon: 'file-replace-outline',
+            onPress: () => go.to('UploadPlan', { siteId, buildingId, replacePlanId: planId }),
+          },
+          place > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => move(-1) },
+          place < plans.length - 1 && {
+            label: 'Move down',
+            icon: 'arrow-down',
+            onPress: () => move(1),
+          },
+          holdsNothing(census, planId) && {
+            label: 'Remove plan',
+            icon: 'trash-can-outline',
+            danger: true,
+            onPress: remove,
+          },
+        ]}
+      />
+      {renaming && <RenameSheet siteId={siteId} plan={plan} onClose={() => setRenaming(false)} />}
+    </>
+  );
+}
+
+type RenameProps = Pick<Props, 'siteId' | 'plan'> & Readonly<{ onClose: () => void }>;
+
+function RenameSheet({ siteId, plan, onClose }: RenameProps) {
+  const { run } = useCommands();
+  const form = useForm({
+    initial: { name: plan.name, level: plan.level },
+    problems: planProblems,
+    async onSubmit(details) {
+      await run('plan.edit', siteId, { planId: plan.id, ...details });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Rename plan"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" {...form.submit} />}
+    >
+      <TextField autoFocus required label="Plan name" {...form.text('name')} />
+      <TextField label="Level" {...form.text('level')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import { LIMITS } from '@emberseal/domain/limits';
+import { storedSize } from '@emberseal/domain/plans/tiles';
+
+import type { OpenFile, Page } from './pages';
+
+/** An image element knows its size from the header, and decodes nothing until it is drawn. */
+export async function openImage(content: Blob, name: string): Promise<OpenFile> {
+  const image = new Image();
+  const close = () => URL.revokeObjectURL(image.src);
+  const refuse = (problem: string) => {
+    close();
+    throw new Error(`${name} ${problem}`);
+  };
+
+  await new Promise((onload, onerror) =>
+    Object.assign(image, { onload, onerror, src: URL.createObjectURL(content) }),
+  ).catch(() =>
+    refuse(
+      content.type === 'image/heic'
+        ? 'is a HEIC photo, which cannot be made into a plan here. Save it as a JPEG, and add that.'
+        : 'is damaged and cannot be opened.',
+    ),
+  );
+  const { naturalWidth: width, naturalHeight: height } = image;
+  if (width * height > LIMITS.planMegapixels * 1e6) {
+    refuse(`is too large. A plan can be up to ${LIMITS.planMegapixels} megapixels.`);
+  }
+
+  const page: Page = {
+    ...storedSize({ width, height }),
+    async draw(context, transform) {
+      context.setTransform(transform);
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(image, 0, 0, page.width, page.height);
+    },
+  };
+  return { pages: 1, page: async () => page, close };
+}

@@ -1,0 +1,81 @@
+import type { FileRef } from '@emberseal/domain/media/model';
+import type { Size, TileLayer } from '@emberseal/domain/plans/model';
+import { layerSizes, TILE_SIZE, tilesIn, withLongSide } from '@emberseal/domain/plans/tiles';
+
+import { jpegUri, withCanvas } from '../pdf/canvas';
+import type { Bridge, Tasks } from '../pdf/jobs';
+import type { Page } from '../pdf/pages';
+
+type Context = CanvasRenderingContext2D;
+type Pyramid = Tasks['tiles']['answer'];
+
+/** The largest canvas that iOS will make: 64 MB. */
+const MOST_CANVAS_PIXELS = 4096 * 4096;
+const THUMBNAIL_SIDE = 256;
+
+/**
+ * Cuts a page into a pyramid of JPEG tiles. The full size is drawn a strip at a time, and each
+ * strip is shrunk into the half size, so the whole page is never in memory at full size.
+ */
+export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promise<Pyramid> {
+  const keep = (size: Size, paint: (context: Context) => void) =>
+    withCanvas(size, (context) => {
+      paint(context);
+      const uri = jpegUri(context);
+      return keepTile(uri.slice(uri.indexOf(',') + 1));
+    });
+
+  async function tilesOf({ canvas }: Context): Promise<FileRef[]> {
+    const tiles: FileRef[] = [];
+    for (const tile of tilesIn(canvas)) {
+      tiles.push(await keep(tile, (context) => context.drawImage(canvas, -tile.left, -tile.top)));
+    }
+    return tiles;
+  }
+
+  /** A layer that is whole in memory, and all those coarser than it. */
+  async function pyramidOf(whole: Context): Promise<Pyramid> {
+    const { canvas } = whole;
+    const layer = { width: canvas.width, height: canvas.height, tiles: await tilesOf(whole) };
+    const half = layerSizes(layer).at(-2);
+    if (half) {
+      return withCanvas(half, async (smaller) => {
+        smaller.drawImage(canvas, 0, 0, half.width, half.height);
+        return topped(await pyramidOf(smaller), layer);
+      });
+    }
+    const small = withLongSide(layer, THUMBNAIL_SIDE);
+    const thumbnail = await keep(small, (context) => {
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(canvas, 0, 0, small.width, small.height);
+    });
+    return { layers: [layer], thumbnail };
+  }
+
+  const { width, height } = page;
+  const half = layerSizes(page).at(-2);
+  if (!half) {
+    return withCanvas(page, async (whole) => {
+      await page.draw(whole, new DOMMatrix());
+      return pyramidOf(whole);
+    });
+  }
+
+  const stripHeight = TILE_SIZE * Math.floor(MOST_CANVAS_PIXELS / width / TILE_SIZE);
+  return withCanvas(half, async (smaller) => {
+    const tiles: FileRef[] = [];
+    for (let top = 0; top < height; top += stripHeight) {
+      await withCanvas({ width, height: Math.min(stripHeight, height - top) }, async (strip) => {
+        await page.draw(strip, new DOMMatrix().translate(0, -top));
+        smaller.drawImage(strip.canvas, 0, top / 2, half.width, Math.ceil(strip.canvas.height / 2));
+        tiles.push(...(await tilesOf(strip)));
+      });
+    }
+    return topped(await pyramidOf(smaller), { width, height, tiles });
+  });
+}
+
+const topped = ({ layers, thumbnail }: Pyramid, finer: TileLayer): Pyramid => ({
+  layers: [...layers, finer],
+  thumbnail,
+});
