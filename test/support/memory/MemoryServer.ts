@@ -18,7 +18,7 @@ import {
   type RowQuery,
   type Server,
   type Watcher,
-} from '../../../apps/mobile/src/sync/Server';
+} from '@emberseal/mobile/src/sync/Server';
 import type { MemoryBackend } from './memoryBackend';
 
 type RequestName = keyof Calls | 'signIn' | 'readRows' | 'readOwned' | 'writeOwned' | 'snapshot';

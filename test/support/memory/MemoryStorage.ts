@@ -1,4 +1,4 @@
-import type { KeyValues, OpenStorage } from '../../../apps/mobile/src/db/KeyValues';
+import type { KeyValues, OpenStorage } from '@emberseal/mobile/src/db/KeyValues';
 
 export interface StorageCall {
   store: string;
