@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SiteSyncBadge } from '../../components/SyncBadge';
 import { Tabs } from '../../components/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
+import { DocumentsTab } from './DocumentsTab';
 import { PlansTab } from './PlansTab';
 import { SiteMenu } from './SiteMenu';
 
@@ -39,6 +40,7 @@ export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
       }
     >
       {tab === 'plans' && <PlansTab summary={summary} />}
+      {tab === 'documents' && <DocumentsTab site={site} />}
     </Screen>
   );
 }
