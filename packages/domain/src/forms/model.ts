@@ -151,6 +151,9 @@ export interface OptionList {
 /** As a `listId`, this offers the names in the defect library. */
 export const DEFECTS_LIST = 'defects';
 
+/** An answer from this list says that the item could not be reached. */
+export const NO_ACCESS_LIST = 'no-access';
+
 /** Kept as an SVG path in the answer itself, so that it travels with the record. */
 export const Signature = Shape({
   name: Name,

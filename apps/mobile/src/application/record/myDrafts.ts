@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { digestOf } from '@emberseal/domain/forms/digest';
+import { withTyping } from '@emberseal/domain/forms/typing';
+import { problemsIn } from '@emberseal/domain/forms/validation';
+
+import { useWorkSites } from '../items/myWork';
+import { useIndex, useRow } from '../rows';
+import { useMe, useWorkspace } from '../session';
+import { useFollowed } from '../watching';
+import { groundOf, typingShelf, type Typing } from './typing';
+
+/** A saved draft counts as typing with no edits. */
+export type Draft = Omit<Typing, 'templateId'> & { templateId?: string; unsaved: boolean };
+
+export const useTypingShelf = () => typingShelf(useWorkspace());
+
+/** Unsaved typing that the count of saved drafts does not cover. */
+export function useTypingCount(): number {
+  return useFollowed(useTypingShelf()).filter(
+    ({ touchedAt, onOwnDraft }) => touchedAt && !onOwnDraft,
+  ).length;
+}
+
+/** This user's saved drafts on every site, and their unsaved typing, the latest first. */
+export function useMyDrafts(): readonly Draft[] | undefined {
+  const me = useMe();
+  const sites = useWorkSites();
+  const unfinished = useIndex('unfinished');
+  const typed = useFollowed(useTypingShelf());
+  return useMemo(() => {
+    if (!unfinished) return undefined;
+    const siteIds = new Set(sites.map(({ site }) => site.id));
+    const drafts = new Map<string, Draft>();
+    for (const { id, siteId, recordId, number, by, at, sentBack } of unfinished) {
+      if (sentBack || by.id !== me.id || !siteIds.has(siteId)) continue;
+      drafts.set(id, {
+        id,
+        siteId,
+        recordId,
+        number,
+        touchedAt: at,
+        kind: 'edit',
+        edits: [],
+        unsaved: false,
+      });
+    }
+    for (const typing of typed)
+      if (typing.touchedAt) drafts.set(typing.id, { ...typing, unsaved: true });
+    return [...drafts.values()].sort((a, b) => (b.touchedAt ?? 0) - (a.touchedAt ?? 0));
+  }, [unfinished, typed, sites, me.id]);
+}
+
+/** What one draft holds and lacks. Only the rows on screen read their records. */
+export function useDraftContent({ siteId, kind, recordId, templateId, edits }: Draft) {
+  const record = useRow(siteId, 'records', recordId);
+  const template = useRow(SHARED, 'templates', templateId ?? record?.templateId);
+  return useMemo(() => {
+    if (!template || record === undefined) return undefined;
+    const values = withTyping(groundOf(kind, template, record).values, edits);
+    return {
+      template,
+      values,
+      problems: problemsIn(template, values),
+      ...digestOf(template, values),
+    };
+  }, [template, record, kind, edits]);
+}

@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { StoreClosed } from '../../db/errors';
+import { useCan } from '../commands';
+import { useWorkspace } from '../session';
+import { openRecord, templateInUse, type Opening, type RecordRequest } from './openRecord';
+
+/** Opens the request that it is first given. `opening` is undefined while the device is read. */
+export function useOpening(first: RecordRequest) {
+  const workspace = useWorkspace();
+  const mayWrite = useCan('record.edit', first.siteId);
+  const [request, setRequest] = useState(first);
+  const [opening, setOpening] = useState<Opening>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+
+  useEffect(() => {
+    if (!mayWrite) return;
+    let live = true;
+    openRecord(workspace, request).then(
+      (opened) => live && setOpening(opened),
+      (error) => live && !(error instanceof StoreClosed) && setFailure({ error }),
+    );
+    return () => {
+      live = false;
+    };
+  }, [workspace, request, mayWrite]);
+
+  const reopen = useCallback(
+    (changes?: Partial<RecordRequest>) => setRequest((was) => ({ ...was, ...changes })),
+    [],
+  );
+  if (failure) throw failure.error;
+  return { opening: mayWrite ? opening : 'read', reopen, read: () => setOpening('read') } as const;
+}
+
+export function useTemplateLoader() {
+  const workspace = useWorkspace();
+  return (formId: string) => templateInUse(workspace, formId);
+}

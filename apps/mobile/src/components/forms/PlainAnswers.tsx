@@ -1,0 +1,45 @@
+import { isFileType } from '@emberseal/domain/forms/fields';
+import { filesOf, textOf } from '@emberseal/domain/forms/values';
+
+import { DateField } from '../DateField';
+import { Field } from '../Field';
+import { AttachmentsField } from '../media/AttachmentsField';
+import { TextField } from '../TextField';
+import { useSurroundings, type ControlProps } from './controls';
+
+export function TextAnswer({ field, value, onChange, frame, inputRef }: ControlProps) {
+  return (
+    <TextField
+      {...frame}
+      ref={inputRef}
+      multiline={field.multiline}
+      value={textOf(value) ?? ''}
+      onChangeText={onChange}
+    />
+  );
+}
+
+export function DateAnswer({ value, onChange, frame }: ControlProps) {
+  return <DateField {...frame} value={textOf(value)} onChange={onChange} />;
+}
+
+export function FilesAnswer({
+  field: { type, label },
+  path,
+  value,
+  onChange,
+  frame,
+}: ControlProps) {
+  const { scope, slot } = useSurroundings();
+  if (!isFileType(type)) return null;
+  return (
+    <Field {...frame}>
+      <AttachmentsField
+        {...{ scope, label, onChange }}
+        kind={type}
+        slot={slot && `${slot}/${path}`}
+        value={filesOf(value)}
+      />
+    </Field>
+  );
+}
