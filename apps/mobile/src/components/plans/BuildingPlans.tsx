@@ -1,28 +1,15 @@
-import type { Plan } from '@emberseal/domain/plans/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
 import { CENSUS, type Building } from '@emberseal/domain/sites/model';
-import { counted } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
 import { useRow, useRows } from '../../application/rows';
 import { useGo } from '../../navigation/useGo';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
-import { Thumbnail } from '../media/Thumbnail';
-import { UnsentBadge } from '../SyncBadge';
 import { PlanMenu } from './PlanMenu';
+import { PlanRow } from './PlanRow';
 
 type Props = Readonly<{ siteId: string; building: Building }>;
-
-function summaryOf({ name, level, drawingIds }: Plan, pins: number): string {
-  return [
-    level !== name && level,
-    pins ? counted(pins, 'pin') : 'No pins yet',
-    drawingIds.length > 1 && `Revision ${drawingIds.length}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 export function BuildingPlans({ siteId, building }: Props) {
   const go = useGo();
@@ -35,14 +22,10 @@ export function BuildingPlans({ siteId, building }: Props) {
   return (
     <Card rows>
       {plans.map((plan) => (
-        <ListRow
+        <PlanRow
           key={plan.id}
-          title={plan.name}
-          subtitle={summaryOf(plan, census?.holds[plan.id] ?? 0)}
-          leading={<Thumbnail scope={siteId} file={plan.thumbnail} size={56} label="" />}
-          trailing={<UnsentBadge scope={siteId} collection="plans" id={plan.id} />}
+          {...{ siteId, plan, census }}
           after={mayManage && <PlanMenu {...{ siteId, plan, plans, census }} />}
-          chevron={!mayManage}
           onPress={() => go.to('Plan', { siteId, planId: plan.id })}
         />
       ))}

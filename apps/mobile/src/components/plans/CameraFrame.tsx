@@ -14,14 +14,16 @@ type Props = Readonly<{
   label: string;
   /** The camera's own gesture, combined with any others. */
   gesture?: ComposedGesture;
+  /** The next press will choose a spot. */
+  aiming?: boolean;
   children: ReactNode;
 }>;
 
 /** Fills its parent, and moves a camera by touch, wheel, keys and buttons. */
-export function CameraFrame({ camera, label, gesture = camera.gesture, children }: Props) {
+export function CameraFrame({ camera, label, gesture = camera.gesture, aiming, children }: Props) {
   const { colours } = useTheme();
   const view = useRef<View>(null);
-  useDeskInput(view, camera);
+  useDeskInput(view, camera, aiming);
   return (
     <>
       <GestureDetector gesture={gesture}>

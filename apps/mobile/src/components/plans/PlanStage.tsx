@@ -8,6 +8,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { PagePicture } from '../../application/plans/useRenderer';
 import { CameraFrame } from './CameraFrame';
+import { Crosshair } from './Crosshair';
 import { PinChooser } from './PinChooser';
 import { PlanLayers } from './PlanLayers';
 import type { PlanPin } from './planPins';
@@ -32,6 +33,7 @@ type Props = PlanStageProps &
 
 export function PlanStage(props: Props) {
   const { siteId, planId, picture, frame, label, pins, selectedId, closeUp, onPressPin } = props;
+  const aiming = props.onPressSpot !== undefined;
   const stored = 'layers' in picture;
   const camera = useRememberedCamera(
     stored ? planId : null,
@@ -46,7 +48,7 @@ export function PlanStage(props: Props) {
     if (closer) camera.show(closer);
     else setChoices(marker.pins);
   });
-  const gesture = usePlanGestures({
+  const { gesture, tapCentre } = usePlanGestures({
     camera,
     markers: () => groupPins(pins, sightOf(camera.scene, camera.read()), selectedId),
     onPressMarker,
@@ -66,8 +68,9 @@ export function PlanStage(props: Props) {
 
   return (
     <>
-      <CameraFrame {...{ camera, gesture, label }}>
+      <CameraFrame {...{ camera, gesture, label, aiming }}>
         <PlanLayers {...{ siteId, picture, pins, selectedId, camera, onPressMarker }} />
+        {aiming && <Crosshair onPress={tapCentre} />}
       </CameraFrame>
       {choices && (
         <PinChooser

@@ -4,4 +4,8 @@ import type { View } from 'react-native';
 import type { CameraControls } from './useCamera';
 
 /** A phone has no wheel or arrow keys to listen to. */
-export function useDeskInput(_view: RefObject<View | null>, _camera: CameraControls): void {}
+export function useDeskInput(
+  _view: RefObject<View | null>,
+  _camera: CameraControls,
+  _aiming?: boolean,
+): void {}

@@ -10,7 +10,18 @@ const WHEEL_PIXELS_PER_DOUBLING = 300;
 /** A trackpad reports a pinch as small turns of the wheel with Ctrl held. */
 const PINCH_PIXELS_PER_DOUBLING = 70;
 
-export function useDeskInput(view: RefObject<View | null>, camera: CameraControls): void {
+export function useDeskInput(
+  view: RefObject<View | null>,
+  camera: CameraControls,
+  aiming?: boolean,
+): void {
+  useEffect(() => {
+    const element: unknown = view.current;
+    if (!(element instanceof HTMLElement)) return;
+    element.style.cursor = aiming ? 'crosshair' : 'grab';
+    if (aiming) element.focus();
+  }, [view, aiming]);
+
   useEffect(() => {
     const element: unknown = view.current;
     if (!(element instanceof HTMLElement)) return;

@@ -1,4 +1,4 @@
-import { fractionAt, pointOf } from '@emberseal/domain/plans/camera';
+import { centreOf, fractionAt, pointOf } from '@emberseal/domain/plans/camera';
 import type { Marker } from '@emberseal/domain/plans/markers';
 import type { Point } from '@emberseal/domain/plans/model';
 import { useMemo } from 'react';
@@ -66,7 +66,7 @@ export function usePlanGestures({ camera, markers, onPressMarker, ...presses }: 
     else onTap(point);
   });
 
-  return useMemo(() => {
+  const gesture = useMemo(() => {
     const tap = () => Gesture.Tap().runOnJS(true);
     return Gesture.Race(
       camera.gesture,
@@ -78,4 +78,6 @@ export function usePlanGestures({ camera, markers, onPressMarker, ...presses }: 
       ),
     );
   }, [camera, onHold, onTap, onDoubleTap]);
+
+  return { gesture, tapCentre: () => onTap(centreOf(camera.scene.frame)) };
 }

@@ -1,0 +1,37 @@
+import type { Plan } from '@emberseal/domain/plans/model';
+import type { Census } from '@emberseal/domain/sites/model';
+import { counted } from '@emberseal/domain/text/counting';
+import type { ReactNode } from 'react';
+
+import { dotted } from '../items/wording';
+import { ListRow } from '../ListRow';
+import { Thumbnail } from '../media/Thumbnail';
+import { UnsentBadge } from '../SyncBadge';
+
+type Props = Readonly<{
+  siteId: string;
+  plan: Plan;
+  census: Census | null;
+  onPress: () => unknown;
+  selected?: boolean;
+  after?: ReactNode;
+}>;
+
+export function PlanRow({ siteId, plan, census, ...row }: Props) {
+  const { id, name, level, drawingIds, thumbnail } = plan;
+  const pins = census?.holds[id];
+  return (
+    <ListRow
+      {...row}
+      title={name}
+      subtitle={dotted(
+        level !== name && level,
+        pins ? counted(pins, 'pin') : 'No pins yet',
+        drawingIds.length > 1 && `Revision ${drawingIds.length}`,
+      )}
+      leading={<Thumbnail scope={siteId} file={thumbnail} label="Drawing" />}
+      trailing={<UnsentBadge scope={siteId} collection="plans" id={id} />}
+      chevron={!row.after}
+    />
+  );
+}

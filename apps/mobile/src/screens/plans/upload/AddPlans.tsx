@@ -1,0 +1,91 @@
+import { planProblems } from '@emberseal/domain/plans/planDetails';
+import { counted } from '@emberseal/domain/text/counting';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { usePlanFiles } from '../../../application/plans/usePlanFiles';
+import { useRenderer } from '../../../application/plans/useRenderer';
+import { useSavePlans } from '../../../application/plans/useSavePlans';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { confirm } from '../../../components/dialogs';
+import { notify, notifyError } from '../../../components/notices';
+import { Screen } from '../../../components/Screen';
+import { useGo } from '../../../navigation/useGo';
+import { ChooseFiles, Refusals } from './ChooseFiles';
+import { PlanFileCard } from './PlanFileCard';
+import { Preparing } from './Preparing';
+
+type Props = Readonly<{ siteId: string; buildingId: string; place: string }>;
+
+const PREVIEW_SIDE = 1024;
+
+export function AddPlans({ siteId, buildingId, place }: Props) {
+  const { renderer, host } = useRenderer();
+  const picked = usePlanFiles(renderer, { multiple: true, previewSide: PREVIEW_SIDE });
+  const saving = useSavePlans(renderer, siteId);
+  const { files } = picked;
+  const leave = useLeaving(files.length > 0);
+
+  async function save() {
+    const problem = files.flatMap((file) => Object.values(planProblems(file))).find(Boolean);
+    if (problem) return notifyError(problem);
+    if (!(await saving.add(buildingId, files, picked.remove))) return;
+    notify(`${counted(files.length, 'plan')} added`);
+    leave();
+  }
+
+  return (
+    <>
+      <Screen
+        title="Upload plan"
+        subtitle={place}
+        footer={
+          files.length > 0 && (
+            <ButtonRow>
+              <Button variant="outlined" icon="plus" label="More files" onPress={picked.pick} />
+              <Button
+                label={files.length > 1 ? `Add ${files.length} plans` : 'Add plan'}
+                busy={picked.busy}
+                onPress={save}
+              />
+            </ButtonRow>
+          )
+        }
+      >
+        <Refusals picked={picked} />
+        {files.map((file) => (
+          <PlanFileCard key={file.id} picked={picked} file={file} />
+        ))}
+        <ChooseFiles
+          picked={picked}
+          title="Choose the drawings"
+          message="Pick one for each level, several at once if you like."
+          label="Choose files"
+        />
+        <Preparing progress={saving.progress} onCancel={saving.cancel} />
+      </Screen>
+      {host}
+    </>
+  );
+}
+
+/** Asks before picked files are abandoned, and gives the way out for when they have been saved. */
+function useLeaving(unsaved: boolean) {
+  const go = useGo();
+  const navigation = useNavigation();
+  const [finished, setFinished] = useState(false);
+  usePreventRemove(unsaved && !finished, async ({ data }) => {
+    const sure = await confirm({
+      title: 'Leave without adding these plans?',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      danger: true,
+    });
+    if (sure) navigation.dispatch(data.action);
+  });
+  useEffect(() => {
+    if (finished) go.back();
+  }, [finished, go]);
+  return () => setFinished(true);
+}

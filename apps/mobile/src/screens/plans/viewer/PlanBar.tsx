@@ -1,0 +1,136 @@
+import type { Item } from '@emberseal/domain/items/model';
+import { statusOf } from '@emberseal/domain/items/status';
+import { counted, figure } from '@emberseal/domain/text/counting';
+
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { IconDisc } from '../../../components/IconDisc';
+import { StatusBadge } from '../../../components/items/StatusBadge';
+import { digestLine, dotted } from '../../../components/items/wording';
+import { Thumbnail } from '../../../components/media/Thumbnail';
+import { Bar } from './Bar';
+import type { Aim } from './usePinning';
+import type { PlacingQueue } from './usePlacingQueue';
+import type { Viewer } from './usePlanViewer';
+
+type Props = Readonly<{ viewer: Viewer }>;
+
+const lineOf = ({ current }: Item) => (current ? digestLine(current) : 'No work recorded yet');
+
+const photoOf = (siteId: string, { current }: Item) => (
+  <Thumbnail scope={siteId} file={current?.after ?? current?.before} label="Photo" />
+);
+
+export function PlanBar({ viewer }: Props) {
+  const { siteId, pinning, selection } = viewer;
+  const { allowed, moving, queue, aim } = pinning;
+  if (allowed && moving) {
+    return (
+      <Bar
+        title={`Tap where ${moving.number} is`}
+        message="On another level? Switch plans first."
+        leading={photoOf(siteId, moving)}
+      >
+        <Button variant="outlined" label="Cancel" onPress={pinning.stop} />
+      </Bar>
+    );
+  }
+  if (allowed && queue) return <QueueBar viewer={viewer} queue={queue} />;
+  if (allowed && aim) return <AimBar aim={aim} onCancel={pinning.stop} />;
+  if (selection.inBar) return <ItemBar viewer={viewer} item={selection.inBar} />;
+  return (
+    <Bar message="Press and hold the plan to record an item there.">
+      <Button
+        variant="outlined"
+        icon="alert-circle-outline"
+        label="Pin a defect"
+        onPress={() => pinning.takeAim({ at: 'defect' })}
+      />
+      <Button
+        icon="map-marker-plus-outline"
+        label="Add pin"
+        onPress={() => pinning.takeAim({ at: 'record' })}
+      />
+    </Bar>
+  );
+}
+
+function AimBar({ aim, onCancel }: Readonly<{ aim: Aim; onCancel: () => void }>) {
+  const sameAs = aim.at === 'record' && aim.sameAs;
+  return (
+    <Bar
+      title={`Tap where the ${aim.at === 'defect' ? 'defect' : sameAs ? 'next one' : 'item'} is`}
+      message={
+        sameAs ? `It starts with answers from ${sameAs.number}.` : 'Zoom in first to be exact.'
+      }
+      leading={<IconDisc icon="gesture-tap" />}
+    >
+      <Button variant="outlined" label="Cancel" onPress={onCancel} />
+    </Bar>
+  );
+}
+
+function ItemBar({ viewer: { siteId, pinning, selection }, item }: Props & { item: Item }) {
+  const repeatable = selection.justSaved && item.current;
+  return (
+    <Bar
+      title={item.number}
+      message={selection.justSaved ? 'Just saved' : lineOf(item)}
+      leading={photoOf(siteId, item)}
+      trailing={<StatusBadge status={statusOf(item)} />}
+    >
+      {pinning.allowed && repeatable && (
+        <Button
+          variant="outlined"
+          icon="content-copy"
+          label="Same as last"
+          onPress={() => pinning.takeAim({ at: 'record', sameAs: item })}
+        />
+      )}
+      {pinning.allowed && !repeatable && (
+        <Button
+          variant="outlined"
+          icon="cursor-move"
+          label="Move pin"
+          onPress={() => pinning.move(item.id)}
+        />
+      )}
+      <Button
+        label={!item.current && item.openIssueIds.length ? 'Open issue' : 'Open record'}
+        onPress={() => selection.open(item.id)}
+      />
+    </Bar>
+  );
+}
+
+function QueueBar({ viewer: { siteId, pinning }, queue }: Props & { queue: PlacingQueue }) {
+  const { next, last, left, others } = queue;
+  const wording = next
+    ? {
+        title: `Tap where ${next.number} is`,
+        message: dotted(next.level, lineOf(next)),
+        leading: photoOf(siteId, next),
+        trailing: <Badge label={`${figure(left)} left`} />,
+      }
+    : {
+        title: others ? 'No more for this plan' : 'Every item has a pin',
+        message: others
+          ? `${counted(others, 'item')} skipped or on other levels. Switch plans to carry on.`
+          : 'There is nothing left to place.',
+        leading: <IconDisc icon="check" tone="good" />,
+      };
+  return (
+    <Bar {...wording}>
+      {last && (
+        <Button
+          variant="outlined"
+          label="Undo"
+          aria-label={`Undo ${last.number}`}
+          onPress={queue.undo}
+        />
+      )}
+      {next && <Button variant="outlined" label="Skip" onPress={queue.skip} />}
+      <Button label="Done" onPress={pinning.stop} />
+    </Bar>
+  );
+}

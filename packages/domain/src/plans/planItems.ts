@@ -1,0 +1,40 @@
+import type { Item } from '../items/model';
+import { isStanding, statusOf, type Status } from '../items/status';
+import type { Plan } from './model';
+
+const { compare } = new Intl.Collator('en-GB', { numeric: true });
+
+export const inNumberOrder = (items: readonly Item[]) =>
+  [...items].sort((one, other) => compare(one.number, other.number));
+
+export function itemsOn(planId: string, items: readonly Item[]): Item[] {
+  return items.filter(({ pin, deleted }) => pin?.planId === planId && !deleted);
+}
+
+/** Sorted once when items change, so that a change of filter has nothing to sift. */
+export function byStatus(items: readonly Item[]): Partial<Record<Status, Item[]>> {
+  const groups: Partial<Record<Status, Item[]>> = {};
+  for (const item of items) (groups[statusOf(item)] ??= []).push(item);
+  return groups;
+}
+
+export const needsPin = (item: Item) => !item.pin && isStanding(item);
+
+/**
+ * The unpinned items that may belong on a plan, those known to be on its level first. Items of
+ * another building, or of a level that has a plan of its own, wait for that plan.
+ */
+export function itemsToPlaceOn(plan: Plan, plans: readonly Plan[], items: readonly Item[]): Item[] {
+  const isAt = (item: Item, { level }: Plan) =>
+    level !== '' && item.level.toLowerCase() === level.toLowerCase();
+  const neighbours = plans.filter(
+    (other) => other.buildingId === plan.buildingId && !other.removed,
+  );
+  const waiting = items.filter(
+    (item) => needsPin(item) && (item.buildingId ?? plan.buildingId) === plan.buildingId,
+  );
+  return [
+    ...inNumberOrder(waiting.filter((item) => isAt(item, plan))),
+    ...inNumberOrder(waiting.filter((item) => !neighbours.some((other) => isAt(item, other)))),
+  ];
+}
