@@ -1,4 +1,5 @@
 import type { Size } from '../plans/model';
+import type { Attachment } from './model';
 
 /** The longest side and JPEG quality of each copy that is made of a picture. */
 export const COPIES = {
@@ -16,4 +17,13 @@ export function sizeWithin({ width, height }: Size, side: number): Size {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+/** An attachment that is a still picture, with all that showing it and drawing on it need. */
+export type Photo = Attachment &
+  Required<Pick<Attachment, 'view' | 'thumbnail' | 'width' | 'height'>>;
+
+export function isPhoto(attachment: Attachment): attachment is Photo {
+  const { kind, view, thumbnail, width, height } = attachment;
+  return kind !== 'video' && Boolean(view && thumbnail && width && height);
 }

@@ -1,0 +1,12 @@
+import { sizeWithin, type Copy } from '@emberseal/domain/media/pictures';
+
+import { NotSaved } from '../../db/errors';
+import type { Picture } from '../../media/Picture';
+import type { Workspace } from '../session';
+
+export async function storeCopy(workspace: Workspace, scope: string, picture: Picture, copy: Copy) {
+  const { file, type } = await picture
+    .encode(sizeWithin(picture, copy.side), copy.quality)
+    .catch((cause) => Promise.reject(new NotSaved(cause)));
+  return workspace.transfers.store(scope, file, type).finally(() => file.release());
+}

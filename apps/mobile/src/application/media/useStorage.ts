@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { bytesIn, distinctFiles } from '@emberseal/domain/media/model';
+
+import type { DeviceFiles } from '../../media/DeviceFiles';
+import { useWorkspace } from '../session';
+import { useFollowed, useWatched } from '../watching';
+
+export interface Usage {
+  byScope: ReadonlyMap<string, number>;
+  used: number;
+  free: number;
+}
+
+const MEASURE_EVERY_MS = 3000;
+
+async function measure(files: DeviceFiles): Promise<Usage> {
+  const byScope = new Map<string, number>();
+  for (const scope of await files.scopes()) byScope.set(scope, bytesIn(await files.list(scope)));
+  const used = [...byScope.values()].reduce((sum, bytes) => sum + bytes, 0);
+  return { byScope, used, free: await files.freeBytes() };
+}
+
+/** `usage` is undefined while it is being measured, and null if it could not be. */
+export function useStorage() {
+  const { transfers } = useWorkspace();
+  const { choices, queue, downloader } = transfers;
+  const { files, lastDownloaded } = transfers.library;
+  const [usage, setUsage] = useState<Usage | null>();
+  const [clearing, setClearing] = useState<{ done: number; total: number } | null>(null);
+  const cancelled = useRef(false);
+  const held = useFollowed(queue.shelf).flatMap((upload) => upload.files.map(({ file }) => file));
+
+  const refresh = useCallback(() => measure(files).then(setUsage, () => setUsage(null)), [files]);
+  useFocusEffect(
+    useCallback(() => {
+      let measuredAfter = lastDownloaded.get();
+      const measuring = setInterval(() => {
+        if (measuredAfter !== lastDownloaded.get()) void refresh();
+        measuredAfter = lastDownloaded.get();
+      }, MEASURE_EVERY_MS);
+      void refresh();
+      return () => clearInterval(measuring);
+    }, [refresh, lastDownloaded]),
+  );
+
+  async function freeUp(): Promise<number> {
+    const scopes = await files.scopes();
+    let freed = 0;
+    cancelled.current = false;
+    try {
+      for (const [done, scope] of scopes.entries()) {
+        if (cancelled.current) break;
+        setClearing({ done, total: scopes.length });
+        freed += await transfers.freeUp(scope);
+      }
+      return freed;
+    } finally {
+      downloader.tryAgain();
+      await refresh();
+      setClearing(null);
+    }
+  }
+
+  const { subscribe } = choices.shelf;
+  return {
+    usage,
+    unsentBytes: bytesIn(distinctFiles(held)),
+    refresh,
+    freeUp,
+    clearing,
+    stopClearing() {
+      cancelled.current = true;
+    },
+    videosWaitForWifi: useWatched({ subscribe, get: () => choices.videosWaitForWifi() }),
+    setVideosWaitForWifi: (on: boolean) => choices.setVideosWaitForWifi(on),
+  };
+}

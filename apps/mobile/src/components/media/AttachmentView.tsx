@@ -1,0 +1,68 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { StyleSheet } from 'react-native';
+
+import { isVideo } from '@emberseal/domain/media/fileTypes';
+import type { Attachment } from '@emberseal/domain/media/model';
+import { isPhoto, type Photo } from '@emberseal/domain/media/pictures';
+import type { Size } from '@emberseal/domain/plans/model';
+
+import { EmptyState } from '../EmptyState';
+import { CameraFrame } from '../plans/CameraFrame';
+import { PdfPages } from '../plans/PdfPages';
+import { useCamera } from '../plans/useCamera';
+import { PhotoLayers } from './PhotoLayers';
+import { StoredImage } from './StoredImage';
+import { WhenHere } from './WhenHere';
+
+type Props = Readonly<{ scope: string; attachment: Attachment; label: string }>;
+
+/** A photo to zoom, a video to play or a document to read. It fills its parent. */
+export function AttachmentView({ scope, attachment, label }: Props) {
+  const file = attachment.original;
+  if (isPhoto(attachment)) {
+    return (
+      <WhenHere scope={scope} file={attachment.view}>
+        {(viewUri, frame) => <Zoomable {...{ scope, label, viewUri, frame }} photo={attachment} />}
+      </WhenHere>
+    );
+  }
+  return (
+    <WhenHere scope={scope} file={file}>
+      {(uri) => {
+        if (isVideo(file.type)) return <Player uri={uri} />;
+        if (file.type === 'application/pdf') return <PdfPages scope={scope} file={file} />;
+        return <StoredImage {...{ scope, file, label }} fit="contain" style={styles.fill} />;
+      }}
+    </WhenHere>
+  );
+}
+
+type ZoomableProps = Omit<Props, 'attachment'> &
+  Readonly<{ photo: Photo; viewUri: string; frame: Size }>;
+
+function Zoomable({ scope, label, photo, viewUri, frame }: ZoomableProps) {
+  const camera = useCamera(photo, frame);
+  const full = photo.markup?.flattened ?? photo.original;
+  return (
+    <CameraFrame camera={camera} label={label}>
+      <PhotoLayers {...{ scope, camera, viewUri, full }} />
+    </CameraFrame>
+  );
+}
+
+function Player({ uri }: Readonly<{ uri: string }>) {
+  const player = useVideoPlayer({ uri });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  return status === 'error' ? (
+    <EmptyState
+      icon="video-off-outline"
+      title="This device cannot play this video"
+      message="The video itself is safe. Save a copy to watch it in another app."
+    />
+  ) : (
+    <VideoView player={player} playsInline contentFit="contain" style={styles.fill} />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { width: '100%', height: '100%' } });

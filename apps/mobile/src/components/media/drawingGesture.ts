@@ -1,0 +1,52 @@
+import { Gesture } from 'react-native-gesture-handler';
+
+import type { Spot } from '@emberseal/domain/media/marks';
+import { fractionAt, panned, zoomed } from '@emberseal/domain/plans/camera';
+import type { Point } from '@emberseal/domain/plans/model';
+
+import type { CameraControls } from '../plans/useCamera';
+
+/** A finger's path in the photo's pixels, and whether it has been lifted. */
+export type Trail = Readonly<{ points: Spot[]; lifted: boolean }>;
+
+/** One finger draws. Two pan and zoom, and take back what the first drew on its way down. */
+export function drawingGesture(camera: CameraControls, onTrail: (trail: Trail | null) => void) {
+  const { scene, read, jump } = camera;
+  let points: Spot[] | null = null;
+
+  function extend(touch: Point, lifted = false) {
+    if (!points) return;
+    const { x, y } = fractionAt(scene, read(), touch);
+    points = [...points, [x * scene.picture.width, y * scene.picture.height]];
+    onTrail({ points, lifted });
+    if (lifted) points = null;
+  }
+
+  function abandon() {
+    if (points) onTrail(null);
+    points = null;
+  }
+
+  // Touches are followed directly, because a tap never makes a pan active.
+  const draw = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .minDistance(0)
+    .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
+      if (numberOfTouches > 1 || !touch) return abandon();
+      points = [];
+      extend(touch);
+    })
+    .onTouchesMove(({ changedTouches: [touch] }) => touch && extend(touch))
+    .onTouchesUp(({ changedTouches: [touch] }) => touch && extend(touch, true))
+    .onTouchesCancelled(abandon)
+    .onChange(({ numberOfPointers, changeX, changeY }) => {
+      if (numberOfPointers > 1) jump(panned(scene, read(), { x: changeX, y: changeY }));
+    });
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      jump(zoomed(scene, read(), scaleChange, { x: focalX, y: focalY })),
+    );
+  return Gesture.Simultaneous(draw, pinch);
+}

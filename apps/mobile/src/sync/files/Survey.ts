@@ -1,0 +1,96 @@
+import type { Collection } from '@emberseal/domain/commands/collections';
+import { awaitedMark } from '@emberseal/domain/media/awaited';
+import type { FileRef } from '@emberseal/domain/media/model';
+import {
+  filesWanted,
+  WITH_FILES,
+  type Tier,
+  type WantedFile,
+} from '@emberseal/domain/media/wanted';
+
+import type { Arrival } from '../../db/ScopeCopy';
+import type { Store } from '../../db/Store';
+import type { DeviceFiles } from '../../media/DeviceFiles';
+import { pause } from '../../media/pause';
+
+/** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */
+const ROWS_HELD = 300;
+const BETWEEN_PAGES_MS = 8;
+
+/**
+ * Finds which of a tier's files a site lacks. It reads the stored rows a page at a time, only as
+ * far as the next missing file, and after that looks only at rows as they arrive.
+ */
+export class Survey {
+  readonly missing = new Map<string, WantedFile>();
+  /** Missing files that the store has been asked for lately. */
+  readonly tried = new Set<string>();
+  /** The cursors and missing count that are on disk for the next launch. */
+  noted = '';
+  private readonly nextPage = new Map<Collection, number>();
+  private heard: { collection: Collection; json: string }[] = [];
+  private reading = false;
+  private awaitedChanges = 0;
+
+  /** With `missing`, it carries on from a survey that was finished. */
+  constructor(
+    private readonly store: Store,
+    private readonly files: DeviceFiles,
+    readonly scope: string,
+    readonly tier: Tier,
+    missing?: readonly WantedFile[],
+  ) {
+    if (missing) for (const wanted of missing) this.missing.set(wanted.file.hash, wanted);
+    else for (const collection of WITH_FILES) this.nextPage.set(collection, 0);
+  }
+
+  /** Whether `missing` is the whole of what is lacking. */
+  get finished(): boolean {
+    return !this.reading && this.nextPage.size === 0 && this.heard.length === 0;
+  }
+
+  hear(arrivals: readonly Arrival[]): void {
+    for (const { collection, rows } of arrivals) {
+      if (collection === 'awaited') {
+        this.awaitedChanges += 1;
+        this.tried.clear();
+      }
+      if (!WITH_FILES.includes(collection)) continue;
+      for (const { json } of rows)
+        if (json?.includes('"bytes"')) this.heard.push({ collection, json });
+    }
+    if (this.heard.length <= ROWS_HELD) return;
+    for (const { collection } of this.heard.splice(0)) this.nextPage.set(collection, 0);
+  }
+
+  /** A survey whose `advance` has thrown has skipped rows, and must be thrown away. */
+  async advance(signal: AbortSignal): Promise<void> {
+    this.reading = true;
+    await this.look(this.heard.splice(0).map(({ json }): unknown => JSON.parse(json)));
+    for (const collection of [...this.nextPage.keys()]) {
+      let found = false;
+      while (!found && this.nextPage.has(collection) && !signal.aborted) {
+        found = await this.readPage(collection);
+      }
+    }
+    this.reading = false;
+  }
+
+  private async readPage(collection: Collection): Promise<boolean> {
+    const number = this.nextPage.get(collection) ?? 0;
+    this.nextPage.set(collection, number + 1);
+    if (number > 1) await pause(BETWEEN_PAGES_MS);
+    const rows = await this.store.storedPage(this.scope, collection, number);
+    // Back at page 0, it was started again while this page was being read.
+    if (!rows && this.nextPage.get(collection) !== 0) this.nextPage.delete(collection);
+    return this.look(rows);
+  }
+
+  private async look(rows: unknown): Promise<boolean> {
+    const wanted = filesWanted(rows, this.tier);
+    const held = await Promise.all(wanted.map(({ file }) => this.files.has(this.scope, file)));
+    const lacking = wanted.filter((_, index) => !held[index]);
+    for (const one of lacking) this.missing.set(one.file.hash, one);
+    return lacking.length > 0;
+  }
+}
