@@ -85,6 +85,8 @@ export interface ItemEventDetail {
   givenOn?: string;
   direction?: Move['direction'];
   self?: true;
+  /** The `contentOf` what was approved. */
+  content?: string;
   /** What an approval overlooked. */
   warnings?: string[];
   filesToCome?: number;

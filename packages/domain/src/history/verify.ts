@@ -3,48 +3,15 @@ import { dequal } from 'dequal';
 import { dateText } from '../calendar/dates';
 import type { Template } from '../forms/model';
 import type { Item } from '../items/model';
+import { readCell } from '../merge/cells';
 import { changesFrom } from '../records/answering';
 import { cellLabel } from '../records/cellText';
 import type { ItemRecord } from '../records/model';
-import { currentIn, replay, type ItemState, type RecordState } from './asAt';
-import { differing, itemFacts, recordFacts, type ItemFacts } from './facts';
-import { eventHash } from './hashing';
-import type { ChainHead, HistoryEvent } from './model';
-
-export interface Break {
-  message: string;
-  /** The place in the chain, from 1, where the fault lies in an event. */
-  position?: number;
-}
-
-function linkBreak(event: HistoryEvent, position: number, previous: string): Break | null {
-  const it = `Event ${position}, “${event.title}”,`;
-  if (event.position > position) return { position, message: `Event ${position} is missing.` };
-  if (eventHash(event) !== event.hash || event.position !== position) {
-    const fault = event.previous === previous ? 'has been altered' : 'is out of order or altered';
-    return { position, message: `${it} ${fault}.` };
-  }
-  if (event.previous === previous) return null;
-  return { position, message: `${it} does not follow from the event before it.` };
-}
-
-/** Checks any subject's events, oldest first, against each other and the head on its row. */
-export function chainBreak(events: readonly HistoryEvent[], head?: ChainHead): Break | null {
-  let previous = '';
-  for (const [index, event] of events.entries()) {
-    const broken = linkBreak(event, index + 1, previous);
-    if (broken) return broken;
-    previous = event.hash;
-  }
-  const { length = 0, hash = '' } = head ?? {};
-  const position = Math.min(length, events.length) + 1;
-  if (length > events.length) return { position, message: `Event ${position} is missing.` };
-  if (length < events.length) {
-    return { position, message: `Event ${position} is not part of the history that was kept.` };
-  }
-  if (hash === previous) return null;
-  return { position: length, message: `Event ${length} does not match the stored fingerprint.` };
-}
+import { contentOf } from '../records/rules';
+import { BEFORE_ANY_EVENT, currentIn, stateAfter, type ItemState, type RecordState } from './asAt';
+import { chainBreak, eventName, type Break } from './chain';
+import { detailOf, differing, itemFacts, recordFacts, type ItemFacts } from './facts';
+import type { HistoryEvent } from './model';
 
 const ITEM_PARTS: Record<keyof ItemFacts, string> = {
   number: 'number',
@@ -81,12 +48,17 @@ function firstDifference<Facts extends object>(a: Facts, b: Facts, names: Record
   return key && names[key];
 }
 
+const includes = (whole: object | null | undefined, part: object | undefined) =>
+  !part || dequal(whole, { ...whole, ...part });
+
 export interface Dossier {
   item: Item;
   records: readonly ItemRecord[];
   /** Oldest first. */
   events: readonly HistoryEvent[];
   templates: ReadonlyMap<string, Template>;
+  /** The commands in this device's outbox, whose events have no hash yet. */
+  unsentIds?: ReadonlySet<string>;
 }
 
 function recordFault(told: RecordState, { records, templates }: Dossier): string | undefined {
@@ -112,15 +84,43 @@ function itemFault(state: ItemState, { item }: Dossier): string | undefined {
   const part =
     firstDifference<ItemFacts>(itemFacts(item), state, ITEM_PARTS) ||
     (!dequal(item.recordIds, [...state.records.keys()]) && 'list of records') ||
-    (digest && !dequal(item.current, { ...item.current, ...digest }) && 'entry in lists');
+    (digest && !includes(item.current, digest) && 'entry in lists');
   return part ? `The item’s ${part} is not what its events add up to.` : undefined;
 }
 
-/** Where the server's copy of an item stops agreeing with its history, or null if it never does. */
+/** A later edit or approval would otherwise paper over what was altered before it. */
+function startsFrom(state: ItemState, event: HistoryEvent): boolean {
+  const { item, record, copyOf, content } = detailOf(event);
+  const told = state.records.get(copyOf ?? event.recordId ?? '');
+  if (!includes(state, item?.from)) return false;
+  if (!told) return true;
+  return (
+    includes(told, record?.from) &&
+    (!content || content === contentOf(told)) &&
+    (event.changes ?? []).every((change) => dequal(readCell(told.values, change), change.from))
+  );
+}
+
+/** Where an item stops agreeing with its history, or null if it never does. */
 export function historyBreak(dossier: Dossier): Break | null {
-  const broken = chainBreak(dossier.events, dossier.item.chain);
+  const { item, events, unsentIds } = dossier;
+  const unsent = events.find(({ hash, commandId }) => !hash && unsentIds?.has(commandId));
+  const broken = unsent
+    ? chainBreak(events.slice(0, events.indexOf(unsent)), {
+        length: unsent.position - 1,
+        hash: unsent.previous,
+      })
+    : chainBreak(events, item.chain);
   if (broken) return broken;
-  const state = replay(dossier.events);
+
+  let state = BEFORE_ANY_EVENT;
+  for (const event of events) {
+    if (!startsFrom(state, event)) {
+      const message = `${eventName(event)} found a change that no earlier event accounts for.`;
+      return { position: event.position, message };
+    }
+    state = stateAfter(state, event);
+  }
   const faults = [...state.records.values()].map((told) => recordFault(told, dossier));
   const message = faults.find(Boolean) ?? itemFault(state, dossier);
   return message ? { message } : null;

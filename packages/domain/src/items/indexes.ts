@@ -43,6 +43,8 @@ export const itemIndexes = {
     const { review, state, ...shown } = work;
     return { ...shown, ...review, number: item.number, level: item.level };
   }),
+
+  awaited: defineIndex('awaited', ({ marks }) => (marks.length ? { marks } : null)),
 };
 
 function workTallies(item: Item): string[] {

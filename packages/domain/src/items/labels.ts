@@ -64,3 +64,7 @@ export function itemsWithTypedCode<Entry extends Labelled>(items: readonly Entry
 
 export const labelInUse = (holder: Pick<Item, 'number'>) =>
   `That label is already in use on this site, on ${holder.number}.`;
+
+/** The code on an item's own label, which is never a blank to be given to another item. */
+export const isItemId = (code: string) =>
+  /^[0-9a-f]{8}(-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/.test(code);

@@ -53,7 +53,13 @@ function workName(docs: Documents, item: Item, record: ItemRecord): string {
 
 const DEEDS = { approve: 'approved', back: 'sent back', void: 'made void' };
 
-function approve(docs: Documents, item: Item, record: ItemRecord, move: Move, event: Happening) {
+interface Approval {
+  move: Move;
+  seen: string;
+  event: Happening;
+}
+
+function approve(docs: Documents, item: Item, record: ItemRecord, { move, seen, event }: Approval) {
   const { warnings, missing } = concernsAbout(docs, record);
   const overlooked = concernsText(warnings.length, missing.length);
   if (overlooked && !move.reason) {
@@ -71,6 +77,7 @@ function approve(docs: Documents, item: Item, record: ItemRecord, move: Move, ev
     ...event,
     detail: {
       ...event.detail,
+      content: seen,
       ...self,
       ...(warnings.length > 0 && { warnings }),
       ...(missing.length > 0 && { filesToCome: missing.length }),
@@ -122,7 +129,7 @@ export const stageRecord = defineCommand({
         ? `Moved to ${stage.label}`
         : `${workName(docs, item, record)} ${DEEDS[direction]}`;
     const event = { action: 'record.stage', title, ...note, detail: { direction } };
-    if (direction === 'approve') approve(docs, item, moved, move, event);
+    if (direction === 'approve') approve(docs, item, moved, { move, seen: change.seen, event });
     else saveRecord(docs, item, moved, event);
   },
 });

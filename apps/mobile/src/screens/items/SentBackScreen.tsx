@@ -1,5 +1,66 @@
+import { dateText } from '@emberseal/domain/calendar/dates';
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useSentBack } from '../../application/items/myWork';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
+import { dotted } from '../../components/items/wording';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { Loading } from '../../components/Loading';
+import { Thumbnail } from '../../components/media/Thumbnail';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { useGo } from '../../navigation/useGo';
 
 export function SentBackScreen() {
-  return <Screen title="Sent back" />;
+  const go = useGo();
+  const entries = useSentBack();
+  return (
+    <Screen
+      scroll={false}
+      title="Sent back"
+      subtitle={entries?.length ? `${counted(entries.length, 'record')} to put right` : undefined}
+    >
+      {!entries ? (
+        <Loading />
+      ) : entries.length === 0 ? (
+        <EmptyState
+          icon="undo"
+          title="Nothing has been sent back"
+          message="If a reviewer returns one of your records, it appears here with their reason."
+        />
+      ) : (
+        <List
+          data={entries}
+          separator="medium"
+          keyExtractor={({ recordId }) => recordId}
+          renderItem={({ item: { id: itemId, siteId, recordId, sentBack, ...entry } }) => (
+            <Stack gap="none">
+              <ListRow
+                title={dotted(entry.number, entry.formName)}
+                subtitle={dotted(entry.siteName, entry.location)}
+                leading={
+                  <Thumbnail
+                    scope={siteId}
+                    file={entry.after ?? entry.before}
+                    size={THUMBNAIL_SIZE}
+                    label="Photo"
+                  />
+                }
+                onPress={() => go.to('Record', { siteId, itemId, recordId })}
+              />
+              <Banner
+                tone="waiting"
+                icon="undo"
+                title={dotted(sentBack.by.name, dateText(sentBack.at))}
+                message={sentBack.reason ?? 'No reason was given.'}
+              />
+            </Stack>
+          )}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,9 +1,16 @@
-import { staff, type Routes } from '../../navigation/routeTypes';
+import type { ReviewFilters } from '../../application/review/queue';
+import { flag, staff, type Routes } from '../../navigation/routeTypes';
 
 export type ReviewParams = {
-  Review: undefined;
+  /** `open` is the item whose record is showing. */
+  Review: (ReviewFilters & { open?: string }) | undefined;
 };
 
 export const reviewRoutes: Routes<ReviewParams> = {
-  Review: { path: 'review', allow: staff, screen: () => require('./ReviewScreen').ReviewScreen },
+  Review: {
+    path: 'review',
+    parse: { warnings: flag },
+    allow: staff,
+    screen: () => require('./ReviewScreen').ReviewScreen,
+  },
 };

@@ -1,0 +1,91 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import {
+  FACETS,
+  filterItems,
+  optionsAmong,
+  sortItems,
+  type Facets,
+  type ItemFilters,
+  type Order,
+} from '@emberseal/domain/items/listing';
+import type { Item } from '@emberseal/domain/items/model';
+import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
+import { fold, searcher } from '@emberseal/domain/search/matching';
+import { stageOf } from '@emberseal/domain/workflows/stages';
+
+import { Observable } from '../../db/Observable';
+import { useRows } from '../rows';
+import { useWorkspace } from '../session';
+import { useFollowed } from '../watching';
+
+const byId = <Row extends { id: string }>(rows: readonly Row[] = []) =>
+  new Map<unknown, Row>(rows.map((row) => [row.id, row]));
+
+function useFacets(siteId: string): Facets {
+  const buildingRows = useRows(siteId, 'buildings');
+  const planRows = useRows(siteId, 'plans');
+  const workflowRows = useRows(SHARED, 'workflows');
+  return useMemo(() => {
+    const [buildings, plans, workflows] = [byId(buildingRows), byId(planRows), byId(workflowRows)];
+    return {
+      status: (item) => [statusOf(item), STATUS_NAMES[statusOf(item)]],
+      building: ({ buildingId }) => [buildingId, buildings.get(buildingId)?.name ?? 'Building'],
+      level: ({ pin, level }) => [plans.get(pin?.planId)?.level ?? level],
+      form: ({ current }) => [current?.formId, current?.formName],
+      person: ({ current }) => [current?.by.id, current?.by.name],
+      stage({ current }) {
+        const workflow = current?.state !== 'imported' && workflows.get(current?.workflowId);
+        return current && workflow ? [stageOf(workflow, current.stage)?.label] : [];
+      },
+    };
+  }, [buildingRows, planRows, workflowRows]);
+}
+
+const NOT_SEARCHING = new Observable(undefined);
+
+/** The text of records is read only once someone searches. Until it has loaded, digests serve. */
+function useSearch(siteId: string, items: readonly Item[] | undefined, query: string) {
+  const { view } = useWorkspace().store;
+  const searching = query.trim() !== '';
+  const records = useFollowed(
+    useMemo(() => (searching ? view.index('recordText') : NOT_SEARCHING), [view, searching]),
+  );
+  const search = useMemo(() => {
+    if (!searching || !items) return undefined;
+    const texts = new Map(
+      items.map(({ id, number, labelCode, level, current }) => [
+        id,
+        fold([number, labelCode, level, current?.formName, current?.location].join('\n')),
+      ]),
+    );
+    for (const record of records ?? []) {
+      const text = record.siteId === siteId && texts.get(record.itemId);
+      if (text) texts.set(record.itemId, `${text}\n${record.text}`);
+    }
+    return searcher(items, ({ id }) => texts.get(id) ?? '');
+  }, [searching, items, records, siteId]);
+  return useMemo(() => search?.(query) ?? items, [search, query, items]);
+}
+
+export interface Listing {
+  query: string;
+  filters: ItemFilters;
+  order: Order;
+}
+
+/** A site's items as the Records tab lists them, with the choices for each of its filters. */
+export function useSiteItems(siteId: string, { query, filters, order }: Listing) {
+  const all = useRows(siteId, 'items');
+  const facets = useFacets(siteId);
+  const filtered = useMemo(
+    () => all && sortItems(filterItems(all, filters, facets), order),
+    [all, filters, facets, order],
+  );
+  const choices = useMemo(
+    () => FACETS.map((facet) => ({ facet, options: optionsAmong(all ?? [], facets[facet]) })),
+    [all, facets],
+  );
+  return { all, choices, shown: useSearch(siteId, filtered, useDeferredValue(query)) };
+}

@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+
+import { dateText } from '@emberseal/domain/calendar/dates';
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { digestOf } from '@emberseal/domain/forms/digest';
+import type { Item } from '@emberseal/domain/items/model';
+import { keyAnswers } from '@emberseal/domain/records/keyAnswers';
+import type { ItemRecord } from '@emberseal/domain/records/model';
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useConcerns } from '../../application/items/concerns';
+import { usePlaceText } from '../../application/items/places';
+import { useRow } from '../../application/rows';
+import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Card } from '../Card';
+import { AnswersView } from '../forms/AnswersView';
+import { KeyValue } from '../KeyValue';
+import { Loading } from '../Loading';
+import { PlanExtract } from '../plans/PlanExtract';
+import { Screen } from '../Screen';
+import { ItemActions } from './ItemActions';
+import { PhotoPair } from './PhotoPair';
+import { StageBadge } from './StageBadge';
+import { StageSteps } from './StageSteps';
+import { dotted } from './wording';
+
+export const EXTRACT_HEIGHT = 180;
+
+type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord }>;
+type Props = Subject & Readonly<{ footer?: ReactNode; children?: ReactNode }>;
+
+/** A record at a glance, beside a list: photos, warnings, the answers that matter, and its pin. */
+export function RecordPane({ footer, children, ...subject }: Props) {
+  const { siteId, item, record } = subject;
+  const go = useGo();
+  const wide = useIsWide();
+  const site = useRow(siteId, 'sites', siteId);
+  const template = useRow(SHARED, 'templates', record.templateId);
+  const place = usePlaceText(siteId, item);
+  const [inFull, setInFull] = useState(false);
+  if (!template) return <Loading label="Loading the record" />;
+
+  const { id: itemId, pin } = item;
+  const answers = { siteId, template, values: record.values };
+  const open = () => go.to('Record', { siteId, itemId, recordId: record.id });
+  return (
+    <Screen
+      title={dotted(item.number, wide && template.name)}
+      subtitle={dotted(site?.name, place, digestOf(template, record.values).location)}
+      trailing={wide && <StageBadge record={record} />}
+      actions={
+        <ItemActions
+          {...subject}
+          more={[{ label: 'Open record', icon: 'open-in-app', onPress: open }]}
+        />
+      }
+      footer={footer}
+    >
+      {!wide && <StageSteps workflowId={record.workflowId} stage={record.stage} />}
+      {children}
+      <PhotoPair {...answers} />
+      <Concerns {...subject} />
+      <Card gap="small">
+        {keyAnswers(template, record.values).map(({ label, text, failing }, index) => (
+          <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
+        ))}
+        <KeyValue
+          label="Recorded by"
+          value={`${record.createdBy.name}, ${dateText(record.createdAt)}`}
+        />
+      </Card>
+      {pin && (
+        <PlanExtract
+          {...{ siteId, pin, itemId }}
+          height={EXTRACT_HEIGHT}
+          onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="text"
+          label={inFull ? 'Hide answers' : 'All answers'}
+          icon={inFull ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setInFull(!inFull)}
+        />
+      </ButtonRow>
+      {inFull && <AnswersView {...answers} />}
+    </Screen>
+  );
+}
+
+function Concerns({ siteId, record }: Subject) {
+  const { warnings, filesToCome } = useConcerns(siteId, record);
+  return (
+    <>
+      {warnings.length > 0 && <Banner tone="waiting" message={warnings.join(' ')} />}
+      {filesToCome > 0 && !record.final && (
+        <Banner
+          tone="neutral"
+          icon="cloud-upload-outline"
+          message={`${counted(filesToCome, 'file')} still to come from the device that took ${filesToCome === 1 ? 'it' : 'them'}.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,179 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ItemFilters, Order } from '@emberseal/domain/items/listing';
+import type { Item } from '@emberseal/domain/items/model';
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useCan, useCommands } from '../../application/commands';
+import { useItemsToDownload } from '../../application/items/downloads';
+import { usePlanToPinOn } from '../../application/items/places';
+import { useSiteItems } from '../../application/items/siteItems';
+import { Banner } from '../../components/Banner';
+import { Button, type Action } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton, floatingClearance } from '../../components/FloatingButton';
+import { ItemRow } from '../../components/items/ItemRow';
+import { List } from '../../components/List';
+import { Loading } from '../../components/Loading';
+import { Row } from '../../components/Row';
+import { SearchBox } from '../../components/SearchBox';
+import { SplitView } from '../../components/SplitView';
+import { Stack } from '../../components/Stack';
+import { FootClearance } from '../../components/useListLayout';
+import { useGo } from '../../navigation/useGo';
+import { space } from '../../theme/scale';
+import { useGutter, useIsWide } from '../../theme/useIsWide';
+import { deletedRecordId, DeletedRow } from './records/DeletedRow';
+import { ItemPane } from './records/ItemPane';
+import { RecordFilters } from './records/RecordFilters';
+import { SortButton } from './records/SortButton';
+
+type Props = Readonly<{ siteId: string }>;
+
+function useRecordsTab(siteId: string) {
+  const go = useGo();
+  const wide = useIsWide();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<ItemFilters>({});
+  const [order, setOrder] = useState<Order>('newest');
+  const [openId, setOpenId] = useState<string>();
+  const { all, shown, choices } = useSiteItems(siteId, { query, filters, order });
+  const mayRestore = useCan('record.restore', siteId);
+  const { deleted } = filters;
+
+  const counts = useMemo(
+    () => ({
+      unpinned: all?.filter((item) => !item.pin && !item.deleted).length ?? 0,
+      deleted: (mayRestore && all?.filter((item) => item.deletedIds).length) || 0,
+    }),
+    [all, mayRestore],
+  );
+  const open = useCallback(
+    (item: Item) => {
+      const recordId = deleted ? deletedRecordId(item) : undefined;
+      if (wide) setOpenId(item.id);
+      else go.to('Record', { siteId, itemId: item.id, recordId });
+    },
+    [wide, go, siteId, deleted],
+  );
+
+  return {
+    all,
+    shown,
+    open,
+    opened: wide ? (shown?.find(({ id }) => id === openId) ?? shown?.[0]) : undefined,
+    search: { value: query, onChangeText: setQuery },
+    sorting: { order, onChange: setOrder },
+    filtering: {
+      filters,
+      choices,
+      counts,
+      onChange: (changed: ItemFilters) => setFilters({ ...filters, ...changed }),
+    },
+    clear() {
+      setQuery('');
+      setFilters({});
+    },
+  };
+}
+
+/** A site's ongoing and historic work in one list. */
+export function RecordsTab({ siteId }: Props) {
+  const go = useGo();
+  const wide = useIsWide();
+  const gutter = useGutter();
+  const { newId } = useCommands();
+  const { all, shown, open, opened, search, sorting, filtering, clear } = useRecordsTab(siteId);
+  const newRecord: Action | false = useCan('record.create', siteId) && {
+    label: 'New record',
+    icon: 'plus',
+    onPress: () =>
+      go.to('NewRecord', { siteId, itemId: newId(), buildingId: filtering.filters.building }),
+  };
+  if (!all || !shown) return <Loading />;
+  if (all.length === 0) return <NoRecords siteId={siteId} action={newRecord} />;
+
+  const { deleted } = filtering.filters;
+  const EachRow = deleted ? DeletedRow : ItemRow;
+  const list = (
+    <FootClearance value={newRecord && !wide ? floatingClearance : 0}>
+      <Stack gap="tiny" style={[styles.toolbar, { paddingHorizontal: gutter }]}>
+        <Row>
+          <View style={styles.search}>
+            <SearchBox label="Search records" {...search} />
+          </View>
+          <SortButton {...sorting} />
+          {wide && newRecord && <Button {...newRecord} />}
+        </Row>
+        <RecordFilters {...filtering} />
+      </Stack>
+      <List
+        data={shown}
+        separator="line"
+        keyExtractor={({ id }) => id}
+        extraData={opened}
+        header={deleted ? null : <Unpinned siteId={siteId} count={filtering.counts.unpinned} />}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title="No records match"
+            action={{ label: 'Clear search and filters', onPress: clear }}
+          />
+        }
+        renderItem={({ item }) => (
+          <EachRow siteId={siteId} item={item} selected={item === opened} onPress={open} />
+        )}
+      />
+      {!wide && newRecord && <FloatingButton {...newRecord} />}
+    </FootClearance>
+  );
+  const recordId = opened && deleted ? deletedRecordId(opened) : undefined;
+  return (
+    <SplitView
+      list={list}
+      detail={
+        opened && <ItemPane key={opened.id} siteId={siteId} item={opened} recordId={recordId} />
+      }
+    />
+  );
+}
+
+function Unpinned({ siteId, count }: Props & Readonly<{ count: number }>) {
+  const go = useGo();
+  const planId = usePlanToPinOn(siteId);
+  if (!useCan('item.place', siteId) || !planId || count === 0) return null;
+  return (
+    <View style={styles.toolbar}>
+      <Banner
+        icon="map-marker-question-outline"
+        message={`${counted(count, 'item has', 'items have')} no pin yet.`}
+        action={{
+          label: 'Place on plan',
+          onPress: () => go.to('Plan', { siteId, planId, placeUnpinned: true }),
+        }}
+      />
+    </View>
+  );
+}
+
+function NoRecords({ siteId, action }: Props & Readonly<{ action: Action | false }>) {
+  const downloading = useItemsToDownload(siteId);
+  return (
+    <EmptyState
+      icon={downloading ? 'cloud-download-outline' : 'clipboard-text-outline'}
+      title={downloading ? 'Records are still to download' : 'No records yet'}
+      message={
+        action
+          ? 'Press and hold on a plan to record a seal there, or start a record now and pin it later.'
+          : 'Seals, doors and dampers appear here as they are recorded.'
+      }
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingBottom: space.small },
+  search: { flex: 1 },
+});

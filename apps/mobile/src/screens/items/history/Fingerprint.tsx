@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme/scale';
+
+/** For comparing by eye with the one that a report printed. An unsent event has none yet. */
+export function Fingerprint({ label, hash }: Readonly<{ label: string; hash: string }>) {
+  if (!hash) return null;
+  return (
+    <Stack gap="none" style={styles.foot}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text selectable variant="small" tone="muted" tabular>
+        {hash.replace(/.{8}(?!$)/g, '$& ')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { paddingTop: space.large } });

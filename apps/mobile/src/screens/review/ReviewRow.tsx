@@ -1,0 +1,76 @@
+import { dequal } from 'dequal';
+import { memo } from 'react';
+
+import { shortDateText } from '@emberseal/domain/calendar/dates';
+import { counted } from '@emberseal/domain/text/counting';
+
+import type { Waiting } from '../../application/review/queue';
+import { Badge } from '../../components/Badge';
+import { Checkbox } from '../../components/Checkbox';
+import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
+import { digestLine } from '../../components/items/wording';
+import { ListRow } from '../../components/ListRow';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useIsWide } from '../../theme/useIsWide';
+
+type Props = Readonly<{
+  entry: Waiting;
+  open: boolean;
+  ticked: boolean;
+  onOpen: (entry: Waiting) => void;
+  onTick: (entry: Waiting) => void;
+}>;
+
+export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, onTick }: Props) {
+  const wide = useIsWide();
+  const photo = { scope: entry.siteId, size: THUMBNAIL_SIZE };
+  const standing = <Standing entry={entry} />;
+  return (
+    <ListRow
+      title={entry.number}
+      subtitle={digestLine(entry)}
+      selected={open}
+      chevron={false}
+      onPress={() => onOpen(entry)}
+      before={
+        <Checkbox
+          bare
+          label={`Select ${entry.number}`}
+          checked={ticked}
+          onChange={() => onTick(entry)}
+        />
+      }
+      leading={
+        <Row gap={wide ? 'medium' : 'tiny'}>
+          <Thumbnail {...photo} file={entry.before} label="Before" />
+          <Thumbnail {...photo} file={entry.after} label="After" />
+        </Row>
+      }
+      trailing={wide && standing}
+    >
+      {!wide && <Row wrap>{standing}</Row>}
+    </ListRow>
+  );
+}, dequal);
+
+function Standing({ entry: { warnings, filesToCome, failing, at } }: Pick<Props, 'entry'>) {
+  return (
+    <>
+      {warnings > 0 && (
+        <Badge tone="waiting" icon="alert-outline" label={counted(warnings, 'warning')} />
+      )}
+      {filesToCome > 0 && (
+        <Badge icon="cloud-upload-outline" label={`${counted(filesToCome, 'file')} to come`} />
+      )}
+      {failing && <Badge tone="bad" icon="exclamation-thick" label="Failing" />}
+      {warnings + filesToCome === 0 && !failing && (
+        <Badge tone="good" icon="check-bold" label="Complete" />
+      )}
+      <Text variant="small" tone="muted" tabular>
+        {shortDateText(at)}
+      </Text>
+    </>
+  );
+}

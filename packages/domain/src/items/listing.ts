@@ -1,0 +1,77 @@
+import dayjs from 'dayjs';
+
+import { fold } from '../search/matching';
+import type { Item } from './model';
+import { STATUSES, statusOf } from './status';
+
+export interface ItemFilters {
+  building?: string;
+  level?: string;
+  form?: string;
+  stage?: string;
+  status?: string;
+  person?: string;
+  /** Calendar days, both included, on which the current record was last changed. */
+  from?: string;
+  until?: string;
+  deleted?: boolean;
+  unpinned?: boolean;
+}
+
+export const FACETS = ['status', 'building', 'level', 'form', 'stage', 'person'] as const;
+export type Facet = (typeof FACETS)[number];
+
+/** How to read each facet of an item: the value to filter by, and its name. */
+export type Facets = Record<Facet, (item: Item) => [value?: string | null, label?: string]>;
+
+const changedAt = (item: Item) => item.current?.at ?? item.createdAt;
+
+export function filterItems(items: readonly Item[], filters: ItemFilters, facets: Facets): Item[] {
+  const chosen = FACETS.filter((facet) => filters[facet] !== undefined);
+  const earliest = filters.from ? dayjs(filters.from).valueOf() : 0;
+  const latest = filters.until ? dayjs(filters.until).endOf('day').valueOf() : Infinity;
+  return items.filter(
+    (item) =>
+      (filters.deleted ? item.deletedIds : !item.deleted) &&
+      !(filters.unpinned && item.pin) &&
+      changedAt(item) >= earliest &&
+      changedAt(item) <= latest &&
+      chosen.every((facet) => facets[facet](item)[0] === filters[facet]),
+  );
+}
+
+/** Sorts "Level 2" before "Level 10", without a collator, which is slow on phones. */
+const naturalKey = (text: string) =>
+  fold(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+function sortedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | number): Row[] {
+  return rows
+    .map((row) => ({ row, key: keyOf(row) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ row }) => row);
+}
+
+/** The values of a facet that some row has, in the order of their names. */
+export function optionsAmong<Row>(
+  rows: readonly Row[],
+  read: (row: Row) => ReturnType<Facets[Facet]>,
+) {
+  const labels = new Map<string, string>();
+  for (const row of rows) {
+    const [value, label] = read(row);
+    if (value) labels.set(value, label ?? value);
+  }
+  const options = [...labels].map(([value, label]) => ({ value, label }));
+  return sortedBy(options, ({ label }) => naturalKey(label));
+}
+
+const ORDERS = {
+  newest: (item: Item) => -changedAt(item),
+  oldest: changedAt,
+  number: (item: Item) => naturalKey(item.number),
+  location: (item: Item) => naturalKey(`${item.level}\n${item.current?.location ?? ''}`),
+  status: (item: Item) => STATUSES.indexOf(statusOf(item)),
+};
+export type Order = keyof typeof ORDERS;
+
+export const sortItems = (items: readonly Item[], order: Order) => sortedBy(items, ORDERS[order]);
