@@ -1,5 +1,34 @@
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useMyDrafts } from '../../application/record/myDrafts';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
+import { DraftCard } from './DraftCard';
 
 export function MyDraftsScreen() {
-  return <Screen title="My drafts" />;
+  const drafts = useMyDrafts();
+  const none = (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title="No drafts"
+      message="Records that you start and do not submit wait here, with what each still needs."
+    />
+  );
+  return (
+    <Screen
+      title="My drafts"
+      subtitle={drafts?.length ? `${counted(drafts.length, 'record')} to finish` : undefined}
+      scroll={false}
+    >
+      <List
+        data={drafts ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DraftCard draft={item} />}
+        separator="medium"
+        empty={drafts ? none : <Loading />}
+      />
+    </Screen>
+  );
 }

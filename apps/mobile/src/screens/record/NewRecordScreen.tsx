@@ -1,5 +1,29 @@
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { BesidePlan } from './BesidePlan';
+import { RecordPane } from './RecordPane';
 
-export function NewRecordScreen() {
-  return <Screen title="New record" />;
+export function NewRecordScreen({ route }: ScreenProps<'NewRecord'>) {
+  const { planId, x, y, buildingId = null, labelCode = null, ...request } = route.params;
+  const { siteId, itemId, inspectionId } = request;
+  const go = useGo();
+  const pin = planId && x !== undefined && y !== undefined ? { planId, x, y } : null;
+
+  function leave() {
+    if (inspectionId) go.backTo('Inspection', { siteId, inspectionId, itemId, recorded: true });
+    else if (planId) go.backTo('Plan', { siteId, planId, savedItemId: itemId });
+    else go.back();
+  }
+
+  return (
+    <BesidePlan {...{ siteId, itemId, pin }}>
+      <RecordPane
+        {...request}
+        intent="new"
+        place={{ pin, buildingId, labelCode, level: '' }}
+        onClose={go.back}
+        onSaved={leave}
+      />
+    </BesidePlan>
+  );
 }

@@ -22,6 +22,7 @@ export type RecordParams = {
     sameAs?: string;
     inspectionId?: string;
     labelCode?: string;
+    field?: string;
   };
   MyDrafts: undefined;
 };

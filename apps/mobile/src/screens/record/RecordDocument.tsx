@@ -1,0 +1,154 @@
+import { dateTimeText } from '@emberseal/domain/calendar/dates';
+import { SHARED } from '@emberseal/domain/commands/collections';
+import type { Template } from '@emberseal/domain/forms/model';
+import { issueWording } from '@emberseal/domain/forms/outcome';
+import type { Item } from '@emberseal/domain/items/model';
+import { statusOf } from '@emberseal/domain/items/status';
+import type { ItemRecord } from '@emberseal/domain/records/model';
+
+import { useCan } from '../../application/commands';
+import { useConcerns } from '../../application/items/concerns';
+import { usePlaceText } from '../../application/items/places';
+import { isEditable } from '../../application/record/openRecord';
+import { useRow } from '../../application/rows';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { AnswersView } from '../../components/forms/AnswersView';
+import { ItemActions } from '../../components/items/ItemActions';
+import { StageHeader } from '../../components/items/StageHeader';
+import { StatusBadge } from '../../components/items/StatusBadge';
+import { TransitionButtons } from '../../components/items/TransitionButtons';
+import { Loading } from '../../components/Loading';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { UnsentBadge } from '../../components/SyncBadge';
+import { Text } from '../../components/Text';
+import { useGo } from '../../navigation/useGo';
+import { ItemDetails } from './ItemDetails';
+
+type Props = Readonly<{
+  siteId: string;
+  itemId: string;
+  recordId?: string;
+  onEdit: () => void;
+  onClose: () => void;
+}>;
+
+export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClose }: Props) {
+  const item = useRow(siteId, 'items', itemId);
+  const recordId = wanted && item?.recordIds.includes(wanted) ? wanted : item?.current?.recordId;
+  const record = useRow(siteId, 'records', recordId);
+  const template = useRow(SHARED, 'templates', record?.templateId);
+  const place = usePlaceText(siteId, item);
+  const mayWrite = useCan('record.edit', siteId);
+
+  if (!item || record === undefined || (recordId && !template)) {
+    return (
+      <Screen title={item?.number ?? 'Record'} onBack={onClose}>
+        {[item, record, template].includes(undefined) ? <Loading /> : <NotHere />}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={item.number}
+      subtitle={[template?.name, place].filter(Boolean).join(' · ')}
+      trailing={<UnsentBadge scope={siteId} collection="items" id={itemId} />}
+      actions={<ItemActions {...{ siteId, item, record }} />}
+      onBack={onClose}
+      footer={
+        mayWrite &&
+        record &&
+        isEditable(record) && (
+          <>
+            <Button
+              variant="outlined"
+              icon="pencil-outline"
+              label="Edit answers"
+              onPress={onEdit}
+            />
+            <TransitionButtons {...{ siteId, item, record }} />
+          </>
+        )
+      }
+    >
+      {record && template ? (
+        <Chapter {...{ siteId, item, record, template }} />
+      ) : (
+        <NoRecord {...{ siteId, item }} />
+      )}
+      <ItemDetails {...{ siteId, item, recordId }} />
+    </Screen>
+  );
+}
+
+type ChapterProps = Readonly<{
+  siteId: string;
+  item: Item;
+  record: ItemRecord;
+  template: Template;
+}>;
+
+function Chapter({ siteId, item, record, template }: ChapterProps) {
+  const go = useGo();
+  const { warnings } = useConcerns(siteId, record);
+  const current = item.current?.recordId === record.id;
+  const mayRaise =
+    useCan('issue.raise', siteId) && current && !item.deleted && item.openIssueIds.length === 0;
+  const failing = issueWording(template, record.values);
+  return (
+    <>
+      <StageHeader {...{ siteId, item, record }} />
+      <Row wrap>
+        {current && <StatusBadge status={statusOf(item)} deleted={item.deleted} />}
+        <Text grow variant="small" tone="muted">
+          {record.createdBy.name}, {dateTimeText(record.createdAt)}
+        </Text>
+      </Row>
+      {failing && (
+        <Banner
+          tone="bad"
+          title="Failing answers"
+          message={failing.description}
+          action={
+            mayRaise && {
+              label: 'Raise issue',
+              onPress: () => go.to('NewIssue', { siteId, itemId: item.id, ...failing }),
+            }
+          }
+        />
+      )}
+      {warnings.length > 0 && (
+        <Banner tone="waiting" title="Tested system" message={warnings.join(' ')} />
+      )}
+      <AnswersView {...{ siteId, template }} values={record.values} />
+      <Text variant="small" tone="muted">
+        Recorded on version {template.version} of {template.name}
+      </Text>
+    </>
+  );
+}
+
+function NoRecord({ siteId, item }: Pick<ChapterProps, 'siteId' | 'item'>) {
+  const go = useGo();
+  const start = () => go.to('Record', { siteId, itemId: item.id, followUp: 'work' });
+  return (
+    <Banner
+      tone="neutral"
+      icon="clipboard-text-outline"
+      message="No work has been recorded on this item yet."
+      action={useCan('record.followUp', siteId) && { label: 'Record work', onPress: start }}
+    />
+  );
+}
+
+function NotHere() {
+  return (
+    <EmptyState
+      icon="cloud-search-outline"
+      title="This record is not on this device"
+      message="If you have access to its site, it downloads by itself when you have signal."
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { useFormLibrary } from '../../application/forms/library';
+import type { Editing } from '../../application/record/Editing';
+import { useRow } from '../../application/rows';
+import { useWatched } from '../../application/watching';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FormView } from '../../components/forms/FormView';
+import { useAnswers } from '../../components/forms/useAnswers';
+import { StatusBadge } from '../../components/items/StatusBadge';
+import { Screen } from '../../components/Screen';
+import { CopyBanner } from './CopyBanner';
+import { EditorActions } from './EditorActions';
+import { EditorHeading } from './EditorHeading';
+import { ItemDetails } from './ItemDetails';
+import { useEndings, type EndingProps } from './useEndings';
+
+type Props = EndingProps & Readonly<{ field?: string; onClose: () => void }>;
+
+function useOnScreen(editing: Editing, onSuperseded: () => void) {
+  useEffect(() => editing.enter(), [editing]);
+  useFocusEffect(
+    useCallback(() => {
+      if (editing.superseded) onSuperseded();
+    }, [editing, onSuperseded]),
+  );
+}
+
+export function RecordEditor({
+  onSuperseded,
+  ...props
+}: Props & Readonly<{ onSuperseded: () => void }>) {
+  const { editing, field = editing.began.path } = props;
+  const { layout } = useWatched(editing.look);
+  useOnScreen(editing, onSuperseded);
+  const [firstLayout] = useState(layout);
+  return <RecordForm key={layout} {...props} field={layout === firstLayout ? field : undefined} />;
+}
+
+function RecordForm({ field, onClose, ...props }: Props) {
+  const { editing } = props;
+  const { id: itemId, siteId, kind, recordId } = editing.began;
+  const { template, number, touched, copied, earlier } = useWatched(editing.look);
+  const item = useRow(siteId, 'items', kind === 'edit' ? itemId : null);
+  const record = useRow(siteId, 'records', kind === 'edit' ? recordId : null);
+  const library = useFormLibrary();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { save, discard } = useEndings(props);
+  const [initialValues] = useState(() => editing.values);
+  const answers = useAnswers({
+    form: template,
+    initialValues,
+    startAt: field,
+    onChange: editing.type,
+    onSubmit: () => save(true),
+  });
+
+  const { show } = answers;
+  useLayoutEffect(() => {
+    if (record) show(editing.follow(record));
+  }, [editing, record, show]);
+
+  return (
+    <Screen
+      title={number ?? 'New record'}
+      subtitle={touched ? `${template.name} · kept on this device` : template.name}
+      trailing={kind !== 'edit' && <StatusBadge status="draft" />}
+      actions={<EditorActions {...{ editing, item, record }} onDiscard={discard} />}
+      onBack={onClose}
+      scrollRef={scrollRef}
+      footer={
+        <ButtonRow>
+          {editing.wasSubmitted ? (
+            <Button variant="outlined" label="Cancel" onPress={discard} />
+          ) : (
+            <Button variant="outlined" label="Save draft" onPress={() => save(false)} />
+          )}
+          <Button
+            label={editing.wasSubmitted ? 'Save changes' : 'Submit'}
+            onPress={answers.submit}
+          />
+        </ButtonRow>
+      }
+    >
+      <EditorHeading {...{ editing, item, record }} />
+      <CopyBanner editing={editing} values={answers.values} />
+      <FormView
+        {...{ answers, library, scrollRef, earlier }}
+        scope={siteId}
+        slot={itemId}
+        copied={copied?.values}
+      />
+      {item && record && <ItemDetails {...{ siteId, item }} recordId={record.id} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+
+import { useTypingShelf } from '../../application/record/myDrafts';
+import { draftPlace } from './draftPlace';
+
+/** Reopens the form that was on screen when the app was killed, unless a link leads elsewhere. */
+export function ResumeTyping() {
+  const navigation = use(NavigationContainerRefContext);
+  const shelf = useTypingShelf();
+  useEffect(() => {
+    const open = shelf.get().filter((typing) => typing.open);
+    const [latest] = open.sort((a, b) => (b.touchedAt ?? 0) - (a.touchedAt ?? 0));
+    if (!latest || navigation?.getCurrentRoute()?.name !== 'Portfolio') return;
+    const [name, params] = draftPlace(latest);
+    navigation.dispatch(CommonActions.navigate(name, params));
+  }, [navigation, shelf]);
+  return null;
+}
