@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import { cachedFile } from '../../apps/mobile/src/media/diskFile';
-import type { LocalFile } from '../../apps/mobile/src/media/LocalFile';
-import type { TransferOptions } from '../../apps/mobile/src/media/MediaStore';
+import { cachedFile } from '@emberseal/mobile/src/media/diskFile';
+import type { LocalFile } from '@emberseal/mobile/src/media/LocalFile';
+import type { TransferOptions } from '@emberseal/mobile/src/media/MediaStore';
 
 export type Call = TransferOptions & { url: string; headers: Record<string, string> };
 

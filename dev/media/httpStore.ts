@@ -1,4 +1,4 @@
-import type { MediaStore } from '../../apps/mobile/src/media/MediaStore';
+import type { MediaStore } from '@emberseal/mobile/src/media/MediaStore';
 import type { Http } from './http';
 
 export interface StoreAddress {

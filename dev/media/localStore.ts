@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
-import { diskFile, erase, writeWhole } from '../../apps/mobile/src/media/diskFile';
-import type { MediaStore } from '../../apps/mobile/src/media/MediaStore';
+import { diskFile, erase, writeWhole } from '@emberseal/mobile/src/media/diskFile';
+import type { MediaStore } from '@emberseal/mobile/src/media/MediaStore';
 
 const placeOf = (key: string) => new File(Paths.document, 'media-store', ...key.split('/'));
 

@@ -1,8 +1,8 @@
 import { contentHash, readableBytes } from '@emberseal/domain/media/contentHash';
 import { fileKey, type FileRef, type FileType } from '@emberseal/domain/media/model';
 
-import { BlobFile, blobOf } from '../../apps/mobile/src/media/BlobFile';
-import type { MediaStore } from '../../apps/mobile/src/media/MediaStore';
+import { BlobFile, blobOf } from '@emberseal/mobile/src/media/BlobFile';
+import type { MediaStore } from '@emberseal/mobile/src/media/MediaStore';
 import type { Http } from './http';
 import { http } from './http.web';
 import { httpStore, type StoreAddress } from './httpStore';

@@ -1,8 +1,8 @@
 import { readableBytes } from '@emberseal/domain/media/contentHash';
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import type { DeviceFiles } from '../../../apps/mobile/src/media/DeviceFiles';
-import type { LocalFile } from '../../../apps/mobile/src/media/LocalFile';
+import type { DeviceFiles } from '@emberseal/mobile/src/media/DeviceFiles';
+import type { LocalFile } from '@emberseal/mobile/src/media/LocalFile';
 import { sha256 } from '../../../dev/media/sha256';
 
 export const memoryFile = (bytes: Uint8Array, uri = 'memory:file'): LocalFile => ({

@@ -1,5 +1,5 @@
-import type { LocalFile } from '../../../apps/mobile/src/media/LocalFile';
-import type { MediaStore, TransferOptions } from '../../../apps/mobile/src/media/MediaStore';
+import type { LocalFile } from '@emberseal/mobile/src/media/LocalFile';
+import type { MediaStore, TransferOptions } from '@emberseal/mobile/src/media/MediaStore';
 import { memoryFile } from './MemoryFiles';
 
 /** Hand one to several devices, and they see each other's files. */

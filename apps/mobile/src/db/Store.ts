@@ -1,16 +1,22 @@
 import { Mutex } from 'async-mutex';
 
-import { SHARED, type Address, type Collection } from '@emberseal/domain/commands/collections';
+import {
+  SHARED,
+  type Address,
+  type Collection,
+  type Row,
+} from '@emberseal/domain/commands/collections';
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Sender } from '@emberseal/domain/commands/execute';
-import type { Delivery, Head, SyncReply } from '@emberseal/domain/sync/wire';
+import type { Cursor, Delivery, Head, SyncReply } from '@emberseal/domain/sync/wire';
 
 import { Copy } from './Copy';
 import { Disk } from './Disk';
 import type { OpenStorage } from './KeyValues';
-import type { Watchable } from './Observable';
+import { Observable, type Watchable } from './Observable';
 import { isDue, Outbox, type Queued } from './Outbox';
 import { Overlay } from './Overlay';
+import { pageKey, readParts, type Slot } from './pages';
 import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
 import { gapsIn, type Gap } from './summaries';
 import { Damaged } from './Table';
@@ -42,12 +48,16 @@ function arrivalsOf(held: ScopeCopy, deliveries: readonly Delivery[]): Arrival[]
 export class Store {
   readonly view: View;
   readonly outbox: Watchable<readonly Queued[]>;
+  /** The rows that were last stored from the server. */
+  readonly arrived = new Observable<{ scope: string; arrivals: readonly Arrival[] } | null>(null);
   private readonly queue: Outbox;
   private readonly turn = new Mutex();
 
   private constructor(
     readonly work: Work,
     private readonly copy: Copy,
+    /** What is written here under a scope's prefix is wiped with that scope. */
+    readonly copyDisk: Disk,
     private readonly sender: () => Sender,
   ) {
     this.queue = new Outbox(work);
@@ -62,8 +72,9 @@ export class Store {
   static async open(openStorage: OpenStorage, sender: () => Sender): Promise<Store> {
     const disk = (part: 'work' | 'copy') =>
       new Disk(openStorage(storageName(sender().access.id, part)));
-    const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(disk('copy'))]);
-    const store = new Store(work, copy, sender);
+    const copyDisk = disk('copy');
+    const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(copyDisk)]);
+    const store = new Store(work, copy, copyDisk, sender);
     for (const scope of new Set(store.outbox.get().map(({ command }) => command.scope))) {
       await store.inTurn(URGENT, () => store.replay(scope));
     }
@@ -114,7 +125,7 @@ export class Store {
           const settled = [...new Set([...held.cover.settled, ...applied])].filter(
             (id) => scopeOf(id) === scope,
           );
-          changed.set(scope, await held.receive(arrivalsOf(held, deliveries), settled));
+          changed.set(scope, await this.take(held, arrivalsOf(held, deliveries), settled));
         }
         await this.queue.settle(outcomes);
       } finally {
@@ -128,7 +139,7 @@ export class Store {
     return this.inTurn(BACKGROUND, async () => {
       const held = this.copy.scopes.get(scope);
       if (held?.contents(gap.collection).cursor !== gap.cursor) return;
-      await this.replay(scope, await held.receive([arrival]));
+      await this.replay(scope, await this.take(held, [arrival]));
     });
   }
 
@@ -155,6 +166,19 @@ export class Store {
   gaps(scope: string): Gap[] {
     const held = this.copy.scopes.get(scope);
     return held ? gapsIn(held.cover, this.sender().access.role) : [];
+  }
+
+  cursor(scope: string, collection: Collection): Cursor | undefined {
+    return this.copy.scopes.get(scope)?.contents(collection).cursor;
+  }
+
+  /** For background work: it neither waits its turn nor stays in memory. Null past the last page. */
+  async storedPage(scope: string, collection: Collection, page: number): Promise<Row[] | null> {
+    if (page >= (this.copy.scopes.get(scope)?.contents(collection).pages ?? 0)) return null;
+    const [part] = await readParts<Slot[]>(this.copyDisk, [
+      pageKey(scope, collection, 'rows', page),
+    ]);
+    return part?.value.flatMap((slot) => slot[2] ?? []) ?? [];
   }
 
   /** Wipes what was downloaded for a scope. Its unsent commands stay. */
@@ -188,6 +212,12 @@ export class Store {
       this.copy.close();
       await this.work.close();
     }, URGENT);
+  }
+
+  private async take(held: ScopeCopy, arrivals: Arrival[], settled?: string[]): Promise<Address[]> {
+    const changed = await held.receive(arrivals, settled);
+    this.arrived.set({ scope: held.scope, arrivals });
+    return changed;
   }
 
   private blankOverlay(scope: string): Overlay {

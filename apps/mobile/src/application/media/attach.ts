@@ -12,6 +12,7 @@ import { COPIES, sizeWithin } from '@emberseal/domain/media/pictures';
 import { checkFile } from '../../media/checkFile';
 import { openFootage, openPicture } from '../../media/decoding';
 import type { PickedFile } from '../../media/LocalFile';
+import type { Renderer } from '../../media/pdf/Renderer';
 import type { Picture } from '../../media/Picture';
 import type { Workspace } from '../session';
 import { storeCopy } from './storeCopy';
@@ -23,9 +24,6 @@ export interface Destination {
   kind: AttachmentKind;
   label: string;
 }
-
-/** Rejects, with the cause in words, unless the PDF opens. */
-export type CheckPdf = (picked: PickedFile) => Promise<unknown>;
 
 /** A camera that is told to stop at the limit runs a few frames over it. */
 const GRACE_SECONDS = 1;
@@ -73,10 +71,14 @@ export async function hold({ workspace, scope, label }: Destination, attachment:
 }
 
 /** Checks a file and stores it with its copies. What it throws names the cause. */
-export async function attach(to: Destination, picked: PickedFile, checkPdf: CheckPdf) {
+export async function attach(
+  to: Destination,
+  picked: PickedFile,
+  pdfs: Pick<Renderer, 'countPages'>,
+) {
   const { account, services, transfers } = to.workspace;
   const type = await checkFile(picked, to.kind);
-  if (type === 'application/pdf') await checkPdf(picked);
+  if (type === 'application/pdf') await pdfs.countPages({ ...picked, type });
   const preview = await previewOf(to, picked, type);
   const { id, name } = account.access.get();
   return hold(to, {

@@ -7,10 +7,10 @@ import { counted } from '@emberseal/domain/text/counting';
 import { leftInCamera, openAlbum } from '../../media/camera';
 import type { PickedFile } from '../../media/LocalFile';
 import { pickFiles } from '../../media/pickFiles';
+import { useRenderer } from '../plans/useRenderer';
 import { useWorkspace } from '../session';
 import { useShelf } from '../shelves';
 import { attach } from './attach';
-import { usePdfCheck } from './usePdfCheck';
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/*'];
 const NOTE = 'camera';
@@ -30,7 +30,7 @@ interface Options {
 export function useAttaching({ slot, room, onAdded, onRefused, ...field }: Options) {
   const workspace = useWorkspace();
   const notes = useShelf<{ id: string; slot: string }>('capture');
-  const { checkPdf, host } = usePdfCheck();
+  const { renderer, host } = useRenderer();
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const cancelled = useRef(false);
 
@@ -44,7 +44,7 @@ export function useAttaching({ slot, room, onAdded, onRefused, ...field }: Optio
     for (const [done, one] of fitting.entries()) {
       if (cancelled.current) break;
       setProgress({ done, total: fitting.length });
-      await attach({ workspace, ...field }, one, checkPdf).then(
+      await attach({ workspace, ...field }, one, renderer).then(
         (attachment) => added.push(attachment),
         (problem) => problems.push(problem),
       );

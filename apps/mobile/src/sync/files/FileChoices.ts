@@ -1,5 +1,6 @@
 import { levelOn } from '@emberseal/domain/access/permissions';
 import { SHARED } from '@emberseal/domain/commands/collections';
+import type { Tier } from '@emberseal/domain/media/wanted';
 
 import type { Shelf } from '../../db/Shelf';
 import type { Workspace } from '../Workspace';
@@ -32,6 +33,10 @@ export class FileChoices {
     return (
       this.shelf.find(keepId(scope))?.on ?? (services.platform !== 'web' && worksHere === 'write')
     );
+  }
+
+  wants(scope: string, tier: Tier): boolean {
+    return tier === 'basics' || this.keepsOffline(scope);
   }
 
   setKeepsOffline(scope: string, on: boolean): Promise<void> {

@@ -12,6 +12,7 @@ import type { Arrival } from '../../db/ScopeCopy';
 import type { Store } from '../../db/Store';
 import type { DeviceFiles } from '../../media/DeviceFiles';
 import { pause } from '../../media/pause';
+import type { Absence } from './Library';
 
 /** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */
 const ROWS_HELD = 300;
@@ -23,10 +24,10 @@ const BETWEEN_PAGES_MS = 8;
  */
 export class Survey {
   readonly missing = new Map<string, WantedFile>();
-  /** Missing files that the store has been asked for lately. */
-  readonly tried = new Set<string>();
-  /** The cursors and missing count that are on disk for the next launch. */
-  noted = '';
+  /** Missing files that have been asked for lately, with why they did not come. */
+  readonly tried = new Map<string, Absence>();
+  /** Whether what is on disk for the next launch is up to date. */
+  noted: boolean;
   private readonly nextPage = new Map<Collection, number>();
   private heard: { collection: Collection; json: string }[] = [];
   private reading = false;
@@ -40,6 +41,7 @@ export class Survey {
     readonly tier: Tier,
     missing?: readonly WantedFile[],
   ) {
+    this.noted = missing !== undefined;
     if (missing) for (const wanted of missing) this.missing.set(wanted.file.hash, wanted);
     else for (const collection of WITH_FILES) this.nextPage.set(collection, 0);
   }
@@ -49,6 +51,31 @@ export class Survey {
     return !this.reading && this.nextPage.size === 0 && this.heard.length === 0;
   }
 
+  untried(): FileRef[] {
+    return [...this.missing].flatMap(([hash, { file }]) => (this.tried.has(hash) ? [] : file));
+  }
+
+  forgiveFailures(): void {
+    for (const [hash, reason] of this.tried) {
+      if (reason === 'notDownloaded') this.tried.delete(hash);
+    }
+  }
+
+  /** Sets aside files that are still on their author's device, until the site next hears of one. */
+  async skipAwaited(readMarks: () => Promise<ReadonlySet<string>>): Promise<void> {
+    const asked = this.awaitedChanges;
+    const marks = await readMarks();
+    if (asked !== this.awaitedChanges) return this.skipAwaited(readMarks);
+    for (const { hash } of this.untried()) {
+      if (marks.has(awaitedMark(hash))) this.tried.set(hash, 'notUploaded');
+    }
+  }
+
+  downloaded(hash: string): void {
+    this.tried.delete(hash);
+    if (this.missing.delete(hash)) this.noted = false;
+  }
+
   hear(arrivals: readonly Arrival[]): void {
     for (const { collection, rows } of arrivals) {
       if (collection === 'awaited') {
@@ -56,6 +83,7 @@ export class Survey {
         this.tried.clear();
       }
       if (!WITH_FILES.includes(collection)) continue;
+      this.noted = false;
       for (const { json } of rows)
         if (json?.includes('"bytes"')) this.heard.push({ collection, json });
     }

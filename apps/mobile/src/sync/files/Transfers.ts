@@ -1,14 +1,17 @@
-import type { FileRef, FileType } from '@emberseal/domain/media/model';
+import { bytesIn, type FileRef, type FileType } from '@emberseal/domain/media/model';
+import { TIERS } from '@emberseal/domain/media/wanted';
 import type { Command } from '@emberseal/domain/sync/wire';
 
 import { NotSaved, StoreClosed } from '../../db/errors';
 import { Observable } from '../../db/Observable';
 import type { LocalFile } from '../../media/LocalFile';
 import type { Workspace } from '../Workspace';
+import { Downloader } from './Downloader';
 import { FileChoices } from './FileChoices';
 import { Library } from './Library';
 import { ShownFiles } from './ShownFiles';
 import { hashesInWork, isUploadKey } from './storedWork';
+import { Surveys } from './Surveys';
 import { Uploader } from './Uploader';
 import { UploadQueue } from './UploadQueue';
 import {
@@ -30,6 +33,8 @@ export class Transfers {
   readonly library: Library;
   readonly queue: UploadQueue;
   readonly uploader: Uploader;
+  readonly surveys: Surveys;
+  readonly downloader: Downloader;
   readonly shown: ShownFiles;
 
   constructor(private readonly workspace: Workspace) {
@@ -37,6 +42,8 @@ export class Transfers {
     this.library = new Library(workspace);
     this.queue = new UploadQueue(workspace.store);
     this.uploader = new Uploader(workspace, this.queue, this.library, this.choices);
+    this.surveys = new Surveys(workspace.store, this.library);
+    this.downloader = new Downloader(workspace, this.surveys, this.library, this.choices);
     this.shown = new ShownFiles(workspace, this.library);
     const count = () => this.pendingCount.set(this.queue.shelf.get().filter(isPending).length);
     this.queue.shelf.subscribe(count);
@@ -45,6 +52,7 @@ export class Transfers {
 
   start(): void {
     this.uploader.start();
+    this.downloader.start();
     this.shown.start();
     this.dropOrphans(() => true).catch((error) => {
       const passing = error instanceof NotSaved || error instanceof StoreClosed;
@@ -55,7 +63,7 @@ export class Transfers {
   /** After this resolves, no download or upload may write a file. */
   async stop(): Promise<void> {
     this.shown.stop();
-    await Promise.all([this.uploader.stop(), this.library.close()]);
+    await Promise.all([this.uploader.stop(), this.downloader.stop(), this.library.close()]);
   }
 
   /** Copies content onto the device. It is uploaded only if it is then held and a command names it. */
@@ -100,13 +108,25 @@ export class Transfers {
 
   /** Access to a site has gone: remove its downloaded files, never its unsent ones. */
   async wipeScope(scope: string): Promise<void> {
+    this.surveys.withdrawn.add(scope);
     await this.library.abandon(scope);
     await this.evict(scope, await this.library.files.list(scope));
   }
 
+  /** Removes what can be downloaded again and would not download by itself. Gives the bytes freed. */
+  async freeUp(scope: string): Promise<number> {
+    const files = await this.library.files.list(scope);
+    if (files.length === 0) return 0;
+    const tiers = TIERS.filter((tier) => this.choices.wants(scope, tier));
+    const wanted = await this.surveys.hashesWanted(scope, tiers);
+    const spare = files.filter(({ hash }) => !wanted.has(hash));
+    return bytesIn(spare.length ? await this.evict(scope, spare) : []);
+  }
+
   /** Removes those of these files that are not unsent work, and gives the ones that went. */
-  async evict(scope: string, files: readonly FileRef[]): Promise<FileRef[]> {
-    return this.library.remove(scope, files, () => hashesHeld(this.queue.shelf.get(), scope));
+  private evict(scope: string, files: readonly FileRef[]): Promise<FileRef[]> {
+    const unsent = () => hashesHeld(this.queue.shelf.get(), scope);
+    return this.surveys.forgetting(scope, () => this.library.remove(scope, files, unsent));
   }
 
   /** An orphan is one that no command claims, no open form can hold and no shelf mentions. */
