@@ -33,6 +33,12 @@ export function markAt(marks: readonly string[], { page, place }: Slot): Mark {
   return MARKS[marks[page]?.charAt(place) ?? ''] ?? 'pending';
 }
 
+/** For an item that is on the walk: one that was dropped and has come back is pending again. */
+export function resultAt(marks: readonly string[], slot: Slot): Exclude<Mark, 'gone'> {
+  const mark = markAt(marks, slot);
+  return mark === 'gone' ? 'pending' : mark;
+}
+
 export function withMark(inspection: Inspection, slot: Slot, mark: Mark): Inspection {
   const was = markAt(inspection.marks, slot);
   const counts = { ...inspection.counts };

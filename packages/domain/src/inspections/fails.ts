@@ -1,5 +1,6 @@
 import type { Template } from '../forms/model';
 import type { Issue } from '../issues/model';
+import { isFoundIn } from '../issues/progress';
 import type { Item } from '../items/model';
 import type { ItemRecord } from '../records/model';
 import type { OpenFail } from './model';
@@ -20,6 +21,5 @@ export function afterRepairApproved(
 
 /** An issue answers for the fails of the inspections that raised it or found it again. */
 export function afterIssueClosed(item: Item, issue: Issue, closedAt: number): Item {
-  const inspectionIds = [issue.inspectionId, ...issue.foundAgainIn];
-  return putRight(item, (fail) => inspectionIds.includes(fail.inspectionId) && fail.at <= closedAt);
+  return putRight(item, (fail) => isFoundIn(issue, fail.inspectionId) && fail.at <= closedAt);
 }

@@ -1,5 +1,5 @@
-import { figure } from '../text/counting';
-import type { Counts, InspectionType, Verdict } from './model';
+import { counted, figure } from '../text/counting';
+import { VERDICTS, type Counts, type InspectionType, type Verdict } from './model';
 
 export const TYPE_NAMES: Record<InspectionType, string> = {
   annual_audit: 'Annual audit',
@@ -42,4 +42,17 @@ export function progressText(counts: Counts): string {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** "131 passed · 6 failed · 64 pending". */
+export function countsText(counts: Counts): string {
+  return [...VERDICTS, 'pending' as const]
+    .filter((result) => counts[result] > 0)
+    .map((result) => `${figure(counts[result])} ${RESULT_NAMES[result].toLowerCase()}`)
+    .join(' · ');
+}
+
+export function repeatText(months: number | null): string | null {
+  if (months === null) return null;
+  return months === 1 ? 'Every month' : `Every ${counted(months, 'month')}`;
 }

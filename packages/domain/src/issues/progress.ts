@@ -13,3 +13,8 @@ export function isOverdue(
 ): boolean {
   return status !== 'closed' && dueDate !== undefined && dueDate < today;
 }
+
+/** Whether an inspection raised the issue, or found it still present. */
+export function isFoundIn(issue: Issue, inspectionId: string): boolean {
+  return issue.inspectionId === inspectionId || issue.foundAgainIn.includes(inspectionId);
+}

@@ -2,7 +2,8 @@ import { dateText } from '../calendar/dates';
 import { Attachment } from '../media/model';
 import type { Cell, Change } from '../merge/model';
 import { fits } from '../schema/validator';
-import type { Severity } from './model';
+import { counted } from '../text/counting';
+import type { Defect, Severity } from './model';
 import type { Progress } from './progress';
 
 export const SEVERITY_NAMES: Record<Severity, string> = {
@@ -18,6 +19,11 @@ export const PROGRESS_NAMES: Record<Progress, string> = {
   ready: 'Ready to close',
   closed: 'Closed',
 };
+
+/** "Critical · 7 days · Install tested system". */
+export function defectText({ severity, days, remedy }: Defect): string {
+  return [SEVERITY_NAMES[severity], counted(days, 'day'), remedy].filter(Boolean).join(' · ');
+}
 
 const FIELD_NAMES: Record<string, string> = {
   title: 'Title',

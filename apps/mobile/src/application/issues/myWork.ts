@@ -6,6 +6,7 @@ import {
   OPEN_ISSUES,
   READY_ISSUES,
 } from '@emberseal/domain/issues/indexes';
+import { UNRESOLVED } from '@emberseal/domain/issues/log';
 import { SEVERITIES } from '@emberseal/domain/issues/model';
 
 import { useClock } from '../commands';
@@ -20,8 +21,8 @@ export function useIssueWork() {
   const total = (key: string) =>
     summaries.reduce((sum, { tallies }) => sum + (tallies[key] ?? 0), 0);
   return {
-    open: { count: total(OPEN_ISSUES), params: {} },
-    mine: { count: total(assignedTally(me.id)), params: { assigneeId: me.id } },
+    open: { count: total(OPEN_ISSUES), params: { status: UNRESOLVED } },
+    mine: { count: total(assignedTally(me.id)), params: { assigneeId: me.id, status: UNRESOLVED } },
     newCritical: {
       count: total(NEW_CRITICAL_ISSUES),
       params: { severity: 'critical', status: 'open' },

@@ -1,5 +1,6 @@
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { InspectionDetail } from './InspectionDetail';
 
-export function InspectionSummaryScreen() {
-  return <Screen title="Inspection summary" />;
+export function InspectionSummaryScreen({ route }: ScreenProps<'InspectionSummary'>) {
+  return <InspectionDetail {...route.params} />;
 }

@@ -1,5 +1,64 @@
-import { Screen } from '../../components/Screen';
+import { figure } from '@emberseal/domain/text/counting';
 
-export function InspectionsScreen() {
-  return <Screen title="Inspections" />;
+import { useManagedSites } from '../../application/inspections/agenda';
+import { useInspectionWork } from '../../application/inspections/myWork';
+import { dotted } from '../../components/items/wording';
+import { Screen } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
+import { Agenda } from './Agenda';
+import { InspectionDetail } from './InspectionDetail';
+
+export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspections'>) {
+  const { siteId, inspectionId } = route.params ?? {};
+  const go = useGo();
+  const wide = useIsWide();
+  const { due, overdue } = useInspectionWork();
+  const schedules = useManagedSites().length > 0;
+  return (
+    <SplitView
+      detailWidth="50%"
+      list={
+        <Screen
+          large
+          title="Inspections"
+          subtitle={dotted(
+            due > 0 && `${figure(due)} due for your teams`,
+            overdue > 0 && `${figure(overdue)} overdue`,
+          )}
+          scroll={false}
+          width="readable"
+          mainAction={
+            schedules && {
+              label: 'New inspection',
+              icon: 'plus',
+              onPress: () => go.to('ScheduleInspection'),
+            }
+          }
+        >
+          <Agenda
+            openId={wide ? inspectionId : undefined}
+            onOpen={
+              wide
+                ? (entry) => navigation.setParams({ siteId: entry.siteId, inspectionId: entry.id })
+                : undefined
+            }
+          />
+        </Screen>
+      }
+      detail={
+        siteId &&
+        inspectionId && (
+          <InspectionDetail
+            key={inspectionId}
+            siteId={siteId}
+            inspectionId={inspectionId}
+            onClose={() => navigation.replaceParams({})}
+          />
+        )
+      }
+    />
+  );
 }

@@ -3,7 +3,8 @@ import { managers } from '@emberseal/domain/access/permissions';
 import { flag, type Routes } from '../../navigation/routeTypes';
 
 export type InspectionsParams = {
-  Inspections: undefined;
+  /** The one that is open beside the list, at a desk. */
+  Inspections: { siteId?: string; inspectionId?: string } | undefined;
   Inspection: {
     siteId: string;
     inspectionId: string;

@@ -1,5 +1,6 @@
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { IssueDetail } from './IssueDetail';
 
-export function IssueScreen() {
-  return <Screen title="Issue" />;
+export function IssueScreen({ route }: ScreenProps<'Issue'>) {
+  return <IssueDetail key={route.params.issueId} {...route.params} />;
 }

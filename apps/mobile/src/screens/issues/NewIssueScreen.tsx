@@ -1,5 +1,45 @@
-import { Screen } from '../../components/Screen';
+import { resultId } from '@emberseal/domain/inspections/model';
+import { suggestedIssue } from '@emberseal/domain/issues/suggested';
 
-export function NewIssueScreen() {
-  return <Screen title="New issue" />;
+import { useCan, useClock } from '../../application/commands';
+import { useRow, useSiteSummary } from '../../application/rows';
+import { Loading } from '../../components/Loading';
+import { Screen } from '../../components/Screen';
+import { NotForYouScreen } from '../../navigation/NotForYouScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { NewIssueForm } from './NewIssueForm';
+
+export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
+  const { siteId, itemId = null, inspectionId = null, planId, x, y, ...given } = route.params;
+  const today = useClock().today();
+  const canRaise = useCan('issue.raise', siteId);
+  const site = useSiteSummary(siteId)?.site;
+  const item = useRow(siteId, 'items', itemId);
+  const result = useRow(
+    siteId,
+    'results',
+    inspectionId && itemId && resultId(inspectionId, itemId),
+  );
+  if (!canRaise) return <NotForYouScreen />;
+  if (item === undefined || result === undefined) {
+    return (
+      <Screen title="New issue">
+        <Loading />
+      </Screen>
+    );
+  }
+
+  const pin = planId && x !== undefined && y !== undefined ? { planId, x, y } : null;
+  const suggested = suggestedIssue(item, result, today);
+  return (
+    <NewIssueForm
+      origin={{ siteId, itemId, inspectionId, pin }}
+      subtitle={[site?.name, item?.number].filter(Boolean).join(' · ')}
+      start={{
+        ...suggested,
+        title: given.title ?? suggested.title,
+        description: given.description ?? suggested.description,
+      }}
+    />
+  );
 }

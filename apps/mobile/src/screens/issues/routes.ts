@@ -10,6 +10,8 @@ export type IssuesParams = {
         severity?: string;
         status?: string;
         overdue?: boolean;
+        /** The one that is open beside the list, at a desk. */
+        issueId?: string;
       }
     | undefined;
   Issue: { siteId: string; issueId: string };

@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+
+import { levelOn, siteManagers } from '@emberseal/domain/access/permissions';
+import type { IndexEntry } from '@emberseal/domain/indexes/registry';
+import {
+  AGENDA_GROUPS,
+  agendaGroupOf,
+  inAgendaOrder,
+  isAuditNear,
+  isPlannedAudit,
+  type AgendaGroup,
+} from '@emberseal/domain/inspections/agenda';
+import type { Site } from '@emberseal/domain/sites/model';
+
+import { useClock } from '../commands';
+import { useIndex, useSiteSummaries } from '../rows';
+import { useMe } from '../session';
+import { useSitesByName } from '../sites/siteLists';
+
+export type InspectionEntry = IndexEntry<'inspections'>;
+
+export type AgendaRow =
+  | { kind: 'heading'; id: AgendaGroup | 'unplanned' }
+  | { kind: 'inspection'; id: string; entry: InspectionEntry }
+  | { kind: 'unplanned'; id: string; site: Site };
+
+/** The sites on which this person may schedule inspections. */
+export function useManagedSites(): Site[] {
+  const me = useMe();
+  const { active } = useSitesByName();
+  return useMemo(
+    () =>
+      active
+        .map(({ site }) => site)
+        .filter(({ teams }) => siteManagers({ role: me.role, level: levelOn(teams, me) })),
+    [active, me],
+  );
+}
+
+/** One site's inspections, or those of every site in use, with the audits still to be scheduled. */
+export function useAgenda(siteId?: string): AgendaRow[] | undefined {
+  const { teamIds } = useMe();
+  const today = useClock().today();
+  const index = useIndex('inspections');
+  const summaries = useSiteSummaries();
+  const managed = useManagedSites();
+
+  return useMemo(() => {
+    if (!index) return undefined;
+    const shown = summaries.filter(({ site }) => (siteId ? site.id === siteId : !site.archived));
+    const shownIds = new Set(shown.map(({ site }) => site.id));
+    const entries = inAgendaOrder(
+      index.filter((entry) => shownIds.has(entry.siteId)),
+      teamIds,
+    );
+    const planned = new Set(entries.filter(isPlannedAudit).map((entry) => entry.siteId));
+    const unplanned = managed
+      .filter((site) => (siteId ? site.id === siteId : isAuditNear(site, today)))
+      .filter((site) => !planned.has(site.id))
+      .sort((a, b) => (a.nextAuditDate ?? 'none').localeCompare(b.nextAuditDate ?? 'none'))
+      .map((site): AgendaRow => ({ kind: 'unplanned', id: site.id, site }));
+
+    const section = (id: AgendaGroup | 'unplanned', rows: AgendaRow[]): AgendaRow[] =>
+      rows.length > 0 ? [{ kind: 'heading', id }, ...rows] : [];
+    return AGENDA_GROUPS.flatMap((group) => [
+      ...section('unplanned', group === 'finished' ? unplanned : []),
+      ...section(
+        group,
+        entries
+          .filter((entry) => agendaGroupOf(entry, today) === group)
+          .map((entry) => ({ kind: 'inspection', id: entry.id, entry })),
+      ),
+    ]);
+  }, [index, summaries, managed, siteId, teamIds, today]);
+}

@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+
+import type { IndexEntry } from '@emberseal/domain/indexes/registry';
+import { filteredIssues, issueSearch, type IssueFilters } from '@emberseal/domain/issues/log';
+
+import { Observable, type Watchable } from '../../db/Observable';
+import { useClock } from '../commands';
+import { useIndex, useSiteSummaries } from '../rows';
+import { useWorkspace } from '../session';
+import { useFollowed } from '../watching';
+
+const NOT_LOADED = new Observable(undefined);
+
+/** The text of every record is large, so it is read only once someone searches. */
+function useRecordText(wanted: boolean) {
+  const { view } = useWorkspace().store;
+  return useFollowed(
+    useMemo<Watchable<readonly IndexEntry<'recordText'>[] | undefined>>(
+      () => (wanted ? view.index('recordText') : NOT_LOADED),
+      [view, wanted],
+    ),
+  );
+}
+
+/** An archived site's issues show only when that site is asked for. */
+export function useIssueLog(filters: IssueFilters, query: string) {
+  const { siteId, severity, status, assigneeId, overdue } = filters;
+  const today = useClock().today();
+  const summaries = useSiteSummaries();
+  const index = useIndex('issues');
+  const searching = query.trim() !== '';
+  const records = useRecordText(searching);
+
+  const sites = useMemo(() => new Map(summaries.map(({ site }) => [site.id, site])), [summaries]);
+  const all = useMemo(
+    () =>
+      index?.filter((entry) =>
+        siteId ? entry.siteId === siteId : !sites.get(entry.siteId)?.archived,
+      ),
+    [index, sites, siteId],
+  );
+  const filtered = useMemo(
+    () => all && filteredIssues(all, { severity, status, assigneeId, overdue }, today),
+    [all, severity, status, assigneeId, overdue, today],
+  );
+  const search = useMemo(
+    () => searching && filtered && issueSearch(filtered, [...sites.values()], records ?? []),
+    [searching, filtered, sites, records],
+  );
+  const found = useMemo(() => (search ? search(query) : filtered), [search, query, filtered]);
+  const stillLooking = searching && !records && found?.length === 0;
+
+  return { all, found: stillLooking ? undefined : found, sites, today };
+}

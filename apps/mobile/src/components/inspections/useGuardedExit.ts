@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useGo } from '../../navigation/useGo';
+import { confirm } from '../dialogs';
+
+/** For a form that fills a screen: leaves once it is saved, and asks before leaving otherwise. */
+export function useGuardedExit({ dirty, saved }: Readonly<{ dirty: boolean; saved: boolean }>) {
+  const navigation = useNavigation();
+  const go = useGo();
+
+  usePreventRemove(dirty && !saved, async ({ data }) => {
+    const discard = await confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      danger: true,
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (saved) go.back();
+  }, [saved, go]);
+}

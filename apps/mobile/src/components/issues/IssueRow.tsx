@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { dateText } from '@emberseal/domain/calendar/dates';
+import type { IssueEntry } from '@emberseal/domain/issues/log';
+
+import { ListRow } from '../ListRow';
+import { Thumbnail } from '../media/Thumbnail';
+import { IssueBadges } from './IssueBadges';
+
+type Props = Readonly<{
+  issue: IssueEntry;
+  /** For a list that spans sites. */
+  siteName?: string;
+  selected?: boolean;
+  before?: ReactNode;
+  onPress: () => unknown;
+}>;
+
+function whenText({ closedAt, dueDate }: IssueEntry) {
+  if (closedAt !== null) return `Closed ${dateText(closedAt)}`;
+  return dueDate && `Due ${dateText(dueDate)}`;
+}
+
+export function IssueRow({ issue, siteName, ...row }: Props) {
+  const facts = [siteName, issue.itemNumber, issue.assignee?.name, whenText(issue)];
+  return (
+    <ListRow
+      {...row}
+      title={issue.title}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      chevron={false}
+      leading={<Thumbnail scope={issue.siteId} file={issue.thumbnail ?? null} size={56} label="" />}
+    >
+      <IssueBadges issue={issue} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,27 @@
+import { MOST_PHOTOS } from '@emberseal/domain/issues/model';
+import type { Attachment } from '@emberseal/domain/media/model';
+
+import { Field } from '../Field';
+import { AttachmentsField } from '../media/AttachmentsField';
+
+type Props = Readonly<{
+  siteId: string;
+  label: string;
+  value: Attachment[];
+  onChange: (photos: Attachment[]) => void;
+}>;
+
+export function PhotosField({ siteId, label, value, onChange }: Props) {
+  return (
+    <Field label={label}>
+      <AttachmentsField
+        scope={siteId}
+        kind="photo"
+        label={label}
+        max={MOST_PHOTOS}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+
+import { itemsToInspect } from '@emberseal/domain/inspections/extent';
+import type { Inspection } from '@emberseal/domain/inspections/model';
+import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { figure } from '@emberseal/domain/text/counting';
+
+import { useCan } from '../../application/commands';
+import { useInspectionDeeds } from '../../application/inspections/deeds';
+import { useRows, useSiteSummary } from '../../application/rows';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DueBadge } from '../../components/inspections/DueBadge';
+import { KeyValue } from '../../components/KeyValue';
+import { ReadyOffline } from '../../components/media/ReadyOffline';
+import { Menu } from '../../components/Menu';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useGo } from '../../navigation/useGo';
+import { InspectionFacts } from './InspectionFacts';
+import { useManagerActions } from './useManagerActions';
+
+type Props = Readonly<{ siteId: string; inspection: Inspection; onClose?: () => void }>;
+
+export function BeforeStart({ siteId, inspection, onClose }: Props) {
+  const go = useGo();
+  const summary = useSiteSummary(siteId);
+  const actions = useManagerActions(siteId, inspection);
+  const deeds = useInspectionDeeds(siteId, inspection);
+  const canStart = useCan('inspection.start', siteId) && inspection.status === 'scheduled';
+  const siteItems = useRows(siteId, 'items');
+  const items = useMemo(
+    () => siteItems && itemsToInspect(inspection, siteItems),
+    [inspection, siteItems],
+  );
+  const downloading = summary?.gaps.some(({ collection }) => collection === 'items');
+  const title = TYPE_NAMES[inspection.type];
+
+  async function start(itemIds: string[]) {
+    await deeds.start(itemIds);
+    go.to('Inspection', { siteId, inspectionId: inspection.id });
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={summary?.site.name}
+      onBack={onClose}
+      actions={actions.length > 0 && <Menu title={title} actions={actions} />}
+      footer={
+        canStart &&
+        items && (
+          <Button
+            icon="play"
+            label="Start inspection"
+            onPress={() => start(items.map(({ id }) => id))}
+          />
+        )
+      }
+    >
+      <Row wrap gap="tiny">
+        <DueBadge inspection={inspection} />
+      </Row>
+      <ReadyOffline siteId={siteId} />
+      <InspectionFacts siteId={siteId} inspection={inspection}>
+        {items && <KeyValue label="Items to check" value={figure(items.length)} />}
+        {items && (
+          <KeyValue
+            label="With open issues"
+            value={figure(items.filter(({ openIssueIds }) => openIssueIds.length > 0).length)}
+          />
+        )}
+      </InspectionFacts>
+      {canStart && downloading && (
+        <Banner
+          tone="waiting"
+          message="This site is still downloading. If you start now, the checklist may lack items."
+        />
+      )}
+      {canStart && (
+        <Text variant="small" tone="muted">
+          Starting fixes the checklist. Several people can work on it at once with no signal, and
+          their results merge when they sync.
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+
+import { SplitView } from '../../../components/SplitView';
+import { useIsWide } from '../../../theme/useIsWide';
+import { FailSheet } from './FailSheet';
+import { ItemPane } from './ItemPane';
+import { ListPane } from './ListPane';
+import type { Mode } from './PaneActions';
+import { PlanPane } from './PlanPane';
+import { useArrivals } from './useArrivals';
+import { useChecklist, type ChecklistSource } from './useChecklist';
+
+/** A phone shows one pane at a time. A desk shows the item beside the list or the plan. */
+export function Checklist(source: ChecklistSource) {
+  const wide = useIsWide();
+  const checklist = useChecklist(source);
+  const [chosen, setMode] = useState<Mode>(checklist.working ? 'item' : 'list');
+  const mode = wide && chosen === 'item' ? 'list' : chosen;
+  const leaveList = useCallback(() => setMode((was) => (was === 'list' ? 'item' : was)), []);
+  useArrivals(checklist, leaveList);
+
+  const pane = { checklist, onMode: setMode };
+  const panes = {
+    item: <ItemPane {...pane} />,
+    list: <ListPane {...pane} onChosen={leaveList} />,
+    plan: <PlanPane {...pane} />,
+  };
+  return (
+    <>
+      <SplitView list={panes[mode]} detail={panes.item} />
+      {checklist.failed && <FailSheet checklist={checklist} stop={checklist.failed} />}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { resultAt } from '@emberseal/domain/inspections/checklist';
+import { VERDICTS } from '@emberseal/domain/inspections/model';
+import type { Stop } from '@emberseal/domain/inspections/walk';
+import { RESULT_NAMES, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { figure } from '@emberseal/domain/text/counting';
+
+import { useRow } from '../../../application/rows';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { FilterChip } from '../../../components/FilterChip';
+import { useTicks, type Ticks } from '../../../components/inspections/useTicks';
+import { Screen } from '../../../components/Screen';
+import { SearchBox } from '../../../components/SearchBox';
+import { Stack } from '../../../components/Stack';
+import { useIsWide } from '../../../theme/useIsWide';
+import { PaneActions, type PaneProps } from './PaneActions';
+import { Progress } from './Progress';
+import { StopList } from './StopList';
+import type { PartProps } from './useChecklist';
+import { useListFilters } from './useListFilters';
+
+const RESULT_OPTIONS = (['pending', ...VERDICTS] as const).map((value) => ({
+  value,
+  label: RESULT_NAMES[value],
+}));
+
+export function ListPane({
+  checklist,
+  onMode,
+  onChosen,
+}: PaneProps & Readonly<{ onChosen: () => void }>) {
+  const { siteId, inspection, walk, working } = checklist;
+  const wide = useIsWide();
+  const site = useRow(siteId, 'sites', siteId);
+  const filters = useListFilters(checklist);
+  const ticks = useTicks();
+  return (
+    <Screen
+      title={TYPE_NAMES[inspection.type]}
+      subtitle={site?.name}
+      scroll={false}
+      onBack={working && !wide ? () => onMode('item') : undefined}
+      actions={<PaneActions checklist={checklist} mode="list" onMode={onMode} />}
+      toolbar={
+        <>
+          <Stack gap="small">
+            <Progress checklist={checklist} />
+            <SearchBox label="Find by number or room" {...filters.query} />
+          </Stack>
+          <ChipRow>
+            <FilterChip
+              label="Level"
+              options={walk.floors.map(({ key, name }) => ({ value: key, label: name }))}
+              {...filters.floor}
+            />
+            <FilterChip label="Result" options={RESULT_OPTIONS} {...filters.result} />
+            {working && (
+              <Chip
+                label="Select many"
+                selected={ticks.ticked !== null}
+                onPress={() => (ticks.ticked ? ticks.stop() : ticks.tick([]))}
+              />
+            )}
+          </ChipRow>
+        </>
+      }
+      footer={
+        working &&
+        ticks.ticked && <BulkButtons checklist={checklist} stops={filters.stops} ticks={ticks} />
+      }
+    >
+      <StopList checklist={checklist} stops={filters.stops} ticks={ticks} onChosen={onChosen} />
+    </Screen>
+  );
+}
+
+type BulkProps = PartProps & Readonly<{ stops: readonly Stop[]; ticks: Ticks }>;
+
+/** Only Not accessible can be given to many: a pass says that someone looked at that very item. */
+function BulkButtons({ checklist, stops, ticks }: BulkProps) {
+  const pending = stops.filter((stop) => resultAt(checklist.inspection.marks, stop) === 'pending');
+  const chosen = pending.filter(({ itemId }) => ticks.ticked?.has(itemId));
+
+  async function mark() {
+    if (await checklist.give.notAccessible(chosen)) ticks.stop();
+  }
+
+  return (
+    <ButtonRow>
+      {chosen.length < pending.length ? (
+        <Button
+          variant="outlined"
+          label="Select all"
+          onPress={() => ticks.tick(pending.map(({ itemId }) => itemId))}
+        />
+      ) : (
+        <Button variant="outlined" label="Cancel" onPress={ticks.stop} />
+      )}
+      {chosen.length > 0 && (
+        <Button label={`${figure(chosen.length)} not accessible`} onPress={mark} />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Result, ResultValues } from '@emberseal/domain/inspections/model';
+import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
+import type { Stamped } from '@emberseal/domain/merge/model';
+
+import { useCommands } from '../../../application/commands';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { PhotosField } from '../../../components/issues/PhotosField';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { useForm } from '../../../components/useForm';
+import { space } from '../../../theme/scale';
+import type { StopProps } from './useChecklist';
+
+type Props = StopProps & Readonly<{ result: Result | null | undefined }>;
+
+export function NoteButton(props: Props) {
+  const [open, setOpen] = useState(false);
+  return (
+    <View style={styles.tucked}>
+      <IconButton
+        icon="camera-plus-outline"
+        tone="accent"
+        label="Note and photos"
+        onPress={() => setOpen(true)}
+      />
+      {open && props.result !== undefined && (
+        <NoteSheet {...props} onClose={() => setOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+function NoteSheet({
+  checklist,
+  stop,
+  result,
+  onClose,
+}: Props & Readonly<{ onClose: () => void }>) {
+  const { siteId, inspection } = checklist;
+  const { run } = useCommands();
+  const [showing] = useState<Stamped<ResultValues>>(result ?? BLANK);
+  const form = useForm({
+    initial: { note: showing.values.note ?? '', photos: showing.values.photos ?? [] },
+    problems: () => ({}),
+    async onSubmit({ note, photos }) {
+      const edits = editsBetween(showing, {
+        ...showing.values,
+        note: note.trim() || undefined,
+        photos,
+      });
+      if (edits.length > 0) {
+        await run('result.note', siteId, {
+          inspectionId: inspection.id,
+          itemId: stop.itemId,
+          edits,
+        });
+      }
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Note and photos"
+      subtitle={stop.item.number}
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" {...form.submit} />}
+    >
+      <PhotosField siteId={siteId} label="Photos" {...form.field('photos')} />
+      <TextField multiline label="Note" {...form.text('note')} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ tucked: { margin: -space.small } });

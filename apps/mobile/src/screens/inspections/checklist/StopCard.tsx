@@ -1,0 +1,75 @@
+import { dateText } from '@emberseal/domain/calendar/dates';
+import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
+import type { Item } from '@emberseal/domain/items/model';
+import { statusOf } from '@emberseal/domain/items/status';
+
+import { useStop } from '../../../application/inspections/stop';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { StatusBadge } from '../../../components/items/StatusBadge';
+import { digestLine, dotted } from '../../../components/items/wording';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { NoteButton } from './NoteButton';
+import { OpenIssue } from './OpenIssue';
+import { ResultSoFar } from './ResultSoFar';
+import { StopPictures } from './StopPictures';
+import type { StopProps } from './useChecklist';
+
+function originText({ current, createdAt }: Item, isChecked: boolean): string {
+  if (!current) return `Found ${dateText(createdAt)}`;
+  if (current.state === 'imported') return `Imported ${dateText(createdAt)}`;
+  return isChecked ? `Checked ${dateText(current.at)}` : `Installed ${dateText(createdAt)}`;
+}
+
+export function StopCard({
+  checklist,
+  stop,
+  onShowPlan,
+}: StopProps & Readonly<{ onShowPlan: () => void }>) {
+  const { siteId, inspection, working } = checklist;
+  const { item, result, standing, lastResult, check } = useStop(siteId, inspection, stop);
+  const unexplained = item.openIssueIds.length === 0 && standing?.verdict !== 'fail';
+  const openFail = unexplained ? item.openFails.at(-1) : undefined;
+  return (
+    <Card gap="small">
+      <Row>
+        <Stack grow gap="none">
+          <Text variant="title" heading={2}>
+            {item.number}
+          </Text>
+          <Text variant="small" tone="muted">
+            {item.current ? digestLine(item.current) : 'Pinned defect'}
+          </Text>
+        </Stack>
+        <StatusBadge status={statusOf(item)} deleted={item.deleted} />
+      </Row>
+      <StopPictures siteId={siteId} item={item} lastResult={lastResult} onShowPlan={onShowPlan} />
+      <Row>
+        <Text grow variant="small" tone="muted">
+          {dotted(
+            originText(item, check !== null),
+            lastResult
+              ? `${RESULT_NAMES[lastResult.verdict]} ${dateText(lastResult.at)}`
+              : 'First inspection',
+          )}
+        </Text>
+        {working && <NoteButton checklist={checklist} stop={stop} result={result} />}
+      </Row>
+      {openFail && (
+        <Banner tone="bad" message={`Failed ${dateText(openFail.at)}, and not put right yet`} />
+      )}
+      {item.openIssueIds.map((issueId) => (
+        <OpenIssue
+          key={issueId}
+          checklist={checklist}
+          stop={stop}
+          issueId={issueId}
+          others={item.openIssueIds.length - 1}
+        />
+      ))}
+      {result && <ResultSoFar checklist={checklist} stop={stop} />}
+    </Card>
+  );
+}

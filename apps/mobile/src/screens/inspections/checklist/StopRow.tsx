@@ -1,0 +1,56 @@
+import { memo } from 'react';
+
+import type { Counts } from '@emberseal/domain/inspections/model';
+import type { Stop } from '@emberseal/domain/inspections/walk';
+
+import { useRow } from '../../../application/rows';
+import { Checkbox } from '../../../components/Checkbox';
+import { ResultBadge } from '../../../components/inspections/ResultBadge';
+import { THUMBNAIL_SIZE } from '../../../components/items/ItemRow';
+import { digestLine } from '../../../components/items/wording';
+import { ListRow } from '../../../components/ListRow';
+import { Thumbnail } from '../../../components/media/Thumbnail';
+
+type Props = Readonly<{
+  siteId: string;
+  stop: Stop;
+  result: keyof Counts;
+  selected?: boolean;
+  /** Given while many items are being chosen. */
+  ticked?: boolean;
+  onPress: (itemId: string) => unknown;
+}>;
+
+export const StopRow = memo(function StopRow({
+  siteId,
+  stop,
+  result,
+  selected,
+  ticked,
+  onPress,
+}: Props) {
+  const { number, current } = useRow(siteId, 'items', stop.itemId) ?? stop.item;
+  const press = () => onPress(stop.itemId);
+  return (
+    <ListRow
+      title={number}
+      subtitle={current ? digestLine(current) : 'Pinned defect'}
+      selected={selected}
+      onPress={press}
+      before={
+        ticked !== undefined && (
+          <Checkbox bare label={`Select ${number}`} checked={ticked} onChange={press} />
+        )
+      }
+      leading={
+        <Thumbnail
+          scope={siteId}
+          file={current?.after ?? current?.before}
+          size={THUMBNAIL_SIZE}
+          label="Photo"
+        />
+      }
+      trailing={result !== 'pending' && <ResultBadge result={result} />}
+    />
+  );
+});

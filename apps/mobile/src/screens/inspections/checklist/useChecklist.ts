@@ -1,0 +1,109 @@
+import { useState } from 'react';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import type { Inspection, Verdict } from '@emberseal/domain/inspections/model';
+import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/walk';
+import type { Issue } from '@emberseal/domain/issues/model';
+import { LIMITS } from '@emberseal/domain/limits';
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useCan } from '../../../application/commands';
+import { useInspectionDeeds } from '../../../application/inspections/deeds';
+import { usePosition } from '../../../application/inspections/position';
+import { useRow } from '../../../application/rows';
+import { askReason, confirm } from '../../../components/dialogs';
+import { haptic } from '../../../components/haptics';
+import { notify } from '../../../components/notices';
+
+const NO_ACCESS_LIST = 'no-access';
+
+export type ChecklistSource = Readonly<{ siteId: string; inspection: Inspection; walk: Walk }>;
+
+export function askFixed(issues: readonly Issue[]): Promise<boolean> {
+  const titles = issues.map(({ values }) => `“${values.title}”`).join(' and ');
+  return confirm({
+    title: 'Fixed?',
+    message: `${titles} will be marked ready for a manager to close.`,
+    confirmLabel: 'Yes, fixed',
+    cancelLabel: 'Not fixed',
+  });
+}
+
+/** The state of a checklist, and the steps of giving each result: ask, save, say so, move on. */
+export function useChecklist(source: ChecklistSource) {
+  const { siteId, inspection, walk } = source;
+  const position = usePosition(inspection, walk);
+  const deeds = useInspectionDeeds(siteId, inspection);
+  const working = useCan('result.give', siteId) && inspection.status === 'in_progress';
+  const reasons = useRow(SHARED, 'lists', NO_ACCESS_LIST)?.options;
+  const [failedId, offerIssueFor] = useState<string>();
+
+  function moveOn({ itemId }: Stop, message: string, undo: () => Promise<unknown>) {
+    position.moveOn(itemId);
+    notify(message, { undo: () => undo().then(() => position.jumpTo(itemId)) });
+  }
+
+  async function pass(stop: Stop) {
+    const issues = (await deeds.lookUp(stop.itemId))?.issues ?? [];
+    if (issues.length > 0 && !(await askFixed(issues))) return;
+    moveOn(stop, `${stop.item.number} passed`, await deeds.pass(stop, issues));
+    haptic('success');
+  }
+
+  async function fail(stop: Stop) {
+    await deeds.fail(stop);
+    haptic('warning');
+    offerIssueFor(stop.itemId);
+  }
+
+  async function stillPresent(stop: Stop, issue: Issue, others: number) {
+    const undo = await deeds.fail(stop, issue);
+    haptic('warning');
+    if (others > 0) return offerIssueFor(stop.itemId);
+    offerIssueFor(undefined);
+    moveOn(stop, `${stop.item.number} still failing`, undo);
+  }
+
+  /** Resolves to whether a reason was given. */
+  async function notAccessible(stops: readonly Stop[]): Promise<boolean> {
+    const [first] = stops;
+    const what = first && stops.length === 1 ? first.item.number : counted(stops.length, 'item');
+    const reason = await askReason({
+      title: `Why can’t ${what} be reached?`,
+      suggestions: reasons,
+      multiline: false,
+      maxLength: LIMITS.nameCharacters,
+      confirmLabel: 'Mark not accessible',
+    });
+    if (!reason) return false;
+    const undo = await deeds.notAccessible(stops, reason);
+    const showing = stops.find(({ itemId }) => itemId === position.stop?.itemId);
+    if (showing) position.moveOn(showing.itemId, stops);
+    notify(`${what} not accessible`, {
+      undo: () => undo().then(() => showing && position.jumpTo(showing.itemId)),
+    });
+    return true;
+  }
+
+  async function undo(stop: Stop, verdict: Verdict) {
+    await deeds.undo(stop, verdict);
+    offerIssueFor(undefined);
+  }
+
+  return {
+    ...source,
+    ...position,
+    deeds,
+    working,
+    counts: countsOn(walk, inspection),
+    failed: walk.byItem.get(failedId ?? ''),
+    offerIssueFor,
+    give: { pass, fail, stillPresent, notAccessible, undo },
+  };
+}
+
+export type ChecklistState = ReturnType<typeof useChecklist>;
+
+export type PartProps = Readonly<{ checklist: ChecklistState }>;
+
+export type StopProps = PartProps & Readonly<{ stop: Stop }>;

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { isWithin } from '@emberseal/domain/inspections/extent';
+import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
+import { inOrder } from '@emberseal/domain/sites/buildings';
+import { counted } from '@emberseal/domain/text/counting';
+
+import { useRows } from '../../../application/rows';
+import { MultiChoice } from '../../../components/Choice';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import type { ScheduleFormState } from './useScheduleForm';
+
+export const optionsOf = (rows: readonly { id: string; name: string }[]) =>
+  rows.map(({ id, name }) => ({ value: id, label: name }));
+
+export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
+  const { siteId, buildingIds, levels, formIds } = form.values;
+  const items = useRows(siteId, 'items');
+  const buildings = useRows(siteId, 'buildings') ?? [];
+  const forms = useRows(SHARED, 'forms') ?? [];
+  const siteLevels = useMemo(
+    () =>
+      [...new Set(items?.map(({ level }) => level))]
+        .filter(Boolean)
+        .sort((a, b) => a.localeCompare(b, 'en-GB', { numeric: true })),
+    [items],
+  );
+  const covered = useMemo(() => {
+    const extent = { ...WHOLE_SITE, buildingIds, levels, formIds };
+    return items?.filter((item) => isWithin(extent, item)).length ?? 0;
+  }, [items, buildingIds, levels, formIds]);
+
+  const choices = [
+    ['buildingIds', 'Buildings', optionsOf(inOrder(buildings))],
+    ['levels', 'Levels', siteLevels.map((level) => ({ value: level, label: level }))],
+    ['formIds', 'Forms', optionsOf([...forms].sort((a, b) => a.name.localeCompare(b.name)))],
+  ] as const;
+
+  return (
+    <>
+      <SectionHeading title="What it covers" />
+      <Text variant="small" tone="muted">
+        Choose none of a kind to take them all in.
+      </Text>
+      {choices.map(
+        ([name, label, options]) =>
+          options.length > 0 && (
+            <MultiChoice
+              key={name}
+              label={label}
+              placeholder="All"
+              options={options}
+              values={form.values[name]}
+              onChange={form.field(name).onChange}
+            />
+          ),
+      )}
+      <TextField
+        label="Sample"
+        unit="%"
+        inputMode="numeric"
+        help={`Of ${counted(covered, 'item')}. Those that failed or were not reached last time are always added.`}
+        {...form.text('sample')}
+      />
+    </>
+  );
+}

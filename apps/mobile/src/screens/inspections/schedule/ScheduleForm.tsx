@@ -1,0 +1,84 @@
+import { INSPECTION_TYPES } from '@emberseal/domain/inspections/model';
+import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Choice } from '../../../components/Choice';
+import { DateField } from '../../../components/DateField';
+import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import { ExtentFields, optionsOf } from './ExtentFields';
+import { useScheduleForm, type ScheduleStart } from './useScheduleForm';
+
+const TYPE_OPTIONS = INSPECTION_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }));
+
+export function ScheduleForm(start: ScheduleStart) {
+  const form = useScheduleForm(start);
+  const { siteId, type } = form.values;
+  const started = typeof start.inspection?.startedAt === 'number';
+
+  function chooseSite(chosen: string) {
+    form.field('siteId').onChange(chosen);
+    form.field('buildingIds').onChange([]);
+    form.field('levels').onChange([]);
+  }
+
+  return (
+    <Screen
+      title={start.inspection ? 'Change inspection' : 'New inspection'}
+      subtitle={form.sites.find(({ id }) => id === start.siteId)?.name}
+      footer={
+        !form.saved && <Button label={start.inspection ? 'Save' : 'Schedule'} {...form.submit} />
+      }
+    >
+      {!start.inspection && (
+        <Choice
+          required
+          label="Site"
+          options={optionsOf(form.sites)}
+          {...form.field('siteId')}
+          onChange={chooseSite}
+        />
+      )}
+      {started ? (
+        <Banner message="It has started, so its type and what it covers are fixed." />
+      ) : (
+        <Choice
+          required
+          label="Type"
+          options={TYPE_OPTIONS}
+          help={
+            type === 'annual_audit' ? 'Covers every item, and sets the next audit date.' : undefined
+          }
+          {...form.field('type')}
+        />
+      )}
+      <DateField required label="Due date" {...form.field('dueDate')} />
+      {siteId !== '' && form.teams?.length === 0 && (
+        <Banner
+          tone="waiting"
+          message="No team has write access to this site. An admin can give it in Users & Teams."
+        />
+      )}
+      {form.teams?.length ? (
+        <Choice
+          required
+          label="Team"
+          options={optionsOf(form.teams)}
+          {...form.field('teamId')}
+          value={form.teamId}
+        />
+      ) : null}
+      {type === 'periodic' && (
+        <TextField
+          label="Repeat every"
+          unit="months"
+          inputMode="numeric"
+          help="3 for quarterly door checks. Leave empty for a one-off."
+          {...form.text('repeat')}
+        />
+      )}
+      {siteId !== '' && !started && type !== 'annual_audit' && <ExtentFields form={form} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Request } from '@emberseal/domain/commands/registry';
+import type { Evidence, Issue } from '@emberseal/domain/issues/model';
+import { EVIDENCE_NEEDED, isEvidence } from '@emberseal/domain/issues/resolving';
+
+import { useCommands } from '../../application/commands';
+import { Button } from '../../components/Button';
+import { PhotosField } from '../../components/issues/PhotosField';
+import { notify } from '../../components/notices';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useForm } from '../../components/useForm';
+
+const WORDING = {
+  evidence: { title: 'Add evidence', button: 'Save evidence', done: 'Evidence added' },
+  ready: { title: 'Ready to close', button: 'Mark ready', done: 'Marked ready to close' },
+  close: { title: 'Close this issue', button: 'Close issue', done: 'Issue closed' },
+};
+
+export type Purpose = keyof typeof WORDING;
+
+type Props = Readonly<{ purpose: Purpose; siteId: string; issue: Issue; onClose: () => void }>;
+
+export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props) {
+  const { runAll } = useCommands();
+  const { title, button, done } = WORDING[purpose];
+  const optional = purpose !== 'evidence' && issue.evidence.length > 0;
+  const form = useForm<Pick<Evidence, 'note' | 'photos'>>({
+    initial: { note: '', photos: [] },
+    problems: (proof) => ({ note: !optional && !isEvidence(proof) && EVIDENCE_NEEDED }),
+    async onSubmit(proof) {
+      const payload = { issueId: issue.id, ...proof };
+      const requests: Request[] = [];
+      if (purpose === 'close') requests.push({ type: 'issue.close', scope, payload });
+      else if (isEvidence(proof)) requests.push({ type: 'issue.evidence', scope, payload });
+      if (purpose === 'ready') {
+        requests.push({ type: 'issue.ready', scope, payload: { issueId: issue.id, ready: true } });
+      }
+      await runAll(requests);
+      notify(done);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={title}
+      subtitle={issue.values.title}
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label={button} {...form.submit} />}
+    >
+      <TextField
+        multiline
+        label="Resolution note"
+        help={
+          optional ? 'The issue already has evidence, so this is optional.' : 'Say what was done.'
+        }
+        {...form.text('note')}
+      />
+      <PhotosField siteId={scope} label="Resolution photos" {...form.field('photos')} />
+    </Sheet>
+  );
+}

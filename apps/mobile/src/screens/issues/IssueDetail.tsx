@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import { dateText } from '@emberseal/domain/calendar/dates';
+
+import { useCan } from '../../application/commands';
+import { useRow, useSiteSummary } from '../../application/rows';
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { NotOnDevice } from '../../components/inspections/NotOnDevice';
+import { IssueBadges } from '../../components/issues/IssueBadges';
+import { AttachmentsField } from '../../components/media/AttachmentsField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { EditIssueSheet } from './EditIssueSheet';
+import { IssueButtons } from './IssueButtons';
+import { IssueFacts } from './IssueFacts';
+import { IssueLinks } from './IssueLinks';
+import { IssueTimeline } from './IssueTimeline';
+import { Resolution } from './Resolution';
+
+type Props = Readonly<{ siteId: string; issueId: string; onClose?: () => void }>;
+
+export function IssueDetail({ siteId, issueId, onClose }: Props) {
+  const issue = useRow(siteId, 'issues', issueId);
+  const site = useSiteSummary(siteId)?.site;
+  const canEdit = useCan('issue.edit', siteId);
+  const canReopen = useCan('issue.reopen', siteId);
+  const [editing, setEditing] = useState(false);
+  if (!issue) return <NotOnDevice thing="Issue" loading={issue === undefined} />;
+
+  const { title, description, photos } = issue.values;
+  const workable = canEdit && issue.status !== 'closed';
+  return (
+    <Screen
+      title={title}
+      subtitle={[site?.name, issue.itemNumber].filter(Boolean).join(' · ')}
+      onBack={onClose}
+      actions={
+        workable && (
+          <IconButton icon="pencil-outline" label="Edit issue" onPress={() => setEditing(true)} />
+        )
+      }
+      footer={(workable || canReopen) && <IssueButtons siteId={siteId} issue={issue} />}
+    >
+      <IssueBadges issue={{ ...issue, ...issue.values }} />
+      {issue.closedAt !== null && (
+        <Banner
+          tone="good"
+          message={`Closed ${dateText(issue.closedAt)} by ${issue.closedBy?.name}`}
+        />
+      )}
+      {description ? <Text selectable>{description}</Text> : null}
+      {photos && (
+        <AttachmentsField scope={siteId} kind="photo" label="Issue photos" value={photos} />
+      )}
+      <IssueFacts siteId={siteId} issue={issue} canAssign={workable} />
+      <Resolution siteId={siteId} issue={issue} workable={workable} />
+      <IssueLinks siteId={siteId} issue={issue} />
+      <IssueTimeline siteId={siteId} issue={issue} />
+      {editing && (
+        <EditIssueSheet siteId={siteId} issue={issue} onClose={() => setEditing(false)} />
+      )}
+    </Screen>
+  );
+}

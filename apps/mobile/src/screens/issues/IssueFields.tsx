@@ -1,0 +1,33 @@
+import type { Severity } from '@emberseal/domain/issues/model';
+
+import { Choice } from '../../components/Choice';
+import { DateField } from '../../components/DateField';
+import { SEVERITY_OPTIONS } from '../../components/issues/issueLooks';
+import { PhotosField } from '../../components/issues/PhotosField';
+import { TextField } from '../../components/TextField';
+import type { IssueForm } from './useIssueForm';
+
+type Props = Readonly<{
+  siteId: string;
+  form: IssueForm;
+  onSeverity?: (severity: Severity) => void;
+}>;
+
+export function IssueFields({ siteId, form, onSeverity }: Props) {
+  const severity = form.field('severity');
+  return (
+    <>
+      <PhotosField siteId={siteId} label="Photos" {...form.field('photos')} />
+      <Choice
+        label="Severity"
+        options={SEVERITY_OPTIONS}
+        value={severity.value}
+        onChange={onSeverity ?? severity.onChange}
+      />
+      <TextField required label="Title" {...form.text('title')} />
+      <TextField multiline label="Description" {...form.text('description')} />
+      <TextField label="Remedy" {...form.text('remedy')} />
+      <DateField label="Due date" {...form.field('dueDate')} />
+    </>
+  );
+}

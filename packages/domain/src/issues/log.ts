@@ -1,0 +1,74 @@
+import type { IndexEntry } from '../indexes/registry';
+import { fold, searcher } from '../search/matching';
+import type { Site } from '../sites/model';
+import { SEVERITIES } from './model';
+import { isOverdue, progressOf } from './progress';
+
+export type IssueEntry = IndexEntry<'issues'>;
+
+/** The status filter for everything but closed issues. */
+export const UNRESOLVED = 'unresolved';
+export const UNASSIGNED = 'nobody';
+
+export interface IssueFilters {
+  siteId?: string;
+  severity?: string;
+  status?: string;
+  assigneeId?: string;
+  overdue?: boolean;
+}
+
+const NEVER = '9999';
+
+function hasStatus(entry: IssueEntry, status: string): boolean {
+  return status === UNRESOLVED ? entry.status !== 'closed' : progressOf(entry) === status;
+}
+
+/** Unresolved issues come first, the worst and then the soonest due. Closed ones follow, newest first. */
+function byUrgency(a: IssueEntry, b: IssueEntry): number {
+  if (a.closedAt !== b.closedAt) return (b.closedAt ?? Infinity) - (a.closedAt ?? Infinity);
+  if (a.severity !== b.severity) {
+    return SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
+  }
+  if (a.dueDate !== b.dueDate) return (a.dueDate ?? NEVER) < (b.dueDate ?? NEVER) ? -1 : 1;
+  return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+export function filteredIssues(
+  entries: readonly IssueEntry[],
+  filters: Omit<IssueFilters, 'siteId'>,
+  today: string,
+) {
+  const { severity, status, assigneeId, overdue } = filters;
+  return entries
+    .filter(
+      (entry) =>
+        (!severity || entry.severity === severity) &&
+        (!status || hasStatus(entry, status)) &&
+        (!assigneeId || (entry.assignee?.id ?? UNASSIGNED) === assigneeId) &&
+        (!overdue || isOverdue(entry, today)),
+    )
+    .sort(byUrgency);
+}
+
+/** Finds issues by their own words, their site's name and reference, and their item's records. */
+export function issueSearch(
+  entries: readonly IssueEntry[],
+  sites: readonly Pick<Site, 'id' | 'name' | 'reference'>[],
+  records: readonly { itemId: string; text: string }[],
+) {
+  const siteTexts = new Map(
+    sites.map((site) => [site.id, fold(`${site.name}\n${site.reference}`)]),
+  );
+  const itemTexts = new Map(entries.map(({ itemId }) => [itemId, '']));
+  for (const { itemId, text } of records) {
+    const soFar = itemTexts.get(itemId);
+    if (soFar !== undefined) itemTexts.set(itemId, `${soFar}\n${text}`);
+  }
+  const rows = entries.map((entry) => ({
+    entry,
+    text: [entry.text, siteTexts.get(entry.siteId), itemTexts.get(entry.itemId)].join('\n'),
+  }));
+  const search = searcher(rows, ({ text }) => text);
+  return (query: string) => search(query).map(({ entry }) => entry);
+}

@@ -1,0 +1,27 @@
+import { addDays } from '../calendar/dates';
+import type { Result } from '../inspections/model';
+import type { Item } from '../items/model';
+import { DEADLINE_DAYS, type Defect, type IssueValues, type Severity } from './model';
+
+/** The library's deadline holds only for the severity that it was set for. */
+export function dueDateFor(severity: Severity, defect: Defect | undefined, today: string): string {
+  return addDays(today, defect?.severity === severity ? defect.days : DEADLINE_DAYS[severity]);
+}
+
+/** What a new issue starts from: its item, and whatever was noted when that failed. */
+export function suggestedIssue(
+  item: Item | null,
+  result: Result | null,
+  today: string,
+): IssueValues {
+  const { verdict, note, photos } = result?.values ?? {};
+  const { formName = 'Item', location, summary } = item?.current ?? {};
+  const about = [location, summary].filter(Boolean).join(' · ');
+  return {
+    title: item && verdict === 'fail' ? `${formName} ${item.number} failed` : '',
+    description: [note, about].filter(Boolean).join('\n'),
+    severity: 'medium',
+    dueDate: dueDateFor('medium', undefined, today),
+    photos,
+  };
+}
