@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
+import { CameraView, useCameraPermissions, type BarcodeSettings } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -29,18 +29,18 @@ const ADVICE = {
 
 type Phase = 'asking' | 'ready' | keyof typeof ADVICE;
 
-async function openCamera(): Promise<Phase> {
-  const [{ granted }] = await Promise.all([Camera.requestCameraPermissionsAsync(), loadDecoder()]);
-  return granted ? 'ready' : 'denied';
-}
-
 export function Viewfinder({ onScan }: Readonly<{ onScan: (text: string) => void }>) {
   const focused = useIsFocused();
   const [phase, setPhase] = useState<Phase>('asking');
   const [torch, setTorch] = useState(false);
+  const [, requestPermission] = useCameraPermissions({ get: false });
   useEffect(() => {
-    if (phase === 'asking') openCamera().then(setPhase, () => setPhase('failed'));
-  }, [phase]);
+    if (phase !== 'asking') return;
+    Promise.all([requestPermission(), loadDecoder()]).then(
+      ([{ granted }]) => setPhase(granted ? 'ready' : 'denied'),
+      () => setPhase('failed'),
+    );
+  }, [phase, requestPermission]);
 
   if (phase === 'denied' || phase === 'failed') {
     return (
