@@ -4,6 +4,7 @@ import type { Site } from '@emberseal/domain/sites/model';
 import { useSiteSummary } from '../../application/rows';
 import { Badge } from '../../components/Badge';
 import { IconDisc } from '../../components/IconDisc';
+import { IssueRow } from '../../components/issues/IssueRow';
 import { StatusBadge } from '../../components/items/StatusBadge';
 import { ListRow } from '../../components/ListRow';
 import { useGo } from '../../navigation/useGo';
@@ -38,12 +39,10 @@ export function FoundItem({ item }: Readonly<{ item: IndexEntry<'items'> }>) {
 export function FoundIssue({ issue }: Readonly<{ issue: IndexEntry<'issues'> }>) {
   const go = useGo();
   const site = useSiteSummary(issue.siteId)?.site;
-  const closed = issue.status === 'closed';
   return (
-    <ListRow
-      leading={<IconDisc icon="alert-circle-outline" tone={closed ? 'neutral' : 'bad'} />}
-      title={issue.title}
-      subtitle={[site?.name, issue.itemNumber, closed && 'Closed'].filter(Boolean).join(' · ')}
+    <IssueRow
+      issue={issue}
+      siteName={site?.name}
       onPress={() => go.to('Issue', { siteId: issue.siteId, issueId: issue.id })}
     />
   );

@@ -5,14 +5,16 @@ import { StyleSheet } from 'react-native';
 import { useCan, useCommands } from '../../application/commands';
 import { useRows, type SiteSummary } from '../../application/rows';
 import { Button, type Action } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
+import { ReadyOffline } from '../../components/media/ReadyOffline';
 import { Row } from '../../components/Row';
+import { SiteStanding } from '../../components/sites/SiteStanding';
 import { space } from '../../theme/scale';
 import { BuildingSection } from './BuildingSection';
 import { BuildingSheet } from './BuildingSheet';
-import { SiteOverview } from './SiteOverview';
 
 export function PlansTab({ summary }: Readonly<{ summary: SiteSummary }>) {
   const siteId = summary.site.id;
@@ -33,7 +35,13 @@ export function PlansTab({ summary }: Readonly<{ summary: SiteSummary }>) {
         data={buildings}
         keyExtractor={({ id }) => id}
         separator="section"
-        header={<SiteOverview summary={summary} />}
+        header={
+          <Card style={styles.standing}>
+            <SiteStanding summary={summary}>
+              <ReadyOffline siteId={siteId} />
+            </SiteStanding>
+          </Card>
+        }
         renderItem={({ item }) => <BuildingSection {...{ siteId, buildings }} building={item} />}
         footer={
           add && buildings.length > 0 ? (
@@ -71,4 +79,7 @@ export function PlansTab({ summary }: Readonly<{ summary: SiteSummary }>) {
   );
 }
 
-const styles = StyleSheet.create({ add: { paddingTop: space.section } });
+const styles = StyleSheet.create({
+  standing: { marginTop: space.small, marginBottom: space.large },
+  add: { paddingTop: space.section },
+});

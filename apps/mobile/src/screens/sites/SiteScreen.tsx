@@ -8,6 +8,9 @@ import { Screen } from '../../components/Screen';
 import { SiteSyncBadge } from '../../components/SyncBadge';
 import { Tabs } from '../../components/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
+import { RecordsTab } from '../items/RecordsTab';
+import { InspectionsTab } from '../inspections/InspectionsTab';
+import { IssuesTab } from '../issues/IssuesTab';
 import { DocumentsTab } from './DocumentsTab';
 import { PlansTab } from './PlansTab';
 import { SiteMenu } from './SiteMenu';
@@ -40,6 +43,9 @@ export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
       }
     >
       {tab === 'plans' && <PlansTab summary={summary} />}
+      {tab === 'records' && <RecordsTab siteId={siteId} />}
+      {tab === 'inspections' && <InspectionsTab siteId={siteId} />}
+      {tab === 'issues' && <IssuesTab siteId={siteId} />}
       {tab === 'documents' && <DocumentsTab site={site} />}
     </Screen>
   );

@@ -1,0 +1,120 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { Button } from '../Button';
+import { Choice } from '../Choice';
+import { DateField } from '../DateField';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { Menu } from '../Menu';
+import { NoticeHost } from '../NoticeHost';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = jest.requireActual('react-native');
+  return {
+    __esModule: true,
+    default: (props: object) => <View testID="calendar" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn() },
+  };
+});
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => act(() => jest.runOnlyPendingTimers()));
+
+const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
+
+it('saves once however often Save is tapped, and says why a save failed', async () => {
+  let fail = (_: Error) => {};
+  const save = jest.fn(() => new Promise((_, reject) => (fail = reject)));
+  await render(
+    <>
+      <Button label="Save" onPress={save} />
+      <NoticeHost />
+    </>,
+  );
+
+  const button = screen.getByRole('button', { name: 'Save' });
+  for (let tap = 0; tap < 3; tap++) await fireEvent.press(button);
+  expect(save).toHaveBeenCalledTimes(1);
+  expect(button).toBeBusy();
+
+  await act(() => fail(new Error('Storage is full.')));
+  expect(screen.getByText('Storage is full.')).toBeOnTheScreen();
+  expect(button).not.toBeBusy();
+});
+
+it('finds one of 2,000 options without drawing them all', async () => {
+  const options = Array.from({ length: 2000 }, (_, n) => ({ value: `${n}`, label: `Café ${n}` }));
+  const onChange = jest.fn();
+  await render(<Choice label="Room" options={options} value={undefined} onChange={onChange} />);
+
+  await press('Room: Choose');
+  expect(screen.getAllByRole('radio').length).toBeLessThan(50);
+  await fireEvent.changeText(screen.getByLabelText('Search options'), 'cafe 1999');
+  await fireEvent.press(screen.getByRole('radio', { name: /Café 1999/ }));
+  expect(onChange).toHaveBeenCalledWith('1999');
+});
+
+it('keeps the day that was picked a quarter of an hour after midnight', async () => {
+  const onChange = jest.fn();
+  const picked = new Date(2027, 7, 27, 0, 15);
+  const event = { nativeEvent: { timestamp: picked.getTime(), utcOffset: 0 } };
+  jest
+    .mocked(DateTimePickerAndroid.open)
+    .mockImplementation(({ onValueChange }) => onValueChange?.(event, picked));
+  await render(<DateField label="Due" value="2027-01-08" onChange={onChange} />);
+
+  await press('Due: 8 Jan 2027');
+  if (Platform.OS === 'ios') {
+    await fireEvent(screen.getByTestId('calendar'), 'valueChange', event, picked);
+    await press('Done');
+  }
+  expect(onChange).toHaveBeenCalledWith('2027-08-27');
+});
+
+it('asks before closing a sheet that holds typing', async () => {
+  const onClose = jest.fn();
+  await render(<Sheet dirty title="New site" onClose={onClose} />);
+  await press('Close');
+  await press('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+  await press('Close');
+  await press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('runs a menu’s action once another sheet can be presented', async () => {
+  const onPress = jest.fn();
+  await render(<Menu title="Block A" actions={[false, { label: 'Rename', onPress }]} />);
+  await press('More actions');
+  const [sheet] = screen.container.queryAll(({ type }) => type === 'Modal');
+  const { onDismiss } = sheet?.props ?? {};
+  await press('Rename');
+  if (Platform.OS === 'ios') {
+    expect(onPress).not.toHaveBeenCalled();
+    await act(onDismiss);
+  }
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('reports a screen that fails to draw, and lets it be tried again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  const onError = jest.fn();
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('Broken');
+    return <Text>Mended</Text>;
+  }
+  await render(
+    <ErrorBoundary onError={onError} frame={(message) => message}>
+      <Fragile />
+    </ErrorBoundary>,
+  );
+  expect(onError).toHaveBeenCalledWith(new Error('Broken'));
+  broken = false;
+  await press('Try again');
+  expect(screen.getByText('Mended')).toBeOnTheScreen();
+  logged.mockRestore();
+});
