@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePerson } from '../application/account/person';
+import { ResumeTyping } from '../screens/record/ResumeTyping';
 import { useTheme } from '../theme/useTheme';
 import { mayOpen } from './destinations';
 import { HomeTabs } from './HomeTabs';
@@ -56,6 +57,7 @@ export function AppNavigator({ afterSignOut }: Props) {
           />
         ))}
       </Stack.Navigator>
+      {person && <ResumeTyping />}
     </NavigationContainer>
   );
 }

@@ -20,7 +20,7 @@ import type { ItemRecord } from '@emberseal/domain/records/model';
 import { Observable } from '../../db/Observable';
 import type { Workspace } from '../../sync/Workspace';
 import { lastAnswers, loadAnswers, loadRow } from './sameAsLast';
-import { groundOf, typingShelf, type Copy, type Typing } from './typing';
+import { copyOf, groundOf, typingShelf, type Copy, type Typing } from './typing';
 
 /** What the screen shows around the form. A keystroke leaves it alone. */
 interface Look extends Pick<Typing, 'number' | 'copied'> {
@@ -193,7 +193,7 @@ export class Editing {
     if (!last) return { template };
     const values = carriedValues(last.template, last.values, template, { samePlan: true });
     const earlier = transferredValues(last.template, last.values, template);
-    return { template, earlier, offer: { from: 'the last record', values } };
+    return { template, earlier, offer: copyOf('the last record', values) };
   }
 
   private async number(): Promise<string> {
@@ -215,10 +215,10 @@ export class Editing {
 
   private async keep(changes: Partial<Typing>): Promise<void> {
     this.typing = { ...this.typing, ...changes };
-    const { id, edits, touchedAt, open, copied } = this.typing;
+    const { id, edits, kind, touchedAt, open } = this.typing;
     if (this.discarded) return;
-    // An untouched copy is kept while it is open, as Android may end the app behind the camera.
-    const worthKeeping = edits.length > 0 && (touchedAt || (open && copied));
+    // An untouched record is kept while it is open, as Android may end the app behind the camera.
+    const worthKeeping = (edits.length > 0 && touchedAt) || (open && kind !== 'edit');
     const shelf = typingShelf(this.workspace);
     const failure = await (worthKeeping ? shelf.put(this.typing) : shelf.remove(id)).catch(
       (error: unknown) => error,

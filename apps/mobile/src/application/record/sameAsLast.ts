@@ -5,7 +5,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';
 
 import type { Workspace } from '../../sync/Workspace';
-import type { Copy, Typing } from './typing';
+import { copyOf, type Copy, type Typing } from './typing';
 
 type Where = Pick<Typing, 'siteId' | 'place'>;
 
@@ -66,5 +66,5 @@ export async function lastAnswers(
   if (!item || !last) return undefined;
   const samePlan = item.pin !== null && isOnPlan(where, item);
   const values = carriedValues(last.template, last.values, template, { samePlan });
-  return Object.keys(values).length > 0 ? { from: item.number, values } : undefined;
+  return copyOf(item.number, values);
 }

@@ -5,6 +5,7 @@ import { BLANK } from '@emberseal/domain/merge/cells';
 import type { Edit, Stamped } from '@emberseal/domain/merge/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 
+import type { Shelf } from '../../db/Shelf';
 import { DRAFTS_SHELF, type Workspace } from '../../sync/Workspace';
 
 export type NewPlace = Omit<NewItem, 'itemId' | 'number'>;
@@ -13,6 +14,10 @@ export interface Copy {
   /** Such as "K7-0142". */
   from: string;
   values: Values;
+}
+
+export function copyOf(from: string, values: Values): Copy | undefined {
+  return Object.keys(values).length > 0 ? { from, values } : undefined;
 }
 
 /** Answers that have not been saved as a command yet. An item has at most one lot. */
@@ -53,4 +58,11 @@ export function groundOf(
   return kind === 'edit'
     ? record
     : { values: withoutSignatures(template, record.values), stamps: record.stamps };
+}
+
+/** Closes forms that were on screen when the app was killed, as leaving them would have. */
+export async function closeAbandoned(shelf: Shelf<Typing>, abandoned: readonly Typing[]) {
+  for (const typing of abandoned) {
+    await (typing.touchedAt ? shelf.put({ ...typing, open: false }) : shelf.remove(typing.id));
+  }
 }

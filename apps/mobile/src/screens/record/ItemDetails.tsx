@@ -6,6 +6,7 @@ import type { Item } from '@emberseal/domain/items/model';
 
 import { useRow } from '../../application/rows';
 import { Card } from '../../components/Card';
+import { ItemIssues } from '../../components/issues/ItemIssues';
 import { StageBadge } from '../../components/items/StageBadge';
 import { ListRow } from '../../components/ListRow';
 import { PlanExtract } from '../../components/plans/PlanExtract';
@@ -24,6 +25,7 @@ export const ItemDetails = memo(function ItemDetails({ siteId, item, recordId }:
   const others = item.recordIds.filter((id) => id !== recordId).reverse();
   return (
     <>
+      <ItemIssues {...{ siteId, item }} />
       {others.length > 0 && (
         <Card rows title={item.recordIds.at(-1) === recordId ? 'Earlier records' : 'Other records'}>
           {others.map((id) => (
