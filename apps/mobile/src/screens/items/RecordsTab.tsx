@@ -1,14 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ItemFilters, Order } from '@emberseal/domain/items/listing';
-import type { Item } from '@emberseal/domain/items/model';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { useCan, useCommands } from '../../application/commands';
 import { useItemsToDownload } from '../../application/items/downloads';
 import { usePlanToPinOn } from '../../application/items/places';
-import { useSiteItems } from '../../application/items/siteItems';
 import { Banner } from '../../components/Banner';
 import { Button, type Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,59 +20,13 @@ import { FootClearance } from '../../components/useListLayout';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/scale';
 import { useGutter, useIsWide } from '../../theme/useIsWide';
-import { deletedRecordId, DeletedRow } from './records/DeletedRow';
-import { ItemPane } from './records/ItemPane';
+import { RecordPane } from '../record/RecordPane';
+import { DeletedRow } from './records/DeletedRow';
 import { RecordFilters } from './records/RecordFilters';
 import { SortButton } from './records/SortButton';
+import { useRecordsTab } from './records/useRecordsTab';
 
 type Props = Readonly<{ siteId: string }>;
-
-function useRecordsTab(siteId: string) {
-  const go = useGo();
-  const wide = useIsWide();
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState<ItemFilters>({});
-  const [order, setOrder] = useState<Order>('newest');
-  const [openId, setOpenId] = useState<string>();
-  const { all, shown, choices } = useSiteItems(siteId, { query, filters, order });
-  const mayRestore = useCan('record.restore', siteId);
-  const { deleted } = filters;
-
-  const counts = useMemo(
-    () => ({
-      unpinned: all?.filter((item) => !item.pin && !item.deleted).length ?? 0,
-      deleted: (mayRestore && all?.filter((item) => item.deletedIds).length) || 0,
-    }),
-    [all, mayRestore],
-  );
-  const open = useCallback(
-    (item: Item) => {
-      const recordId = deleted ? deletedRecordId(item) : undefined;
-      if (wide) setOpenId(item.id);
-      else go.to('Record', { siteId, itemId: item.id, recordId });
-    },
-    [wide, go, siteId, deleted],
-  );
-
-  return {
-    all,
-    shown,
-    open,
-    opened: wide ? (shown?.find(({ id }) => id === openId) ?? shown?.[0]) : undefined,
-    search: { value: query, onChangeText: setQuery },
-    sorting: { order, onChange: setOrder },
-    filtering: {
-      filters,
-      choices,
-      counts,
-      onChange: (changed: ItemFilters) => setFilters({ ...filters, ...changed }),
-    },
-    clear() {
-      setQuery('');
-      setFilters({});
-    },
-  };
-}
 
 /** A site's ongoing and historic work in one list. */
 export function RecordsTab({ siteId }: Props) {
@@ -84,7 +34,8 @@ export function RecordsTab({ siteId }: Props) {
   const wide = useIsWide();
   const gutter = useGutter();
   const { newId } = useCommands();
-  const { all, shown, open, opened, search, sorting, filtering, clear } = useRecordsTab(siteId);
+  const { all, shown, open, opened, close, search, sorting, filtering, clear } =
+    useRecordsTab(siteId);
   const newRecord: Action | false = useCan('record.create', siteId) && {
     label: 'New record',
     icon: 'plus',
@@ -122,21 +73,27 @@ export function RecordsTab({ siteId }: Props) {
           />
         }
         renderItem={({ item }) => (
-          <EachRow siteId={siteId} item={item} selected={item === opened} onPress={open} />
+          <EachRow
+            siteId={siteId}
+            item={item}
+            selected={item.id === opened?.itemId}
+            onPress={open}
+          />
         )}
       />
       {!wide && newRecord && <FloatingButton {...newRecord} />}
     </FootClearance>
   );
-  const recordId = opened && deleted ? deletedRecordId(opened) : undefined;
-  return (
-    <SplitView
-      list={list}
-      detail={
-        opened && <ItemPane key={opened.id} siteId={siteId} item={opened} recordId={recordId} />
-      }
+  const detail = opened ? (
+    <RecordPane siteId={siteId} {...opened} onClose={close} />
+  ) : (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title={counted(shown.length, 'item')}
+      message="Choose one to see its record here."
     />
   );
+  return <SplitView list={list} detail={(opened || shown.length > 0) && detail} />;
 }
 
 function Unpinned({ siteId, count }: Props & Readonly<{ count: number }>) {

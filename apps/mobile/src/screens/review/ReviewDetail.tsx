@@ -10,11 +10,11 @@ import type { Waiting } from '../../application/review/queue';
 import { useRow } from '../../application/rows';
 import { useMe } from '../../application/session';
 import { Banner } from '../../components/Banner';
-import { RecordPane } from '../../components/items/RecordPane';
 import { TransitionButtons } from '../../components/items/TransitionButtons';
 import { useTakeStep } from '../../components/items/useTakeStep';
 import { Loading } from '../../components/Loading';
 import { useAction } from '../../components/useAction';
+import { RecordGlance } from './RecordGlance';
 import { useKeys } from './useKeys';
 
 /** A decision lands on the next record, which the second half of a double tap must not approve. */
@@ -28,14 +28,17 @@ export function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
   if (!item || !record) return <Loading label="Loading the record" />;
   const subject = { siteId, item, record };
   return (
-    <RecordPane {...subject} footer={<Decision key={record.version} {...subject} onward={step} />}>
+    <RecordGlance
+      {...subject}
+      footer={<Decision key={record.version} {...subject} onward={step} />}
+    >
       {step.direction === 'approve' && entry.by.id === me.id && (
         <Banner
           icon="account-check-outline"
           message="This is your own work. If you approve it, it will show as self-approved."
         />
       )}
-    </RecordPane>
+    </RecordGlance>
   );
 }
 

@@ -5,12 +5,13 @@ import type { HistoryEvent } from '@emberseal/domain/history/model';
 
 import { useRow } from '../../../application/rows';
 import { AnswersView } from '../../../components/forms/AnswersView';
-import { EXTRACT_HEIGHT } from '../../../components/items/RecordPane';
 import { PlanExtract } from '../../../components/plans/PlanExtract';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { Fingerprint } from './Fingerprint';
 import { Standing } from './Standing';
+
+const EXTRACT_HEIGHT = 200;
 
 type Props = Readonly<{
   siteId: string;

@@ -13,28 +13,28 @@ import { usePlaceText } from '../../application/items/places';
 import { useRow } from '../../application/rows';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
-import { Card } from '../Card';
-import { AnswersView } from '../forms/AnswersView';
-import { KeyValue } from '../KeyValue';
-import { Loading } from '../Loading';
-import { PlanExtract } from '../plans/PlanExtract';
-import { Screen } from '../Screen';
-import { ItemActions } from './ItemActions';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { AnswersView } from '../../components/forms/AnswersView';
+import { KeyValue } from '../../components/KeyValue';
+import { Loading } from '../../components/Loading';
+import { PlanExtract } from '../../components/plans/PlanExtract';
+import { Screen } from '../../components/Screen';
+import { ItemActions } from '../../components/items/ItemActions';
 import { PhotoPair } from './PhotoPair';
-import { StageBadge } from './StageBadge';
-import { StageSteps } from './StageSteps';
-import { dotted } from './wording';
+import { StageBadge } from '../../components/items/StageBadge';
+import { StageSteps } from '../../components/items/StageSteps';
+import { dotted } from '../../components/items/wording';
 
-export const EXTRACT_HEIGHT = 180;
+const EXTRACT_HEIGHT = 180;
 
 type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord }>;
 type Props = Subject & Readonly<{ footer?: ReactNode; children?: ReactNode }>;
 
-/** A record at a glance, beside a list: photos, warnings, the answers that matter, and its pin. */
-export function RecordPane({ footer, children, ...subject }: Props) {
+/** A record at a glance: photos, warnings, the answers that matter, and its pin. */
+export function RecordGlance({ footer, children, ...subject }: Props) {
   const { siteId, item, record } = subject;
   const go = useGo();
   const wide = useIsWide();
@@ -98,7 +98,7 @@ function Concerns({ siteId, record }: Subject) {
   return (
     <>
       {warnings.length > 0 && <Banner tone="waiting" message={warnings.join(' ')} />}
-      {filesToCome > 0 && !record.final && (
+      {filesToCome > 0 && (
         <Banner
           tone="neutral"
           icon="cloud-upload-outline"

@@ -7,12 +7,12 @@ import { visibleValues } from '@emberseal/domain/forms/fields';
 import type { Template, Values } from '@emberseal/domain/forms/model';
 
 import { radius } from '../../theme/scale';
-import { Gallery } from '../media/Gallery';
-import { StoredImage } from '../media/StoredImage';
-import { Row } from '../Row';
-import { Stack } from '../Stack';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Gallery } from '../../components/media/Gallery';
+import { StoredImage } from '../../components/media/StoredImage';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
 
 type Props = Readonly<{ siteId: string; template: Template; values: Values }>;
 
