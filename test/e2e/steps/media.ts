@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type FileChooser, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -68,4 +70,11 @@ export async function addPhoto(page: Page, field: string, photo?: Files): Promis
 /** Closes the gallery, or whatever else is on top. */
 export async function closeViewer(page: Page): Promise<void> {
   await page.getByRole('dialog').last().getByRole('button', { name: 'Close' }).click();
+}
+
+/** The bytes of the file that the gallery is showing. */
+export async function savedCopy(page: Page): Promise<Buffer> {
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Save a copy' }).click();
+  return readFile(await (await downloading).path());
 }
