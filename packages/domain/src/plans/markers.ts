@@ -17,7 +17,8 @@ export const PIN_SIZE = 28;
 export const RING_SIZE = 40;
 
 const CELL_SIZE = 96;
-const MOST_LOOSE_IN_A_CELL = 3;
+/** How many pins of a cell may stand alone: usually, and when the selected one is among them. */
+const MOST_LOOSE = { usually: 3, aroundSelected: 16 };
 const NUMBER = { width: 68, height: 20 };
 /** Numbers show once the plan's longer side is this long on screen. */
 const NUMBERED_FROM = 1100;
@@ -52,6 +53,11 @@ function intoCells<Pin extends Placed>(pins: readonly Pin[], { shown, area }: Si
   return cells;
 }
 
+function isCrowded(cell: readonly Placed[], selectedId?: string): boolean {
+  if (cell.length <= MOST_LOOSE.usually) return false;
+  return cell.length > MOST_LOOSE.aroundSelected || cell.every(({ id }) => id !== selectedId);
+}
+
 /** Crowded cells become rings, and markers that would overlap join, so that none hides another. */
 export function groupPins<Pin extends Placed>(
   pins: readonly Pin[],
@@ -73,13 +79,8 @@ export function groupPins<Pin extends Placed>(
   }
 
   for (const cell of intoCells(pins, sight)) {
-    if (cell.length > MOST_LOOSE_IN_A_CELL) {
-      const selected = selectedId && cell.find((pin) => pin.id === selectedId);
-      place(markerFor(selected ? cell.filter((pin) => pin !== selected) : cell));
-      if (selected) place(markerFor([selected]));
-    } else {
-      cell.forEach((pin) => place(markerFor([pin])));
-    }
+    if (isCrowded(cell, selectedId)) place(markerFor(cell));
+    else cell.forEach((pin) => place(markerFor([pin])));
   }
   return markers;
 }

@@ -1,11 +1,7 @@
+import { sortItems } from '../items/listing';
 import type { Item } from '../items/model';
 import { isStanding, statusOf, type Status } from '../items/status';
 import type { Plan } from './model';
-
-const { compare } = new Intl.Collator('en-GB', { numeric: true });
-
-export const inNumberOrder = (items: readonly Item[]) =>
-  [...items].sort((one, other) => compare(one.number, other.number));
 
 export function itemsOn(planId: string, items: readonly Item[]): Item[] {
   return items.filter(({ pin, deleted }) => pin?.planId === planId && !deleted);
@@ -34,7 +30,13 @@ export function itemsToPlaceOn(plan: Plan, plans: readonly Plan[], items: readon
     (item) => needsPin(item) && (item.buildingId ?? plan.buildingId) === plan.buildingId,
   );
   return [
-    ...inNumberOrder(waiting.filter((item) => isAt(item, plan))),
-    ...inNumberOrder(waiting.filter((item) => !neighbours.some((other) => isAt(item, other)))),
+    ...sortItems(
+      waiting.filter((item) => isAt(item, plan)),
+      'number',
+    ),
+    ...sortItems(
+      waiting.filter((item) => !neighbours.some((other) => isAt(item, other))),
+      'number',
+    ),
   ];
 }

@@ -6,11 +6,12 @@ const JPEG_QUALITY = 0.85;
 export async function withCanvas<T>(
   { width, height }: Size,
   work: (context: CanvasRenderingContext2D) => T | Promise<T>,
+  settings?: CanvasRenderingContext2DSettings,
 ): Promise<T> {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   try {
     // Every pixel is read back to be encoded, which is slow from a graphics card.
-    const context = canvas.getContext('2d', { willReadFrequently: true });
+    const context = canvas.getContext('2d', { ...settings, willReadFrequently: true });
     if (!context) throw new Error('This device has too little memory free to draw this page.');
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);

@@ -11,6 +11,9 @@ type Pyramid = Tasks['tiles']['answer'];
 
 /** The largest canvas that iOS will make: 64 MB. */
 const MOST_CANVAS_PIXELS = 4096 * 4096;
+const TILES_AT_ONCE = 4;
+/** Quicker to encode. Text is never drawn on such a canvas, where it would get coloured fringes. */
+const OPAQUE = { alpha: false };
 const THUMBNAIL_SIDE = 256;
 
 /**
@@ -18,17 +21,27 @@ const THUMBNAIL_SIDE = 256;
  * strip is shrunk into the half size, so the whole page is never in memory at full size.
  */
 export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promise<Pyramid> {
-  const keep = (size: Size, paint: (context: Context) => void) =>
-    withCanvas(size, (context) => {
-      paint(context);
-      const uri = jpegUri(context);
-      return keepTile(uri.slice(uri.indexOf(',') + 1));
-    });
+  function keep(picture: Context): Promise<FileRef> {
+    const uri = jpegUri(picture);
+    return keepTile(uri.slice(uri.indexOf(',') + 1));
+  }
 
+  /** Tiles are stored a few at once, which hides the disk's delay and leaves room for Cancel. */
   async function tilesOf({ canvas }: Context): Promise<FileRef[]> {
+    const waiting = tilesIn(canvas);
     const tiles: FileRef[] = [];
-    for (const tile of tilesIn(canvas)) {
-      tiles.push(await keep(tile, (context) => context.drawImage(canvas, -tile.left, -tile.top)));
+    while (waiting.length > 0) {
+      const few = waiting.splice(0, TILES_AT_ONCE).map((tile) =>
+        withCanvas(
+          tile,
+          (context) => {
+            context.drawImage(canvas, -tile.left, -tile.top);
+            return keep(context);
+          },
+          OPAQUE,
+        ),
+      );
+      tiles.push(...(await Promise.all(few)));
     }
     return tiles;
   }
@@ -45,9 +58,10 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
       });
     }
     const small = withLongSide(layer, THUMBNAIL_SIDE);
-    const thumbnail = await keep(small, (context) => {
+    const thumbnail = await withCanvas(small, (context) => {
       context.imageSmoothingQuality = 'high';
       context.drawImage(canvas, 0, 0, small.width, small.height);
+      return keep(context);
     });
     return { layers: [layer], thumbnail };
   }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Row } from '../../../components/Row';
@@ -7,9 +8,9 @@ import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../theme/useIsWide';
 
 type Props = Readonly<{
-  title?: string;
+  title: string;
   message: string;
-  leading?: ReactNode;
+  leading: ReactNode;
   trailing?: ReactNode;
   /** Its buttons. */
   children: ReactNode;
@@ -20,20 +21,13 @@ export function Bar({ title, message, leading, trailing, children }: Props) {
   const wide = useIsWide();
   return (
     <>
-      <Row gap="medium">
+      <Row gap="medium" style={styles.line}>
         {leading}
         <Stack grow gap="none" aria-live="polite">
-          {title ? (
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
-          ) : null}
-          <Text
-            variant="small"
-            tone="muted"
-            numberOfLines={2}
-            align={title || wide ? undefined : 'center'}
-          >
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" tone="muted" numberOfLines={2}>
             {message}
           </Text>
         </Stack>
@@ -44,3 +38,6 @@ export function Bar({ title, message, leading, trailing, children }: Props) {
     </>
   );
 }
+
+// Every bar is as tall as the next, so that the plan stays still when one replaces another.
+const styles = StyleSheet.create({ line: { minHeight: 58 } });

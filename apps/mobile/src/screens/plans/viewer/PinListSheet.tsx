@@ -1,6 +1,6 @@
+import { sortItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { STATUS_NAMES } from '@emberseal/domain/items/status';
-import { inNumberOrder } from '@emberseal/domain/plans/planItems';
 import { fold, searcher } from '@emberseal/domain/search/matching';
 import { counted } from '@emberseal/domain/text/counting';
 import { useMemo, useState } from 'react';
@@ -11,9 +11,11 @@ import { IconButton } from '../../../components/IconButton';
 import { ItemRow } from '../../../components/items/ItemRow';
 import { dotted } from '../../../components/items/wording';
 import { List } from '../../../components/List';
+import { Row } from '../../../components/Row';
 import { SearchBox } from '../../../components/SearchBox';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
 import type { Viewer } from './usePlanViewer';
 
 type Props = Readonly<{
@@ -29,14 +31,14 @@ const textOf = ({ number, labelCode, current }: Item) =>
 /** Searches this plan's pins and, if none matches, those on the site's other plans. */
 function useFound({ siteId, plan }: Viewer, items: readonly Item[] | undefined, query: string) {
   const all = useRows(siteId, 'items');
-  const searchHere = useMemo(() => searcher(inNumberOrder(items ?? []), textOf), [items]);
+  const searchHere = useMemo(() => searcher(sortItems(items ?? [], 'number'), textOf), [items]);
   const searchSite = useMemo(() => searcher(all ?? [], textOf), [all]);
   const here = searchHere(query);
   if (here.length > 0 || !query.trim()) return { found: here, elsewhere: false };
   const found = searchSite(query).filter(
     ({ pin, deleted }) => pin && pin.planId !== plan.id && !deleted,
   );
-  return { found: inNumberOrder(found), elsewhere: found.length > 0 };
+  return { found: sortItems(found, 'number'), elsewhere: found.length > 0 };
 }
 
 export function PinListSheet({ viewer, finding, onClose }: Props) {
@@ -82,20 +84,18 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
         keyExtractor={({ id }) => id}
         header={elsewhere ? <SectionHeading title="On other plans" /> : null}
         renderItem={({ item }) => (
-          <ItemRow
-            siteId={viewer.siteId}
-            item={item}
-            onPress={choose}
-            after={
-              movable && (
-                <IconButton
-                  icon="cursor-move"
-                  label={`Move pin ${item.number}`}
-                  onPress={() => move(item)}
-                />
-              )
-            }
-          />
+          <Row gap="medium">
+            <Stack grow>
+              <ItemRow siteId={viewer.siteId} item={item} onPress={choose} />
+            </Stack>
+            {movable && (
+              <IconButton
+                icon="cursor-move"
+                label={`Move pin ${item.number}`}
+                onPress={() => move(item)}
+              />
+            )}
+          </Row>
         )}
         empty={
           <EmptyState

@@ -39,7 +39,11 @@ export function PlanBar({ viewer }: Props) {
   if (allowed && aim) return <AimBar aim={aim} onCancel={pinning.stop} />;
   if (selection.inBar) return <ItemBar viewer={viewer} item={selection.inBar} />;
   return (
-    <Bar message="Press and hold the plan to record an item there.">
+    <Bar
+      title="Press and hold to add a pin"
+      message="Tap a pin to open its record."
+      leading={<IconDisc icon="gesture-tap-hold" tone="neutral" />}
+    >
       <Button
         variant="outlined"
         icon="alert-circle-outline"
