@@ -21,5 +21,5 @@ export async function seedSite(organisation: SeededOrganisation, name = 'Test si
     { type: 'site.create', scope: siteId, payload: { name, reference: 'TS-01', teamId } },
     { type: 'building.add', scope: siteId, payload: building },
   ]);
-  return { organisation, siteId, buildingId, teamId, ...people };
+  return { organisation, name, siteId, buildingId, teamId, ...people };
 }

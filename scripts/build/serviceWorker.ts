@@ -26,7 +26,6 @@ export async function addServiceWorker(directory: string) {
     globDirectory: directory,
     globPatterns: ['**/*'],
     globIgnores: NOT_FOR_BROWSERS,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   });
   // Workbox only warns of a file that it leaves out, which would then be missing on site.

@@ -1,3 +1,4 @@
+import { chromium, type BrowserContextOptions } from '@playwright/test';
 import which from 'which';
 
 const USUAL_PLACES = [
@@ -18,5 +19,15 @@ export function findChromium(): string {
 
 export const launchOptions = () => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--use-fake-device-for-media-stream',
+    // Nothing in a test may reach beyond this machine.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
 });
+
+/** A browser that keeps its storage on disk, in this folder, as a user's does. */
+export const launchWithProfile = (profile: string, options?: BrowserContextOptions) =>
+  chromium.launchPersistentContext(profile, { ...launchOptions(), ...options });

@@ -3,12 +3,13 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { FirebaseServer } from '../../apps/mobile/src/sync/firebase/FirebaseServer';
-import { portOf, urlOf, type StackAddress } from '../stack/address';
+import { FirebaseServer } from '@emberseal/mobile/src/sync/firebase/FirebaseServer';
 
-/** The app's real server, pointed at a stack's emulators. They accept any API key. */
+import { portOf, urlOf, type StackAddress } from './address';
+
+/** The app's real Firebase adapter, pointed at a stack's emulators. */
 export function emulatedServer(stack: StackAddress, name?: string): FirebaseServer {
-  const server = new FirebaseServer({ projectId: stack.projectId, apiKey: 'emulator' }, name);
+  const server = new FirebaseServer({ projectId: stack.projectId, apiKey: 'emulated' }, name);
   const { auth, functions, live, lite } = server.firebase;
   connectAuthEmulator(auth, urlOf(stack, 'auth'), { disableWarnings: true });
   connectFunctionsEmulator(functions, stack.host, portOf(stack, 'functions'));

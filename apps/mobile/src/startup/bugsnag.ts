@@ -1,0 +1,1 @@
+export { default as Bugsnag } from '@bugsnag/expo';
