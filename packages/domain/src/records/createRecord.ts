@@ -9,6 +9,7 @@ import { Edits } from '../merge/model';
 import { Id, Shape } from '../schema/primitives';
 import { NOT_COMPLETE, withAnswers } from './answering';
 import { templateIn } from './recordIn';
+import { isInstallation } from './rules';
 import { blankRecord, saveRecord } from './saveRecord';
 
 const NewRecord = Shape({
@@ -30,7 +31,8 @@ export function firstRecord(docs: Documents, context: Context, given: Static<typ
 }
 
 function titleOf(template: Template, submit: boolean): string {
-  return submit ? `${template.name} recorded` : 'Draft started';
+  if (!submit) return 'Draft started';
+  return isInstallation(template) ? 'Installed' : `${template.name} recorded`;
 }
 
 export const createRecord = defineCommand({

@@ -1,11 +1,22 @@
 import type { Access } from '../access/model';
+import type { Template } from '../forms/model';
 import { hashOf } from '../history/hashing';
+import type { Item } from '../items/model';
 import type { ItemRecord } from './model';
 
 /** A locked record never changes again. Editing it makes a follow-up. */
 export function isLocked(record: Pick<ItemRecord, 'final' | 'status'>): boolean {
   return record.final !== null || record.status === 'imported';
 }
+
+/** With no record, whether the item has none either. */
+export function isCurrent(item: Item, record: ItemRecord | null): boolean {
+  return !item.deleted && record?.id === item.current?.recordId;
+}
+
+/** Whether a first record on this form is of work done, rather than of something found or checked. */
+export const isInstallation = ({ workflowId, check }: Template) =>
+  workflowId === 'installation' && !check;
 
 /** A follow-up that was deleted or made void. */
 export function isWithdrawn({ follows, deleted, final }: ItemRecord): boolean {

@@ -14,7 +14,7 @@ import { meantBy } from './editRecord';
 import { concernsAbout, concernsText } from './evidence';
 import type { ItemRecord, Move } from './model';
 import { templateIn, workflowIn } from './recordIn';
-import { contentOf } from './rules';
+import { contentOf, isInstallation } from './rules';
 import { saveRecord } from './saveRecord';
 
 const StageChange = Shape({
@@ -46,9 +46,10 @@ function checkUnchanged(record: ItemRecord, workflow: Workflow, change: StageCha
 
 function workName(docs: Documents, item: Item, record: ItemRecord): string {
   if (record.follows?.kind === 'correction') return 'Correction';
-  if (templateIn(docs, record.templateId).check) return 'Check';
+  const template = templateIn(docs, record.templateId);
+  if (template.check) return 'Check';
   if (record.follows) return statusOf(item) === 'defective' ? 'Repair' : 'Follow-up';
-  return record.workflowId === 'installation' ? 'Installation' : 'Record';
+  return isInstallation(template) ? 'Installation' : 'Record';
 }
 
 const DEEDS = { approve: 'approved', back: 'sent back', void: 'made void' };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Item } from '@emberseal/domain/items/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
-import { isLocked } from '@emberseal/domain/records/rules';
+import { isCurrent } from '@emberseal/domain/records/rules';
 
 import { useCan } from '../../application/commands';
 import { usePlanToPinOn } from '../../application/items/places';
@@ -11,6 +11,7 @@ import { useGo } from '../../navigation/useGo';
 import { IconButton } from '../IconButton';
 import { Menu, type MenuAction } from '../Menu';
 import { LabelSheet } from './LabelSheet';
+import { useFollowUps } from './useFollowUps';
 import { useItemDeeds } from './useItemDeeds';
 import { useTakeStep } from './useTakeStep';
 
@@ -20,12 +21,12 @@ type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord | null 
 
 /** A header's buttons for an item. `more` puts the host screen's own actions in the same menu. */
 export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more?: Offers }>) {
-  const { siteId, item } = subject;
+  const { siteId, item, record } = subject;
   const go = useGo();
   const [showingLabel, setShowingLabel] = useState(false);
   const actions: Offers = [
     ...more,
-    ...useFollowUps(subject),
+    ...useFollowUps(siteId, item, record),
     ...usePinActions(subject),
     !item.deleted && {
       label: 'Label and QR code',
@@ -49,32 +50,6 @@ export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more
   );
 }
 
-const isCurrent = ({ item, record }: Subject) =>
-  !item.deleted && record?.id === item.current?.recordId;
-
-function useFollowUps(subject: Subject): Offers {
-  const { siteId, item, record } = subject;
-  const go = useGo();
-  if (!useCan('record.followUp', siteId) || !isCurrent(subject)) return [];
-  const start = (followUp: 'correction' | 'work') => () =>
-    go.to('Record', { siteId, itemId: item.id, followUp });
-  return [
-    record !== null &&
-      isLocked(record) && {
-        label: 'Correct this record',
-        description: 'Starts from a copy of its answers',
-        icon: 'pencil-outline',
-        onPress: start('correction'),
-      },
-    record?.status !== 'draft' && {
-      label: 'Record new work',
-      description: 'A repair, a new service or a fresh check',
-      icon: 'wrench-outline',
-      onPress: start('work'),
-    },
-  ];
-}
-
 function usePinActions({ siteId, item }: Subject): Offers {
   const go = useGo();
   const planId = usePlanToPinOn(siteId, item);
@@ -94,13 +69,12 @@ function usePinActions({ siteId, item }: Subject): Offers {
   ];
 }
 
-function useEndings(subject: Subject): Offers {
-  const { siteId, item, record } = subject;
+function useEndings({ siteId, item, record }: Subject): Offers {
   const deeds = useItemDeeds(siteId, item);
   const take = useTakeStep(siteId, item, record);
   const voiding = useTransitions(siteId, record).filter(({ direction }) => direction === 'void');
   const mayRemove = useCan('item.remove', siteId) && !item.deleted;
-  const mayDelete = useCan('record.delete', siteId) && isCurrent(subject);
+  const mayDelete = useCan('record.delete', siteId) && isCurrent(item, record);
   return [
     ...voiding.map((step): MenuAction => ({
       label: step.label,

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
@@ -17,7 +17,6 @@ type Props = Readonly<{
   item: Item;
   onPress: (item: Item) => unknown;
   selected?: boolean;
-  after?: ReactNode;
 }>;
 
 export const ItemRow = memo(function ItemRow({ siteId, item, onPress, ...row }: Props) {

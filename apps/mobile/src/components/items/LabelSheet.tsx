@@ -49,7 +49,7 @@ export function LabelSheet({ siteId, item: { id: itemId, number, labelCode }, on
     >
       <QrCode text={url} label={`QR code for ${number}`} />
       <Text variant="small" tone="muted" align="center">
-        This code opens {number} for anyone who may see this site.
+        Opens the item for anyone who may see this site.
       </Text>
       {labelCode !== null && (
         <Card>

@@ -1,3 +1,5 @@
+import { useState, type ComponentProps } from 'react';
+
 import { dateText } from '@emberseal/domain/calendar/dates';
 import type { Item } from '@emberseal/domain/items/model';
 import type { ItemRecord, Move } from '@emberseal/domain/records/model';
@@ -7,8 +9,10 @@ import { useCan } from '../../application/commands';
 import { useStillToCome } from '../../application/items/concerns';
 import { useGo } from '../../navigation/useGo';
 import { Banner } from '../Banner';
+import { MenuSheet } from '../Menu';
 import { Stack } from '../Stack';
 import { StageSteps } from './StageSteps';
+import { useFollowUps } from './useFollowUps';
 import { useItemDeeds } from './useItemDeeds';
 
 type Props = Readonly<{ siteId: string; item: Item; record: ItemRecord }>;
@@ -19,7 +23,8 @@ export function StageHeader({ siteId, item, record }: Props) {
   return (
     <Stack>
       {record.status === 'imported' ? (
-        <Banner
+        <Locked
+          {...{ siteId, item, record }}
           tone="neutral"
           icon="tray-arrow-down"
           title="Imported"
@@ -29,7 +34,9 @@ export function StageHeader({ siteId, item, record }: Props) {
         <StageSteps workflowId={record.workflowId} stage={record.stage} />
       )}
       <Standing siteId={siteId} item={item} record={record} />
-      {record.moved && !record.deleted && <LastMove move={record.moved} />}
+      {record.moved && !record.deleted && (
+        <LastMove {...{ siteId, item, record }} move={record.moved} />
+      )}
       {missing > 0 && (
         <Banner
           tone="waiting"
@@ -71,9 +78,10 @@ function Standing({ siteId, item, record }: Props) {
   return item.removed && <Banner tone="neutral" icon="minus-circle-outline" message={gone} />;
 }
 
-function LastMove({ move: { direction, by, at, reason, self } }: Readonly<{ move: Move }>) {
+function LastMove({ move, ...subject }: Props & Readonly<{ move: Move }>) {
+  const { direction, by, at, reason, self } = move;
   const who = `by ${by.name} on ${dateText(at)}`;
-  const why = reason ? `“${reason}” ` : '';
+  const locked = { ...subject, message: `${reason ? `“${reason}” ` : ''}This record is locked.` };
   switch (direction) {
     case 'back':
       return (
@@ -86,23 +94,36 @@ function LastMove({ move: { direction, by, at, reason, self } }: Readonly<{ move
       );
     case 'approve':
       return (
-        <Banner
+        <Locked
+          {...locked}
           tone="good"
           icon="lock-outline"
           title={`${self ? 'Self-approved' : 'Approved'} ${who}`}
-          message={`${why}This record is locked.`}
         />
       );
     case 'void':
-      return (
-        <Banner
-          tone="neutral"
-          icon="cancel"
-          title={`Made void ${who}`}
-          message={`${why}This record is locked.`}
-        />
-      );
+      return <Locked {...locked} tone="neutral" icon="cancel" title={`Made void ${who}`} />;
     case 'forward':
       return reason ? <Banner title={`Moved on ${who}`} message={reason} /> : null;
   }
+}
+
+/** Says why a record cannot change, and offers the follow-ups that editing it would start. */
+function Locked({ siteId, item, record, ...banner }: Props & ComponentProps<typeof Banner>) {
+  const followUps = useFollowUps(siteId, item, record);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Banner
+        {...banner}
+        action={followUps.length > 0 && { label: 'Follow up', onPress: () => setChoosing(true) }}
+      />
+      <MenuSheet
+        title={`Follow up ${item.number}`}
+        actions={followUps}
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
 }

@@ -23,10 +23,12 @@ import { Loading } from '../../components/Loading';
 import { PlanExtract } from '../../components/plans/PlanExtract';
 import { Screen } from '../../components/Screen';
 import { ItemActions } from '../../components/items/ItemActions';
-import { PhotoPair } from './PhotoPair';
 import { StageBadge } from '../../components/items/StageBadge';
 import { StageSteps } from '../../components/items/StageSteps';
 import { dotted } from '../../components/items/wording';
+import { Text } from '../../components/Text';
+import { FollowUpNote } from './FollowUpNote';
+import { PhotoPair } from './PhotoPair';
 
 const EXTRACT_HEIGHT = 180;
 
@@ -46,11 +48,12 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
 
   const { id: itemId, pin } = item;
   const answers = { siteId, template, values: record.values };
+  const facts = keyAnswers(template, record.values);
   const open = () => go.to('Record', { siteId, itemId, recordId: record.id });
   return (
     <Screen
       title={dotted(item.number, wide && template.name)}
-      subtitle={dotted(site?.name, place, digestOf(template, record.values).location)}
+      subtitle={dotted(place, digestOf(template, record.values).location)}
       trailing={wide && <StageBadge record={record} />}
       actions={
         <ItemActions
@@ -61,18 +64,25 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
       footer={footer}
     >
       {!wide && <StageSteps workflowId={record.workflowId} stage={record.stage} />}
+      <Text variant="small" tone="muted">
+        {dotted(
+          !wide && template.name,
+          site?.name,
+          record.createdBy.name,
+          dateText(record.createdAt),
+        )}
+      </Text>
       {children}
+      <FollowUpNote {...{ siteId, record, template }} />
       <PhotoPair {...answers} />
       <Concerns {...subject} />
-      <Card gap="small">
-        {keyAnswers(template, record.values).map(({ label, text, failing }, index) => (
-          <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
-        ))}
-        <KeyValue
-          label="Recorded by"
-          value={`${record.createdBy.name}, ${dateText(record.createdAt)}`}
-        />
-      </Card>
+      {facts.length > 0 && (
+        <Card gap="small">
+          {facts.map(({ label, text, failing }, index) => (
+            <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
+          ))}
+        </Card>
+      )}
       {pin && (
         <PlanExtract
           {...{ siteId, pin, itemId }}

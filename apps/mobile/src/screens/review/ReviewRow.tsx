@@ -30,7 +30,6 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
   return (
     <ListRow
       title={entry.number}
-      subtitle={digestLine(entry)}
       selected={open}
       chevron={false}
       onPress={() => onOpen(entry)}
@@ -50,6 +49,9 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
       }
       trailing={wide && standing}
     >
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {digestLine(entry)}
+      </Text>
       {!wide && <Row wrap>{standing}</Row>}
     </ListRow>
   );

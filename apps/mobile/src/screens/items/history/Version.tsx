@@ -7,6 +7,7 @@ import { useRow } from '../../../application/rows';
 import { AnswersView } from '../../../components/forms/AnswersView';
 import { PlanExtract } from '../../../components/plans/PlanExtract';
 import { Screen } from '../../../components/Screen';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Fingerprint } from './Fingerprint';
 import { Standing } from './Standing';
@@ -30,19 +31,21 @@ export function Version({ siteId, event, state, asAt }: Props) {
       title={`${state.number} as it was`}
       subtitle={`${event.title} · ${dateTimeText(event.editedAt)}`}
     >
-      <Standing
-        siteId={siteId}
-        title={`After event ${event.position}`}
-        state={state}
-        record={record}
-      />
-      {record && template ? (
-        <AnswersView siteId={siteId} template={template} values={record.values} />
-      ) : (
-        !record && <Text tone="muted">No work had been recorded yet.</Text>
-      )}
-      {state.pin && <PlanExtract siteId={siteId} pin={state.pin} height={EXTRACT_HEIGHT} />}
-      <Fingerprint label="Fingerprint at this event" hash={event.hash} />
+      <Stack role="region" aria-label="The item as it was">
+        <Standing
+          siteId={siteId}
+          title={`After event ${event.position}`}
+          state={state}
+          record={record}
+        />
+        {record && template ? (
+          <AnswersView siteId={siteId} template={template} values={record.values} />
+        ) : (
+          !record && <Text tone="muted">No work had been recorded yet.</Text>
+        )}
+        {state.pin && <PlanExtract siteId={siteId} pin={state.pin} height={EXTRACT_HEIGHT} />}
+        <Fingerprint label="Fingerprint at this event" hash={event.hash} />
+      </Stack>
     </Screen>
   );
 }
