@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { once } from 'node:events';
 import { createServer, type Server, type Socket } from 'node:net';
 
@@ -19,6 +20,13 @@ export async function listen(server: Server, host: string, port: number): Promis
     sockets.forEach((socket) => socket.destroy());
     await closed;
   };
+}
+
+export async function listenOnFreePort(server: Server) {
+  const stop = await listen(server, '127.0.0.1', 0);
+  const address = server.address();
+  assert(address && typeof address === 'object');
+  return { port: address.port, url: `http://127.0.0.1:${address.port}`, stop };
 }
 
 export async function assertPortsFree(host: string, ports: readonly number[]) {

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
 import { seedRecord } from './support/records';
+import { hostReleases } from './support/releases';
 
 test('with no network, a restarted browser opens the app on an address it has never visited', async ({
   site,
@@ -22,4 +23,34 @@ test('with no network, a restarted browser opens the app on an address it has ne
   await device.goOnline();
   await expect(page.getByRole('heading', { name: 'Riverside Infirmary' })).toBeVisible();
   await device.waitForSync();
+});
+
+test('a new version never interrupts typing, and opens at the next reload, even offline', async ({
+  openDevice,
+}) => {
+  const host = await hostReleases();
+  const device = await openDevice(null, { baseURL: host.url });
+  const { page } = device;
+  const email = page.getByLabel('E-mail address');
+  const release = page.locator('html');
+  await device.waitUntilAppIsStored();
+  await email.fill('half-typed@');
+
+  host.publishNext();
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+    .toBe('installed');
+  await host.stop();
+  await expect(email).toHaveValue('half-typed@');
+
+  const secondTab = await device.context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.locator('html')).toHaveAttribute('data-release', '1');
+  await secondTab.close();
+
+  await device.goOffline();
+  await page.reload();
+  await expect(release).toHaveAttribute('data-release', '2');
+  await expect(email).toBeVisible();
 });

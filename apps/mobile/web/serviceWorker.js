@@ -8,12 +8,17 @@ clientsClaim();
 precache(self.__WB_MANIFEST);
 const openApp = createHandlerBoundToURL('/index.html');
 
+async function reloadsOnlyTab({ request }) {
+  const isReload = request.cache === 'no-cache';
+  return isReload && (await self.clients.matchAll()).length <= 1;
+}
+
 // A new version deletes the files of the old one, so it waits while any tab may need them. It takes
 // over when the last tab closes, or when the user reloads the only one.
 registerRoute(
   new NavigationRoute(async (navigation) => {
     const { waiting } = self.registration;
-    if (!waiting || (await self.clients.matchAll()).length > 1) return openApp(navigation);
+    if (!waiting || !(await reloadsOnlyTab(navigation))) return openApp(navigation);
     waiting.postMessage(TAKE_OVER);
     return new Response('', { headers: { Refresh: '0', 'Content-Type': 'text/html' } });
   }),

@@ -1,11 +1,9 @@
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
-import { assertPortsFree, listen } from '../listening';
+import { assertPortsFree, listenOnFreePort } from '../listening';
 
 test('a busy port is named with what to do, and passes once it is free', async () => {
-  const server = createServer();
-  const stop = await listen(server, '127.0.0.1', 0);
-  const { port } = server.address() as AddressInfo;
+  const { port, stop } = await listenOnFreePort(createServer());
 
   await expect(assertPortsFree('127.0.0.1', [port])).rejects.toThrow(
     `Port ${port} is busy: stop the program`,

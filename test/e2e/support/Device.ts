@@ -69,9 +69,13 @@ export class Device {
       .toBe(true);
   }
 
-  /** Waits until the app itself is stored, as it would be long before anyone reached a basement. */
-  async goOffline(): Promise<void> {
+  async waitUntilAppIsStored(): Promise<void> {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  }
+
+  /** Lets the app store itself first, as it would long before anyone reached a basement. */
+  async goOffline(): Promise<void> {
+    await this.waitUntilAppIsStored();
     await this.setOffline(true);
   }
 
