@@ -17,6 +17,7 @@ export class Scheduler {
   private running: Promise<void> | null = null;
   private wanted = false;
   private failures = 0;
+  private listenerFailures = 0;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private stopWatching: Unsubscribe | undefined;
   private stops: Unsubscribe[] = [];
@@ -84,13 +85,14 @@ export class Scheduler {
     if (this.stops.length === 0) return;
     this.stopWatching ??= this.services.server.watch(this.account.access.get(), {
       onHeads: (heads) => {
+        this.listenerFailures = 0;
         this.syncer.hear(heads);
         void this.nudge();
       },
       onDoubt: () => {
         this.unwatch();
         this.syncer.inDoubt = true;
-        this.retryLater();
+        this.retryAfter(this.listenerFailures++);
       },
     });
   }
@@ -107,13 +109,15 @@ export class Scheduler {
     if (this.stops.length && (error instanceof Denied || error instanceof TokenLost)) {
       await this.onRefused(error).catch((next) => this.activity.set(this.activityAfter(next)));
     }
-    this.retryLater();
+    // What was asked for meanwhile waits for the timer too, or a lasting fault would spin.
+    this.wanted = false;
+    this.retryAfter(this.failures++);
   }
 
-  private retryLater(): void {
+  private retryAfter(failures: number): void {
     clearTimeout(this.retry);
     if (this.stops.length === 0) return;
-    const seconds = RETRY_SECONDS[this.failures++] ?? Math.max(...RETRY_SECONDS);
+    const seconds = RETRY_SECONDS[failures] ?? Math.max(...RETRY_SECONDS);
     this.retry = setTimeout(() => void this.nudge(), seconds * 1000);
   }
 

@@ -155,14 +155,20 @@ export class Session {
     });
   }
 
-  /** Work left behind at a sign-out goes too, once its owner is deactivated. */
+  /** What was left behind a lock or at a sign-out goes too, once its owner is deactivated. */
   private async wipeDeactivated(): Promise<void> {
     if (this.services.connection.get() === 'none') return;
-    for (const userId of await this.opened().visitors.deactivated()) {
+    const isAtWork = (userId: string) => {
+      const state = this.state.get();
+      return state.phase === 'open' && state.workspace.account.access.get().id === userId;
+    };
+    const { device, visitors } = this.opened();
+    for (const { id } of device.state.get().visitors) {
+      if (isAtWork(id) || (await visitors.standingOf(id)) !== 'deactivated') continue;
       await this.turn.runExclusive(async () => {
-        const { device, visitors } = this.opened();
-        const returned = device.state.get().session?.access.id === userId;
-        if (!returned) await visitors.wipe(userId, 'everything');
+        if (isAtWork(id) || this.opened().device !== device) return;
+        const isLockedOut = device.state.get().session?.access.id === id;
+        await (isLockedOut ? this.end('deactivated') : visitors.wipe(id, 'everything'));
       });
     }
   }

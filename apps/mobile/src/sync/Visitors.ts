@@ -51,12 +51,4 @@ export class Visitors {
       });
     }
   }
-
-  /** Of those who are not signed in, the ones who have been deactivated since they left. */
-  async deactivated(): Promise<string[]> {
-    const { visitors, session } = this.device.state.get();
-    const absent = visitors.map(({ id }) => id).filter((id) => id !== session?.access.id);
-    const standings = await Promise.all(absent.map((id) => this.standingOf(id)));
-    return absent.filter((_, index) => standings[index] === 'deactivated');
-  }
 }
