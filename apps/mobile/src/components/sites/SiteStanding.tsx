@@ -4,7 +4,6 @@ import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 import { statusTally } from '@emberseal/domain/items/indexes';
 import { STATUSES, type Status } from '@emberseal/domain/items/status';
 import { counted, figure } from '@emberseal/domain/text/counting';
-import type { ReactNode } from 'react';
 
 import type { SiteSummary } from '../../application/rows';
 import { Badge } from '../Badge';
@@ -21,14 +20,10 @@ function progressText(approved: number, verified: number, total: number): string
   return `${share} ${counted(total, 'item')} approved${verified > 0 ? ' or verified' : ''}`;
 }
 
-type Props = Readonly<{
-  summary: SiteSummary;
-  /** Further badges. */
-  children?: ReactNode;
-}>;
+type Props = Readonly<{ summary: SiteSummary }>;
 
 /** How a site stands: its items by status, its open issues and its next audit. */
-export function SiteStanding({ summary: { site, tallies, gaps }, children }: Props) {
+export function SiteStanding({ summary: { site, tallies, gaps } }: Props) {
   const count = (...statuses: readonly Status[]) =>
     statuses.reduce((sum, status) => sum + (tallies[statusTally(status)] ?? 0), 0);
   const total = count(...STATUSES);
@@ -61,7 +56,6 @@ export function SiteStanding({ summary: { site, tallies, gaps }, children }: Pro
         ) : (
           <AuditBadge site={site} />
         )}
-        {children}
       </Row>
       {site.lastAudit && (
         <Text

@@ -37,9 +37,8 @@ export function PlansTab({ summary }: Readonly<{ summary: SiteSummary }>) {
         separator="section"
         header={
           <Card style={styles.standing}>
-            <SiteStanding summary={summary}>
-              <ReadyOffline siteId={siteId} />
-            </SiteStanding>
+            <SiteStanding summary={summary} />
+            <ReadyOffline siteId={siteId} />
           </Card>
         }
         renderItem={({ item }) => <BuildingSection {...{ siteId, buildings }} building={item} />}
