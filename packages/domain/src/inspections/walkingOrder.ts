@@ -1,6 +1,7 @@
 import type { Item } from '../items/model';
 import type { Plan } from '../plans/model';
 import type { Building } from '../sites/model';
+import { shortRoute } from './shortRoute';
 
 /** One level of one building, with its items in the order in which to walk them. */
 export interface Floor {
@@ -15,7 +16,6 @@ export interface Layout {
   plans: readonly Plan[];
 }
 
-const GRID = 1024;
 const LAST = Number.MAX_SAFE_INTEGER;
 
 const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
@@ -23,33 +23,24 @@ const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 /** Sorts "D9" before "D10". */
 const padded = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
-/**
- * How far along a Hilbert curve a point of the unit square lies. Sorting by it gives a short route
- * at once for any number of pins, and a new pin never reshuffles the others.
- */
-function alongCurve(across: number, down: number): number {
-  let x = Math.min(GRID - 1, Math.floor(across * GRID));
-  let y = Math.min(GRID - 1, Math.floor(down * GRID));
-  let distance = 0;
-  for (let half = GRID / 2; half >= 1; half /= 2) {
-    const right = x & half ? 1 : 0;
-    const lower = y & half ? 1 : 0;
-    distance += half * half * ((3 * right) ^ lower);
-    if (!lower) [x, y] = right ? [GRID - 1 - y, GRID - 1 - x] : [y, x];
-  }
-  return distance;
+function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
+  const side = Math.max(width, height);
+  const pins = items.flatMap((item) =>
+    item.pin?.planId === id
+      ? { item, x: (item.pin.x * width) / side, y: (item.pin.y * height) / side }
+      : [],
+  );
+  return shortRoute(pins).map(({ item }) => item);
 }
 
-function routeThrough(items: readonly Item[], planOrder: ReadonlyMap<string, number>): Item[] {
-  return items
-    .map((item) => ({
-      item,
-      plan: item.pin ? (planOrder.get(item.pin.planId) ?? LAST) : LAST,
-      distance: item.pin ? alongCurve(item.pin.x, item.pin.y) : 0,
-      number: item.pin ? item.number : padded(item.number),
-    }))
-    .sort((a, b) => a.plan - b.plan || a.distance - b.distance || byText(a.number, b.number))
+function routeThrough(items: readonly Item[], plans: readonly Plan[]): Item[] {
+  const numbered = items
+    .map((item) => ({ item, number: padded(item.number) }))
+    .sort((a, b) => byText(a.number, b.number))
     .map(({ item }) => item);
+  const planIds = new Set(items.map(({ pin }) => pin?.planId));
+  const pinned = plans.flatMap((plan) => (planIds.has(plan.id) ? routeOn(plan, numbered) : []));
+  return [...new Set([...pinned, ...numbered])];
 }
 
 /** For levels with no plan to give their order: basements, ground, numbered floors, the roof. */
@@ -65,7 +56,6 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
   const floorKey = (place: Pick<Item, 'buildingId' | 'level'>) =>
     `${place.buildingId ?? ''}/${place.level}`;
   const ordered = [...plans].sort((a, b) => a.order - b.order || byText(a.id, b.id));
-  const planOrder = new Map(ordered.map(({ id }, place) => [id, place]));
   const floorOrder = new Map(ordered.map((plan, place) => [floorKey(plan), place]));
   const buildingsById = new Map(buildings.map((building) => [building.id, building]));
 
@@ -91,6 +81,6 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
     .map(([key, floor]) => ({
       key,
       name: [floor.building?.name, floor.level].filter(Boolean).join(' · ') || 'No location',
-      items: routeThrough(floor.items, planOrder),
+      items: routeThrough(floor.items, ordered),
     }));
 }

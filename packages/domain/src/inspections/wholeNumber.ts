@@ -1,7 +1,13 @@
 import { figure } from '../text/counting';
 
-/** What is wrong with a typed number of days, months or per cent, or null. */
+/** A typed number of days, months or per cent. NaN for anything else. */
+export function wholeNumber(typed: string): number {
+  return Number(/^\s*(\d+)\s*%?\s*$/i.exec(typed)?.[1]);
+}
+
 export function wholeNumberProblem(typed: string, least: number, most: number): string | null {
-  const fine = /^\s*\d+\s*$/.test(typed) && Number(typed) >= least && Number(typed) <= most;
-  return fine ? null : `Give a whole number from ${least} to ${figure(most)}.`;
+  const number = wholeNumber(typed);
+  return number >= least && number <= most
+    ? null
+    : `Give a whole number from ${least} to ${figure(most)}.`;
 }

@@ -17,11 +17,14 @@ type Props = Readonly<{
 export function IssueBadges({ issue }: Props) {
   const today = useClock().today();
   const progress = progressOf(issue);
+  const overdue = isOverdue(issue, today);
   return (
     <Row wrap gap="tiny">
       <SeverityBadge severity={issue.severity} />
-      <Badge label={PROGRESS_NAMES[progress]} {...PROGRESS_LOOKS[progress]} />
-      {isOverdue(issue, today) && (
+      {!(overdue && progress === 'open') && (
+        <Badge label={PROGRESS_NAMES[progress]} {...PROGRESS_LOOKS[progress]} />
+      )}
+      {overdue && (
         <Badge
           tone="bad"
           icon="clock-alert-outline"

@@ -28,7 +28,14 @@ export function InspectionCard({ entry, namesSite, ...card }: Props) {
   return (
     <Card gap="small" {...card}>
       <Stack gap="none">
-        <Text variant="title">{TYPE_NAMES[entry.type]}</Text>
+        <Row>
+          <Text grow variant="title">
+            {TYPE_NAMES[entry.type]}
+          </Text>
+          {isOutstanding(entry) && mine && (
+            <Badge tone="accent" icon="account-group-outline" label="My team" />
+          )}
+        </Row>
         <Text variant="small" tone="muted">
           {dotted(namesSite && site?.name, entry.teamName, repeatText(entry.repeatMonths))}
         </Text>
@@ -36,9 +43,6 @@ export function InspectionCard({ entry, namesSite, ...card }: Props) {
       {totalsOf(entry.counts).total > 0 && <ResultsBar counts={entry.counts} />}
       <Row wrap gap="tiny">
         <DueBadge inspection={entry} />
-        {isOutstanding(entry) && mine && (
-          <Badge tone="accent" icon="account-group-outline" label="My team" />
-        )}
         {isOutstanding(entry) && <Readiness siteId={entry.siteId} />}
       </Row>
     </Card>

@@ -1,7 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { MOST_DEADLINE_DAYS } from '@emberseal/domain/issues/defects';
 import { DEADLINE_DAYS, type Defect, type Severity } from '@emberseal/domain/issues/model';
-import { wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
+import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
 
 import { useCommands } from '../../application/commands';
 import { Button } from '../../components/Button';
@@ -27,13 +27,13 @@ export function DefectSheet({
       days: wholeNumberProblem(days, 0, MOST_DEADLINE_DAYS),
     }),
     async onSubmit(typed) {
-      await run('defect.save', SHARED, { ...typed, defectId, days: Number(typed.days) });
+      await run('defect.save', SHARED, { ...typed, defectId, days: wholeNumber(typed.days) });
       onClose();
     },
   });
 
   function chooseSeverity(severity: Severity) {
-    const usual = Number(form.values.days) === DEADLINE_DAYS[form.values.severity];
+    const usual = wholeNumber(form.values.days) === DEADLINE_DAYS[form.values.severity];
     form.field('severity').onChange(severity);
     if (usual) form.field('days').onChange(String(DEADLINE_DAYS[severity]));
   }

@@ -32,7 +32,7 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
   const workable = canEdit && issue.status !== 'closed';
   return (
     <Screen
-      title={title}
+      title="Issue"
       subtitle={[site?.name, issue.itemNumber].filter(Boolean).join(' · ')}
       onBack={onClose}
       actions={
@@ -42,6 +42,9 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
       }
       footer={(workable || canReopen) && <IssueButtons siteId={siteId} issue={issue} />}
     >
+      <Text selectable variant="title" heading={2}>
+        {title}
+      </Text>
       <IssueBadges issue={{ ...issue, ...issue.values }} />
       {issue.closedAt !== null && (
         <Banner

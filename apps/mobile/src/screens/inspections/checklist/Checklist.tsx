@@ -7,6 +7,7 @@ import { ItemPane } from './ItemPane';
 import { ListPane } from './ListPane';
 import type { Mode } from './PaneActions';
 import { PlanPane } from './PlanPane';
+import { ReasonSheet } from './ReasonSheet';
 import { useArrivals } from './useArrivals';
 import { useChecklist, type ChecklistSource } from './useChecklist';
 
@@ -28,6 +29,7 @@ export function Checklist(source: ChecklistSource) {
   return (
     <>
       <SplitView list={panes[mode]} detail={panes.item} />
+      {checklist.unreached && <ReasonSheet checklist={checklist} {...checklist.unreached} />}
       {checklist.failed && <FailSheet checklist={checklist} stop={checklist.failed} />}
     </>
   );

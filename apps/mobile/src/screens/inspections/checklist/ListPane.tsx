@@ -1,4 +1,3 @@
-import { resultAt } from '@emberseal/domain/inspections/checklist';
 import { VERDICTS } from '@emberseal/domain/inspections/model';
 import type { Stop } from '@emberseal/domain/inspections/walk';
 import { RESULT_NAMES, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
@@ -15,6 +14,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { Stack } from '../../../components/Stack';
 import { useIsWide } from '../../../theme/useIsWide';
+import { FinishButton } from './FinishButton';
 import { PaneActions, type PaneProps } from './PaneActions';
 import { Progress } from './Progress';
 import { StopList } from './StopList';
@@ -34,8 +34,9 @@ export function ListPane({
   const { siteId, inspection, walk, working } = checklist;
   const wide = useIsWide();
   const site = useRow(siteId, 'sites', siteId);
-  const filters = useListFilters(checklist);
   const ticks = useTicks();
+  const filters = useListFilters(checklist, ticks.ticked !== null);
+  const finish = !wide && checklist.counts.pending === 0 && <FinishButton checklist={checklist} />;
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}
@@ -68,7 +69,11 @@ export function ListPane({
       }
       footer={
         working &&
-        ticks.ticked && <BulkButtons checklist={checklist} stops={filters.stops} ticks={ticks} />
+        (ticks.ticked ? (
+          <BulkButtons checklist={checklist} stops={filters.stops} ticks={ticks} />
+        ) : (
+          finish
+        ))
       }
     >
       <StopList checklist={checklist} stops={filters.stops} ticks={ticks} onChosen={onChosen} />
@@ -80,20 +85,15 @@ type BulkProps = PartProps & Readonly<{ stops: readonly Stop[]; ticks: Ticks }>;
 
 /** Only Not accessible can be given to many: a pass says that someone looked at that very item. */
 function BulkButtons({ checklist, stops, ticks }: BulkProps) {
-  const pending = stops.filter((stop) => resultAt(checklist.inspection.marks, stop) === 'pending');
-  const chosen = pending.filter(({ itemId }) => ticks.ticked?.has(itemId));
-
-  async function mark() {
-    if (await checklist.give.notAccessible(chosen)) ticks.stop();
-  }
-
+  const chosen = stops.filter(({ itemId }) => ticks.ticked?.has(itemId));
+  const mark = () => checklist.askWhyUnreached({ stops: chosen, onMarked: ticks.stop });
   return (
     <ButtonRow>
-      {chosen.length < pending.length ? (
+      {chosen.length < stops.length ? (
         <Button
           variant="outlined"
           label="Select all"
-          onPress={() => ticks.tick(pending.map(({ itemId }) => itemId))}
+          onPress={() => ticks.tick(stops.map(({ itemId }) => itemId))}
         />
       ) : (
         <Button variant="outlined" label="Cancel" onPress={ticks.stop} />

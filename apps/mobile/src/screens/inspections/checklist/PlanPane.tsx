@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
-import { progressText, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 import type { Pin } from '@emberseal/domain/plans/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
+import { counted } from '@emberseal/domain/text/counting';
 
 import { useCommands } from '../../../application/commands';
 import { useRows } from '../../../application/rows';
@@ -50,38 +51,33 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}
-      subtitle={progressText(checklist.counts)}
+      subtitle={`${counted(checklist.counts.pending, 'item')} still to check`}
       scroll={false}
       onBack={wide ? undefined : () => onMode('item')}
       actions={<PaneActions checklist={checklist} mode="plan" onMode={onMode} />}
       toolbar={
-        shown && (
-          <ChipRow>
-            <Chip
-              icon="chevron-down"
-              label={shown.label}
-              aria-label={`Plan: ${shown.label}`}
-              onPress={() => setChoosing(true)}
-            />
-          </ChipRow>
-        )
-      }
-      footer={
-        !wide &&
-        (stop || working) && (
-          <>
-            {stop && (
-              <StopRow
-                siteId={siteId}
-                stop={stop}
-                result={resultAt(inspection.marks, stop)}
-                onPress={() => onMode('item')}
+        <>
+          {shown && (
+            <ChipRow>
+              <Chip
+                icon="chevron-down"
+                label={shown.label}
+                aria-label={`Plan: ${shown.label}`}
+                onPress={() => setChoosing(true)}
               />
-            )}
-            {working && <ChecklistFooter checklist={checklist} />}
-          </>
-        )
+            </ChipRow>
+          )}
+          {!wide && stop && (
+            <StopRow
+              siteId={siteId}
+              stop={stop}
+              result={resultAt(inspection.marks, stop)}
+              onPress={() => onMode('item')}
+            />
+          )}
+        </>
       }
+      footer={!wide && working && <ChecklistFooter checklist={checklist} />}
     >
       {shown && (
         <PlanCanvas

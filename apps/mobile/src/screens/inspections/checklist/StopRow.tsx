@@ -36,6 +36,7 @@ export const StopRow = memo(function StopRow({
       title={number}
       subtitle={current ? digestLine(current) : 'Pinned defect'}
       selected={selected}
+      chevron={result === 'pending' && ticked === undefined}
       onPress={press}
       before={
         ticked !== undefined && (

@@ -28,7 +28,7 @@ export function VerdictButtons({ checklist, stop }: StopProps) {
         <Verdict
           label="Not accessible"
           {...RESULT_LOOKS.not_accessible}
-          onPress={() => give.notAccessible([stop])}
+          onPress={() => checklist.askWhyUnreached({ stops: [stop] })}
         />
       )}
       <Verdict label="Fail" {...RESULT_LOOKS.fail} onPress={() => give.fail(stop)} />
@@ -59,7 +59,7 @@ function Verdict({ label, tone, glyph, onPress }: VerdictProps) {
     <Tappable
       aria-label={label}
       onPress={onPress}
-      style={[styles.verdict, { backgroundColor: tints[tone] }]}
+      style={[styles.verdict, tone === 'neutral' && styles.wordy, { backgroundColor: tints[tone] }]}
     >
       <Icon name={glyph} tone={tone} size="large" />
       <Text variant="strong" tone={tone} align="center" maxFontSizeMultiplier={1.2}>
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.medium,
     borderRadius: radius.card,
   },
+  wordy: { flex: 1.2 },
 });

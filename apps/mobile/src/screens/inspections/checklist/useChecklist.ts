@@ -1,23 +1,23 @@
 import { useState } from 'react';
 
-import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Inspection, Verdict } from '@emberseal/domain/inspections/model';
 import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/walk';
 import type { Issue } from '@emberseal/domain/issues/model';
-import { LIMITS } from '@emberseal/domain/limits';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../../application/commands';
 import { useInspectionDeeds } from '../../../application/inspections/deeds';
 import { usePosition } from '../../../application/inspections/position';
-import { useRow } from '../../../application/rows';
-import { askReason, confirm } from '../../../components/dialogs';
+import { confirm } from '../../../components/dialogs';
 import { haptic } from '../../../components/haptics';
 import { notify } from '../../../components/notices';
 
-const NO_ACCESS_LIST = 'no-access';
+export type Unreached = Readonly<{ stops: readonly Stop[]; onMarked?: () => void }>;
 
 export type ChecklistSource = Readonly<{ siteId: string; inspection: Inspection; walk: Walk }>;
+
+export const nameOf = (stops: readonly Stop[]) =>
+  (stops.length === 1 && stops[0]?.item.number) || counted(stops.length, 'item');
 
 export function askFixed(issues: readonly Issue[]): Promise<boolean> {
   const titles = issues.map(({ values }) => `“${values.title}”`).join(' and ');
@@ -35,7 +35,7 @@ export function useChecklist(source: ChecklistSource) {
   const position = usePosition(inspection, walk);
   const deeds = useInspectionDeeds(siteId, inspection);
   const working = useCan('result.give', siteId) && inspection.status === 'in_progress';
-  const reasons = useRow(SHARED, 'lists', NO_ACCESS_LIST)?.options;
+  const [unreached, askWhyUnreached] = useState<Unreached>();
   const [failedId, offerIssueFor] = useState<string>();
 
   function moveOn({ itemId }: Stop, message: string, undo: () => Promise<unknown>) {
@@ -64,25 +64,13 @@ export function useChecklist(source: ChecklistSource) {
     moveOn(stop, `${stop.item.number} still failing`, undo);
   }
 
-  /** Resolves to whether a reason was given. */
-  async function notAccessible(stops: readonly Stop[]): Promise<boolean> {
-    const [first] = stops;
-    const what = first && stops.length === 1 ? first.item.number : counted(stops.length, 'item');
-    const reason = await askReason({
-      title: `Why can’t ${what} be reached?`,
-      suggestions: reasons,
-      multiline: false,
-      maxLength: LIMITS.nameCharacters,
-      confirmLabel: 'Mark not accessible',
-    });
-    if (!reason) return false;
+  async function notAccessible(stops: readonly Stop[], reason: string) {
     const undo = await deeds.notAccessible(stops, reason);
     const showing = stops.find(({ itemId }) => itemId === position.stop?.itemId);
     if (showing) position.moveOn(showing.itemId, stops);
-    notify(`${what} not accessible`, {
+    notify(`${nameOf(stops)} not accessible`, {
       undo: () => undo().then(() => showing && position.jumpTo(showing.itemId)),
     });
-    return true;
   }
 
   async function undo(stop: Stop, verdict: Verdict) {
@@ -98,6 +86,8 @@ export function useChecklist(source: ChecklistSource) {
     counts: countsOn(walk, inspection),
     failed: walk.byItem.get(failedId ?? ''),
     offerIssueFor,
+    unreached,
+    askWhyUnreached,
     give: { pass, fail, stillPresent, notAccessible, undo },
   };
 }

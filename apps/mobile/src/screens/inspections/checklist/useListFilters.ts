@@ -7,10 +7,12 @@ import { fold, searcher } from '@emberseal/domain/search/matching';
 import { dotted } from '../../../components/items/wording';
 import type { ChecklistState } from './useChecklist';
 
-export function useListFilters({ walk, inspection }: ChecklistState) {
+/** Only pending items can be chosen together, so only they show while `choosing`. */
+export function useListFilters({ walk, inspection }: ChecklistState, choosing: boolean) {
   const [query, setQuery] = useState('');
   const [floorKey, setFloorKey] = useState<string>();
-  const [result, setResult] = useState<keyof Counts>();
+  const [wanted, setResult] = useState<keyof Counts>();
+  const result = choosing ? 'pending' : wanted;
   const searching = query.trim() !== '';
   // Only a filter by result has to look through the list again after each tap.
   const marks = result && inspection.marks;

@@ -8,7 +8,7 @@ import {
   type InspectionType,
 } from '@emberseal/domain/inspections/model';
 import { MOST_REPEAT_MONTHS, type Schedule } from '@emberseal/domain/inspections/scheduling';
-import { wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
+import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
 
 import { useCommands } from '../../../application/commands';
 import { useManagedSites } from '../../../application/inspections/agenda';
@@ -62,13 +62,13 @@ export function useScheduleForm(start: ScheduleStart) {
     }),
     async onSubmit(typed) {
       const { siteId, type, dueDate = '', buildingIds, levels, formIds } = typed;
-      const extent = { buildingIds, levels, formIds, samplePercent: Number(typed.sample) };
+      const extent = { buildingIds, levels, formIds, samplePercent: wholeNumber(typed.sample) };
       const schedule: Schedule = {
         type,
         dueDate,
         teamId: teamIdOf(typed),
         extent: type === 'annual_audit' ? WHOLE_SITE : extent,
-        repeatMonths: (type === 'periodic' && Number(typed.repeat)) || null,
+        repeatMonths: (type === 'periodic' && wholeNumber(typed.repeat)) || null,
       };
       if (inspection) {
         const changed = changesBetween<Schedule>(inspection, schedule).map(({ field, to }) => [
