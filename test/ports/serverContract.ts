@@ -6,6 +6,7 @@ import { granted, TokenLost, Unreachable, type Server } from '@emberseal/mobile/
 import { seedOrganisation } from '../../dev/seed/organisation';
 import type { SeededPerson } from '../../dev/seed/person';
 import { seedSite, type SeededSite } from '../../dev/seed/site';
+import { overTheWire } from '../support/memory/MemoryServer';
 import { newSeal } from '../support/seals';
 
 const START: Cursor = { seq: 0, id: null };
@@ -25,7 +26,8 @@ export function serverContract(backend: Backend, newDevice: () => Server): void 
     const server = newDevice();
     const userId = await server.signIn(email, password);
     const reply = await server.call('checkIn', { format: WIRE_FORMAT, userId, device: null });
-    return { server, ...granted(reply) };
+    // Under jest, what `fetch` parses belongs to another realm, and the SDK rejects such arrays.
+    return { server, ...overTheWire(granted(reply)) };
   }
 
   const itemsAfter = (after: Cursor, limit = 2) =>

@@ -29,7 +29,7 @@ export type Network = <T>(name: RequestName, send: () => Promise<T>) => Promise<
 export const WORKING: Network = (_, send) => send();
 export const DEAD: Network = () => Promise.reject(new Unreachable());
 
-const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+export const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
 const isPast = (row: StoredRow, { seq, id }: Cursor) =>
   row.seq > seq || (row.seq === seq && id !== null && row.id > id);

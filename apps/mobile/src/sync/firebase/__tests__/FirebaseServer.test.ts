@@ -1,0 +1,169 @@
+import { deleteApp, setLogLevel } from 'firebase/app';
+
+import { WIRE_FORMAT } from '@emberseal/domain/sync/wire';
+
+import { TokenLost, Unreachable } from '../../Server';
+import { BULK_MS } from '../bounded';
+import { FirebaseServer } from '../FirebaseServer';
+
+// The real SDK runs on a scripted network. It takes hold of `fetch` as it loads.
+jest.mock('firebase/app', () => {
+  globalThis.fetch = jest.fn();
+  return jest.requireActual('firebase/app');
+});
+jest.mock('../persistence', () => ({ persistence: [] }));
+
+const network = jest.mocked(fetch);
+const answering =
+  (body: object, status = 200) =>
+  async () =>
+    Response.json(body, { status });
+const page = (status: number) => async () => new Response('<h1>Guest Wi-Fi</h1>', { status });
+const authError = (message: string) => answering({ error: { message } }, 400);
+
+type Trouble = [string, () => Promise<Response>];
+const OUTAGE: Trouble = [
+  'a 503',
+  answering({ error: { message: 'UNAVAILABLE', status: 'UNAVAILABLE' } }, 503),
+];
+const BAD_NETWORKS: Trouble[] = [
+  ['a dropped connection', () => Promise.reject(new TypeError('Failed to fetch'))],
+  ['a captive portal', page(200)],
+  ["a proxy's 401", page(401)],
+  ["a proxy's 403", page(403)],
+  ['a request that hangs', () => new Promise(() => {})],
+];
+
+const owner = { orgId: 'org', id: 'user' };
+let server: FirebaseServer;
+const checkIn = () => server.call('checkIn', { format: WIRE_FORMAT, userId: 'user', device: null });
+const readRows = () =>
+  server.readRows({
+    orgId: 'org',
+    scope: 'site',
+    collection: 'items',
+    after: { seq: 0, id: null },
+    limit: 1,
+  });
+const signIn = () => server.signIn('user@emberseal.test', 'password');
+
+async function signedIn() {
+  const session = { localId: 'user', idToken: 'token', refreshToken: 'refresh', expiresIn: '3600' };
+  network.mockImplementation(answering({ ...session, users: [{ localId: 'user' }] }));
+  await signIn();
+  network.mockClear();
+}
+
+const expireToken = () => jest.setSystemTime(Date.now() + 2 * 60 * 60_000);
+
+async function failureOf(request: Promise<unknown>): Promise<unknown> {
+  const failure = request.catch((error) => error);
+  await jest.advanceTimersByTimeAsync(2 * BULK_MS);
+  return failure;
+}
+
+/** The SDK keeps a session under the app's name, so each test has its own. */
+function launch() {
+  const options = { projectId: 'demo-scripted', apiKey: 'key' };
+  server = new FirebaseServer(options, expect.getState().currentTestName);
+}
+
+beforeEach(() => {
+  setLogLevel('silent');
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  launch();
+});
+afterEach(() => deleteApp(server.firebase.app));
+
+describe.each([...BAD_NETWORKS, OUTAGE])('%s', (_, answer) => {
+  test('is no verdict on a password', async () => {
+    network.mockImplementation(answer);
+    expect(await failureOf(signIn())).toBeInstanceOf(Unreachable);
+  });
+
+  test('is neither a refusal nor an empty page', async () => {
+    await signedIn();
+    network.mockImplementation(answer);
+
+    expect(await failureOf(checkIn())).toBeInstanceOf(Unreachable);
+    expect(await failureOf(readRows())).toBeInstanceOf(Unreachable);
+    expect(await failureOf(server.readOwned(owner, 'drafts'))).toBeInstanceOf(Unreachable);
+    expect(await failureOf(server.writeOwned(owner, 'drafts', 'id', null))).toBeInstanceOf(
+      Unreachable,
+    );
+    expect(network).toHaveBeenCalledTimes(4);
+  });
+
+  test('in a token refresh sends no call, and keeps the user signed in', async () => {
+    await signedIn();
+    expireToken();
+    network.mockImplementation(answer);
+
+    expect(await failureOf(checkIn())).toBeInstanceOf(Unreachable);
+    expect(network.mock.calls.map(([url]) => url)).toEqual([expect.stringContaining('/token')]);
+
+    const token = { access_token: 'fresh', refresh_token: 'refresh', expires_in: '3600' };
+    network.mockImplementation(answering({ ...token, result: { now: 1 } }));
+    expect(await checkIn()).toEqual({ now: 1 });
+    expect(network.mock.lastCall?.[1]?.headers).toMatchObject({ Authorization: 'Bearer fresh' });
+  });
+});
+
+describe('a restart', () => {
+  async function restartOn(answer: () => Promise<Response>) {
+    await signedIn();
+    await deleteApp(server.firebase.app);
+    network.mockImplementation(answer);
+    launch();
+  }
+
+  test.each(BAD_NETWORKS)('on %s keeps the user signed in', async (_, answer) => {
+    await restartOn(answer);
+    expect(await failureOf(checkIn())).toBeInstanceOf(Unreachable);
+
+    network.mockImplementation(answering({ result: { now: 1 } }));
+    expect(await checkIn()).toEqual({ now: 1 });
+  });
+
+  // The SDK drops its user for either and gives no reason, so the session asks for the standing.
+  test.each([OUTAGE, ['a disabled account', authError('USER_DISABLED')]])(
+    'on %s only loses the token',
+    async (_, answer) => {
+      await restartOn(answer);
+      await expect(checkIn()).rejects.toThrow(TokenLost);
+    },
+  );
+});
+
+test.each([
+  ['EMAIL_NOT_FOUND', 'Account not found — ask your administrator'],
+  [
+    'INVALID_LOGIN_CREDENTIALS',
+    'Account not found — ask your administrator, or check your password',
+  ],
+  ['INVALID_PASSWORD', 'That password is not right. Try again, or reset it.'],
+  ['USER_DISABLED', 'This account has been deactivated — ask your administrator'],
+  ['TOO_MANY_ATTEMPTS_TRY_LATER', 'Too many tries. Wait a few minutes, then try again.'],
+])('%s at sign-in is put in plain words', async (code, message) => {
+  network.mockImplementation(authError(code));
+  await expect(signIn()).rejects.toMatchObject({ message });
+});
+
+test.each(['USER_DISABLED', 'TOKEN_EXPIRED', 'USER_NOT_FOUND', 'INVALID_REFRESH_TOKEN'])(
+  '%s in a token refresh loses the token, and the standing can still be asked for',
+  async (code) => {
+    await signedIn();
+    expireToken();
+    network.mockImplementation(authError(code));
+    await expect(checkIn()).rejects.toThrow(TokenLost);
+
+    network.mockImplementation(answering({ result: { standing: 'ended' } }));
+    const request = {
+      orgId: 'org',
+      userId: 'user',
+      device: { code: 'C2', secret: '' },
+      signedInAt: 0,
+    };
+    expect(await server.call('standing', request)).toEqual({ standing: 'ended' });
+  },
+);
