@@ -21,9 +21,21 @@ import { seedRecord } from './support/records';
 
 const file = (name: string, content: Buffer) => ({ name, mimeType: '', buffer: content });
 
+/** A black quarter at the bottom right, coded as an office scanner codes it: eight fax lines. */
+function drawScan(pdf: PDFKit.PDFDocument) {
+  const scan = pdf.ref({
+    ...{ Subtype: 'Image', Width: 8, Height: 8, BitsPerComponent: 1, ColorSpace: 'DeviceGray' },
+    ...{ Filter: 'CCITTFaxDecode', DecodeParms: { K: -1, Columns: 8, Rows: 8 }, Decode: [1, 0] },
+  });
+  scan.end(Buffer.from('ff001001', 'hex'));
+  pdf.page.xobjects.Scan = scan;
+  pdf.save().transform(200, 0, 0, 100, 200, 100).addContent('/Scan Do').restore();
+}
+
 /** Each page has a coloured quarter at its top left: red on the first, blue on the second. */
 function twoPages(options: PDFKit.PDFDocumentOptions = {}): Promise<Buffer> {
   const pdf = new PDFDocument({ size: [400, 200], ...options });
+  drawScan(pdf);
   pdf.rect(0, 0, 200, 100).fill('red').addPage().rect(0, 0, 200, 100).fill('blue').end();
   return buffer(pdf);
 }
@@ -91,6 +103,7 @@ test('offline, a manager adds a chosen page turned on its side, is told why othe
   await expect(pinOn(page, 'T1-0001')).toBeVisible();
   await savePlanFiles(page);
   await expect.poll(() => colourAt(page, { x: 0.2, y: 0.2 })).toBe('f00');
+  await expect.poll(() => colourAt(page, { x: 0.6, y: 0.6 })).toBe('000');
   const spot = await pointIn(planOn(page).locator('img').first(), { x: 0.25, y: 0.75 });
   const pin = await pointIn(pinOn(page, 'T1-0001'));
   expect(Math.hypot(pin.x - spot.x, pin.y - spot.y)).toBeLessThan(2);

@@ -13,7 +13,7 @@ export interface Marker<Pin> {
 }
 
 /** Diameters on screen, at every zoom. */
-export const PIN_SIZE = 28;
+export const PIN_SIZE = 30;
 export const RING_SIZE = 40;
 
 const CELL_SIZE = 96;

@@ -17,7 +17,7 @@ const LEVELS: [RegExp, string][] = [
 export function detailsFromFileName(fileName: string): { name: string; level: string } {
   const name = fileName
     .replace(/\.\w{3,4}$/, '')
-    .replace(/[_\s]+|(?<=[a-z])-(?=[a-z])/g, ' ')
+    .replace(/[_\s]+|-(?=[a-z])/g, ' ')
     .trim()
     .slice(0, LIMITS.nameCharacters);
   const levels = LEVELS.map(([pattern, level]) => pattern.exec(name)?.[0].replace(pattern, level));

@@ -4,13 +4,14 @@ import type { NewDrawing } from '@emberseal/domain/plans/drawings';
 import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
 
 import type { PageChoice } from '../../media/pdf/jobs';
-import type { Renderer, Source } from '../../media/pdf/Renderer';
+import type { Renderer } from '../../media/pdf/Renderer';
+import type { PlanSource } from '../../media/plans/planSource';
 import type { Transfers } from '../../sync/files/Transfers';
 
 type Request = Readonly<{
   id: string;
   siteId: string;
-  source: Source & Readonly<{ name: string }>;
+  source: PlanSource;
   choice: PageChoice;
   /** Called before each tile is stored. It stops the work by throwing. */
   onTile: (stored: number) => void;

@@ -1,17 +1,17 @@
 import { detailsFromFileName } from '@emberseal/domain/plans/naming';
 import { useEffect, useState } from 'react';
 
-import { checkFile } from '../../media/checkFile';
 import type { PickedFile } from '../../media/LocalFile';
 import type { PageChoice, PagePicture } from '../../media/pdf/jobs';
 import type { Renderer } from '../../media/pdf/Renderer';
 import { pickFiles } from '../../media/pickFiles';
+import { planSource, type PlanSource } from '../../media/plans/planSource';
 import { useCommands } from '../commands';
 
 /** A picked file on its way to becoming a plan. */
 export type PlanFile = Readonly<{
   id: string;
-  source: PickedFile & Readonly<{ type: string }>;
+  source: PlanSource;
   pages: number;
   choice: PageChoice;
   /** Of the page as chosen. Absent while that is being drawn. */
@@ -46,7 +46,8 @@ export function usePlanFiles(renderer: Renderer, { multiple, previewSide }: Opti
   }
 
   async function add(picked: PickedFile) {
-    const source = { ...picked, type: await checkFile(picked, 'plan') };
+    const source = await planSource(picked);
+    if (source.file !== picked.file) held.push(source);
     const pages = await renderer.countPages(source);
     const details = detailsFromFileName(picked.name);
     const file = { id: newId(), source, pages, choice: FIRST_PAGE, ...details };

@@ -33,7 +33,7 @@ export function MagnifiedPage({ camera, page }: Pick<Props, 'camera'> & { page: 
   return (
     <Magnified camera={camera} size={page}>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: page.uri }}
         contentFit="fill"
         allowDownscaling={false}

@@ -36,7 +36,7 @@ const Tile = memo(function Tile({ siteId, file, left, top, width, height }: Tile
   if (!uri) return null;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri }}
       contentFit="fill"
       allowDownscaling={false}

@@ -16,8 +16,7 @@ async function openFile({ name, type, size }: FileFacts, bridge: Bridge): Promis
     const part = await bridge.readPart(start, Math.min(start + PART_BYTES, size));
     bytes.set(toByteArray(part), start);
   }
-  if (type === 'application/pdf') return openPdf(bytes, name);
-  return openImage(new Blob([bytes], { type }), name);
+  return type === 'application/pdf' ? openPdf(bytes, name) : openImage(bytes, type, name);
 }
 
 function pictureOf(page: Page, longSide: number): Promise<PagePicture> {

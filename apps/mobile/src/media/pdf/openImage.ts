@@ -1,10 +1,17 @@
 import { LIMITS } from '@emberseal/domain/limits';
+import { isCutShort } from '@emberseal/domain/plans/cutShort';
 import { storedSize } from '@emberseal/domain/plans/tiles';
 
-import type { OpenFile, Page } from './pages';
+import { DAMAGED, type OpenFile, type Page } from './pages';
 
 /** An image element knows its size from the header, and decodes nothing until it is drawn. */
-export async function openImage(content: Blob, name: string): Promise<OpenFile> {
+export async function openImage(
+  bytes: Uint8Array<ArrayBuffer>,
+  type: string,
+  name: string,
+): Promise<OpenFile> {
+  if (isCutShort(bytes, type)) throw new Error(`${name} ${DAMAGED}`);
+  const content = new Blob([bytes], { type });
   const image = new Image();
   const close = () => URL.revokeObjectURL(image.src);
   const refuse = (problem: string) => {
@@ -14,13 +21,7 @@ export async function openImage(content: Blob, name: string): Promise<OpenFile> 
 
   await new Promise((onload, onerror) =>
     Object.assign(image, { onload, onerror, src: URL.createObjectURL(content) }),
-  ).catch(() =>
-    refuse(
-      content.type === 'image/heic'
-        ? 'is a HEIC photo, which cannot be made into a plan here. Save it as a JPEG, and add that.'
-        : 'is damaged and cannot be opened.',
-    ),
-  );
+  ).catch(() => refuse(DAMAGED));
   const { naturalWidth: width, naturalHeight: height } = image;
   if (width * height > LIMITS.planMegapixels * 1e6) {
     refuse(`is too large. A plan can be up to ${LIMITS.planMegapixels} megapixels.`);

@@ -11,7 +11,7 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import jbig2 from 'pdfjs-dist/wasm/jbig2.wasm';
 import openjpeg from 'pdfjs-dist/wasm/openjpeg.wasm';
 
-import type { OpenFile } from './pages';
+import { DAMAGED, type OpenFile } from './pages';
 
 /** About 430 to the inch, for a large sheet that was exported at a small paper size. */
 const PIXELS_PER_POINT = 6;
@@ -39,7 +39,7 @@ export async function openPdf(bytes: Uint8Array, name: string): Promise<OpenFile
     const problem =
       cause.name === 'PasswordException'
         ? 'is protected by a password. Save a copy without one, and add that.'
-        : 'is damaged and cannot be opened.';
+        : DAMAGED;
     throw new Error(`${name} ${problem}`, { cause });
   }
 

@@ -1,5 +1,8 @@
 import type { Size } from '@emberseal/domain/plans/model';
 
+/** Follows a file's name. */
+export const DAMAGED = 'is damaged and cannot be opened.';
+
 /** A page of a PDF, or an image, measured in the pixels at which a plan of it would be stored. */
 export interface Page extends Size {
   draw(context: CanvasRenderingContext2D, transform: DOMMatrix): Promise<void>;

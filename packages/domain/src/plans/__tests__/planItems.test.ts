@@ -69,7 +69,7 @@ test('placing starts with this level in number order, and leaves what belongs el
 
 test.each([
   ['Block_A_L03_rev B.pdf', 'Block A L03 rev B', 'Level 3'],
-  ['a0-flats-ground.PDF', 'a0-flats ground', 'Ground'],
+  ['a0-flats-ground.PDF', 'a0 flats ground', 'Ground'],
   ['Xcel_1st floor plan.png', 'Xcel 1st floor plan', 'Level 1'],
   ['A-101.jpeg', 'A-101', ''],
 ])('the file %s suggests a name and a level', (file, name, level) => {

@@ -33,7 +33,7 @@ export function PlanFileCard({ picked, file }: Readonly<{ picked: PlanFiles; fil
         <View style={[styles.preview, { backgroundColor: tints.neutral }]}>
           {preview ? (
             <Image
-              alt="Preview"
+              accessibilityLabel="Preview"
               source={{ uri: preview.uri }}
               contentFit="contain"
               cachePolicy="none"

@@ -2,8 +2,8 @@ import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
 import { counted, figure } from '@emberseal/domain/text/counting';
 
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { IconDisc } from '../../../components/IconDisc';
 import { StatusBadge } from '../../../components/items/StatusBadge';
 import { digestLine, dotted } from '../../../components/items/wording';
@@ -112,9 +112,8 @@ function QueueBar({ viewer: { siteId, pinning }, queue }: Props & { queue: Placi
   const wording = next
     ? {
         title: `Tap where ${next.number} is`,
-        message: dotted(next.level, lineOf(next)),
+        message: dotted(`${figure(left)} left`, next.level, lineOf(next)),
         leading: photoOf(siteId, next),
-        trailing: <Badge label={`${figure(left)} left`} />,
       }
     : {
         title: others ? 'No more for this plan' : 'Every item has a pin',
@@ -124,15 +123,12 @@ function QueueBar({ viewer: { siteId, pinning }, queue }: Props & { queue: Placi
         leading: <IconDisc icon="check" tone="good" />,
       };
   return (
-    <Bar {...wording}>
-      {last && (
-        <Button
-          variant="outlined"
-          label="Undo"
-          aria-label={`Undo ${last.number}`}
-          onPress={queue.undo}
-        />
-      )}
+    <Bar
+      {...wording}
+      trailing={
+        last && <IconButton icon="undo" label={`Undo ${last.number}`} onPress={queue.undo} />
+      }
+    >
       {next && <Button variant="outlined" label="Skip" onPress={queue.skip} />}
       <Button label="Done" onPress={pinning.stop} />
     </Bar>

@@ -60,7 +60,7 @@ export function usePinning({ plan, params, setParams }: ViewerProps, { readOnly 
     onLongPressSpot: allowed ? add : undefined,
     takeAim: (next: Aim) => only({}, next),
     move: (placeItemId: string) => only({ placeItemId }),
-    placeUnpinned: () => only({ placeUnpinned: true }),
+    placeUnpinned: () => only({ placeUnpinned: true, itemId: undefined, savedItemId: undefined }),
     stop: () => only({}),
   };
 }

@@ -1,0 +1,17 @@
+import { checkFile } from '../checkFile';
+import { openPicture } from '../decoding';
+import type { PickedFile } from '../LocalFile';
+import { DAMAGED } from '../pdf/pages';
+
+export type PlanSource = PickedFile & Readonly<{ type: string }>;
+
+/** Checks a picked file. Most web views cannot read HEIC, so such a photo is converted first. */
+export async function planSource(picked: PickedFile): Promise<PlanSource> {
+  const { name, file } = picked;
+  const type = await checkFile(picked, 'plan');
+  if (type !== 'image/heic') return { name, file, type };
+  const picture = await openPicture(file, type).catch((cause) => {
+    throw new Error(`“${name}” ${DAMAGED}`, { cause });
+  });
+  return { name, ...(await picture.encode(picture, 0.95).finally(() => picture.close())) };
+}
