@@ -90,6 +90,8 @@ module.exports = defineConfig(
     files: ['apps/mobile/src/screens/*/routes.ts', TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/native/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['apps/**'], ignores: [TESTS], rules: forbidImports(devAndTests) },
   {

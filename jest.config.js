@@ -35,7 +35,11 @@ const onNode = {
 };
 
 function onPhone(platform, { watchPlugins, ...preset }, files) {
-  const babel = { presets: ['babel-preset-expo'], caller: { name: 'metro', platform } };
+  const babel = {
+    presets: ['babel-preset-expo'],
+    plugins: ['babel-plugin-dynamic-import-node'],
+    caller: { name: 'metro', platform },
+  };
   const { '\\.[jt]sx?$': withoutPreset, ...assets } = preset.transform;
   return {
     ...preset,

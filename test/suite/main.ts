@@ -6,7 +6,6 @@ import type { JSONReport } from '@playwright/test/reporter';
 
 import { inRoot } from '../../scripts/root';
 import { exitWith } from '../../scripts/tools';
-import { APP_URL } from '../stack/appUrl';
 import { findChromium } from '../stack/chromium';
 import { startTestStack } from '../stack/testStack';
 import { check, tests, type Tally } from './steps';

@@ -6,7 +6,7 @@ import { testStack, urlOf } from '../../../dev/stack/address';
 
 const SIGN_IN = '/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator';
 
-async function idTokenOf({ email, password }: SeededPerson): Promise<string> {
+export async function idTokenOf({ email, password }: SeededPerson): Promise<string> {
   const reply = await fetch(urlOf(testStack, 'auth') + SIGN_IN, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
