@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { StoreClosed } from '../../db/errors';
 import { useCan } from '../commands';
-import { useWorkspace } from '../session';
+import { useSessionDetails, useWorkspace } from '../session';
 import { openRecord, templateInUse, type Opening, type RecordRequest } from './openRecord';
 
 /** Opens the request that it is first given. `opening` is undefined while the device is read. */
@@ -29,6 +29,15 @@ export function useOpening(first: RecordRequest) {
     (changes?: Partial<RecordRequest>) => setRequest((was) => ({ ...was, ...changes })),
     [],
   );
+
+  // A link followed straight after signing in is opened before its forms have arrived.
+  const downloaded = useSessionDetails().lastSyncAt !== null;
+  const [early, setEarly] = useState(!downloaded);
+  if (early && downloaded) {
+    setEarly(false);
+    if (typeof opening !== 'object') reopen({ intent: first.intent });
+  }
+
   if (failure) throw failure.error;
   return { opening: mayWrite ? opening : 'read', reopen, read: () => setOpening('read') } as const;
 }

@@ -18,7 +18,8 @@ import { EditorHeading } from './EditorHeading';
 import { ItemDetails } from './ItemDetails';
 import { useEndings, type EndingProps } from './useEndings';
 
-type Props = EndingProps & Readonly<{ field?: string; onClose: () => void }>;
+type Props = EndingProps &
+  Readonly<{ field?: string; onClose: () => void; onSuperseded: () => void }>;
 
 function useOnScreen(editing: Editing, onSuperseded: () => void) {
   useEffect(() => editing.enter(), [editing]);
@@ -29,21 +30,10 @@ function useOnScreen(editing: Editing, onSuperseded: () => void) {
   );
 }
 
-export function RecordEditor({
-  onSuperseded,
-  ...props
-}: Props & Readonly<{ onSuperseded: () => void }>) {
-  const { editing, field = editing.began.path } = props;
-  const { layout } = useWatched(editing.look);
-  useOnScreen(editing, onSuperseded);
-  const [firstLayout] = useState(layout);
-  return <RecordForm key={layout} {...props} field={layout === firstLayout ? field : undefined} />;
-}
-
-function RecordForm({ field, onClose, ...props }: Props) {
+export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) {
   const { editing } = props;
-  const { id: itemId, siteId, kind, recordId } = editing.began;
-  const { template, number, touched, copied, earlier } = useWatched(editing.look);
+  const { id: itemId, siteId, kind, recordId, path } = editing.began;
+  const { template, number, touched, copied, earlier, layout } = useWatched(editing.look);
   const item = useRow(siteId, 'items', kind === 'edit' ? itemId : null);
   const record = useRow(siteId, 'records', kind === 'edit' ? recordId : null);
   const library = useFormLibrary();
@@ -53,12 +43,16 @@ function RecordForm({ field, onClose, ...props }: Props) {
   const answers = useAnswers({
     form: template,
     initialValues,
-    startAt: field,
+    startAt: field ?? path,
     onChange: editing.type,
     onSubmit: () => save(true),
   });
 
+  useOnScreen(editing, onSuperseded);
+
+  // Answers also change from outside the form: by a copy, a change of form or a sync.
   const { show } = answers;
+  useEffect(() => editing.look.subscribe(() => show(editing.values)), [editing, show]);
   useLayoutEffect(() => {
     if (record) show(editing.follow(record));
   }, [editing, record, show]);
@@ -88,6 +82,7 @@ function RecordForm({ field, onClose, ...props }: Props) {
       <EditorHeading {...{ editing, item, record }} />
       <CopyBanner editing={editing} values={answers.values} />
       <FormView
+        key={layout}
         {...{ answers, library, scrollRef, earlier }}
         scope={siteId}
         slot={itemId}
