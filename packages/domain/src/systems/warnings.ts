@@ -10,6 +10,10 @@ interface Library {
   get(collection: 'systems', id: string): TestedSystem | null | undefined;
 }
 
+export const libraryOf = (systems: readonly TestedSystem[]): Library => ({
+  get: (_, id) => systems.find((system) => system.id === id),
+});
+
 export function checkChoice(
   choice: SystemChoice,
   system: TestedSystem | null | undefined,

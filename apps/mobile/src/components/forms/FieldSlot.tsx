@@ -78,7 +78,7 @@ function CopiedMark() {
 
 function widthOf({ type, common }: Field) {
   if (type === 'number') return common?.length ? styles.roomy : styles.narrow;
-  return type === 'photo' || type === 'video' || type === 'document' ? styles.narrow : styles.whole;
+  return type === 'photo' || type === 'video' ? styles.roomy : styles.whole;
 }
 
 const styles = StyleSheet.create({

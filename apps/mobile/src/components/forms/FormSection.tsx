@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -61,6 +62,10 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
       <SectionHeader
         {...{ title, open, needed, done }}
         summary={open ? '' : summaryOf(form, showing, values)}
+        copied={
+          !open &&
+          showing.some(({ key }) => copied?.[key] !== undefined && dequal(copied[key], values[key]))
+        }
         faulty={attempted && errors.size > 0}
         onPress={toggle}
       />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Field, Value } from '@emberseal/domain/forms/model';
 import { amountText, readNumber } from '@emberseal/domain/forms/numbers';
 import { numberOf, textOf } from '@emberseal/domain/forms/values';
 
+import { space } from '../../theme/scale';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
 import { TextField } from '../TextField';
@@ -43,7 +44,7 @@ export function NumberAnswer({ field, value, onChange, frame, inputRef }: Contro
         onBlur={() => setTyped(undefined)}
       />
       {common.length > 0 && (
-        <Row wrap gap="tiny">
+        <Row wrap gap="none" style={styles.sizes}>
           {[...new Set(common)].map((size) => (
             <Chip
               key={size}
@@ -58,3 +59,5 @@ export function NumberAnswer({ field, value, onChange, frame, inputRef }: Contro
     </>
   );
 }
+
+const styles = StyleSheet.create({ sizes: { columnGap: space.tiny } });

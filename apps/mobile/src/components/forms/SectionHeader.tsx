@@ -13,17 +13,19 @@ type Props = Readonly<{
   open: boolean;
   needed: number;
   done: number;
+  /** Its summary holds copied answers. */
+  copied: boolean;
   faulty: boolean;
   onPress: () => void;
 }>;
 
 export const SectionHeader = memo(function SectionHeader(props: Props) {
-  const { title, summary, open, needed, done, faulty, onPress } = props;
+  const { title, summary, open, needed, done, copied, faulty, onPress } = props;
   const progress = needed > 0 ? `${done} of ${needed}` : '';
   const ticked = !open && needed > 0 && done === needed;
   return (
     <Tappable
-      aria-label={[`${title} section`, progress && `${progress} done`, summary]
+      aria-label={[`${title} section`, progress && `${progress} done`, copied && 'copied', summary]
         .filter(Boolean)
         .join(', ')}
       aria-expanded={open}
@@ -38,6 +40,7 @@ export const SectionHeader = memo(function SectionHeader(props: Props) {
           </Text>
         ) : null}
       </Stack>
+      {copied && <Icon name="content-copy" tone="accent" size="small" />}
       {faulty && <Icon name="alert-circle-outline" tone="bad" size="medium" />}
       {ticked ? (
         <Icon name="check-circle" tone="good" />

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 
-import { dateTimeText } from '@emberseal/domain/calendar/dates';
+import { dateText } from '@emberseal/domain/calendar/dates';
 
 import { useCan } from '../../application/commands';
 import { useDraftContent, useTypingShelf, type Draft } from '../../application/record/myDrafts';
@@ -46,7 +46,7 @@ export const DraftCard = memo(function DraftCard({ draft }: Readonly<{ draft: Dr
     <Card rows>
       <ListRow
         title={[number, content?.template.name].filter(Boolean).join(' · ')}
-        subtitle={[content?.location, site?.name, touchedAt && dateTimeText(touchedAt)]
+        subtitle={[content?.location, site?.name, touchedAt && dateText(touchedAt)]
           .filter(Boolean)
           .join(' · ')}
         leading={

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { counted } from '@emberseal/domain/text/counting';
 
 import { useMyDrafts } from '../../application/record/myDrafts';
@@ -5,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
+import { space } from '../../theme/scale';
 import { DraftCard } from './DraftCard';
 
 export function MyDraftsScreen() {
@@ -26,9 +29,12 @@ export function MyDraftsScreen() {
         data={drafts ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DraftCard draft={item} />}
+        header={<View style={styles.above} />}
         separator="medium"
         empty={drafts ? none : <Loading />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ above: { height: space.medium } });

@@ -40,7 +40,6 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
   const recordId = wanted && item?.recordIds.includes(wanted) ? wanted : item?.current?.recordId;
   const record = useRow(siteId, 'records', recordId);
   const template = useRow(SHARED, 'templates', record?.templateId);
-  const place = usePlaceText(siteId, item);
   const mayWrite = useCan('record.edit', siteId);
 
   if (!item || record === undefined || (recordId && !template)) {
@@ -53,7 +52,7 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
   return (
     <Screen
       title={item.number}
-      subtitle={[template?.name, place].filter(Boolean).join(' · ')}
+      subtitle={template?.name}
       trailing={<UnsentBadge scope={siteId} collection="items" id={itemId} />}
       actions={<ItemActions {...{ siteId, item, record }} />}
       onBack={onClose}
@@ -92,6 +91,7 @@ type ChapterProps = Readonly<{
 
 function Chapter({ siteId, item, record, template }: ChapterProps) {
   const go = useGo();
+  const place = usePlaceText(siteId, item);
   const { warnings } = useConcerns(siteId, record);
   const current = item.current?.recordId === record.id;
   const mayRaise =
@@ -103,6 +103,7 @@ function Chapter({ siteId, item, record, template }: ChapterProps) {
       <Row wrap>
         {current && <StatusBadge status={statusOf(item)} deleted={item.deleted} />}
         <Text grow variant="small" tone="muted">
+          {place ? `${place}\n` : null}
           {record.createdBy.name}, {dateTimeText(record.createdAt)}
         </Text>
       </Row>

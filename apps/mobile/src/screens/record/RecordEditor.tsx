@@ -9,9 +9,11 @@ import { useWatched } from '../../application/watching';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormView } from '../../components/forms/FormView';
+import { ScopeWarning } from '../../components/forms/ScopeWarning';
 import { useAnswers } from '../../components/forms/useAnswers';
 import { StatusBadge } from '../../components/items/StatusBadge';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { CopyBanner } from './CopyBanner';
 import { EditorActions } from './EditorActions';
 import { EditorHeading } from './EditorHeading';
@@ -33,7 +35,7 @@ function useOnScreen(editing: Editing, onSuperseded: () => void) {
 export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) {
   const { editing } = props;
   const { id: itemId, siteId, kind, recordId, path } = editing.began;
-  const { template, number, touched, copied, earlier, layout } = useWatched(editing.look);
+  const { template, number, copied, earlier, layout } = useWatched(editing.look);
   const item = useRow(siteId, 'items', kind === 'edit' ? itemId : null);
   const record = useRow(siteId, 'records', kind === 'edit' ? recordId : null);
   const library = useFormLibrary();
@@ -60,23 +62,26 @@ export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) 
   return (
     <Screen
       title={number ?? 'New record'}
-      subtitle={touched ? `${template.name} · kept on this device` : template.name}
+      subtitle={template.name}
       trailing={kind !== 'edit' && <StatusBadge status="draft" />}
       actions={<EditorActions {...{ editing, item, record }} onDiscard={discard} />}
       onBack={onClose}
       scrollRef={scrollRef}
       footer={
-        <ButtonRow>
-          {editing.wasSubmitted ? (
-            <Button variant="outlined" label="Cancel" onPress={discard} />
-          ) : (
-            <Button variant="outlined" label="Save draft" onPress={() => save(false)} />
-          )}
-          <Button
-            label={editing.wasSubmitted ? 'Save changes' : 'Submit'}
-            onPress={answers.submit}
-          />
-        </ButtonRow>
+        <>
+          <ScopeWarning answers={answers} systems={library.systems} />
+          <ButtonRow>
+            {editing.wasSubmitted ? (
+              <Button variant="outlined" label="Cancel" onPress={discard} />
+            ) : (
+              <Button variant="outlined" label="Save draft" onPress={() => save(false)} />
+            )}
+            <Button
+              label={editing.wasSubmitted ? 'Save changes' : 'Submit'}
+              onPress={answers.submit}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <EditorHeading {...{ editing, item, record }} />
@@ -88,6 +93,9 @@ export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) 
         slot={itemId}
         copied={copied?.values}
       />
+      <Text variant="small" tone="muted">
+        Answers are kept on this device as you give them. Saving shares them with your team.
+      </Text>
       {item && record && <ItemDetails {...{ siteId, item }} recordId={record.id} />}
     </Screen>
   );
