@@ -11,19 +11,27 @@ import { EmptyState } from '../EmptyState';
 import { CameraFrame } from '../plans/CameraFrame';
 import { PdfPages } from '../plans/PdfPages';
 import { useCamera } from '../plans/useCamera';
+import { browsingGesture } from './browsingGesture';
 import { PhotoLayers } from './PhotoLayers';
 import { StoredImage } from './StoredImage';
 import { WhenHere } from './WhenHere';
 
-type Props = Readonly<{ scope: string; attachment: Attachment; label: string }>;
+type Props = Readonly<{
+  scope: string;
+  attachment: Attachment;
+  label: string;
+  onStep: (by: number) => void;
+}>;
 
 /** A photo to zoom, a video to play or a document to read. It fills its parent. */
-export function AttachmentView({ scope, attachment, label }: Props) {
+export function AttachmentView({ scope, attachment, label, onStep }: Props) {
   const file = attachment.original;
   if (isPhoto(attachment)) {
     return (
       <WhenHere scope={scope} file={attachment.view}>
-        {(viewUri, frame) => <Zoomable {...{ scope, label, viewUri, frame }} photo={attachment} />}
+        {(viewUri, frame) => (
+          <Zoomable {...{ scope, label, viewUri, frame, onStep }} photo={attachment} />
+        )}
       </WhenHere>
     );
   }
@@ -41,11 +49,11 @@ export function AttachmentView({ scope, attachment, label }: Props) {
 type ZoomableProps = Omit<Props, 'attachment'> &
   Readonly<{ photo: Photo; viewUri: string; frame: Size }>;
 
-function Zoomable({ scope, label, photo, viewUri, frame }: ZoomableProps) {
+function Zoomable({ scope, label, photo, viewUri, frame, onStep }: ZoomableProps) {
   const camera = useCamera(photo, frame);
   const full = photo.markup?.flattened ?? photo.original;
   return (
-    <CameraFrame camera={camera} label={label}>
+    <CameraFrame camera={camera} label={label} gesture={browsingGesture(camera, onStep)}>
       <PhotoLayers {...{ scope, camera, viewUri, full }} />
     </CameraFrame>
   );

@@ -89,7 +89,13 @@ export function Gallery({ scope, label, attachments, startId, ...props }: Props)
         )
       }
     >
-      <AttachmentView key={attachment.id} scope={scope} attachment={shown} label={title} />
+      <AttachmentView
+        key={attachment.id}
+        scope={scope}
+        attachment={shown}
+        label={title}
+        onStep={step}
+      />
       {marking && onChange && isPhoto(attachment) && (
         <Markup
           {...{ scope, label, onChange }}
