@@ -12,9 +12,7 @@ interface Sources<Site, Item, Issue> {
 }
 
 /** The folded text of all of each item's records, past ones included. */
-export function recordTextByItem(
-  records: Sources<never, never, never>['records'],
-): Map<string, string> {
+function recordTextByItem(records: Sources<never, never, never>['records']): Map<string, string> {
   const texts = new Map<string, string>();
   for (const { itemId, text } of records) {
     const earlier = texts.get(itemId);
@@ -40,9 +38,10 @@ export function portfolioSearch<
 
   function findItems(query: string): readonly Item[] {
     const named = findNamed(query);
-    return named.length > 0
-      ? [...new Set([...named, ...findAnswered(query)])]
-      : findAnswered(query);
+    if (named.length === 0) return findAnswered(query);
+    const { length } = query.trim();
+    const exact = named.filter(({ number }) => number.length === length);
+    return [...new Set([...exact, ...named, ...findAnswered(query)])];
   }
 
   return (query: string) => ({

@@ -8,10 +8,9 @@ import { useOrganisation } from '../../application/rows';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
 import { askText } from '../../components/dialogs';
-import { Field } from '../../components/Field';
 import { ListRow } from '../../components/ListRow';
-import { AttachmentsField } from '../../components/media/AttachmentsField';
 import { SectionHeading } from '../../components/SectionHeading';
+import { LogoField } from './LogoField';
 
 const ZONES = COMMON_TIME_ZONES.map((value) => ({ value, label: value.replace('_', ' ') }));
 
@@ -51,16 +50,7 @@ export function OrganisationSettings() {
           onChange={(timeZone) => edit({ timeZone })}
           onOther={(typed) => edit({ timeZone: typed.replaceAll(' ', '_') })}
         />
-        <Field label="Logo" help="Printed on every report.">
-          <AttachmentsField
-            scope={SHARED}
-            kind="photo"
-            label="Logo"
-            max={1}
-            value={organisation.logo ? [organisation.logo] : []}
-            onChange={([logo = null]) => edit({ logo })}
-          />
-        </Field>
+        <LogoField logo={organisation.logo} onChange={(logo) => edit({ logo })} />
       </Card>
     </>
   );

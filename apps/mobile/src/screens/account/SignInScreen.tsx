@@ -40,7 +40,7 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const { form, refusal, reason } = useSignIn(route.params?.email);
   const password = useRef<TextInput>(null);
   return (
-    <FrontPage title="Sign in" message="Use the login that your administrator gave you.">
+    <FrontPage title="Sign in" message="Use the login from your administrator.">
       {reason && <Banner tone="waiting" {...reason} />}
       <TextField
         label="E-mail address"

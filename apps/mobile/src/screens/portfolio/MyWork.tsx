@@ -7,6 +7,7 @@ import { useRights } from '../../application/commands';
 import { useInspectionWork } from '../../application/inspections/myWork';
 import { useIssueWork } from '../../application/issues/myWork';
 import { useMyRecordWork } from '../../application/items/myWork';
+import { useTypingCount } from '../../application/record/myDrafts';
 import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Stack } from '../../components/Stack';
@@ -15,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useGo, type Place } from '../../navigation/useGo';
 import type { Tone } from '../../theme/palette';
 import { radius, space, touchTarget } from '../../theme/scale';
+import { useIsWide } from '../../theme/useIsWide';
 import { useTheme } from '../../theme/useTheme';
 
 type Job = Readonly<{ label: string; count: number; tone?: Tone; place: Place }>;
@@ -22,6 +24,7 @@ type Job = Readonly<{ label: string; count: number; tone?: Tone; place: Place }>
 function useJobs(): Job[] {
   const rights = useRights(SHARED);
   const { drafts, sentBack, review } = useMyRecordWork();
+  const unsaved = useTypingCount();
   const { mine, newCritical, ready } = useIssueWork();
   const { due, overdue } = useInspectionWork();
   if (rights.role === 'viewer') return [];
@@ -36,7 +39,7 @@ function useJobs(): Job[] {
   ];
   const jobs: Job[] = [
     { label: 'Sent back', count: sentBack, tone: 'waiting', place: ['SentBack'] },
-    { label: 'My drafts', count: drafts, place: ['MyDrafts'] },
+    { label: 'My drafts', count: drafts + unsaved, place: ['MyDrafts'] },
     { label: 'To review', count: review, place: ['Review'] },
     {
       label: 'Inspections due',
@@ -53,6 +56,7 @@ function useJobs(): Job[] {
 export function MyWork() {
   const go = useGo();
   const { tints } = useTheme();
+  const wide = useIsWide();
   const jobs = useJobs();
   if (jobs.length === 0) return null;
   return (
@@ -63,7 +67,7 @@ export function MyWork() {
           <Tappable
             key={label}
             onPress={() => go.to(...place)}
-            style={[styles.job, { backgroundColor: tints[tone] }]}
+            style={[styles.job, wide && styles.atDesk, { backgroundColor: tints[tone] }]}
           >
             <Text grow variant="label" tone={tone}>
               {label}
@@ -80,6 +84,7 @@ export function MyWork() {
 
 const styles = StyleSheet.create({
   section: { paddingBottom: space.small },
+  atDesk: { flexGrow: 0, flexBasis: 'auto', minWidth: 176, gap: space.large },
   job: {
     flexGrow: 1,
     flexBasis: 136,
@@ -87,7 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.small,
     minHeight: touchTarget,
-    maxWidth: 400,
     paddingHorizontal: space.large,
     paddingVertical: space.tiny,
     borderRadius: radius.field,

@@ -15,7 +15,7 @@ import { useGo } from '../../navigation/useGo';
 export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: SiteSummary }>) {
   const go = useGo();
   const { site, tallies } = summary;
-  const buildings = counted(tallies[BUILDINGS] ?? 0, 'building');
+  const buildings = tallies[BUILDINGS] ? counted(tallies[BUILDINGS], 'building') : 'No buildings';
   return (
     <Card onPress={() => go.to('Site', { siteId: site.id })} style={styles.card}>
       <Row>
@@ -32,4 +32,4 @@ export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: 
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

@@ -65,6 +65,7 @@ describe('the portfolio’s search', () => {
     sites: [{ name: 'Harbour View', reference: 'HV-01' }],
     items: [
       { id: 'first', number: 'K7-0001', labelCode: 'OLD-77' },
+      { id: 'suffixed', number: 'K7-0002A', labelCode: null },
       { id: 'second', number: 'K7-0002', labelCode: null },
     ],
     records: [
@@ -83,6 +84,6 @@ describe('the portfolio’s search', () => {
   });
 
   it('puts the item with that number before one that only mentions it', () => {
-    expect(items('k7-0002')).toEqual(['second', 'first']);
+    expect(items('k7-0002')).toEqual(['second', 'suffixed', 'first']);
   });
 });
