@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { addressKey, type Address } from '@emberseal/domain/commands/collections';
 import { subjectKey } from '@emberseal/domain/commands/ordering';
+import { groupBy } from '@emberseal/domain/lists/groupBy';
 
 import { isDue, type Queued } from '../db/Outbox';
 import type { Activity } from '../sync/Scheduler';
@@ -35,16 +36,6 @@ const tallyOf = (outbox: readonly Queued[]): Tally => ({
   refused: outbox.filter(({ refusal }) => refusal).length,
 });
 
-function grouped(outbox: readonly Queued[], keyOf: (queued: Queued) => string) {
-  const groups = new Map<string, Queued[]>();
-  for (const queued of outbox) {
-    const group = groups.get(keyOf(queued));
-    if (group) group.push(queued);
-    else groups.set(keyOf(queued), [queued]);
-  }
-  return groups;
-}
-
 /** Worked out once for each state of the outbox, however many badges ask. */
 function once<T>(work: (outbox: readonly Queued[]) => T) {
   const known = new WeakMap<readonly Queued[], T>();
@@ -56,8 +47,8 @@ function once<T>(work: (outbox: readonly Queued[]) => T) {
 }
 
 const overall = once(tallyOf);
-const bySite = once((outbox) => grouped(outbox, ({ command }) => command.scope));
-const bySubject = once((outbox) => grouped(outbox, ({ command }) => subjectKey(command)));
+const bySite = once((outbox) => groupBy(outbox, ({ command }) => command.scope));
+const bySubject = once((outbox) => groupBy(outbox, ({ command }) => subjectKey(command)));
 
 export function useMyConflicts() {
   const { id } = useMe();

@@ -28,10 +28,12 @@ export interface Unsent {
 
 type OnRefused = (error: Denied | TokenLost) => Promise<void>;
 
-/** Counts things, not commands. Telling the server that an upload has ended is no change. */
+/** Telling the server that an upload has ended is counted with the upload. */
+export const isChange = ({ command }: Queued) => command.type !== 'files.confirm';
+
+/** Counts things, not commands. */
 export function countChanges(outbox: readonly Queued[]): number {
-  const changes = outbox.filter(({ command }) => command.type !== 'files.confirm');
-  return new Set(changes.map(({ command }) => subjectKey(command))).size;
+  return new Set(outbox.filter(isChange).map(({ command }) => subjectKey(command))).size;
 }
 
 /** A signed-in user's store, kept in step with the server. */

@@ -32,3 +32,10 @@ export async function contentHash(file: Readable, type: string, sha256: Digest):
   }
   return bytesToHex(await sha256(concatBytes(...digests)));
 }
+
+/** A file a part at a time, so that a video is never whole in memory. */
+export async function* partsOf(file: Readable): AsyncGenerator<Uint8Array> {
+  for (let start = 0; start < file.size; start += HASH_PART_BYTES) {
+    yield await file.read(start, start + HASH_PART_BYTES);
+  }
+}

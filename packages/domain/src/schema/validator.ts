@@ -3,6 +3,7 @@ import { Ajv, type ErrorObject, type SchemaObject } from 'ajv';
 
 import { isCalendarDate } from '../calendar/dates';
 import { figure } from '../text/counting';
+import { keyWords } from '../text/keyWords';
 
 let ajv: Ajv | undefined;
 
@@ -29,7 +30,7 @@ export function schemaProblem(schema: SchemaObject, value: unknown): string | nu
   const [error] = schemaErrors(schema, value);
   if (!error) return null;
   const key = error.instancePath.split('/').findLast((part) => /^[a-z]/i.test(part)) ?? 'content';
-  const what = key.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  const what = keyWords(key);
   const { limit, pattern } = error.params;
   if (pattern === '\\S') return `The ${what} cannot be empty.`;
   if (error.keyword === 'maxLength') return `The ${what} is over ${figure(limit)} characters long.`;
