@@ -13,6 +13,8 @@ export interface Cover {
   site: Site | null;
   /** How far the server had got when last heard from. */
   latest: Head['collections'];
+  /** The last commit of which any row is held. A reply can bring one before its head is heard of. */
+  glimpsed?: number;
   tables: Partial<Record<Collection, Contents>>;
   /** Commands whose results these rows hold, in case the app stopped before they left the outbox. */
   settled: string[];
@@ -65,6 +67,7 @@ export class ScopeCopy {
       arrivals.map(async ({ collection, rows, cursor }) => {
         const staged = await this.table(collection).stage(rows);
         cover.tables[collection] = { ...staged.contents, cursor };
+        for (const { seq } of rows) cover.glimpsed = Math.max(cover.glimpsed ?? 0, seq);
         const site = collection === 'sites' ? staged.changed.at(-1) : undefined;
         if (site) cover.site = site[2] as Site | null;
         return { ...staged, collection };

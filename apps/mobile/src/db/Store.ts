@@ -163,6 +163,11 @@ export class Store {
     };
   }
 
+  /** Whether it holds rows of a commit that it has not heard of, and so cannot know what it lacks. */
+  hasGlimpsedAhead(scope: string): boolean {
+    return (this.copy.scopes.get(scope)?.cover.glimpsed ?? 0) > this.known(scope).latest;
+  }
+
   gaps(scope: string): Gap[] {
     const held = this.copy.scopes.get(scope);
     return held ? gapsIn(held.cover, this.sender().access.role) : [];

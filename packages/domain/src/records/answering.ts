@@ -72,7 +72,8 @@ export function reportDisputes(
       subject: ['records', recordId],
       itemId: item.id,
       title: (cell) => `${item.number} · ${cellLabel(template, cell)}`,
-      text: (cell, value) => cellText(template, cell, value),
+      text: (cell, value) =>
+        value === null && cause !== 'bothChanged' ? 'No answer' : cellText(template, cell, value),
     });
   }
 }

@@ -45,7 +45,6 @@ export function dossierQuery(
     if (parts().some((part) => part.get() === undefined)) return undefined;
     const item = itemQuery.get();
     if (!item) return null;
-    const { downloaded, latest } = store.known(siteId);
     const templates = templateQueries().flatMap((query) => query.get() ?? []);
     return {
       item,
@@ -54,7 +53,7 @@ export function dossierQuery(
       templates: new Map(templates.map((template) => [template.id, template])),
       unsentIds: new Set(store.outbox.get().map(({ id }) => id)),
       behind:
-        downloaded > latest ||
+        store.hasGlimpsedAhead(siteId) ||
         store.gaps(siteId).some(({ collection }) => NEEDED.includes(collection)),
     };
   }

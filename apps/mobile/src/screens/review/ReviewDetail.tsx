@@ -10,9 +10,11 @@ import type { Waiting } from '../../application/review/queue';
 import { useRow } from '../../application/rows';
 import { useMe } from '../../application/session';
 import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
 import { TransitionButtons } from '../../components/items/TransitionButtons';
 import { useTakeStep } from '../../components/items/useTakeStep';
 import { Loading } from '../../components/Loading';
+import { Screen } from '../../components/Screen';
 import { useAction } from '../../components/useAction';
 import { RecordGlance } from './RecordGlance';
 import { useKeys } from './useKeys';
@@ -25,7 +27,21 @@ export function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
   const me = useMe();
   const item = useRow(siteId, 'items', entry.id);
   const record = useRow(siteId, 'records', entry.recordId);
-  if (!item || !record) return <Loading label="Loading the record" />;
+  if (!item || !record) {
+    return (
+      <Screen title={entry.number}>
+        {record === null ? (
+          <EmptyState
+            icon="cloud-download-outline"
+            title="This record is still to download"
+            message="It opens here as soon as it reaches this device."
+          />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
   const subject = { siteId, item, record };
   return (
     <RecordGlance

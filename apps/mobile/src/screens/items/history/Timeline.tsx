@@ -26,6 +26,8 @@ const yearOf = ({ event }: TimelineEntry) => localDay(event.editedAt).slice(0, 4
 export function Timeline({ siteId, entries, verification, selected, onOpen, header }: Props) {
   const go = useGo();
   const brokenAt = verification.outcome === 'broken' ? verification.position : undefined;
+  // Where an event is missing, the one after the gap is marked.
+  const broken = brokenAt && entries.findLast(({ event }) => event.position >= brokenAt);
   const rows = useMemo(
     () =>
       entries.flatMap((entry, index) => {
@@ -50,7 +52,7 @@ export function Timeline({ siteId, entries, verification, selected, onOpen, head
           <Fingerprint label="Latest fingerprint" hash={verification.fingerprint} />
         ) : null
       }
-      extraData={[selected, brokenAt]}
+      extraData={[selected, broken]}
       getItemType={(row) => typeof row}
       keyExtractor={(row, index) => (typeof row === 'string' ? `${row}/${index}` : row.event.id)}
       renderItem={({ item: row }) =>
@@ -63,7 +65,7 @@ export function Timeline({ siteId, entries, verification, selected, onOpen, head
             siteId={siteId}
             entry={row}
             selected={row === selected}
-            broken={row.event.position === brokenAt}
+            broken={row === broken}
             onPress={opener(row)}
           />
         )
