@@ -2,7 +2,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 
 import type { Store } from '../db/Store';
 import type { Gap } from '../db/summaries';
-import type { Server } from './Server';
+import { Unreachable, type Server } from './Server';
 
 export const ROWS_A_REQUEST = 500;
 const REQUESTS_AT_ONCE = 6;
@@ -27,10 +27,10 @@ async function pullPage(server: Server, store: Store, orgId: string, { scope, ga
   const { collection, cursor: after, latest } = gap;
   const rows = await server.readRows({ orgId, scope, collection, after, limit: ROWS_A_REQUEST });
   const last = rows.at(-1) ?? after;
-  const cursor =
-    rows.length === ROWS_A_REQUEST
-      ? { seq: last.seq, id: last.id }
-      : { seq: Math.max(last.seq, latest), id: null };
+  const isFull = rows.length === ROWS_A_REQUEST;
+  // The SDK passes over an error part-way through a reply, so the last page must reach the head.
+  if (!isFull && last.seq < latest) throw new Unreachable();
+  const cursor = { seq: last.seq, id: isFull ? last.id : null };
   await store.receive(scope, gap, { collection, rows, cursor });
 }
 
