@@ -4,6 +4,7 @@ import { WIRE_FORMAT, type Head } from '@emberseal/domain/sync/wire';
 import { isDue } from '../db/Outbox';
 import type { Store } from '../db/Store';
 import type { Account } from './Account';
+import { PageSizes } from './PageSizes';
 import { needsOf, pullSome } from './pull';
 import { push } from './push';
 import { granted, type Server } from './Server';
@@ -13,6 +14,7 @@ export class Syncer {
   /** Set whenever the device cannot be sure of its access or of the server's heads. */
   inDoubt = true;
   private readonly heard = new Map<string, Head>();
+  private readonly pageSizes = new PageSizes();
 
   constructor(
     private readonly server: Server,
@@ -46,7 +48,8 @@ export class Syncer {
       while (await this.hasWork()) {
         if (this.inDoubt) await this.checkIn().then(onCheckedIn);
         await push(this.server, this.store, this.account);
-        await pullSome(this.server, this.store, this.account.access.get().orgId);
+        const { orgId } = this.account.access.get();
+        await pullSome({ server: this.server, orgId, pageSizes: this.pageSizes }, this.store);
       }
     } catch (error) {
       this.inDoubt = true;

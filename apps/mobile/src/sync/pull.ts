@@ -2,10 +2,16 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 
 import type { Store } from '../db/Store';
 import type { Gap } from '../db/summaries';
+import type { PageSizes } from './PageSizes';
 import { Unreachable, type Server } from './Server';
 
-export const ROWS_A_REQUEST = 500;
 const REQUESTS_AT_ONCE = 6;
+
+interface Source {
+  server: Server;
+  orgId: string;
+  pageSizes: PageSizes;
+}
 
 interface Need {
   scope: string;
@@ -23,11 +29,16 @@ export function needsOf(store: Store): Need[] {
   return store.scopes().flatMap((scope) => store.gaps(scope).map((gap) => ({ scope, gap })));
 }
 
-async function pullPage(server: Server, store: Store, orgId: string, { scope, gap }: Need) {
+async function pullPage({ server, orgId, pageSizes }: Source, store: Store, { scope, gap }: Need) {
   const { collection, cursor: after, latest } = gap;
-  const rows = await server.readRows({ orgId, scope, collection, after, limit: ROWS_A_REQUEST });
+  const limit = pageSizes.of(collection);
+  const rows = await server.readRows({ orgId, scope, collection, after, limit }).catch((error) => {
+    pageSizes.failed(collection, limit);
+    throw error;
+  });
   const last = rows.at(-1) ?? after;
-  const isFull = rows.length === ROWS_A_REQUEST;
+  const isFull = rows.length === limit;
+  if (isFull) pageSizes.filled(collection, rows);
   // The SDK passes over an error part-way through a reply, so the last page must reach the head.
   if (!isFull && last.seq < latest) throw new Unreachable();
   const cursor = { seq: last.seq, id: isFull ? last.id : null };
@@ -35,14 +46,12 @@ async function pullPage(server: Server, store: Store, orgId: string, { scope, ga
 }
 
 /** Downloads the next few pages that the device lacks. False when there were none. */
-export async function pullSome(server: Server, store: Store, orgId: string): Promise<boolean> {
+export async function pullSome(source: Source, store: Store): Promise<boolean> {
   const needs = needsOf(store);
   const first = needs.reduce((lowest, need) => Math.min(lowest, urgency(need)), Infinity);
   const next = needs.filter((need) => urgency(need) === first).slice(0, REQUESTS_AT_ONCE);
   // All are awaited even when one fails, so that a pull never overlaps the push that follows.
-  const results = await Promise.allSettled(
-    next.map((need) => pullPage(server, store, orgId, need)),
-  );
+  const results = await Promise.allSettled(next.map((need) => pullPage(source, store, need)));
   for (const result of results) if (result.status === 'rejected') throw result.reason;
   return next.length > 0;
 }

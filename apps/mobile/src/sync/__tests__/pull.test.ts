@@ -1,6 +1,7 @@
 import { memorySite } from '../../../../../test/support/memory/memorySite';
 import { Phone } from '../../../../../test/support/memory/Phone';
 import { newSeal } from '../../../../../test/support/seals';
+import { Unreachable } from '../Server';
 
 test('a page that is cut short with no error is fetched again, not skipped', async () => {
   const site = await memorySite();
@@ -14,4 +15,35 @@ test('a page that is cut short with no error is fetched again, not skipped', asy
   await phone.sync();
 
   expect(await phone.view.rows(site.siteId, 'items').load()).toMatchObject([{ id: 'seal' }]);
+});
+
+async function withBuildingsToFetch(count: number) {
+  const site = await memorySite();
+  const phone = await Phone.signedIn(site, site.inspector);
+  await phone.setOnline(false);
+  const building = await site.organisation.row(site.siteId, 'buildings', site.buildingId);
+  const buildings = Array.from({ length: count }, (_, id) => ({ ...building, id: String(id) }));
+  await site.organisation.put(site.siteId, 'buildings', ...buildings);
+  return { phone, stored: () => phone.view.rows(site.siteId, 'buildings').load() };
+}
+
+test('pages grow while they keep arriving', async () => {
+  const { phone, stored } = await withBuildingsToFetch(3000);
+  const reading = jest.spyOn(phone.services.server, 'readRows');
+  await phone.setOnline(true);
+
+  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([500, 2000, 2500]);
+  expect(await stored()).toHaveLength(3001);
+});
+
+test('on a signal too weak for a whole page, the download finishes in smaller ones', async () => {
+  const { phone, stored } = await withBuildingsToFetch(300);
+  const { server } = phone.services;
+  const readRows = server.readRows.bind(server);
+  server.readRows = (query) =>
+    query.limit > 200 ? Promise.reject(new Unreachable()) : readRows(query);
+  await phone.setOnline(true);
+  for (let retry = 0; retry < 3; retry++) await phone.sync();
+
+  expect(await stored()).toHaveLength(301);
 });

@@ -1,0 +1,29 @@
+import type { Collection } from '@emberseal/domain/commands/collections';
+import type { StoredRow } from '@emberseal/domain/sync/wire';
+
+const FIRST_ROWS = 500;
+const MOST_ROWS = 2500;
+const MOST_CHARACTERS = 5_000_000;
+const STEP = 4;
+
+/**
+ * How many rows to ask for. Pages grow while they arrive, so that a large site takes few round
+ * trips, and shrink when they do not, so that large rows on a weak signal still get through.
+ */
+export class PageSizes {
+  private readonly sizes = new Map<Collection, number>();
+
+  of(collection: Collection): number {
+    return this.sizes.get(collection) ?? FIRST_ROWS;
+  }
+
+  filled(collection: Collection, rows: readonly StoredRow[]): void {
+    const characters = rows.reduce((sum, { json }) => sum + (json?.length ?? 0), 0);
+    const growth = Math.min(STEP, MOST_CHARACTERS / characters);
+    this.sizes.set(collection, Math.min(MOST_ROWS, Math.ceil(rows.length * growth)));
+  }
+
+  failed(collection: Collection, asked: number): void {
+    this.sizes.set(collection, Math.ceil(asked / STEP));
+  }
+}
