@@ -1,3 +1,4 @@
+import { refuse } from '@emberseal/domain/commands/define';
 import type { Request } from '@emberseal/domain/commands/registry';
 import { markAt, PAGE_ITEMS, type Listed } from '@emberseal/domain/inspections/checklist';
 import { MOST_ITEMS_READ } from '@emberseal/domain/inspections/listing';
@@ -53,6 +54,13 @@ export function useInspectionDeeds(scope: string, { id: inspectionId, marks }: I
 
     finish({ gone }: Walk) {
       const ids = gone.flatMap((slot) => (markAt(marks, slot) === 'gone' ? [] : slot.itemId));
+      const behind = view
+        .summary(scope)
+        .get()
+        ?.gaps.some((gap) => gap.collection === 'items');
+      if (behind && ids.some((id) => !view.row(scope, 'items', id).get())) {
+        refuse('Some items on this checklist have not downloaded yet. Sync, then finish.');
+      }
       return workspace.runAll([
         ...listing('inspection.drop', ids),
         { type: 'inspection.finish', scope, payload: { inspectionId } },

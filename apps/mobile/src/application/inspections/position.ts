@@ -25,7 +25,10 @@ function firstPendingFrom(walk: Walk, marks: readonly string[], itemId = ''): st
 export function usePosition({ id, marks }: Inspection, walk: Walk) {
   const bookmarks = useShelf<Bookmark>('checklistBookmarks');
   const resumed = () => firstPendingFrom(walk, marks, bookmarks.find(id)?.itemId);
-  const [itemId, setItemId] = useState(resumed);
+  // Undefined until there is a first item to show, as the checklist may still be downloading.
+  const [itemId, setItemId] = useState<string | null>();
+  const first = itemId === undefined && resumed();
+  if (first) setItemId(first);
   const stop = walk.byItem.get(itemId ?? '');
 
   const jumpTo = useCallback(

@@ -4,7 +4,7 @@ import { resultId, type Verdict } from '@emberseal/domain/inspections/model';
 
 import type { Workspace } from '../session';
 
-export interface InspectionPlace {
+interface InspectionPlace {
   siteId: string;
   inspectionId: string;
 }

@@ -18,6 +18,7 @@ import { FinishButton } from './FinishButton';
 import { PaneActions, type PaneProps } from './PaneActions';
 import { Progress } from './Progress';
 import { StopList } from './StopList';
+import { useBackKey } from './useBackKey';
 import type { PartProps } from './useChecklist';
 import { useListFilters } from './useListFilters';
 
@@ -37,12 +38,14 @@ export function ListPane({
   const ticks = useTicks();
   const filters = useListFilters(checklist, ticks.ticked !== null);
   const finish = !wide && checklist.counts.pending === 0 && <FinishButton checklist={checklist} />;
+  const back = working && !wide ? () => onMode('item') : undefined;
+  useBackKey(back);
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}
       subtitle={site?.name}
       scroll={false}
-      onBack={working && !wide ? () => onMode('item') : undefined}
+      onBack={back}
       actions={<PaneActions checklist={checklist} mode="list" onMode={onMode} />}
       toolbar={
         <>

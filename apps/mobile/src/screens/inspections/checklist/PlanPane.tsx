@@ -20,6 +20,7 @@ import { useIsWide } from '../../../theme/useIsWide';
 import { ChecklistFooter } from './ChecklistFooter';
 import { PaneActions, type PaneProps } from './PaneActions';
 import { StopRow } from './StopRow';
+import { useBackKey } from './useBackKey';
 import type { ChecklistState, PartProps } from './useChecklist';
 import { usePlanPins } from './usePlanPins';
 
@@ -48,12 +49,14 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
   const pins = usePlanPins(checklist, shown?.value);
   const [choosing, setChoosing] = useState(false);
   const [found, setFound] = useState<Pin>();
+  const back = wide ? undefined : () => onMode('item');
+  useBackKey(back);
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}
       subtitle={`${counted(checklist.counts.pending, 'item')} still to check`}
       scroll={false}
-      onBack={wide ? undefined : () => onMode('item')}
+      onBack={back}
       actions={<PaneActions checklist={checklist} mode="plan" onMode={onMode} />}
       toolbar={
         <>

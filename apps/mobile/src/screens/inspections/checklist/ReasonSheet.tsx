@@ -17,7 +17,9 @@ export function ReasonSheet({ checklist, stops, onMarked }: PartProps & Unreache
   return (
     <ChoiceSheet
       title={`Why can’t ${nameOf(stops)} be reached?`}
-      options={reasons.map((reason) => ({ value: reason, label: reason }))}
+      options={reasons
+        .filter((reason) => reason !== 'Other')
+        .map((reason) => ({ value: reason, label: reason }))}
       selected={[]}
       onPick={mark}
       onOther={mark}
