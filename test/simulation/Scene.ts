@@ -1,9 +1,10 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { FormDesign } from '@emberseal/domain/forms/model';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
+import { starterWorkflowRequests } from '@emberseal/domain/workflows/starters';
 import { Unreachable } from '@emberseal/mobile/src/sync/Server';
 
-import { seedOrganisation, type SeededOrganisation } from '../../dev/seed/organisation';
+import { SeededOrganisation } from '../../dev/seed/organisation';
 import { memoryBackend, type MemoryBackend } from '../support/memory/memoryBackend';
 import type { Network } from '../support/memory/MemoryServer';
 import { Handset } from './Handset';
@@ -64,12 +65,16 @@ export class Scene {
 
   static async set(): Promise<Scene> {
     const backend = memoryBackend();
-    const organisation = await seedOrganisation(backend);
+    // Without the starter forms, which would be most of the bytes that each run moves.
+    const organisation = new SeededOrganisation(backend, 'org');
+    const details = { name: 'Simulated', timeZone: 'Europe/London', logo: null, createdAt: 0 };
+    await organisation.put(SHARED, 'organisation', { id: 'organisation', ...details });
     for (const team of TEAMS) await organisation.addTeam(team, team);
     const admin = await organisation.addPerson({ role: 'admin' });
     const manager = await organisation.addPerson({ role: 'manager', teamIds: ['day'] });
     const inspector = await organisation.addPerson({ role: 'inspector', teamIds: ['night'] });
 
+    await admin.runAll(starterWorkflowRequests);
     for (const [id, keys] of Object.entries(TEXT_FIELDS)) {
       const formId = id.replace('_1', '');
       await admin.run('form.publish', SHARED, { formId, basedOn: 0, design: formOf(formId, keys) });

@@ -51,8 +51,8 @@ export function SyncSummary() {
     <>
       <Card>
         <Row align="flex-start">
-          <Figure value={changes} label={plural(changes, 'pending change')} />
-          <Figure value={uploads} label={plural(uploads, 'pending upload')} />
+          <Figure value={changes} label={plural(changes, 'pending\nchange')} />
+          <Figure value={uploads} label={plural(uploads, 'pending\nupload')} />
           <Figure value={conflicts} label={plural(conflicts, 'conflict')} />
         </Row>
         <Row wrap>
