@@ -4,7 +4,15 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { saveDraft, submitRecord, typeAnswer } from './steps/forms';
-import { closeViewer, draw, savedCopy, savePhoto, sealPhoto, takePhoto } from './steps/media';
+import {
+  closeViewer,
+  draw,
+  markupOf,
+  savedCopy,
+  savePhoto,
+  sealPhoto,
+  takePhoto,
+} from './steps/media';
 import { expect, test } from './support/fixtures';
 import { seedQuickForm } from './support/records';
 
@@ -148,4 +156,35 @@ test('an arrow at the top left stays there, on an upright copy, in EXIF orientat
     expect([copy.size, copy.at(0.2, 0.2), copy.at(0.93, 0.1)]).toEqual([size, 'red', 'green']);
     await closeViewer(page);
   }
+});
+
+test('in Markup a pinch zooms and leaves no mark, and one finger then draws', async ({
+  site,
+  openDevice,
+}) => {
+  await seedQuickForm(site);
+  const url = newRecord(site.siteId);
+  const { page, context } = await openDevice(site.inspector, { url, hasTouch: true });
+  await takePhoto(page, 'Photo');
+  await button(page, 'Pen').click();
+  const screen = await context.newCDPSession(page);
+  async function slide(...directions: number[]) {
+    for (let step = 0; step < 8; step++) {
+      const touchPoints = directions.map((way, id) => ({
+        id,
+        x: 195 + way * (25 + step * 12),
+        y: 370,
+      }));
+      const type = step ? 'touchMove' : 'touchStart';
+      await screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await slide(-1, 1);
+  const photo = markupOf(page).locator('img').first();
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(500);
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await slide(1);
+  await expect(button(page, 'Undo')).toBeEnabled();
 });

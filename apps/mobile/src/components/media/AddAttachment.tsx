@@ -58,20 +58,16 @@ export function AddAttachment({ onAdd, onReplace, ...field }: Props) {
     kind === 'document' ? (
       <AddTile wide icon="paperclip" {...named('Add document')} onPress={choose} />
     ) : (
-      <>
-        <AddTile
-          icon={SHOTS[kind].icon}
-          {...named(SHOTS[kind].words)}
-          onPress={() => shoot(kind)}
-        />
-        <AddTile
-          quiet
-          icon="folder-image"
-          {...named(`Choose ${kind}`)}
-          words="Choose"
-          onPress={choose}
-        />
-      </>
+      <AddTile
+        icon={SHOTS[kind].icon}
+        {...named(SHOTS[kind].words)}
+        onPress={() => shoot(kind)}
+        other={{
+          label: `Choose ${kind}: ${label}`,
+          icon: 'image-multiple-outline',
+          onPress: choose,
+        }}
+      />
     );
 
   return (

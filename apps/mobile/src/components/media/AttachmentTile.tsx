@@ -4,6 +4,7 @@ import { lengthText, sizeText } from '@emberseal/domain/media/fileTypes';
 import { filesOf, type Attachment } from '@emberseal/domain/media/model';
 
 import { useFilesToCome } from '../../application/media/useFilesToCome';
+import { useFileUri } from '../../application/media/useFileUri';
 import { radius, space } from '../../theme/scale';
 import { Badge } from '../Badge';
 import { ListRow } from '../ListRow';
@@ -19,10 +20,11 @@ type Props = Readonly<{ scope: string; attachment: Attachment; label: string; on
 
 export function AttachmentTile({ scope, attachment, label, onPress }: Props) {
   const { thumbnail, seconds } = attachment;
+  const { state } = useFileUri(scope, thumbnail);
   return (
     <Tappable aria-label={`Open ${label}`} onPress={onPress} style={styles.tile}>
       <Thumbnail scope={scope} file={thumbnail} label={label} size={TILE_SIZE} />
-      {seconds !== undefined && (
+      {seconds !== undefined && state === 'ready' && (
         <View style={styles.corner}>
           <Badge icon="play" label={lengthText(seconds)} />
         </View>

@@ -13,10 +13,10 @@ export type Brush = Readonly<{ tool: Mark['tool'] | 'move'; ink: Mark['ink'] }>;
 
 export const TOOLS = [
   { tool: 'pen', icon: 'draw', label: 'Pen', hint: 'Drag to draw' },
-  { tool: 'arrow', icon: 'arrow-top-right', label: 'Arrow', hint: 'Drag towards what matters' },
+  { tool: 'arrow', icon: 'arrow-top-right', label: 'Arrow', hint: 'Drag to point' },
   { tool: 'rectangle', icon: 'rectangle-outline', label: 'Rectangle', hint: 'Drag out a box' },
-  { tool: 'text', icon: 'format-text', label: 'Text', hint: 'Tap where the words go' },
-  { tool: 'move', icon: 'cursor-move', label: 'Move', hint: 'Zoom in, then drag the photo' },
+  { tool: 'text', icon: 'format-text', label: 'Text', hint: 'Tap to add words' },
+  { tool: 'move', icon: 'cursor-move', label: 'Move', hint: 'Zoom in, then drag' },
 ] as const;
 
 type Props = Readonly<{ brush: Brush; onChange: (brush: Brush) => void }>;

@@ -1,8 +1,7 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 
 import type { Spot } from '@emberseal/domain/media/marks';
 import { fractionAt, panned, zoomed } from '@emberseal/domain/plans/camera';
-import type { Point } from '@emberseal/domain/plans/model';
 
 import type { CameraControls } from '../plans/useCamera';
 
@@ -14,8 +13,14 @@ export function drawingGesture(camera: CameraControls, onTrail: (trail: Trail | 
   const { scene, read, jump } = camera;
   let points: Spot[] | null = null;
 
-  function extend(touch: Point, lifted = false) {
-    if (!points) return;
+  function begin(event: GestureTouchEvent) {
+    points = [];
+    extend(event);
+  }
+
+  function extend({ allTouches, changedTouches: [touch] }: GestureTouchEvent, lifted = false) {
+    if (allTouches.length > 1) abandon();
+    if (!points || !touch) return;
     const { x, y } = fractionAt(scene, read(), touch);
     points = [...points, [x * scene.picture.width, y * scene.picture.height]];
     onTrail({ points, lifted });
@@ -27,26 +32,24 @@ export function drawingGesture(camera: CameraControls, onTrail: (trail: Trail | 
     points = null;
   }
 
-  // Touches are followed directly, because a tap never makes a pan active.
+  // Touches are followed directly, because a tap never makes a pan active. The arrows matter: a
+  // function handed over by name is compiled to a worklet, with its own copy of `points`.
   const draw = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(0)
-    .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
-      if (numberOfTouches > 1 || !touch) return abandon();
-      points = [];
-      extend(touch);
-    })
-    .onTouchesMove(({ changedTouches: [touch] }) => touch && extend(touch))
-    .onTouchesUp(({ changedTouches: [touch] }) => touch && extend(touch, true))
-    .onTouchesCancelled(abandon)
+    .onTouchesDown((event) => begin(event))
+    .onTouchesMove((event) => extend(event))
+    .onTouchesUp((event) => extend(event, true))
+    .onTouchesCancelled(() => abandon())
     .onChange(({ numberOfPointers, changeX, changeY }) => {
       if (numberOfPointers > 1) jump(panned(scene, read(), { x: changeX, y: changeY }));
     });
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      jump(zoomed(scene, read(), scaleChange, { x: focalX, y: focalY })),
-    );
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const { x, y } = camera.pinchOrigin.get();
+      jump(zoomed(scene, read(), scaleChange, { x: focalX + x, y: focalY + y }));
+    });
   return Gesture.Simultaneous(draw, pinch);
 }

@@ -176,8 +176,8 @@ test('a blank is never stored as the marked-up copy, and the marks wait for anot
   }
   const { onTouchesDown, onTouchesUp } = pans.mock.results.at(-1)?.value.handlers;
   await act(() => {
-    onTouchesDown({ numberOfTouches: 1, changedTouches: [{ x: 200, y: 150 }] });
-    onTouchesUp({ numberOfTouches: 0, changedTouches: [{ x: 100, y: 75 }] });
+    onTouchesDown({ allTouches: [{}], changedTouches: [{ x: 200, y: 150 }] });
+    onTouchesUp({ allTouches: [], changedTouches: [{ x: 100, y: 75 }] });
   });
 
   async function captureShowing(shows: string) {
