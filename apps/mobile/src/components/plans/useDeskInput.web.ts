@@ -18,7 +18,7 @@ export function useDeskInput(
   useEffect(() => {
     const element: unknown = view.current;
     if (!(element instanceof HTMLElement)) return;
-    element.style.cursor = aiming ? 'crosshair' : 'grab';
+    element.style.setProperty('cursor', aiming ? 'crosshair' : 'grab');
     if (aiming) element.focus();
   }, [view, aiming]);
 
@@ -26,7 +26,7 @@ export function useDeskInput(
     const element: unknown = view.current;
     if (!(element instanceof HTMLElement)) return;
     // With `hidden`, the browser would scroll the frame to a focused pin that lies outside it.
-    element.style.overflow = 'clip';
+    element.style.setProperty('overflow', 'clip');
 
     const onWheel = (event: WheelEvent) => {
       event.preventDefault();

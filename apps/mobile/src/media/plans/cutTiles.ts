@@ -1,5 +1,5 @@
 import type { FileRef } from '@emberseal/domain/media/model';
-import type { Size, TileLayer } from '@emberseal/domain/plans/model';
+import type { TileLayer } from '@emberseal/domain/plans/model';
 import { layerSizes, TILE_SIZE, tilesIn, withLongSide } from '@emberseal/domain/plans/tiles';
 
 import { jpegUri, withCanvas } from '../pdf/canvas';

@@ -1,17 +1,15 @@
 import { planProblems } from '@emberseal/domain/plans/planDetails';
 import { counted } from '@emberseal/domain/text/counting';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { usePlanFiles } from '../../../application/plans/usePlanFiles';
 import { useRenderer } from '../../../application/plans/useRenderer';
 import { useSavePlans } from '../../../application/plans/useSavePlans';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { confirm } from '../../../components/dialogs';
 import { notify, notifyError } from '../../../components/notices';
 import { Screen } from '../../../components/Screen';
-import { useGo } from '../../../navigation/useGo';
+import { useGuardedExit } from '../../../components/inspections/useGuardedExit';
 import { ChooseFiles, Refusals } from './ChooseFiles';
 import { PlanFileCard } from './PlanFileCard';
 import { Preparing } from './Preparing';
@@ -25,14 +23,15 @@ export function AddPlans({ siteId, buildingId, place }: Props) {
   const picked = usePlanFiles(renderer, { multiple: true, previewSide: PREVIEW_SIDE });
   const saving = useSavePlans(renderer, siteId);
   const { files } = picked;
-  const leave = useLeaving(files.length > 0);
+  const [saved, setSaved] = useState(false);
+  useGuardedExit({ dirty: files.length > 0, saved });
 
   async function save() {
     const problem = files.flatMap((file) => Object.values(planProblems(file))).find(Boolean);
     if (problem) return notifyError(problem);
     if (!(await saving.add(buildingId, files, picked.remove))) return;
     notify(`${counted(files.length, 'plan')} added`);
-    leave();
+    setSaved(true);
   }
 
   return (
@@ -68,24 +67,4 @@ export function AddPlans({ siteId, buildingId, place }: Props) {
       {host}
     </>
   );
-}
-
-/** Asks before picked files are abandoned, and gives the way out for when they have been saved. */
-function useLeaving(unsaved: boolean) {
-  const go = useGo();
-  const navigation = useNavigation();
-  const [finished, setFinished] = useState(false);
-  usePreventRemove(unsaved && !finished, async ({ data }) => {
-    const sure = await confirm({
-      title: 'Leave without adding these plans?',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      danger: true,
-    });
-    if (sure) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (finished) go.back();
-  }, [finished, go]);
-  return () => setFinished(true);
 }

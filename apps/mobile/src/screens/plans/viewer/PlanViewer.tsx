@@ -37,7 +37,7 @@ export function PlanViewer(props: ViewerProps) {
           actions={<PlanActions viewer={viewer} />}
           toolbar={
             <>
-              <StatusChips filter={filter} />
+              <StatusChips items={viewer.items} filter={filter} />
               <EarlierRevision viewer={viewer} />
             </>
           }

@@ -18,5 +18,5 @@ export function useStatusFilter(items = NO_ITEMS, selected?: Item) {
     status: one,
     count: groups[one]?.length ?? 0,
   }));
-  return { status, setStatus, total: items.length, counts, shown, pins };
+  return { status, setStatus, counts, shown, pins };
 }
