@@ -2,6 +2,8 @@ import { chromium, type BrowserContextOptions } from '@playwright/test';
 import which from 'which';
 
 const USUAL_PLACES = [
+  // The same browser without its window, at half the cost to start.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
