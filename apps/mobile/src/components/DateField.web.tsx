@@ -1,3 +1,4 @@
+import { dateText } from '@emberseal/domain/calendar/dates';
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { space, touchTarget, typeScale } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 import type { DateFieldProps } from './DateField';
 import { Field } from './Field';
+import { Text } from './Text';
 import { useFieldBox } from './useFieldBox';
 
 // With no latest day, browsers accept a year of six digits.
@@ -13,8 +15,14 @@ const LAST_DAY = '9999-12-31';
 export function DateField({ value, onChange, earliest, latest, ...field }: DateFieldProps) {
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
+  // The browser orders day and month by its own language, so 12/01 could be either.
+  const spelledOut = value ? (
+    <Text variant="small" tone="muted">
+      {dateText(value)}
+    </Text>
+  ) : null;
   return (
-    <Field {...field}>
+    <Field {...field} note={field.note ?? spelledOut}>
       <View style={useFieldBox(field.error, focused)}>
         <input
           type="date"

@@ -44,7 +44,12 @@ export function AppNavigator({ afterSignOut }: Props) {
           <Shell {...{ person, state, navigation }}>{children}</Shell>
         )}
         screenLayout={({ children }) => <StackFrame>{children}</StackFrame>}
-        screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // On iOS 26, dragging a plan or a signature to the right would otherwise swipe it away.
+          fullScreenGestureEnabled: false,
+          animation: still ? 'none' : 'default',
+        }}
       >
         {person && <Stack.Screen name={HOME} component={HomeTabs} />}
         {names.map((name) => (

@@ -24,6 +24,15 @@ function recordTextByItem(records: Sources<never, never, never>['records']): Map
 const nameOf = ({ number, labelCode }: ItemLike) =>
   fold(labelCode ? `${number}\n${labelCode}` : number);
 
+const MOST_SORTED = 100;
+
+/** Nobody reads through a longer list, so no keystroke is spent on sorting one. */
+function byNumber<Item extends ItemLike>(items: readonly Item[]): readonly Item[] {
+  return items.length > MOST_SORTED
+    ? items
+    : [...items].sort((a, b) => (a.number < b.number ? -1 : 1));
+}
+
 /** One search over all that a person reaches. A typed number finds its own item first. */
 export function portfolioSearch<
   Site extends SiteLike,
@@ -37,11 +46,12 @@ export function portfolioSearch<
   const findIssues = searcher(issues, ({ text }) => text);
 
   function findItems(query: string): readonly Item[] {
-    const named = findNamed(query);
-    if (named.length === 0) return findAnswered(query);
+    const named = byNumber(findNamed(query));
+    const answered = byNumber(findAnswered(query));
+    if (named.length === 0) return answered;
     const { length } = query.trim();
     const exact = named.filter(({ number }) => number.length === length);
-    return [...new Set([...exact, ...named, ...findAnswered(query)])];
+    return [...new Set([...exact, ...named, ...answered])];
   }
 
   return (query: string) => ({

@@ -1,6 +1,6 @@
 import { SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { auditDue, type AuditDue } from '@emberseal/domain/sites/auditDue';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useClock } from '../../application/commands';
@@ -54,7 +54,7 @@ export function Overview({ sites }: Readonly<{ sites: readonly SiteSummary[] }>)
 
 function Figures({ title, children }: Readonly<{ title: string; children: ReactNode }>) {
   return (
-    <Card title={title} style={styles.card}>
+    <Card title={title} style={[styles.card, Children.count(children) === 1 && styles.narrow]}>
       <Row gap="none" role="group" aria-label={title} style={styles.figures}>
         {children}
       </Row>
@@ -75,7 +75,8 @@ function Count({ label, value, tone, place }: CountProps) {
 
 const styles = StyleSheet.create({
   overview: { paddingVertical: space.small },
-  card: { flexGrow: 1, flexBasis: 300 },
+  card: { flexGrow: 1, flexBasis: 270 },
+  narrow: { flexBasis: 156 },
   figures: { margin: -space.small },
   count: { flex: 1, flexDirection: 'row', padding: space.small, borderRadius: radius.field },
 });
