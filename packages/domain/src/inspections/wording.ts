@@ -32,11 +32,15 @@ export function coverageText({ seen, total }: { seen: number; total: number }): 
   return `${figure(seen)} of ${figure(total)} seen`;
 }
 
+export function checkedText(counts: Counts): string {
+  const { checked, total } = totalsOf(counts);
+  return `${figure(checked)} of ${figure(total)} checked`;
+}
+
 /** "148 of 212 checked · 6 failed · 11 not accessible". */
 export function progressText(counts: Counts): string {
-  const { checked, total } = totalsOf(counts);
   return [
-    `${figure(checked)} of ${figure(total)} checked`,
+    checkedText(counts),
     counts.fail > 0 && `${figure(counts.fail)} failed`,
     counts.not_accessible > 0 && `${figure(counts.not_accessible)} not accessible`,
   ]

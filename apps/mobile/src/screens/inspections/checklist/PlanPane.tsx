@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
-import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { checkedText, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 import type { Pin } from '@emberseal/domain/plans/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
-import { counted } from '@emberseal/domain/text/counting';
 
 import { useCommands } from '../../../application/commands';
 import { useRows } from '../../../application/rows';
@@ -54,7 +53,7 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}
-      subtitle={`${counted(checklist.counts.pending, 'item')} still to check`}
+      subtitle={checkedText(checklist.counts)}
       scroll={false}
       onBack={back}
       actions={<PaneActions checklist={checklist} mode="plan" onMode={onMode} />}

@@ -43,7 +43,7 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
     <>
       <SectionHeading title="What it covers" />
       <Text variant="small" tone="muted">
-        Choose none of a kind to take them all in.
+        Leave a choice empty to include them all.
       </Text>
       {choices.map(
         ([name, label, options]) =>
