@@ -61,7 +61,7 @@ test('acceptance 02: a long press pins a record at that spot, at any zoom, and a
   await expect(page.getByText('Riser 2', { exact: true })).toBeVisible();
 });
 
-test('a viewer pinches, filters, finds a pin, chooses among pins on one spot, and returns to the same place', async ({
+test('a viewer pinches, drags, filters, finds a pin, chooses among pins on one spot, and returns to the same place', async ({
   site,
   openDevice,
 }) => {
@@ -94,7 +94,16 @@ test('a viewer pinches, filters, finds a pin, chooses among pins on one spot, an
   await expect.poll(shownWidth).toBeCloseTo(390);
   await planOn(page).dblclick();
   await expect.poll(shownWidth).toBeCloseTo(780);
+  const held = await pointIn(draft);
+  await page.mouse.move(held.x, held.y);
+  await page.mouse.down();
+  await page.mouse.move(held.x + 20, held.y);
+  const dragged = await pointIn(draft);
+  await page.mouse.move(held.x + 120, held.y + 50, { steps: 4 });
+  await expectAt(draft, { x: dragged.x + 100, y: dragged.y + 50 });
+  await page.mouse.up();
   await planOn(page).press('0');
+  await expectAt(draft, start);
 
   await press(page, 'Draft 1');
   await expect(ring).toBeHidden();
