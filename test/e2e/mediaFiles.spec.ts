@@ -5,11 +5,15 @@ import type { Page } from '@playwright/test';
 import { attachmentsIn } from '@emberseal/domain/forms/answers';
 
 import type { SeededSite } from '../../dev/seed/site';
+import { launchOptions } from '../stack/chromium';
 import { evidenceForm } from '../support/evidenceForm';
 import { submitRecord } from './steps/forms';
 import { addPhoto, closeViewer, pickWith, savedCopy, sealPhoto } from './steps/media';
 import { expect, test } from './support/fixtures';
 import { realFile } from './support/realFile';
+
+const { args, ...browser } = launchOptions();
+test.use({ launchOptions: { ...browser, args: [...args, '--use-fake-ui-for-media-stream'] } });
 
 const SLOW = { timeout: 90_000 };
 const button = (page: Page, name: string) => page.getByRole('button', { name });
@@ -96,7 +100,7 @@ test('bad files and a blocked camera each get their reason, and then a video is 
   openDevice,
 }, testInfo) => {
   const { blank } = await evidenceForm(site);
-  const phone = await openDevice(site.inspector, { url: blank, permissions: [] });
+  const phone = await openDevice(site.inspector, { url: blank });
   const { page } = phone;
   const { buffer: jpeg } = await sealPhoto();
   const refusals = [
@@ -117,13 +121,19 @@ test('bad files and a blocked camera each get their reason, and then a video is 
   await pickWith(page, 'Add document: Papers', huge);
   await expect(page.getByText('A document can be up to 50 MB')).toBeVisible();
 
+  // A headless browser has no prompt to refuse, so its refusal is played here, once.
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      Reflect.deleteProperty(navigator.mediaDevices, 'getUserMedia');
+      throw new DOMException('Permission denied', 'NotAllowedError');
+    };
+  });
   await button(page, 'Record video: Clip').click();
   await expect(
     page.getByRole('heading', { name: 'Allow the camera and microphone' }),
   ).toBeVisible();
   await closeViewer(page);
 
-  await phone.context.grantPermissions(['camera', 'microphone']);
   await button(page, 'Record video: Clip').click();
   await button(page, 'Start recording').click();
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[01]/);
