@@ -10,13 +10,19 @@ import type { Connection, Services } from './Services';
 
 type Chosen = Pick<Services, 'server' | 'mediaStore' | 'appUrl' | 'reportError'>;
 
+const ASK_AGAIN_MS = 3000;
+
 function watchConnection(): Observable<Connection> {
   const connection = new Observable<Connection>('metered');
   // The probe would call a third party, and sync finds out for itself whether the server answers.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  let asking: ReturnType<typeof setTimeout> | undefined;
   NetInfo.addEventListener(({ isConnected, type }) => {
     if (isConnected === false) connection.set('none');
     else connection.set(type === 'cellular' ? 'metered' : 'unmetered');
+    // Word of a reconnection can go missing, which would leave sync waiting for ever.
+    clearTimeout(asking);
+    if (isConnected === false) asking = setTimeout(() => void NetInfo.refresh(), ASK_AGAIN_MS);
   });
   return connection;
 }
