@@ -1,6 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { FormDesign } from '@emberseal/domain/forms/model';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
+import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
 import { starterWorkflowRequests } from '@emberseal/domain/workflows/starters';
 import { Unreachable } from '@emberseal/mobile/src/sync/Server';
 
@@ -12,6 +13,8 @@ import { Handset } from './Handset';
 export const SITES = ['harbour', 'mill'] as const;
 export const TEAMS = ['day', 'night'] as const;
 export const AUDIT = 'audit';
+export const PLAN = 'plan';
+export const PICTURE = { hash: 'a'.repeat(64), type: 'image/jpeg', bytes: 1 } as const;
 export const NOWHERE = { labelCode: null, buildingId: null, level: '', pin: null };
 
 const formOf = (name: string, keys: string[]): FormDesign => ({
@@ -82,6 +85,11 @@ export class Scene {
     for (const site of SITES) {
       await admin.run('site.create', site, { name: site, reference: '', teamId: null });
       await organisation.setSiteTeams(site, { day: 'write', night: 'write' });
+      const building = { buildingId: 'block', name: 'Block A', order: 0 };
+      const layers = [{ width: 100, height: 100, tiles: [PICTURE] }];
+      const drawing = { id: 'drawing', fileName: 'Ground.png', tileSize: TILE_SIZE, layers };
+      await admin.run('building.add', site, { ...building, floors: null });
+      await admin.run('plan.add', site, { ...building, planId: PLAN, level: 'Ground', drawing });
       await admin.run('record.create', site, {
         ...NOWHERE,
         itemId: 'first',

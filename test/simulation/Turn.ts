@@ -2,7 +2,7 @@ import type { Collection, Rows } from '@emberseal/domain/commands/collections';
 import type { Attachment } from '@emberseal/domain/media/model';
 
 import type { Handset } from './Handset';
-import type { Typed } from './Scene';
+import { PICTURE, type Typed } from './Scene';
 
 /** The device showed nothing to do this to. */
 export class NothingToChoose extends Error {}
@@ -50,14 +50,13 @@ export class Turn {
 
   photo(): Attachment {
     const { id, name } = this.handset.person;
-    const original = { hash: 'a'.repeat(64), type: 'image/jpeg', bytes: 1 } as const;
     return {
       id: this.newId(),
       kind: 'photo',
       name: this.type(),
       by: { id, name },
       at: 0,
-      original,
+      original: PICTURE,
     };
   }
 }

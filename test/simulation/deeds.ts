@@ -3,11 +3,12 @@ import type { Values } from '@emberseal/domain/forms/model';
 import { filesOf } from '@emberseal/domain/forms/values';
 import { standingFinding } from '@emberseal/domain/inspections/findings';
 import { VERDICTS } from '@emberseal/domain/inspections/model';
+import { isStanding } from '@emberseal/domain/items/status';
 import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 import type { Stamped } from '@emberseal/domain/merge/model';
 import { contentOf, isLocked } from '@emberseal/domain/records/rules';
 
-import { AUDIT, NOWHERE, TEXT_FIELDS } from './Scene';
+import { AUDIT, NOWHERE, PLAN, TEXT_FIELDS } from './Scene';
 import type { Turn } from './Turn';
 
 function answers(turn: Turn, templateId: string, showing: Stamped<Values> = BLANK) {
@@ -19,6 +20,7 @@ function answers(turn: Turn, templateId: string, showing: Stamped<Values> = BLAN
   return { templateId, edits, submit: turn.pick([true, true, false]) };
 }
 
+const anyPin = (turn: Turn) => ({ planId: PLAN, x: turn.pick([0.25, 0.5, 0.75]), y: 0.5 });
 const anyForm = (turn: Turn) => turn.pick(Object.keys(TEXT_FIELDS));
 const anyItem = async (turn: Turn) => (await turn.any('items', (item) => !item.deleted)).id;
 const newItem = async (turn: Turn) => ({
@@ -76,6 +78,8 @@ export const DEEDS = {
     const { id, itemId } = await turn.any('records', ({ deleted }) => deleted);
     return { itemId, recordId: id };
   },
+  'item.place': async (turn) => ({ itemId: await anyItem(turn), pin: anyPin(turn) }),
+  'plan.remove': async () => ({ planId: PLAN }),
   'item.label': async (turn) => ({
     itemId: await anyItem(turn),
     labelCode: turn.pick(['STICKER-1', 'STICKER-2', null]),
@@ -90,6 +94,16 @@ export const DEEDS = {
     itemIds: (await turn.rows('items')).map(({ id }) => id).sort(),
   }),
   'inspection.add': async (turn) => ({ inspectionId: AUDIT, itemIds: [await anyItem(turn)] }),
+  'inspection.drop': async (turn) => ({
+    inspectionId: AUDIT,
+    itemIds: [(await turn.any('items', (item) => !isStanding(item))).id],
+  }),
+  'inspection.edit': async (turn) => ({
+    inspectionId: AUDIT,
+    dueDate: turn.pick(['2027-03-01', '2027-04-01']),
+  }),
+  'inspection.cancel': async () => ({ inspectionId: AUDIT }),
+  'inspection.reinstate': async () => ({ inspectionId: AUDIT }),
   'inspection.finish': async () => ({ inspectionId: AUDIT }),
   async 'result.give'(turn) {
     const { id: itemId, openFails } = await turn.any('items');
@@ -114,6 +128,13 @@ export const DEEDS = {
     return { inspectionId: AUDIT, itemId: result.itemId, edits };
   },
   'issue.raise': async (turn) => ({ itemId: await anyItem(turn), ...newIssue(turn) }),
+  'issue.pin': async (turn) => ({ ...(await newItem(turn)), pin: anyPin(turn), ...newIssue(turn) }),
+  'issue.start': async (turn) => ({ issueId: (await anyIssue(turn)).id }),
+  'issue.evidence': async (turn) => ({
+    issueId: (await anyIssue(turn)).id,
+    note: turn.type(),
+    photos: [turn.photo()],
+  }),
   async 'issue.edit'(turn) {
     const issue = await anyIssue(turn);
     const description = turn.type(issue.values.description);

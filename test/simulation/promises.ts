@@ -6,13 +6,15 @@ import { levelOn } from '@emberseal/domain/access/permissions';
 import { COLLECTION_NAMES, COLLECTIONS, SHARED } from '@emberseal/domain/commands/collections';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { historyBreak } from '@emberseal/domain/history/verify';
+import { isStanding } from '@emberseal/domain/items/status';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
 import { isLocked } from '@emberseal/domain/records/rules';
+import { CENSUS } from '@emberseal/domain/sites/model';
 import { isDue } from '@emberseal/mobile/src/db/Outbox';
 import { recount, type Tallies } from '@emberseal/mobile/src/db/projections';
 
 import type { Handset } from './Handset';
-import { SITES, type Scene } from './Scene';
+import { AUDIT, SITES, type Scene } from './Scene';
 
 const byId = <T extends { id: string }>(rows: readonly T[]) =>
   new Map(rows.map((row) => [row.id, row]));
@@ -110,6 +112,27 @@ async function itemsAreSound({ organisation }: Scene, site: string) {
   }
 }
 
+/** Commands cannot list rows, so they keep counts and lists of ids. These must not drift. */
+async function countsAreTrue({ organisation }: Scene, site: string) {
+  const items = await organisation.rows(site, 'items');
+  const { auditable } = await organisation.row(site, ...CENSUS);
+  assert.equal(auditable, items.filter(isStanding).length, 'The count of items has drifted.');
+
+  const open = (await organisation.rows(site, 'issues')).filter(
+    ({ status }) => status !== 'closed',
+  );
+  assert.deepEqual(
+    items.flatMap(({ openIssueIds }) => openIssueIds).sort(),
+    open.map(({ id }) => id).sort(),
+    'Items disagree with the log about which issues are open.',
+  );
+
+  const { counts, status } = await organisation.row(site, 'inspections', AUDIT);
+  const listed = (await organisation.rows(site, 'checklists')).flatMap(({ itemIds }) => itemIds);
+  assert.equal(new Set(listed).size, listed.length, 'A checklist has an item twice.');
+  assert(status !== 'completed' || counts.pending === 0, 'An audit finished with items pending.');
+}
+
 /** Checked after every step. `seen` is what each record held when it was first found locked. */
 export async function locksHold({ organisation }: Scene, seen: Map<string, unknown>) {
   for (const site of SITES) {
@@ -147,7 +170,10 @@ export async function promisesHold(scene: Scene): Promise<void> {
   nothingIsDoubled(events);
   nothingIsLost(scene, events);
   mergesAreFair(scene, events);
-  for (const site of SITES) await itemsAreSound(scene, site);
+  for (const site of SITES) {
+    await itemsAreSound(scene, site);
+    await countsAreTrue(scene, site);
+  }
   for (const handset of scene.handsets) {
     await holdsWhatTheServerDoes(scene, handset);
     await handset.launch();
