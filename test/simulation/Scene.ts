@@ -1,7 +1,6 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { FormDesign } from '@emberseal/domain/forms/model';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
-import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
 import { starterWorkflowRequests } from '@emberseal/domain/workflows/starters';
 import { Unreachable } from '@emberseal/mobile/src/sync/Server';
 
@@ -87,7 +86,13 @@ export class Scene {
       await organisation.setSiteTeams(site, { day: 'write', night: 'write' });
       const building = { buildingId: 'block', name: 'Block A', order: 0 };
       const layers = [{ width: 100, height: 100, tiles: [PICTURE] }];
-      const drawing = { id: 'drawing', fileName: 'Ground.png', tileSize: TILE_SIZE, layers };
+      const drawing = {
+        id: 'drawing',
+        fileName: 'Ground.png',
+        tileSize: 256,
+        layers,
+        thumbnail: PICTURE,
+      };
       await admin.run('building.add', site, { ...building, floors: null });
       await admin.run('plan.add', site, { ...building, planId: PLAN, level: 'Ground', drawing });
       await admin.run('record.create', site, {
