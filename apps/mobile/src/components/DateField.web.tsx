@@ -2,6 +2,7 @@ import { dateText } from '@emberseal/domain/calendar/dates';
 import { useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
 
+import { scalable } from '../theme/scalable';
 import { space, touchTarget, typeScale } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 import type { DateFieldProps } from './DateField';
@@ -50,5 +51,5 @@ const inputStyle: CSSProperties = {
   border: 'none',
   background: 'none',
   fontFamily: typeScale.body.fontFamily,
-  fontSize: typeScale.body.fontSize,
+  ...scalable({ fontSize: typeScale.body.fontSize }),
 };

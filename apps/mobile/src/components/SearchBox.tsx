@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { scalable } from '../theme/scalable';
 import { radius, space, touchTarget, typeScale } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
     minHeight: touchTarget,
     paddingHorizontal: space.small,
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
+    ...scalable({ fontSize: typeScale.body.fontSize }),
   },
 });

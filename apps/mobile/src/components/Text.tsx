@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { Tone } from '../theme/palette';
+import { scalable } from '../theme/scalable';
 import { typeScale } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 
@@ -35,7 +36,10 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[
-        styles[variant],
+        variants[variant],
+        rest.maxFontSizeMultiplier
+          ? scalable(typeScale[variant], rest.maxFontSizeMultiplier)
+          : null,
         { color: colours[tone] },
         align && styles[align],
         tabular && styles.tabular,
@@ -46,8 +50,13 @@ export function Text({
   );
 }
 
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typeScale).map(([name, type]) => [name, { ...type, ...scalable(type) }]),
+  ),
+);
+
 const styles = StyleSheet.create({
-  ...typeScale,
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { scalable } from '../theme/scalable';
 import { space, touchTarget, typeScale } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 import { Field, type FieldProps } from './Field';
@@ -82,12 +83,12 @@ const styles = StyleSheet.create({
     minHeight: touchTarget,
     paddingHorizontal: space.large,
     fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
+    ...scalable({ fontSize: typeScale.body.fontSize }),
   },
   multiline: {
     minHeight: 2 * touchTarget,
     paddingVertical: space.medium,
-    lineHeight: typeScale.body.lineHeight,
+    ...scalable(typeScale.body),
     verticalAlign: 'top',
   },
   unit: { paddingRight: space.large },
