@@ -6,6 +6,7 @@ const source = '\\.m?[jt]sx?$';
 
 /** Dependencies that ship only ES modules, which jest has to compile. */
 const modulesOnly = [
+  '@exodus',
   '@noble',
   '@react-native-async-storage',
   'brotli',

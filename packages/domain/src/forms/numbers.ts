@@ -4,7 +4,7 @@ import { figure } from '../text/counting';
 const AMBIGUOUS = /^[-+]?[1-9]\d{0,2},\d{3}$/;
 const DECIMAL = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 
-function withoutUnit(typed: string, unit = ''): string {
+export function withoutUnit(typed: string, unit = ''): string {
   const text = typed.normalize('NFKC').trim().toLowerCase();
   const suffix = unit.normalize('NFKC').toLowerCase();
   return suffix && text.endsWith(suffix) ? text.slice(0, -suffix.length).trim() : text;

@@ -19,7 +19,8 @@ export function codeIn(scanned: string): string {
 }
 
 /** Case, spaces and the kind of dash never tell two codes apart. */
-const plainCode = (code: string) => code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
+export const plainCode = (code: string) =>
+  code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
 
 /** Numbers and label codes share one set of rows, so that a scan finds one item on a site. */
 export function codeRow(code: string) {
