@@ -6,7 +6,7 @@ import { editsBetween, readCell } from '../merge/cells';
 import { reportClashes } from '../merge/conflicts';
 import { merge } from '../merge/merge';
 import type { Change, Clash, Conflict, Edit, Stamp } from '../merge/model';
-import { cellLabel, cellText } from './cellText';
+import { alone, cellLabel, cellText } from './cellText';
 import type { ItemRecord } from './model';
 
 export function checkShape(template: Template, values: Values): void {
@@ -25,6 +25,7 @@ export function withAnswers(
 ) {
   const { values, stamps, changes, clashes } = merge(record, edits, stamp);
   checkShape(template, values);
+  for (const clash of clashes) checkShape(template, alone(clash, clash.lost.value));
   const offered = submit || record.status === 'submitted';
   const status = offered && problemsIn(template, values).length === 0 ? 'submitted' : 'draft';
   const updatedAt = Math.max(record.updatedAt, stamp.at);

@@ -1,13 +1,15 @@
 import { Type } from '@sinclair/typebox';
+import { dequal } from 'dequal';
 
 import { siteWriters } from '../access/permissions';
 import { defineCommand, type Context, type Documents } from '../commands/define';
 import { aboutItem, itemIn } from '../items/itemIn';
 import type { Item } from '../items/model';
+import { readCell } from '../merge/cells';
 import { Edits } from '../merge/model';
 import { Id, Shape } from '../schema/primitives';
 import { amend, type Target } from './amend';
-import { correction, isUnusedFollowUpId } from './followUps';
+import { correction, isUnusedFollowUpId, openFollowUp } from './followUps';
 import type { ItemRecord } from './model';
 import { currentRecord, recordIn, templateIn } from './recordIn';
 import { isLocked, isWithdrawn } from './rules';
@@ -37,13 +39,13 @@ export function targetFor(
   meant: ItemRecord,
 ): Target {
   if (!isLocked(meant)) return { record: meant };
-  const current = currentRecord(docs, item);
-  if (current && !isLocked(current) && !meant.deleted) return { record: current };
+  const open = openFollowUp(docs, item, meant);
+  if (open && !meant.deleted) return { record: open };
   const lastDeletedId = meant.deleted && item.deletedIds?.at(-1);
   const kept = lastDeletedId ? recordIn(docs, item, lastDeletedId) : meant;
   if (!isLocked(kept) && kept.follows?.kind === 'correction') return { record: kept };
 
-  const copyOf = isWithdrawn(meant) ? meant : (current ?? meant);
+  const copyOf = isWithdrawn(meant) ? meant : (currentRecord(docs, item) ?? meant);
   const record = correction(docs, context, item, copyOf);
   return { record: { ...record, deleted: record.deleted || meant.deleted }, copyOf };
 }
@@ -64,6 +66,10 @@ export const editRecord = defineCommand({
   apply(docs, { itemId, recordId, templateId, ...answers }, context) {
     const item = itemIn(docs, itemId);
     const meant = meantBy(docs, context, item, recordId);
+    const addsNothing = answers.edits.every((edit) =>
+      dequal(readCell(meant.values, edit), edit.value),
+    );
+    if (isLocked(meant) && addsNothing && !openFollowUp(docs, item, meant)) return;
     const template = templateIn(docs, templateId ?? meant.templateId);
     amend(docs, context, item, targetFor(docs, context, item, meant), { ...answers, template });
   },

@@ -7,9 +7,8 @@ import { Edits } from '../merge/model';
 import { Id, Nullable, OneOf, Shape } from '../schema/primitives';
 import { amend } from './amend';
 import { meantBy, targetFor } from './editRecord';
-import { newWork } from './followUps';
-import { currentRecord, templateIn } from './recordIn';
-import { isLocked } from './rules';
+import { newWork, openFollowUp } from './followUps';
+import { templateIn } from './recordIn';
 
 export const followUpRecord = defineCommand({
   scope: 'site',
@@ -36,9 +35,7 @@ export const followUpRecord = defineCommand({
       return amend(docs, context, item, targetFor(docs, context, item, earlier), amendment);
     }
     // The first follow-up to arrive fixes the form, and any other joins it.
-    const current = currentRecord(docs, item);
-    const rival = current && !isLocked(current) && current.id !== earlier?.id && current;
-    const record = rival || newWork(docs, context, item, template);
+    const record = openFollowUp(docs, item, earlier) ?? newWork(docs, context, item, template);
     amend(docs, context, item, { record }, amendment);
   },
 });

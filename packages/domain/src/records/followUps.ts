@@ -5,7 +5,8 @@ import { hashOf } from '../history/hashing';
 import type { Item } from '../items/model';
 import { keeping } from './answering';
 import type { ItemRecord } from './model';
-import { templateIn } from './recordIn';
+import { currentRecord, templateIn } from './recordIn';
+import { isLocked } from './rules';
 import { blankRecord } from './saveRecord';
 
 /**
@@ -22,6 +23,15 @@ export function nextFollowUpId(item: Item, lockedId = item.current?.recordId ?? 
 /** Whether a device could have derived this id for a follow-up that the server put elsewhere. */
 export function isUnusedFollowUpId(item: Item, id: string): boolean {
   return [null, ...item.recordIds].some((lockedId) => nextFollowUpId(item, lockedId) === id);
+}
+
+/** The open record that came after the one that someone saw. An earlier one is other work. */
+export function openFollowUp(docs: Documents, item: Item, seen: ItemRecord | null) {
+  const current = currentRecord(docs, item);
+  if (!current || isLocked(current)) return null;
+  return item.recordIds.indexOf(current.id) > item.recordIds.indexOf(seen?.id ?? '')
+    ? current
+    : null;
 }
 
 function followUp(
