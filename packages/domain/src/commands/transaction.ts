@@ -10,7 +10,7 @@ import {
   type Row,
   type Rows,
 } from './collections';
-import type { Context, Documents } from './define';
+import { refuse, type Context, type Documents } from './define';
 
 /** Null for a row that does not exist; undefined for one that has not been fetched. */
 export type Lookup = (address: Address) => Row | null | undefined;
@@ -68,9 +68,14 @@ export class Transaction implements Documents {
       const stored = before && 'chain' in before ? before.chain : undefined;
       const last = chains.get(addressKey(address)) ?? stored ?? NO_EVENTS;
       const event = this.eventAfter(last, row.id, happening);
+      const collection = address.scope === SHARED ? 'activity' : 'events';
+      // Subjects of different kinds could be given one id. A device keeps its history unread.
+      if (event.position === 1 && event.arrivedAt !== null && this.get(collection, event.id)) {
+        refuse('Something else with this id already has a history on this site.');
+      }
       const chain = { length: event.position, hash: event.hash };
       chains.set(addressKey(address), chain);
-      this.put(address.scope === SHARED ? 'activity' : 'events', event);
+      this.put(collection, event);
       this.write(subject, { ...row, chain });
     }
     return [...this.writes.values()];

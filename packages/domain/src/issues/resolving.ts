@@ -17,7 +17,7 @@ export function isEvidence({ note, photos }: Pick<Evidence, 'note' | 'photos'>):
 }
 
 function withEvidence(issue: Issue, { note, photos }: Proof, { id, by, at }: Stamp): Issue {
-  if (!isEvidence({ note, photos })) return issue;
+  if (!isEvidence({ note, photos }) || at < (issue.reopenedAt ?? 0)) return issue;
   return { ...issue, evidence: [...issue.evidence, { id, note: note.trim(), photos, by, at }] };
 }
 

@@ -208,3 +208,17 @@ test('a manager edits the defect library, which sets the due date', () => {
   site.run(manager, 'defect.remove', { defectId });
   expect(site.find('defects', defectId)).toBeNull();
 });
+
+test('evidence from before a reopening cannot close the issue again, however late it syncs', () => {
+  const site = new AuditedSite();
+  site.raise(issueId);
+  const at = site.now;
+  site.close(issueId);
+  site.run(manager, 'issue.reopen', { issueId, reason: 'Cracked again' });
+  site.run(ann, 'issue.evidence', { issueId, note: 'Resealed', photos: [] }, { at });
+  expect(() => site.close(issueId, '')).toThrow('Add a resolution note');
+});
+
+test('an issue that is given the id of an item cannot write over that item’s history', () => {
+  expect(() => new AuditedSite('a').raise('a')).toThrow('already has a history');
+});
