@@ -1,17 +1,28 @@
 import { hashOf } from '../history/hashing';
 import type { Item } from '../items/model';
 import { isStanding } from '../items/status';
+import type { Plan } from '../plans/model';
 import type { Extent, Inspection } from './model';
 
 const admits = (chosen: readonly string[], value: string | null | undefined) =>
   chosen.length === 0 || chosen.includes(value ?? '');
 
-export function isWithin({ buildingIds, levels, formIds }: Extent, item: Item): boolean {
-  return (
-    isStanding(item) &&
-    admits(buildingIds, item.buildingId) &&
-    admits(levels, item.level) &&
-    admits(formIds, item.current?.formId)
+/** A plan is taken in whole, whether its level was chosen by its present name or an earlier one. */
+export function itemsWithin(
+  { buildingIds, levels, formIds }: Extent,
+  items: readonly Item[],
+  plans: readonly Plan[],
+): Item[] {
+  const planIds = new Set(plans.flatMap(({ id, level }) => (levels.includes(level) ? id : [])));
+  const formerNames = levels.filter((name) => !plans.some(({ level }) => level === name));
+  for (const { pin, level } of items)
+    if (pin && formerNames.includes(level)) planIds.add(pin.planId);
+  return items.filter(
+    (item) =>
+      isStanding(item) &&
+      admits(buildingIds, item.buildingId) &&
+      (admits(levels, item.level) || planIds.has(item.pin?.planId ?? '')) &&
+      admits(formIds, item.current?.formId),
   );
 }
 
@@ -22,8 +33,9 @@ const wasFailedOrUnreached = ({ lastResult, openFails }: Item) =>
 export function itemsToInspect(
   { id, extent }: Pick<Inspection, 'id' | 'extent'>,
   items: readonly Item[],
+  plans: readonly Plan[] = [],
 ): Item[] {
-  const within = items.filter((item) => isWithin(extent, item));
+  const within = itemsWithin(extent, items, plans);
   if (extent.samplePercent === 100) return within;
   const size = Math.ceil((within.length * extent.samplePercent) / 100);
   return within

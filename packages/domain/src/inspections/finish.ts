@@ -52,10 +52,14 @@ function setNextAudit(docs: Documents, audit: Inspection, day: string, { scope, 
   const { seen, total } = totalsOf(audit.counts);
   const lastAudit = { inspectionId: audit.id, completedAt: stamp.at, seen, total };
   const nextAuditDate = addMonths(day, AUDIT_MONTHS);
+  const unlisted = censusOf(docs).auditable - total;
   docs.put('sites', { ...site, nextAuditDate, lastAudit });
   docs.log(['sites', scope], {
     action: 'site.audited',
     title: `Annual audit finished; the next is due ${dateText(nextAuditDate)}`,
+    ...(unlisted > 0 && {
+      note: `The site has ${counted(unlisted, 'item')} that the checklist did not list.`,
+    }),
     inspectionId: audit.id,
     changes: changesBetween(site, { nextAuditDate }),
   });

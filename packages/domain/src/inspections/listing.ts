@@ -39,11 +39,13 @@ export const startInspection = defineCommand({
     inspectionId: Id,
     page: PageHint,
     itemIds: Type.Array(Id, { maxItems: PAGE_ITEMS }),
+    /** The site's count of items on the device. What colleagues have added since is not owed. */
+    seenItems: Type.Optional(Type.Integer({ minimum: 0 })),
   }),
   allow: siteWriters,
   ...aboutInspection('Started'),
   reads: ({ inspectionId, page }) => [CENSUS, ['checklists', pageId(inspectionId, page)]],
-  apply(docs, { inspectionId, itemIds }, { stamp }) {
+  apply(docs, { inspectionId, itemIds, seenItems = Infinity }, { stamp }) {
     const inspection = inspectionIn(docs, inspectionId);
     if (inspection.status === 'completed') return;
     if (inspection.startedAt !== null) {
@@ -57,7 +59,7 @@ export const startInspection = defineCommand({
         ...withListed(docs, inspection, itemIds),
         status: inspection.status === 'cancelled' ? 'cancelled' : 'in_progress',
         startedAt: stamp.at,
-        itemsOwed: censusOf(docs).auditable,
+        itemsOwed: Math.min(seenItems, censusOf(docs).auditable),
       },
       { action: 'inspection.start', title: 'Started' },
     );

@@ -6,6 +6,7 @@ import { Photos } from '../issues/model';
 import { addedPhotos, cellText } from '../issues/wording';
 import { itemIn } from '../items/itemIn';
 import { saveItem } from '../items/saveItem';
+import { withCells } from '../merge/cells';
 import { reportClashes } from '../merge/conflicts';
 import { merge } from '../merge/merge';
 import { Edits } from '../merge/model';
@@ -30,7 +31,11 @@ export const noteResult = defineCommand({
     }
     const result = resultIn(docs, inspectionId, item);
     const { values, stamps, changes, clashes } = merge(result, edits, context.stamp);
-    const problem = schemaProblem(Notes, values);
+    const losers = withCells(
+      {},
+      clashes.map((clash) => ({ ...clash, to: clash.lost.value })),
+    );
+    const problem = schemaProblem(Notes, values) ?? schemaProblem(Notes, losers);
     if (problem) refuse(problem);
 
     const title = `${TYPE_NAMES[inspection.type]} note`;

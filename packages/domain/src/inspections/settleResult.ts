@@ -58,6 +58,8 @@ export function settleResult(docs: Documents, settling: Settling): void {
 
   const lastResult = lastResultOf(item, result, standing);
   const verdicts = [lastResult, ...lastWords(result.findings)].map((given) => given?.verdict);
-  const verified = result.before.verified || verdicts.includes('pass');
+  const mayUndoPass =
+    !addendum.verdict || result.findings.some(({ verdict }) => verdict === 'pass');
+  const verified = (mayUndoPass ? result.before : item).verified || verdicts.includes('pass');
   saveItem(docs, { ...item, lastResult, verified }, { ...happening, inspectionId: inspection.id });
 }

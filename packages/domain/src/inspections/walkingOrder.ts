@@ -1,4 +1,5 @@
 import type { Item } from '../items/model';
+import { levelsOn } from '../items/place';
 import type { Plan } from '../plans/model';
 import type { Building } from '../sites/model';
 import { shortRoute } from './shortRoute';
@@ -57,15 +58,18 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
     `${place.buildingId ?? ''}/${place.level}`;
   const ordered = [...plans].sort((a, b) => a.order - b.order || byText(a.id, b.id));
   const floorOrder = new Map(ordered.map((plan, place) => [floorKey(plan), place]));
+  const levelOf = levelsOn(plans);
   const buildingsById = new Map(buildings.map((building) => [building.id, building]));
 
   const floors = new Map<string, { building?: Building; level: string; items: Item[] }>();
   for (const item of items) {
-    const floor = floors.get(floorKey(item));
+    const level = levelOf(item);
+    const key = floorKey({ buildingId: item.buildingId, level });
+    const floor = floors.get(key);
     if (floor) floor.items.push(item);
     else {
       const building = buildingsById.get(item.buildingId ?? '');
-      floors.set(floorKey(item), { building, level: item.level, items: [item] });
+      floors.set(key, { building, level, items: [item] });
     }
   }
 

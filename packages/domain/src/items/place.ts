@@ -1,5 +1,5 @@
 import { refuse, type Documents } from '../commands/define';
-import type { Pin } from '../plans/model';
+import type { Pin, Plan } from '../plans/model';
 import type { Item } from './model';
 
 export type Place = Pick<Item, 'buildingId' | 'level' | 'pin'>;
@@ -8,4 +8,10 @@ export type Place = Pick<Item, 'buildingId' | 'level' | 'pin'>;
 export function placeAt(docs: Pick<Documents, 'get'>, pin: Pin): Place {
   const plan = docs.get('plans', pin.planId) ?? refuse('That plan is not on this site.');
   return { buildingId: plan.buildingId, level: plan.level, pin };
+}
+
+/** An item keeps the level that it was pinned on, but its plan may have renamed that since. */
+export function levelsOn(plans: readonly Plan[]): (place: Place) => string {
+  const levels = new Map(plans.map(({ id, level }) => [id, level]));
+  return ({ pin, level }) => (pin && levels.get(pin.planId)) ?? level;
 }

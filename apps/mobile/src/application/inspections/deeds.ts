@@ -5,10 +5,12 @@ import { MOST_ITEMS_READ } from '@emberseal/domain/inspections/listing';
 import { resultId, type Inspection, type Verdict } from '@emberseal/domain/inspections/model';
 import type { Walk } from '@emberseal/domain/inspections/walk';
 import type { Issue } from '@emberseal/domain/issues/model';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
+import { CENSUS } from '@emberseal/domain/sites/model';
 
 import { useWorkspace } from '../session';
 import { resultRequest } from './resultRequest';
-import { inBatches, runInBatches } from './runInBatches';
+import { runInBatches } from './runInBatches';
 
 export type Target = Pick<Listed, 'itemId' | 'page'>;
 
@@ -39,13 +41,14 @@ export function useInspectionDeeds(scope: string, { id: inspectionId, marks }: I
 
   return {
     /** Sorted, so that two devices with the same items make the very same pages. */
-    start(ids: readonly string[]) {
+    async start(ids: readonly string[]) {
+      const seenItems = (await view.row(scope, ...CENSUS).load())?.auditable;
       const [first = [], ...rest] = inBatches([...ids].sort(), PAGE_ITEMS);
       return workspace.runAll(
         [first, ...rest].map((itemIds, page) => ({
           type: 'inspection.start',
           scope,
-          payload: { inspectionId, page, itemIds },
+          payload: { inspectionId, page, itemIds, seenItems },
         })),
       );
     },

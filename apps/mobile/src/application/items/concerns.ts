@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { evidenceOf, stillToCome } from '@emberseal/domain/records/evidence';
 import type { Evidence, ItemRecord } from '@emberseal/domain/records/model';
-import { warningsFor } from '@emberseal/domain/systems/warnings';
+import { libraryOf, warningsFor } from '@emberseal/domain/systems/warnings';
 
 import { useRow, useRows } from '../rows';
 
@@ -21,9 +21,8 @@ export function useConcerns(siteId: string, record: ItemRecord | null) {
   const systems = useRows(SHARED, 'systems');
   const { warnings = [], evidence } = useMemo(() => {
     if (!template || !systems || !values) return {};
-    const library = { get: (_: 'systems', id: string) => systems.find((each) => each.id === id) };
     return {
-      warnings: warningsFor(template, values, library),
+      warnings: warningsFor(template, values, libraryOf(systems)),
       evidence: evidenceOf(template, values),
     };
   }, [template, systems, values]);

@@ -1,4 +1,7 @@
-import type { Place } from '@emberseal/domain/items/place';
+import { useMemo } from 'react';
+
+import { optionsAmong } from '@emberseal/domain/items/listing';
+import { levelsOn, type Place } from '@emberseal/domain/items/place';
 import { inOrder } from '@emberseal/domain/sites/buildings';
 
 import { useRow, useRows } from '../rows';
@@ -16,4 +19,14 @@ export function usePlanToPinOn(siteId: string, place?: Partial<Place>): string |
   const inBuilding = plans.filter(({ buildingId }) => buildingId === place?.buildingId);
   const likeliest = inBuilding.find(({ level }) => level === place?.level) ?? inBuilding[0];
   return place?.pin?.planId ?? (likeliest ?? plans[0])?.id;
+}
+
+/** The levels that a site's items are on, as options. */
+export function useLevels(siteId: string) {
+  const items = useRows(siteId, 'items');
+  const plans = useRows(siteId, 'plans');
+  return useMemo(() => {
+    const levelOf = levelsOn(plans ?? []);
+    return optionsAmong(items ?? [], (item) => [levelOf(item)]);
+  }, [items, plans]);
 }

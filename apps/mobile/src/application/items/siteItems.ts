@@ -11,6 +11,7 @@ import {
   type Order,
 } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
+import { levelsOn } from '@emberseal/domain/items/place';
 import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
 import { fold, searcher } from '@emberseal/domain/search/matching';
 import { stageOf } from '@emberseal/domain/workflows/stages';
@@ -28,11 +29,12 @@ function useFacets(siteId: string): Facets {
   const planRows = useRows(siteId, 'plans');
   const workflowRows = useRows(SHARED, 'workflows');
   return useMemo(() => {
-    const [buildings, plans, workflows] = [byId(buildingRows), byId(planRows), byId(workflowRows)];
+    const [buildings, workflows] = [byId(buildingRows), byId(workflowRows)];
+    const levelOf = levelsOn(planRows ?? []);
     return {
       status: (item) => [statusOf(item), STATUS_NAMES[statusOf(item)]],
       building: ({ buildingId }) => [buildingId, buildings.get(buildingId)?.name ?? 'Building'],
-      level: ({ pin, level }) => [plans.get(pin?.planId)?.level ?? level],
+      level: (item) => [levelOf(item)],
       form: ({ current }) => [current?.formId, current?.formName],
       person: ({ current }) => [current?.by.id, current?.by.name],
       stage({ current }) {

@@ -30,9 +30,10 @@ export function BeforeStart({ siteId, inspection, onClose }: Props) {
   const deeds = useInspectionDeeds(siteId, inspection);
   const canStart = useCan('inspection.start', siteId) && inspection.status === 'scheduled';
   const siteItems = useRows(siteId, 'items');
+  const plans = useRows(siteId, 'plans');
   const items = useMemo(
-    () => siteItems && itemsToInspect(inspection, siteItems),
-    [inspection, siteItems],
+    () => siteItems && plans && itemsToInspect(inspection, siteItems, plans),
+    [inspection, siteItems, plans],
   );
   const downloading = summary?.gaps.some(({ collection }) => collection === 'items');
   const title = TYPE_NAMES[inspection.type];

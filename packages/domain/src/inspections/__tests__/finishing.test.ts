@@ -118,3 +118,15 @@ test('other inspections leave the audit date alone', () => {
   site.finish();
   expect(site.get('sites', SITE)).toMatchObject({ nextAuditDate: null, lastAudit: null });
 });
+
+test('an audit done offline finishes though colleagues added items, and says how many it lacks', () => {
+  const site = new AuditedSite('a').schedule('audit');
+  site.record('added');
+  site.run(ann, 'inspection.start', { inspectionId, page: 0, itemIds: ['a'], seenItems: 1 });
+  site.give(ann, 'a', 'pass');
+  site.finish();
+  expect(site.get('sites', SITE).nextAuditDate).toBe('2028-01-08');
+  expect(site.all('events').find(({ action }) => action === 'site.audited')?.note).toBe(
+    'The site has 1 item that the checklist did not list.',
+  );
+});

@@ -210,3 +210,22 @@ test('the summary compares with last time, and never counts the unreached as see
     inspectors: [{ id: 'ann' }, { id: 'bob' }],
   });
 });
+
+test('a malformed note is refused even where it would lose', () => {
+  const site = started();
+  const note = (value: unknown) => ({
+    inspectionId: 'audit',
+    itemId: 'a',
+    edits: [{ field: 'note', value, seen: null }],
+  });
+  site.run(ann, 'result.note', note('Cracked'));
+  expect(() => site.run(bob, 'result.note', note([]), { at: 1 })).toThrow('The note is not');
+});
+
+test('a pass in one inspection still stands after a result in another that began earlier', () => {
+  const site = started();
+  site.give(ann, 'a', 'not_accessible');
+  site.schedule('doors', { type: 'periodic' }).start().give(bob, 'a', 'pass');
+  site.give(ann, 'a', 'not_accessible', { inspectionId: 'audit' });
+  expect(site.get('items', 'a').verified).toBe(true);
+});

@@ -121,3 +121,18 @@ describe('a 10% sample', () => {
     },
   );
 });
+
+describe('pins from before and after their level was renamed', () => {
+  const plans = [{ ...plan, level: 'Level 3' }];
+  const pin = { planId: 'plan', x: 0, y: 0 };
+  const items = ['L3', 'Level 3'].map((level) => item(level, { buildingId: 'A', level, pin }));
+
+  test('are walked as one floor', () => {
+    expect(walkingOrder(items, { buildings: [], plans })).toMatchObject([{ name: 'Level 3' }]);
+  });
+
+  test.each(['L3', 'Level 3'])('are all in an inspection of %s', (level) => {
+    const extent = { ...WHOLE_SITE, levels: [level] };
+    expect(itemsToInspect({ id: 'doors', extent }, items, plans)).toEqual(items);
+  });
+});

@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { isWithin } from '@emberseal/domain/inspections/extent';
+import { itemsWithin } from '@emberseal/domain/inspections/extent';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
 import { counted } from '@emberseal/domain/text/counting';
+import { compareText } from '@emberseal/domain/text/compareText';
 
+import { useLevels } from '../../../application/items/places';
 import { useRows } from '../../../application/rows';
 import { MultiChoice } from '../../../components/Choice';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -21,22 +23,17 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
   const items = useRows(siteId, 'items');
   const buildings = useRows(siteId, 'buildings') ?? [];
   const forms = useRows(SHARED, 'forms') ?? [];
-  const siteLevels = useMemo(
-    () =>
-      [...new Set(items?.map(({ level }) => level))]
-        .filter(Boolean)
-        .sort((a, b) => a.localeCompare(b, 'en-GB', { numeric: true })),
-    [items],
-  );
+  const plans = useRows(siteId, 'plans');
+  const siteLevels = useLevels(siteId);
   const covered = useMemo(() => {
     const extent = { ...WHOLE_SITE, buildingIds, levels, formIds };
-    return items?.filter((item) => isWithin(extent, item)).length ?? 0;
-  }, [items, buildingIds, levels, formIds]);
+    return itemsWithin(extent, items ?? [], plans ?? []).length;
+  }, [items, plans, buildingIds, levels, formIds]);
 
   const choices = [
     ['buildingIds', 'Buildings', optionsOf(inOrder(buildings))],
-    ['levels', 'Levels', siteLevels.map((level) => ({ value: level, label: level }))],
-    ['formIds', 'Forms', optionsOf([...forms].sort((a, b) => a.name.localeCompare(b.name)))],
+    ['levels', 'Levels', siteLevels],
+    ['formIds', 'Forms', optionsOf([...forms].sort((a, b) => compareText(a.name, b.name)))],
   ] as const;
 
   return (
