@@ -79,6 +79,19 @@ export const DEEDS = {
     return { itemId, recordId: id };
   },
   'item.place': async (turn) => ({ itemId: await anyItem(turn), pin: anyPin(turn) }),
+  'item.locate': async (turn) => ({
+    itemId: await anyItem(turn),
+    buildingId: null,
+    level: turn.pick(['Ground', 'Roof']),
+  }),
+  async 'item.import'(turn) {
+    // Every device has the same old register.
+    const number = turn.pick(['OLD-1', 'OLD-2']);
+    const { pin, ...place } = NOWHERE;
+    const row = { ...place, itemId: `${turn.scope}-${number}`, number, note: '' };
+    const items = [{ ...row, values: { room: turn.type() } }];
+    return { templateId: 'seal_1', buildings: [], items };
+  },
   'plan.remove': async () => ({ planId: PLAN }),
   'item.label': async (turn) => ({
     itemId: await anyItem(turn),

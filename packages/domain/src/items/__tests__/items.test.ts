@@ -125,3 +125,14 @@ test('a manager marks an item as removed, with a reason, and can take that back'
   world.as(manager).run('item.remove', { itemId: 'seal', removed: false });
   expect([statusOf(world.item), census().auditable]).toEqual(['approved', 1]);
 });
+
+test('an item with no pin can be given a building and level, until its plan decides them', () => {
+  const located = { itemId: 'seal', buildingId: 'annex', level: ' Roof ' };
+  world.as(fitter).create({ pin: null }).run('item.locate', located);
+  expect(world.item).toMatchObject({ buildingId: 'annex', level: 'Roof' });
+
+  const offline = world.offline(mate).run('item.locate', { ...located, level: 'Loft' });
+  world.as(fitter).run('item.place', { itemId: 'seal', pin: PIN });
+  offline.sync();
+  expect(world.item).toMatchObject({ buildingId: 'block', level: 'Level 1', pin: PIN });
+});
