@@ -25,6 +25,7 @@ function Dialog({ question }: Readonly<{ question: Question }>) {
   const accept = () => (problem ? setTried(true) : answer(typed.trim()));
   return (
     <SheetFrame
+      topmost
       title={title}
       onClose={cancel}
       gap="medium"

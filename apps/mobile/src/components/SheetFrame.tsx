@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -9,52 +9,42 @@ import { contentWidth, radius, space, type Space } from '../theme/scale';
 import { useGutter, useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { InButtonRow } from './ButtonRow';
+import { Cover, type CoverProps } from './Cover';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { FootClearance } from './useListLayout';
 
-export type SheetFrameProps = Readonly<{
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-  /** A sheet is usually open for as long as it is rendered. */
-  visible?: boolean;
-  /** Called on iOS once the sheet has gone, which is when another may be presented. */
-  onDismiss?: () => void;
-  /** False gives a tall, unpadded body for a `List` or a canvas. */
-  scroll?: boolean;
-  gap?: Space | 'none';
-  width?: keyof typeof contentWidth;
-  toolbar?: ReactNode;
-  footer?: ReactNode;
-  children?: ReactNode;
-}>;
+export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'> &
+  Readonly<{
+    subtitle?: string;
+    onClose: () => void;
+    /** False gives a tall, unpadded body for a `List` or a canvas. */
+    scroll?: boolean;
+    gap?: Space | 'none';
+    width?: keyof typeof contentWidth;
+    toolbar?: ReactNode;
+    footer?: ReactNode;
+    children?: ReactNode;
+  }>;
 
-type Props = SheetFrameProps & Readonly<{ overlay?: ReactNode }>;
+type Props = SheetFrameProps & Pick<CoverProps, 'topmost'> & Readonly<{ overlay?: ReactNode }>;
 
-export function SheetFrame({ visible = true, onDismiss, overlay, ...panel }: Props) {
+export function SheetFrame({ visible, onDismiss, topmost, overlay, ...panel }: Props) {
   const { colours } = useTheme();
   const wide = useIsWide();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={panel.title}
-      visible={visible}
-      onDismiss={onDismiss}
-      onRequestClose={panel.onClose}
-    >
+    <Cover {...{ visible, onDismiss, topmost }} title={panel.title} onClose={panel.onClose}>
       {/* A sheet takes no layout from the place where it happens to be rendered. */}
       <InButtonRow value={false}>
         <FootClearance value={0}>
           <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.scrim }]}>
             <KeyboardAvoidingView
               behavior="padding"
+              // The keyboard covers the home bar, which the panel leaves room for.
+              keyboardVerticalOffset={-bottom}
               style={[styles.stage, wide && styles.centred, { marginTop: top + space.section }]}
             >
               <Panel {...panel} />
@@ -69,7 +59,7 @@ export function SheetFrame({ visible = true, onDismiss, overlay, ...panel }: Pro
           </GestureHandlerRootView>
         </FootClearance>
       </InButtonRow>
-    </Modal>
+    </Cover>
   );
 }
 

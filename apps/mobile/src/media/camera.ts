@@ -8,10 +8,12 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { LIMITS } from '@emberseal/domain/limits';
 
 import type { PickedFile } from './LocalFile';
+import { pause } from './pause';
 import { PermissionDenied } from './PermissionDenied';
 import { pickedFile } from './pickedFile';
 
@@ -30,6 +32,18 @@ const filesIn = ({ assets }: ImagePickerResult): PickedFile[] =>
     pickedFile({ uri, name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1) }),
   );
 
+const SLIDE_AWAY_MS = 600;
+
+/**
+ * On iOS a picker answers before it slides away, and gives no word when it has gone. A view that
+ * closes beneath it meanwhile stays on screen for good.
+ */
+async function onceGone(picking: Promise<ImagePickerResult>): Promise<PickedFile[]> {
+  const result = await picking;
+  if (Platform.OS === 'ios') await pause(SLIDE_AWAY_MS);
+  return filesIn(result);
+}
+
 /** Empty if the user backs out. Throws `PermissionDenied`. */
 export async function openCamera(kind: Shot): Promise<PickedFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new PermissionDenied('camera');
@@ -37,13 +51,13 @@ export async function openCamera(kind: Shot): Promise<PickedFile[]> {
   if (kind === 'video' && !(await Camera.requestMicrophonePermissionsAsync()).granted) {
     throw new PermissionDenied('microphone');
   }
-  return filesIn(await launchCameraAsync(optionsFor(kind)));
+  return onceGone(launchCameraAsync(optionsFor(kind)));
 }
 
 /** The system's own picker, which needs no permission. */
 export async function openAlbum(kind: Shot, multiple: boolean): Promise<PickedFile[]> {
   const options = { ...optionsFor(kind), allowsMultipleSelection: multiple };
-  return filesIn(await launchImageLibraryAsync(options));
+  return onceGone(launchImageLibraryAsync(options));
 }
 
 /** What was captured just after Android ended the app behind the camera. It is given only once. */

@@ -25,6 +25,8 @@ afterEach(() => act(() => jest.runOnlyPendingTimers()));
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 
+const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
 it('saves once however often Save is tapped, and says why a save failed', async () => {
   let fail = (_: Error) => {};
   const save = jest.fn(() => new Promise((_, reject) => (fail = reject)));
@@ -81,15 +83,26 @@ it('asks before closing a sheet that holds typing', async () => {
   await press('Keep editing');
   expect(onClose).not.toHaveBeenCalled();
   await press('Close');
+  // iOS cannot close two modals at once.
+  expect(modals()).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('shows a sheet that replaces another, on iOS only once the first has gone', async () => {
+  const sheet = (title: string) => <Sheet key={title} title={title} onClose={jest.fn()} />;
+  await render(sheet('Options'));
+  await screen.rerender(sheet('Making the report'));
+  expect(modals()).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await act(() => jest.runOnlyPendingTimers());
+  expect(screen.getByText('Making the report')).toBeOnTheScreen();
 });
 
 it('runs a menu’s action once another sheet can be presented', async () => {
   const onPress = jest.fn();
   await render(<Menu title="Block A" actions={[false, { label: 'Rename', onPress }]} />);
   await press('More actions');
-  const [sheet] = screen.container.queryAll(({ type }) => type === 'Modal');
+  const [sheet] = modals();
   const { onDismiss } = sheet?.props ?? {};
   await press('Rename');
   if (Platform.OS === 'ios') {

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { darkTheme } from '../../theme/palette';
 import { contentWidth, space } from '../../theme/scale';
 import { ThemeContext } from '../../theme/useTheme';
+import { Cover } from '../Cover';
 import { DialogHost } from '../DialogHost';
 import { IconButton } from '../IconButton';
 import { NoticeHost } from '../NoticeHost';
@@ -28,14 +29,7 @@ export function FullScreen({ title, subtitle, onClose, actions, footer, children
   const { top, right, bottom, left } = useSafeAreaInsets();
   const clear = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Cover title={title} onClose={onClose}>
       <ThemeContext value={darkTheme}>
         <GestureHandlerRootView style={[styles.page, clear]}>
           <StatusBar style="light" />
@@ -63,7 +57,7 @@ export function FullScreen({ title, subtitle, onClose, actions, footer, children
           <DialogHost />
         </GestureHandlerRootView>
       </ThemeContext>
-    </Modal>
+    </Cover>
   );
 }
 
