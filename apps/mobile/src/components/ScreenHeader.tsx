@@ -12,6 +12,7 @@ import { Row } from './Row';
 import { Pane } from './SplitView';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useBackKey } from './useBackKey';
 
 export type ScreenHeaderProps = Readonly<{
   title: string;
@@ -36,6 +37,7 @@ export function ScreenHeader({ title, subtitle, large, trailing, actions, onBack
   const detail = use(Pane) === 'detail';
   const topLevel = !detail && (isTab(route.name) || (wide && large === true));
   const back = onBack ?? (topLevel || detail ? undefined : go.back);
+  useBackKey(back);
 
   useEffect(() => {
     if (!detail) navigation.setOptions({ title });

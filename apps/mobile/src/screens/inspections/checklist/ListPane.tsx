@@ -18,7 +18,6 @@ import { FinishButton } from './FinishButton';
 import { PaneActions, type PaneProps } from './PaneActions';
 import { Progress } from './Progress';
 import { StopList } from './StopList';
-import { useBackKey } from './useBackKey';
 import type { PartProps } from './useChecklist';
 import { useListFilters } from './useListFilters';
 
@@ -39,7 +38,6 @@ export function ListPane({
   const filters = useListFilters(checklist, ticks.ticked !== null);
   const finish = !wide && checklist.counts.pending === 0 && <FinishButton checklist={checklist} />;
   const back = working && !wide ? () => onMode('item') : undefined;
-  useBackKey(back);
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}

@@ -19,7 +19,6 @@ import { useIsWide } from '../../../theme/useIsWide';
 import { ChecklistFooter } from './ChecklistFooter';
 import { PaneActions, type PaneProps } from './PaneActions';
 import { StopRow } from './StopRow';
-import { useBackKey } from './useBackKey';
 import type { ChecklistState, PartProps } from './useChecklist';
 import { usePlanPins } from './usePlanPins';
 
@@ -49,7 +48,6 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
   const [choosing, setChoosing] = useState(false);
   const [found, setFound] = useState<Pin>();
   const back = wide ? undefined : () => onMode('item');
-  useBackKey(back);
   return (
     <Screen
       title={TYPE_NAMES[inspection.type]}

@@ -66,6 +66,7 @@ export function useChecklist(source: ChecklistSource) {
 
   async function notAccessible(stops: readonly Stop[], reason: string) {
     const undo = await deeds.notAccessible(stops, reason);
+    haptic('tap');
     const showing = stops.find(({ itemId }) => itemId === position.stop?.itemId);
     if (showing) position.moveOn(showing.itemId, stops);
     notify(`${nameOf(stops)} not accessible`, {

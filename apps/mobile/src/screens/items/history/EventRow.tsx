@@ -51,7 +51,8 @@ export function EventRow({ siteId, entry, selected, broken, onPress }: Props) {
               ))}
             </Row>
           )}
-          <Particulars siteId={siteId} entry={entry} />
+          {/* A phone's list reuses this row for other events, which must not open in full too. */}
+          <Particulars key={event.id} siteId={siteId} entry={entry} />
         </Stack>
       ) : null}
     </>
