@@ -10,8 +10,15 @@ const cameraAndMicrophone = {
   microphonePermission: 'Emberseal uses the microphone to record sound with your videos.',
 };
 
-/** `folder` leads here from the Expo project that is being built. */
-export const appConfig = (folder: string): ExpoConfig => ({
+const labelLinks = (host: string) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host, pathPrefix: '/label/' }],
+});
+
+/** `folder` leads here from the Expo project being built. Labels that link to `host` open the app. */
+export const appConfig = (folder: string, host?: string): ExpoConfig => ({
   name: 'Emberseal',
   slug: 'emberseal',
   description: 'Fire stopping records, from installation through every annual audit',
@@ -24,6 +31,12 @@ export const appConfig = (folder: string): ExpoConfig => ({
     bundleIdentifier: IDENTIFIER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    associatedDomains: host ? [`applinks:${host}`] : undefined,
+    infoPlist: {
+      // Without this, iOS ends the app when Save Image is chosen on the share sheet.
+      NSPhotoLibraryAddUsageDescription:
+        'Emberseal saves a photo or video to your library only when you ask for a copy.',
+    },
   },
   android: {
     package: IDENTIFIER,
@@ -33,7 +46,13 @@ export const appConfig = (folder: string): ExpoConfig => ({
       monochromeImage: `${folder}/assets/adaptive-icon.png`,
       backgroundColor: '#0B5C73',
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: host ? [labelLinks(host)] : undefined,
+    // Libraries ask for these. Writing to storage stays, since the camera needs it before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { output: 'single', lang: 'en-GB', favicon: `${folder}/assets/mark.png` },
   plugins: [
@@ -55,8 +74,11 @@ export const appConfig = (folder: string): ExpoConfig => ({
           'Emberseal attaches the photos and videos that you choose to your records.',
       },
     ],
+    `${folder}/plugins/leftToRight`,
     `${folder}/plugins/withoutCloudBackup`,
   ],
 });
 
-export default appConfig('.');
+const [, appHost] = /^\s*https:\/\/([\w.-]+)/.exec(process.env.EXPO_PUBLIC_APP_URL ?? '') ?? [];
+
+export default appConfig('.', appHost);

@@ -14,7 +14,8 @@ function pathsOf(names: readonly RouteName[]) {
 }
 
 export const linking: LinkingOptions<{ [HOME]: NavigatorScreenParams<ParamListBase> }> = {
-  prefixes: ['emberseal://'],
+  // A phone hands over only the web links that app.config.ts claims, which are those on labels.
+  prefixes: ['emberseal://', 'https://*'],
   config: {
     screens: {
       [HOME]: { screens: pathsOf(routeNames.filter(isTab)) },
