@@ -30,6 +30,15 @@ export class MemoryDatabase implements Database {
     return [...kept].map(([id, { json }]) => [id, JSON.parse(json)]);
   }
 
+  everything(): [path: string, document: object][] {
+    return [...this.collections.keys()].flatMap((collection) =>
+      this.peekAll<object>(collection).map(([id, data]): [string, object] => [
+        `${collection}/${id}`,
+        data,
+      ]),
+    );
+  }
+
   async read<const P extends readonly Path<object>[]>(paths: P): Promise<Found<P>> {
     return paths.map((path) => this.peek(path)) as Found<P>;
   }

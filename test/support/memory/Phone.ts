@@ -4,6 +4,8 @@ import { memoryServices, type MemoryServices } from './memoryServices';
 import type { MemorySite } from './memorySite';
 import type { Login } from './openSession';
 
+type Site = Pick<MemorySite, 'backend' | 'siteId'>;
+
 const running = new Set<Session>();
 
 afterEach(async () => {
@@ -16,13 +18,13 @@ export class Phone {
   session: Session;
 
   constructor(
-    private readonly site: MemorySite,
+    private readonly site: Site,
     readonly services: MemoryServices = memoryServices(site.backend),
   ) {
     this.session = new Session(services);
   }
 
-  static async signedIn(site: MemorySite, login: Login, services?: MemoryServices) {
+  static async signedIn(site: Site, login: Login, services?: MemoryServices) {
     const phone = new Phone(site, services);
     await phone.launch();
     await phone.signIn(login);
