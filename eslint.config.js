@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
+const phoneRules = require('./scripts/lint/phoneRules');
+
 const TESTS = '**/__tests__/**';
 const inApp = (...layers) => layers.map((layer) => `apps/mobile/src/${layer}/**`);
 const folders = (...names) => `^(\\.\\./)+(${names.join('|')})(/|$)`;
@@ -59,6 +61,18 @@ const impurities = [
   },
 ];
 
+/** What runs on a phone. The rest of these folders runs in a browser, a web view or Node. */
+const onPhones = {
+  files: ['apps/mobile/{App.tsx,index.ts,src/**}', 'packages/*/src/**'],
+  ignores: [
+    TESTS,
+    '**/*.web.*',
+    'packages/reports/src/cli/**',
+    'apps/mobile/src/media/{BlobFile,canvasPicture,Webcam}.ts',
+    'apps/mobile/src/media/pdf/{canvas,openImage}.ts',
+  ],
+};
+
 module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'coverage', 'dev/.data', 'test-results']),
   expo,
@@ -95,6 +109,7 @@ module.exports = defineConfig(
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
   { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['test/native/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  { ...onPhones, rules: phoneRules },
   { files: ['apps/**'], ignores: [TESTS], rules: forbidImports(devAndTests) },
   {
     files: ['apps/mobile/**'],

@@ -5,6 +5,7 @@ import { defineCommand } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
 import { ORGANISATION } from '../organisation/model';
 import { Id, LongText, Name, OneOf, Shape } from '../schema/primitives';
+import { compareText } from '../text/compareText';
 import { SEVERITIES, type Defect } from './model';
 
 export const MOST_DEADLINE_DAYS = 3650;
@@ -12,7 +13,7 @@ export const MOST_DEADLINE_DAYS = 3650;
 /** The worst first, then by name. */
 export function inLibraryOrder(defects: readonly Defect[]): Defect[] {
   const rank = ({ severity }: Defect) => SEVERITIES.indexOf(severity);
-  return [...defects].sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
+  return [...defects].sort((a, b) => rank(a) - rank(b) || compareText(a.name, b.name));
 }
 
 export const saveDefect = defineCommand({

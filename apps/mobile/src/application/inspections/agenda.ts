@@ -11,6 +11,7 @@ import {
   type AgendaGroup,
 } from '@emberseal/domain/inspections/agenda';
 import type { Site } from '@emberseal/domain/sites/model';
+import { compareText } from '@emberseal/domain/text/compareText';
 
 import { useClock } from '../commands';
 import { useIndex, useSiteSummaries } from '../rows';
@@ -57,7 +58,7 @@ export function useAgenda(siteId?: string): AgendaRow[] | undefined {
     const unplanned = managed
       .filter((site) => (siteId ? site.id === siteId : isAuditNear(site, today)))
       .filter((site) => !planned.has(site.id))
-      .sort((a, b) => (a.nextAuditDate ?? 'none').localeCompare(b.nextAuditDate ?? 'none'))
+      .sort((a, b) => compareText(a.nextAuditDate ?? 'none', b.nextAuditDate ?? 'none'))
       .map((site): AgendaRow => ({ kind: 'unplanned', id: site.id, site }));
 
     const section = (id: AgendaGroup | 'unplanned', rows: AgendaRow[]): AgendaRow[] =>

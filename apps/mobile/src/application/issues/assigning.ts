@@ -3,6 +3,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Request } from '@emberseal/domain/commands/registry';
 import { canBeAssigned } from '@emberseal/domain/issues/assignees';
 import { editsBetween } from '@emberseal/domain/merge/cells';
+import { compareText } from '@emberseal/domain/text/compareText';
 
 import { runInBatches } from '../inspections/runInBatches';
 import { useRows, useSiteSummaries } from '../rows';
@@ -20,7 +21,7 @@ export function useAssigning(issues: readonly IssuePlace[]) {
   const summaries = useSiteSummaries().filter(({ site }) => siteIds.has(site.id));
   const people = (useRows(SHARED, 'users') ?? [])
     .filter((user) => summaries.every(({ site }) => canBeAssigned(user, site)))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareText(a.name, b.name));
 
   async function assign(person: Author | undefined) {
     const assignee = person && { id: person.id, name: person.name };

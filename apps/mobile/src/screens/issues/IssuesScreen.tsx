@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { IssueEntry } from '@emberseal/domain/issues/log';
 import { counted, figure } from '@emberseal/domain/text/counting';
+import { compareText } from '@emberseal/domain/text/compareText';
 
 import { useCan } from '../../application/commands';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
@@ -85,7 +86,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
                   label: name,
                   description: reference,
                 }))
-                .sort((a, b) => a.label.localeCompare(b.label))}
+                .sort((a, b) => compareText(a.label, b.label))}
               selected={[]}
               onPick={raiseOn}
               onClose={() => setChoosingSite(false)}

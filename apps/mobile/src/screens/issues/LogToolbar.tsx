@@ -1,24 +1,15 @@
-import { useMemo } from 'react';
+import type { IssueFilters } from '@emberseal/domain/issues/log';
 
-import { UNASSIGNED, UNRESOLVED, type IssueFilters } from '@emberseal/domain/issues/log';
-import { PROGRESS_NAMES } from '@emberseal/domain/issues/wording';
-
-import { useMe } from '../../application/session';
 import { useSitesByName } from '../../application/sites/siteLists';
-import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
-import { SEVERITY_OPTIONS } from '../../components/issues/issueLooks';
+import { IssueChips } from '../../components/issues/IssueChips';
 import { Row } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
 import { Stack } from '../../components/Stack';
+import { useGo } from '../../navigation/useGo';
 import type { LogView } from './useLogView';
-
-const STATUS_OPTIONS = [
-  { value: UNRESOLVED, label: 'Not closed' },
-  ...Object.entries(PROGRESS_NAMES).map(([value, label]) => ({ value, label })),
-];
 
 type Props = Readonly<{
   view: LogView;
@@ -29,13 +20,22 @@ type Props = Readonly<{
 export function LogToolbar({ view, acrossSites, onFilter }: Props) {
   const { filters, ticks } = view;
   const { active, archived } = useSitesByName();
-  const assignees = useAssigneeOptions(view);
+  const go = useGo();
+
+  function share() {
+    const { status: issueStatus, ...rest } = filters;
+    const everySite = !filters.siteId && active.length + archived.length > 1;
+    const across = everySite && { everySite, format: 'xlsx' };
+    go.to('Reports', { ...rest, ...across, issueStatus, kind: 'issues' });
+  }
+
   return (
     <>
       <Row gap="tiny">
         <Stack grow>
           <SearchBox label="Search issues" value={view.query} onChangeText={view.setQuery} />
         </Stack>
+        <IconButton icon="export-variant" label="Share issue list" onPress={share} />
         {view.writableSites.length > 0 && (
           <IconButton
             icon="checkbox-multiple-marked-outline"
@@ -57,47 +57,8 @@ export function LogToolbar({ view, acrossSites, onFilter }: Props) {
             onChange={(siteId) => onFilter({ siteId })}
           />
         )}
-        <FilterChip
-          label="Severity"
-          options={SEVERITY_OPTIONS}
-          value={filters.severity}
-          onChange={(severity) => onFilter({ severity })}
-        />
-        <FilterChip
-          label="Status"
-          options={STATUS_OPTIONS}
-          value={filters.status}
-          onChange={(status) => onFilter({ status })}
-        />
-        <FilterChip
-          label="Assignee"
-          options={assignees}
-          value={filters.assigneeId}
-          onChange={(assigneeId) => onFilter({ assigneeId })}
-        />
-        <Chip
-          label="Overdue"
-          selected={filters.overdue === true}
-          onPress={() => onFilter({ overdue: filters.overdue ? undefined : true })}
-        />
+        <IssueChips all={view.all} filters={filters} onFilter={onFilter} />
       </ChipRow>
     </>
   );
-}
-
-/** Taken from the issues themselves, because a viewer cannot list the organisation's people. */
-function useAssigneeOptions({ all }: LogView) {
-  const me = useMe();
-  return useMemo(() => {
-    const others = new Map<string, string>();
-    for (const { assignee } of all ?? []) if (assignee) others.set(assignee.id, assignee.name);
-    others.delete(me.id);
-    return [
-      { value: me.id, label: 'Me' },
-      { value: UNASSIGNED, label: 'Unassigned' },
-      ...[...others]
-        .map(([value, label]) => ({ value, label }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-    ];
-  }, [all, me.id]);
 }

@@ -1,3 +1,4 @@
+import { compareText } from '@emberseal/domain/text/compareText';
 import { StyleSheet } from 'react-native';
 
 import { useStorage } from '../../application/media/useStorage';
@@ -22,7 +23,7 @@ export function StorageScreen() {
   const { role } = useMe();
   const sites = useSiteSummaries()
     .map(({ site }) => ({ site, bytes: usage?.byScope.get(site.id) ?? 0 }))
-    .sort((a, b) => a.site.name.localeCompare(b.site.name));
+    .sort((a, b) => compareText(a.site.name, b.site.name));
 
   const header = usage && (
     <Stack style={styles.header}>

@@ -1,0 +1,2 @@
+/** "Level 2" comes before "Level 10". On a phone, `localeCompare` makes a collator for each pair. */
+export const compareText = new Intl.Collator('en-GB', { numeric: true }).compare;
