@@ -5,6 +5,7 @@ import {
   type Collection,
   type Rows,
 } from '@emberseal/domain/commands/collections';
+import type { Write } from '@emberseal/domain/commands/transaction';
 import { LAYOUT, type RowDocument } from '@emberseal/domain/sync/layout';
 import type { Site } from '@emberseal/domain/sites/model';
 import type { Backend } from '@emberseal/functions/Backend';
@@ -69,11 +70,15 @@ export class SeededOrganisation {
 
   /** Stores rows as they are, in one commit that devices hear of, with no checks or history. */
   put<C extends Collection>(scope: string, collection: C, ...rows: Rows[C][]): Promise<void> {
+    const writes = rows.map((row) => ({ ...addressOf(scope, [collection, row.id]), row }));
+    return this.write(scope, writes);
+  }
+
+  write(scope: string, writes: readonly Write[]): Promise<void> {
     const { backend, orgId } = this;
-    const writes = rows.map((row) => encode({ ...addressOf(scope, [collection, row.id]), row }));
     return retrying(backend, async () => {
       const commit = new Commit(await Snapshot.open(backend.database, orgId, [scope]));
-      commit.add(scope, writes);
+      commit.add(scope, writes.map(encode));
       await backend.database.commit(commit.documents());
     });
   }

@@ -2,9 +2,12 @@ import { test as base, expect } from '@playwright/test';
 
 import type { Backend } from '@emberseal/functions/Backend';
 
+import { seedDemo, type Demo } from '../../../dev/demo/seedDemo';
 import { emulatedBackend } from '../../../dev/seed/emulatedBackend';
 import { seedOrganisation, type SeededOrganisation } from '../../../dev/seed/organisation';
 import { seedSite, type SeededSite } from '../../../dev/seed/site';
+import { mediaOn } from '../../../dev/seed/upload';
+import { testStack } from '../../../dev/stack/address';
 import { launchWithProfile } from '../../stack/chromium';
 import { Device, type DeviceOptions, type Launch, type Login } from './Device';
 
@@ -20,6 +23,8 @@ interface Fixtures {
   organisation: SeededOrganisation;
   /** Adds a site with a building, and a team that writes to it, with a person of each role. */
   site: SeededSite;
+  /** A copy of the demo in an organisation of its own, with its own logins. */
+  demo: Demo;
   /** Signs in, unless given nobody. An error or warning on its console fails the test. */
   openDevice: (person: Login | null, options?: OpenOptions) => Promise<Device>;
 }
@@ -28,6 +33,11 @@ export const test = base.extend<Fixtures, { backend: Backend }>({
   backend: [({}, provide) => provide(emulatedBackend()), { scope: 'worker' }],
   organisation: async ({ backend }, provide) => provide(await seedOrganisation(backend)),
   site: async ({ organisation }, provide) => provide(await seedSite(organisation)),
+  demo: [
+    async ({ backend }, provide) =>
+      provide(await seedDemo(backend, { storeFor: mediaOn(testStack) })),
+    { timeout: 180_000 },
+  ],
 
   async openDevice({ browser }, provide, testInfo) {
     const devices: Device[] = [];

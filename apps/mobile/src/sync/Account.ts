@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { Access } from '@emberseal/domain/access/model';
+import { itemNumber } from '@emberseal/domain/items/numbers';
 import type { Sender } from '@emberseal/domain/commands/execute';
 import { aged, contactAt, correctedTime } from '@emberseal/domain/sync/clock';
 import type { DeviceKey } from '@emberseal/domain/sync/wire';
@@ -54,7 +55,7 @@ export class Account {
       return { keys: { ...state.keys, [orgId]: { ...key, counter: key.counter + 1 } } };
     });
     const { code, counter } = this.key(counted);
-    return `${code}-${String(counter).padStart(4, '0')}`;
+    return itemNumber(code, counter);
   }
 
   async checkedIn(access: Access, key: DeviceKey): Promise<void> {
