@@ -1,5 +1,6 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 import type { Disk, Entry } from './Disk';
@@ -15,6 +16,8 @@ import {
   type Slot,
 } from './pages';
 import { entriesOf, indexesOn, recount, type Indexed } from './projections';
+
+const PAGES_BORROWED_AT_ONCE = 16;
 
 export class Damaged extends Error {
   constructor(readonly table: Table) {
@@ -84,6 +87,20 @@ export class Table {
     for (const [number, page] of this.pages) {
       for (const slot of page.slots) this.directory.set(slot[0], number);
     }
+  }
+
+  /** The rows whose ids pass a test. Pages that are read for them do not stay in memory. */
+  async borrow(wanted: (id: string) => boolean): Promise<Row[]> {
+    const numbers = new Set<number>();
+    for (const [id, number] of await this.fetchDirectory()) if (wanted(id)) numbers.add(number);
+    const rows: Row[] = [];
+    for (const some of inBatches([...numbers], PAGES_BORROWED_AT_ONCE)) {
+      const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
+      const missing = some.filter((number) => !this.pages.has(number));
+      const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
+      for (const [id, , row] of [...held, ...read]) if (row && wanted(id)) rows.push(row);
+    }
+    return rows;
   }
 
   async fetchIndex(name: IndexName): Promise<void> {

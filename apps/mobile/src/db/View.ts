@@ -28,6 +28,11 @@ export interface Query<T> extends Watchable<T | undefined> {
 /** Runs work that reads storage, one piece at a time. */
 export type TakeTurn = <T>(work: () => Promise<T>) => Promise<T>;
 
+type Borrow = <C extends Collection>(
+  collection: C,
+  wanted?: (id: string) => boolean,
+) => Promise<Rows[C][]>;
+
 const SUMMARIES = 'summaries';
 const indexTopic = (name: IndexName) => `index:${name}`;
 const summaryTopic = (scope: string) => `${scope}/summary`;
@@ -123,6 +128,18 @@ export class View {
         ),
       ),
     );
+  }
+
+  /** For work that passes over a whole site: no row changes while it runs, and none is kept after. */
+  borrowing<T>(scope: string, work: (borrow: Borrow) => Promise<T>): Promise<T> {
+    const borrow: Borrow = async (collection, wanted = () => true) => {
+      const changed = this.overlays.get(scope)?.rows.get(collection);
+      const table = this.use(scope)?.table(collection);
+      const rows = (await table?.borrow((id) => wanted(id) && !changed?.has(id))) ?? [];
+      for (const [id, row] of changed ?? []) if (row && wanted(id)) rows.push(row);
+      return rows as Rows[typeof collection][];
+    };
+    return this.takeTurn(() => work(borrow));
   }
 
   /** Tells the screens that show these rows of a scope, or its summary. */

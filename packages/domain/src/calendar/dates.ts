@@ -13,10 +13,15 @@ export function localDay(instant: number): string {
   return dayjs(instant).format(STORED);
 }
 
+/** Making a format costs far more than using one. */
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** The day on which an instant falls in a time zone, such as the organisation's. */
 export function dayIn(timeZone: string, instant: number): string {
   const options = { timeZone, day: '2-digit', month: '2-digit', year: 'numeric' } as const;
-  return new Intl.DateTimeFormat('en-GB', options).format(instant).split('/').reverse().join('-');
+  const format = dayFormats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', options);
+  dayFormats.set(timeZone, format);
+  return format.format(instant).split('/').reverse().join('-');
 }
 
 /** A day that the month lacks gives its last one: 29 February plus 12 months is 28 February. */

@@ -13,3 +13,6 @@ export function hashOf(value: unknown): string {
 export function eventHash(event: HistoryEvent): string {
   return hashOf({ ...event, hash: undefined });
 }
+
+/** In groups of eight, so that a screen and a printed sheet can be compared by eye. */
+export const fingerprintText = (hash: string) => hash.replace(/.{8}(?!$)/g, '$& ');

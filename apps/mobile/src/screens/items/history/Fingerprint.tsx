@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { fingerprintText } from '@emberseal/domain/history/hashing';
+
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/scale';
@@ -13,7 +15,7 @@ export function Fingerprint({ label, hash }: Readonly<{ label: string; hash: str
         {label}
       </Text>
       <Text selectable variant="small" tone="muted" tabular>
-        {hash.replace(/.{8}(?!$)/g, '$& ')}
+        {fingerprintText(hash)}
       </Text>
     </Stack>
   );
