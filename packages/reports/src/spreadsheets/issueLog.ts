@@ -1,0 +1,77 @@
+import type { IssueFilters } from '@emberseal/domain/issues/log';
+import type { Issue } from '@emberseal/domain/issues/model';
+import { progressOf } from '@emberseal/domain/issues/progress';
+import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
+import type { Site } from '@emberseal/domain/sites/model';
+
+import { chooseIssues, isLate, issueParticulars } from '../issues/chooseIssues';
+import type { ReportFile, SheetFormat } from '../request';
+import { admits } from '../selection/select';
+import { among, type Read, type Source } from '../source';
+import { dayOf, fileName, placeText, present, siteText } from '../wording';
+import { aboutSheet, dateCell, sheetFile, type Cell } from './sheetFile';
+
+const TITLE = 'Issue log';
+const EVERY_SITE = 'All sites';
+
+interface Located extends Issue {
+  site: Site;
+  location?: string;
+}
+
+const COLUMNS: Record<string, (issue: Located, source: Source) => Cell> = {
+  Title: ({ values }) => values.title,
+  Site: ({ site }) => site.name,
+  'Site reference': ({ site }) => site.reference,
+  Item: ({ itemNumber }) => itemNumber,
+  Location: ({ location }) => location,
+  Severity: ({ values }) => SEVERITY_NAMES[values.severity],
+  Status: (issue) => PROGRESS_NAMES[progressOf(issue)],
+  Assignee: ({ values }) => values.assignee?.name,
+  Due: ({ values }) => dateCell(values.dueDate),
+  Overdue: (issue, source) => (isLate(source, issue) ? 'Yes' : 'No'),
+  Description: ({ values }) => values.description,
+  Remedy: ({ values }) => values.remedy,
+  Photos: ({ values }) => values.photos?.length ?? 0,
+  'Raised by': ({ createdBy }) => createdBy.name,
+  'Raised on': ({ createdAt }, source) => dateCell(dayOf(source, createdAt)),
+  'Closed by': ({ closedBy }) => closedBy?.name,
+  'Closed on': ({ closedAt }, source) => (closedAt ? dateCell(dayOf(source, closedAt)) : null),
+  Evidence: ({ evidence }) => present(evidence.map(({ note }) => note)).join('\n'),
+  'Evidence photos': ({ evidence }) => evidence.flatMap(({ photos }) => photos).length,
+};
+
+async function issuesOn(site: Site, read: Read): Promise<Located[]> {
+  const issues = await read('issues');
+  const named = await read('items', among(issues.map(({ itemId }) => itemId)));
+  const items = new Map(named.map((item) => [item.id, item]));
+  const layout = { buildings: await read('buildings'), plans: await read('plans') };
+  return issues.map((issue) => {
+    const item = items.get(issue.itemId ?? '');
+    return { ...issue, site, location: item && placeText(layout, item, item.current?.location) };
+  });
+}
+
+export async function issueLog(
+  source: Source,
+  filters: IssueFilters,
+  format: SheetFormat,
+): Promise<ReportFile> {
+  const sites = source.sites.filter(({ id }) => admits(filters.siteId, id));
+  const found: Located[][] = [];
+  for (const [done, site] of sites.entries()) {
+    await source.progress({ message: site.name, done, total: sites.length });
+    found.push(await source.atOnce(site.id, (read) => issuesOn(site, read)));
+  }
+  const all = found.flat();
+  const chosen = chooseIssues(source, all, filters);
+  const rows = chosen.map((issue) => Object.values(COLUMNS).map((cell) => cell(issue, source)));
+  const name = fileName(source, TITLE, format, filters.siteId ? undefined : EVERY_SITE);
+  return sheetFile(name, format, [
+    { name: 'Issues', headers: Object.keys(COLUMNS), rows },
+    aboutSheet(source, TITLE, [
+      ['Site', filters.siteId ? siteText(source) : EVERY_SITE],
+      ...issueParticulars(source, filters, { all, chosen }),
+    ]),
+  ]);
+}
