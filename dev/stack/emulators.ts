@@ -37,6 +37,9 @@ async function writeProject({ stack, listenOn, directory }: EmulatorOptions) {
     },
   };
   await buildFunctions(path.join(directory, 'functions'));
+  // Without this file, the emulator would ask Google's Secret Manager.
+  const secrets = `SMTP_URL=${serverEnvironment(stack).SMTP_URL}\n`;
+  await writeFile(path.join(directory, 'functions', '.secret.local'), secrets);
   await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(configuration, null, 2));
   // The CLI refuses a rules file outside its own folder.
   await copyFile(inRoot('firestore.rules'), path.join(directory, 'firestore.rules'));

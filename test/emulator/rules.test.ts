@@ -21,14 +21,10 @@ import {
 import { LAYOUT } from '@emberseal/domain/sync/layout';
 
 import { emulatedBackend } from '../../dev/seed/emulatedBackend';
+import { ADMINS, each, MEMBERS } from '../support/callers';
 import { isAllowed, seedCallers, type Callers } from './support/callers';
 
-const each = (roles: string[], levels = ['write', 'read', 'no access']) =>
-  roles.flatMap((role) => levels.map((level) => `${role}: ${level}`)).sort();
-
-const ADMINS = each(['admin']);
 const STAFF = each(['admin', 'manager', 'inspector']);
-const MEMBERS = each(['admin', 'manager', 'inspector', 'viewer']);
 const ON_SITE = [...ADMINS, ...each(['manager', 'inspector', 'viewer'], ['write', 'read'])];
 
 const READERS: Record<Collection, string[]> = {
@@ -155,6 +151,8 @@ test("the server's own documents, and anything unforeseen, are closed to all", a
     [`${organisation}/devices`, (await manager.device()).code],
     [`${organisation}/people`, manager.id],
     [LAYOUT.personal(manager, 'receipts'), 'receipt'],
+    ['links', manager.id],
+    ['rates', 'reset-0000'],
     ['entitlements', orgId],
   ] as const;
   for (const [path, id] of closed) {

@@ -71,4 +71,16 @@ export function backendContract({ database, accounts, newId }: Backend): void {
     expect(await accounts.find(id)).toMatchObject({ disabled: false });
     await expect(accounts.create({ id: newId(), email })).rejects.toThrow();
   });
+
+  test('an account is found by its address, disabled, and removed to free that address', async () => {
+    const id = newId();
+    const email = `${id}@emberseal.test`;
+    await accounts.create({ id, email });
+    await accounts.setDisabled(id, true);
+    expect(await accounts.idOf(email)).toBe(id);
+    expect(await accounts.find(id)).toMatchObject({ disabled: true });
+
+    await accounts.remove(id);
+    expect(await accounts.idOf(email)).toBeNull();
+  });
 }

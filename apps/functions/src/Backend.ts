@@ -1,5 +1,6 @@
 import type { Accounts } from './accounts/Accounts';
 import type { Database } from './database/Database';
+import type { Mailer } from './mail/Mailer';
 
 /** Fields hold ids and counts: never record content, addresses or secrets. */
 type WriteLog = (message: string, fields: Record<string, unknown>) => void;
@@ -8,11 +9,13 @@ type WriteLog = (message: string, fields: Record<string, unknown>) => void;
 export interface Backend {
   database: Database;
   accounts: Accounts;
+  mailer: Mailer;
   log: Record<'info' | 'warn' | 'error', WriteLog>;
   now(): number;
   newId(): string;
   /** Unguessable, and safe in a URL. */
   newSecret(): string;
+  pause(milliseconds: number): Promise<void>;
   /** Waits after a lost race, for a random time that grows with each attempt. */
   backOff(attempt: number): Promise<void>;
 }

@@ -1,4 +1,6 @@
+import type { Refused } from '@emberseal/domain/access/calls';
 import type { Access } from '@emberseal/domain/access/model';
+import { Refusal } from '@emberseal/domain/commands/define';
 import { schemaProblem } from '@emberseal/domain/schema/validator';
 import type { Denial } from '@emberseal/domain/sync/wire';
 
@@ -17,11 +19,22 @@ export type Handler<Reply> = (backend: Backend, call: Call) => Promise<Reply>;
 /** Ends a call with a bare error code, which no device takes for a refusal of its work. */
 export class BadCall extends Error {
   constructor(
-    readonly code: 'invalid-argument' | 'unauthenticated' | 'unimplemented',
+    readonly code: 'invalid-argument' | 'resource-exhausted' | 'unauthenticated' | 'unimplemented',
     message: string,
   ) {
     super(message);
   }
+}
+
+export const DONE = { done: true } as const;
+
+/** Turns a refusal into a reply, because a device takes any error for a lost connection. */
+export function refusable<Reply>(handler: Handler<Reply>): Handler<Reply | Refused> {
+  return (backend, call) =>
+    handler(backend, call).catch((error) => {
+      if (error instanceof Refusal) return { refused: error.message };
+      throw error;
+    });
 }
 
 export type SchemaOf<Request> = { static: Request };

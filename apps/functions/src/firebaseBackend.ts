@@ -8,6 +8,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { firebaseAccounts } from './accounts/firebaseAccounts';
 import type { Backend } from './Backend';
 import { FirestoreDatabase } from './database/FirestoreDatabase';
+import { smtpMailer } from './mail/smtpMailer';
 
 const FIRST_WAIT_MS = 40;
 const LONGEST_WAIT_MS = 2000;
@@ -18,10 +19,12 @@ export function firebaseBackend(log: Backend['log']): Backend {
   return {
     database: new FirestoreDatabase(getFirestore(app)),
     accounts: firebaseAccounts(getAuth(app)),
+    mailer: smtpMailer(process.env),
     log,
     now: () => Date.now(),
     newId: () => randomUUID(),
     newSecret: () => randomBytes(32).toString('base64url'),
+    pause,
     backOff: (attempt) => pause(randomInt(Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** attempt))),
   };
 }

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp, setLogLevel } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore/lite';
 
-import { ROLES } from '@emberseal/domain/access/model';
 import type { Backend } from '@emberseal/functions/Backend';
 
-import { seedOrganisation, type NewPerson } from '../../../dev/seed/organisation';
+import { seedOrganisation } from '../../../dev/seed/organisation';
 import { seedSite } from '../../../dev/seed/site';
 import { portOf, testStack } from '../../../dev/stack/address';
+import { seedEveryKindOfPerson } from '../../support/callers';
 
 setLogLevel('silent');
 afterAll(() => Promise.all(getApps().map(deleteApp)));
@@ -32,19 +32,9 @@ export function isAllowed(request: Promise<unknown>): Promise<boolean> {
 /** A site, and every kind of person who might ask for its documents, named as "manager: read". */
 export async function seedCallers(backend: Backend) {
   const site = await seedSite(await seedOrganisation(backend));
-  const { organisation, siteId, teamId } = site;
-  await organisation.setSiteTeams(siteId, { [teamId]: 'write', readers: 'read' });
-  const add = async (person: NewPerson, to = organisation) => (await to.addPerson(person)).id;
-  const other = await seedOrganisation(backend);
-
+  const { organisation } = site;
   const ids: Record<string, string | null> = { uninvited: backend.newId(), 'signed out': null };
-  for (const role of ROLES) {
-    ids[`${role}: write`] = site[role].id;
-    ids[`${role}: read`] = await add({ role, teamIds: ['readers'] });
-    ids[`${role}: no access`] = await add({ role, teamIds: ['others'] });
-    ids[`${role}: deactivated`] = await add({ role, teamIds: [teamId], active: false });
-    ids[`${role}: another organisation`] = await add({ role, teamIds: [teamId] }, other);
-  }
+  for (const [name, { id }] of Object.entries(await seedEveryKindOfPerson(site))) ids[name] = id;
   const as = (userId: string | null) => firestoreAs(userId, organisation.orgId);
   const callers = Object.entries(ids).map(([name, id]) => ({ name, id, firestore: as(id) }));
 

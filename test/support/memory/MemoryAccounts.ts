@@ -9,6 +9,8 @@ export interface MemoryAccount extends Account, NewAccount {
 export class MemoryAccounts implements Accounts {
   readonly all = new Map<string, MemoryAccount>();
 
+  constructor(private readonly now: () => number) {}
+
   /** The account itself: set `disabled` or `sessionsValidFrom` on it to end its sessions. */
   get(userId: string): MemoryAccount {
     const account = this.all.get(userId);
@@ -31,6 +33,22 @@ export class MemoryAccounts implements Accounts {
       throw new Error('That account already exists.');
     }
     this.all.set(account.id, { ...account, disabled: false, sessionsValidFrom: 0 });
+  }
+
+  async idOf(email: string): Promise<string | null> {
+    return this.withEmail(email)?.id ?? null;
+  }
+
+  async remove(userId: string): Promise<void> {
+    this.all.delete(this.get(userId).id);
+  }
+
+  async setPassword(userId: string, password: string): Promise<void> {
+    Object.assign(this.get(userId), { password, sessionsValidFrom: this.now() });
+  }
+
+  async setDisabled(userId: string, disabled: boolean): Promise<void> {
+    Object.assign(this.get(userId), { disabled }, disabled && { sessionsValidFrom: this.now() });
   }
 
   async setClaims(userId: string, { orgId, role }: Claims): Promise<void> {

@@ -2,6 +2,7 @@ import type { Backend } from '@emberseal/functions/Backend';
 
 import { MemoryAccounts } from './MemoryAccounts';
 import { MemoryDatabase } from './MemoryDatabase';
+import { MemoryMailer } from './MemoryMailer';
 
 export type MemoryBackend = ReturnType<typeof memoryBackend>;
 
@@ -20,11 +21,13 @@ export function memoryBackend() {
   };
   const backend = {
     database: new MemoryDatabase(),
-    accounts: new MemoryAccounts(),
+    accounts: new MemoryAccounts(() => clock.time),
+    mailer: new MemoryMailer(),
     log: { info: logAt('info'), warn: logAt('warn'), error: logAt('error') },
     now: () => clock.time,
     newId: countingIds('id'),
     newSecret: countingIds('secret'),
+    pause: () => new Promise<void>((resume) => setImmediate(resume)),
     backOff: async () => {},
   } satisfies Backend;
   return { ...backend, clock, logged };

@@ -28,9 +28,13 @@ export interface Access extends Author {
 /** Writing this row rewrites the person's access document in the same commit. */
 export interface User extends Omit<Access, 'orgId'> {
   email: string;
+  /** There until they set their first password. */
+  invitation?: { expiresAt: number; mailed: boolean };
 }
 
 export interface Team {
   id: string;
   name: string;
+  /** How many times people have been added to it. */
+  intakes?: number;
 }

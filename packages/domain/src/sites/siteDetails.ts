@@ -1,9 +1,11 @@
 import { Type } from '@sinclair/typebox';
 
 import { managers, siteManagers } from '../access/permissions';
+import { logAccess } from '../access/siteAccess';
 import { dateText } from '../calendar/dates';
 import { defineCommand, refuse } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
+import { ORGANISATION } from '../organisation/model';
 import { CalendarDate, Id, Name, Nullable, Shape, ShortText } from '../schema/primitives';
 import { aboutSite, siteIn } from './siteIn';
 
@@ -16,7 +18,7 @@ export const createSite = defineCommand({
   schema: Shape({ ...DETAILS, teamId: Nullable(Id) }),
   allow: managers,
   ...aboutSite('New site'),
-  reads: ({ teamId }) => (teamId ? [['teams', teamId]] : []),
+  reads: ({ teamId }) => (teamId ? [ORGANISATION, ['teams', teamId]] : []),
   creates: (_, siteId) => [['sites', siteId]],
   apply(docs, { name, reference, teamId }, { scope, actor }) {
     // Without one of their own teams, a manager would lose the site as they made it.
@@ -35,6 +37,7 @@ export const createSite = defineCommand({
       documents: [],
     });
     docs.log(['sites', scope], { action: 'site.create', title: 'Site created' });
+    if (teamId) logAccess(docs, scope, teamId, 'write');
   },
 });
 

@@ -1,5 +1,6 @@
 import type { Level } from '../access/model';
 import type { Collection } from '../commands/collections';
+import { inBatches } from '../lists/inBatches';
 import type { OwnedDocuments, Owner } from './owned';
 import type { Head, StoredRow } from './wire';
 
@@ -35,7 +36,5 @@ const VALUES_A_FILTER = 30;
 
 /** Splits ids into as many as one `array-contains-any` filter takes. */
 export function inFilterGroups(ids: readonly string[]): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / VALUES_A_FILTER) }, (_, group) =>
-    ids.slice(group * VALUES_A_FILTER, (group + 1) * VALUES_A_FILTER),
-  );
+  return inBatches(ids, VALUES_A_FILTER);
 }
