@@ -59,6 +59,15 @@ export class MemoryServer implements Server {
     this.session = null;
   }
 
+  setPassword(password: string): Promise<void> {
+    return this.network('setPassword', async () => {
+      const userId = this.userId();
+      if (!userId) throw new TokenLost();
+      this.session = { userId, since: this.backend.now() };
+      await this.backend.accounts.setPassword(userId, password);
+    });
+  }
+
   call<N extends keyof Calls>(name: N, request: Calls[N]['request']): Promise<Calls[N]['reply']> {
     const call = { userId: this.userId(), data: overTheWire(request) };
     return this.network(name, () =>

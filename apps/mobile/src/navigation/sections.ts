@@ -14,6 +14,5 @@ export const SECTIONS: Readonly<Record<string, RouteName | undefined>> = {
   Issue: 'Issues',
   NewIssue: 'Issues',
   Storage: 'Sync',
-  SetPassword: 'SignIn',
   ForgotPassword: 'SignIn',
 };

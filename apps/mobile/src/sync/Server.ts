@@ -30,6 +30,8 @@ export interface Server {
   /** Gives the user's id. Throws `SignInRefused` or `Unreachable`. */
   signIn(email: string, password: string): Promise<string>;
   signOut(): Promise<void>;
+  /** For a user who has only just signed in. It ends their sessions on other devices. */
+  setPassword(password: string): Promise<void>;
   /** Throws `Unreachable`, or `TokenLost` where the call needs a user and Firebase has none. */
   call<N extends keyof Calls>(name: N, request: Calls[N]['request']): Promise<Calls[N]['reply']>;
   /** In `(seq, id)` order. It throws rather than give fewer rows than there are. */

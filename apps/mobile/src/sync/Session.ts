@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 
+import { tidyEmail } from '@emberseal/domain/access/invitees';
 import { daysLeft } from '@emberseal/domain/sync/clock';
 
 import { Device, type DeviceState } from '../db/Device';
 import { NewerStore, StoreClosed } from '../db/errors';
 import { Observable, type Unsubscribe } from '../db/Observable';
 import { Account } from './Account';
-import { Denied, Unreachable, type TokenLost } from './Server';
+import { Denied, Unreachable, TokenLost } from './Server';
 import type { Services } from './Services';
 import { authenticate, signedIn } from './signIn';
 import { Visitors } from './Visitors';
@@ -58,7 +59,7 @@ export class Session {
 
   /** Throws an error whose message says what to do next. */
   async signIn(typedEmail: string, password: string): Promise<void> {
-    const email = typedEmail.trim().toLowerCase();
+    const email = tidyEmail(typedEmail);
     try {
       await this.turn.runExclusive(async () => {
         const { device, visitors } = this.opened();
@@ -71,6 +72,21 @@ export class Session {
     } finally {
       this.inBackground(this.wipeDeactivated());
     }
+  }
+
+  /** A new password ends every older session, so one that is open here has to begin again. */
+  signInAfresh(email: string, password: string): Promise<void> {
+    if (this.state.get().phase !== 'open') return this.signIn(email, password);
+    return this.turn.runExclusive(() => this.renew(password));
+  }
+
+  changePassword(current: string, next: string): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      await this.renew(current);
+      await this.services.server.setPassword(next);
+      // The password has changed even if this fails. The user is then asked to sign in again.
+      await Promise.allSettled([this.renew(next)]);
+    });
   }
 
   /** Wipes what was downloaded. Unsent work waits, out of sight, for the same user. */
@@ -86,6 +102,15 @@ export class Session {
   private opened() {
     if (!this.held) throw new StoreClosed();
     return this.held;
+  }
+
+  /** Signs the same user in again, leaving their workspace open. */
+  private async renew(password: string): Promise<void> {
+    const { device } = this.opened();
+    const email = device.state.get().session?.email;
+    if (!email) throw new TokenLost();
+    const reply = await authenticate(this.services, device, email, password);
+    await device.update((state) => signedIn(state, reply, email, this.services.deviceTime()));
   }
 
   private async resume(): Promise<void> {

@@ -5,6 +5,8 @@ import { Button } from '../../components/Button';
 import { FrontPage } from '../../components/FrontPage';
 import { Loading } from '../../components/Loading';
 import { AppNavigator } from '../../navigation/AppNavigator';
+import { usePasswordLink } from '../../navigation/usePasswordLink';
+import { SetPasswordPage } from '../people/SetPasswordPage';
 
 const OBSTACLES = {
   elsewhere: {
@@ -31,6 +33,7 @@ const OBSTACLES = {
 export function SessionGate() {
   const session = useSession();
   const state = useSessionState();
+  const { code, leave } = usePasswordLink();
   const [used, setUsed] = useState(false);
   if (state.phase === 'open' && !used) setUsed(true);
 
@@ -43,5 +46,6 @@ export function SessionGate() {
       </FrontPage>
     );
   }
+  if (code !== null) return <SetPasswordPage key={code} code={code} onLeave={leave} />;
   return <AppNavigator afterSignOut={used && state.phase === 'signedOut'} />;
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ROLE_NAMES } from '@emberseal/domain/access/model';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { LIMITS } from '@emberseal/domain/limits';
@@ -15,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useGo } from '../../navigation/useGo';
+import { ChangePasswordSheet } from '../people/ChangePasswordSheet';
 import { OrganisationSettings } from './OrganisationSettings';
 import { SignOutButton } from './SignOutButton';
 
@@ -52,6 +55,7 @@ function OwnDetails() {
   const me = useMe();
   const { email } = useSessionDetails();
   const { run } = useCommands();
+  const [changingPassword, setChangingPassword] = useState(false);
   const current = useRow(SHARED, 'users', me.id)?.name ?? me.name;
 
   async function rename() {
@@ -72,6 +76,12 @@ function OwnDetails() {
     <Card rows>
       <ListRow icon="account-outline" title="Your name" subtitle={current} onPress={rename} />
       <ListRow icon="email-outline" title="Login" subtitle={`${email} · ${ROLE_NAMES[me.role]}`} />
+      <ListRow
+        icon="lock-outline"
+        title="Change password"
+        onPress={() => setChangingPassword(true)}
+      />
+      {changingPassword && <ChangePasswordSheet onClose={() => setChangingPassword(false)} />}
     </Card>
   );
 }

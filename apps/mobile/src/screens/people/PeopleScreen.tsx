@@ -1,5 +1,139 @@
-import { Screen } from '../../components/Screen';
+import { useCallback, useState } from 'react';
 
-export function PeopleScreen() {
-  return <Screen title="People" />;
+import { PERSON_STATUSES } from '@emberseal/domain/access/people';
+
+import type { Directory } from '../../application/people/directory';
+import { ChipRow } from '../../components/ChipRow';
+import { FilterChip } from '../../components/FilterChip';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { SplitView } from '../../components/SplitView';
+import { Tabs } from '../../components/Tabs';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
+import { InviteSheet } from './InviteSheet';
+import { ROLE_OPTIONS, STATUS_LOOKS } from './looks';
+import { PeopleList, type PeopleFilter } from './PeopleList';
+import { PersonDetail } from './PersonDetail';
+import { TeamDetail } from './TeamDetail';
+import { TeamList } from './TeamList';
+import { useTeamActions } from './useTeamActions';
+import { WithDirectory } from './WithDirectory';
+
+const EVERYONE: PeopleFilter = { query: '' };
+const STATUS_OPTIONS = PERSON_STATUSES.map((value) => ({
+  value,
+  label: STATUS_LOOKS[value].label,
+}));
+
+export function PeopleScreen(props: ScreenProps<'People'>) {
+  return (
+    <WithDirectory large>
+      {(directory) => <UsersAndTeams directory={directory} {...props} />}
+    </WithDirectory>
+  );
+}
+
+type Props = ScreenProps<'People'> & Readonly<{ directory: Directory }>;
+
+function UsersAndTeams({ directory, route, navigation }: Props) {
+  const { tab, openId } = route.params ?? {};
+  const { people, teams } = directory;
+  const onTeams = tab === 'teams';
+  const go = useGo();
+  const wide = useIsWide();
+  const { create } = useTeamActions(directory);
+  const [filter, setFilter] = useState(EVERYONE);
+  const [inviting, setInviting] = useState(false);
+  const narrow = (change: Partial<PeopleFilter>) => setFilter({ ...filter, ...change });
+  const close = () => navigation.setParams({ openId: undefined });
+  const open = useCallback(
+    (id: string) => {
+      if (wide) navigation.setParams({ openId: id });
+      else if (onTeams) go.to('Team', { teamId: id });
+      else go.to('Person', { userId: id });
+    },
+    [wide, onTeams, go, navigation],
+  );
+  const opening = { openId: wide ? openId : undefined, onOpen: open };
+
+  const toolbar = (
+    <>
+      <Tabs
+        tabs={[
+          { value: 'people', label: 'People', count: people.length },
+          { value: 'teams', label: 'Teams', count: teams.length },
+        ]}
+        value={onTeams ? 'teams' : 'people'}
+        onChange={(next) => {
+          setFilter(EVERYONE);
+          navigation.setParams({ tab: next, openId: undefined });
+        }}
+      />
+      <SearchBox
+        label={onTeams ? 'Search teams' : 'Search people'}
+        value={filter.query}
+        onChangeText={(query) => narrow({ query })}
+      />
+      {!onTeams && (
+        <ChipRow>
+          <FilterChip
+            label="Role"
+            options={ROLE_OPTIONS}
+            value={filter.role}
+            onChange={(role) => narrow({ role })}
+          />
+          <FilterChip
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={filter.status}
+            onChange={(status) => narrow({ status })}
+          />
+        </ChipRow>
+      )}
+    </>
+  );
+
+  return (
+    <SplitView
+      list={
+        <Screen
+          large
+          title="Users & Teams"
+          scroll={false}
+          toolbar={toolbar}
+          mainAction={
+            onTeams
+              ? { label: 'Create team', icon: 'plus', onPress: () => create(open) }
+              : {
+                  label: 'Invite people',
+                  icon: 'account-plus-outline',
+                  onPress: () => setInviting(true),
+                }
+          }
+        >
+          {onTeams ? (
+            <TeamList directory={directory} query={filter.query} {...opening} />
+          ) : (
+            <PeopleList
+              people={people}
+              filter={filter}
+              onClear={() => setFilter(EVERYONE)}
+              {...opening}
+            />
+          )}
+          {inviting && <InviteSheet teams={teams} onClose={() => setInviting(false)} />}
+        </Screen>
+      }
+      detail={
+        openId &&
+        (onTeams ? (
+          <TeamDetail key={openId} directory={directory} teamId={openId} onClose={close} />
+        ) : (
+          <PersonDetail key={openId} directory={directory} userId={openId} onClose={close} />
+        ))
+      }
+    />
+  );
 }

@@ -3,11 +3,11 @@ import { admins } from '@emberseal/domain/access/permissions';
 import type { Routes } from '../../navigation/routeTypes';
 
 export type PeopleParams = {
-  People: undefined;
+  People: { tab?: 'people' | 'teams'; openId?: string } | undefined;
   Person: { userId: string };
   Team: { teamId: string };
   Activity: undefined;
-  SetPassword: { code: string };
+  SiteAccess: { siteId: string };
   ForgotPassword: { email?: string } | undefined;
 };
 
@@ -24,10 +24,10 @@ export const peopleRoutes: Routes<PeopleParams> = {
     allow: admins,
     screen: () => require('./ActivityScreen').ActivityScreen,
   },
-  SetPassword: {
-    path: 'set-password',
-    signedOut: true,
-    screen: () => require('./SetPasswordScreen').SetPasswordScreen,
+  SiteAccess: {
+    path: 'sites/:siteId/access',
+    allow: admins,
+    screen: () => require('./SiteAccessScreen').SiteAccessScreen,
   },
   ForgotPassword: {
     path: 'forgot-password',

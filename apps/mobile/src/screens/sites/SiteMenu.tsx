@@ -13,6 +13,7 @@ export function SiteMenu({ site }: Readonly<{ site: Site }>) {
   const go = useGo();
   const { run } = useCommands();
   const manages = useCan('site.edit', siteId);
+  const grants = useCan('access.set', siteId);
   const [sheet, setSheet] = useState<'details' | 'audit'>();
   const close = () => setSheet(undefined);
   const restore = () => run('site.restore', siteId, {});
@@ -51,6 +52,11 @@ export function SiteMenu({ site }: Readonly<{ site: Site }>) {
             label: 'Reports',
             icon: 'file-chart-outline',
             onPress: () => go.to('Reports', { siteId }),
+          },
+          grants && {
+            label: 'Site access',
+            icon: 'key-outline',
+            onPress: () => go.to('SiteAccess', { siteId }),
           },
           ...(manages ? managing : []),
         ]}

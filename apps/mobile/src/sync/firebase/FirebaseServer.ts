@@ -13,18 +13,18 @@ import {
 } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
+import { needsNoUser } from '@emberseal/domain/access/calls';
 import type { Access } from '@emberseal/domain/access/model';
 import { LAYOUT, type RowDocument } from '@emberseal/domain/sync/layout';
 import type { OwnedDocuments, Owner } from '@emberseal/domain/sync/owned';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 import type { Calls, RowQuery, Server, Watcher } from '../Server';
-import { ensureToken, signIn } from './authentication';
+import { ensureToken, setPassword, signIn } from './authentication';
 import { bounded, BRIEF_MS, BULK_MS } from './bounded';
 import { openFirebase, type Firebase } from './openFirebase';
 import { watchHeads } from './watchHeads';
 
-const CALLS_WITHOUT_A_USER: readonly (keyof Calls)[] = ['standing'];
 const BRIEF_CALLS: readonly (keyof Calls)[] = ['checkIn', 'standing'];
 
 /** Importing this file loads the whole SDK, so entry points reach it through `lazyServer`. */
@@ -43,9 +43,13 @@ export class FirebaseServer implements Server {
     return this.firebase.auth.signOut();
   }
 
+  setPassword(password: string): Promise<void> {
+    return setPassword(this.firebase.auth, password);
+  }
+
   async call<N extends keyof Calls>(name: N, request: Calls[N]['request']) {
     const { auth, functions } = this.firebase;
-    if (!CALLS_WITHOUT_A_USER.includes(name)) await ensureToken(auth);
+    if (!needsNoUser(name)) await ensureToken(auth);
     const timeout = BRIEF_CALLS.includes(name) ? BRIEF_MS : BULK_MS;
     const send = httpsCallable<unknown, Calls[N]['reply']>(functions, name, { timeout });
     return (await bounded(timeout, () => send(request))).data;

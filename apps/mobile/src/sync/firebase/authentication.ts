@@ -1,4 +1,9 @@
-import { signInWithEmailAndPassword, type Auth, type AuthError } from 'firebase/auth';
+import {
+  signInWithEmailAndPassword,
+  updatePassword,
+  type Auth,
+  type AuthError,
+} from 'firebase/auth';
 
 import { SignInRefused, TokenLost } from '../Server';
 import { bounded, BRIEF_MS } from './bounded';
@@ -29,6 +34,11 @@ export async function signIn(auth: Auth, email: string, password: string): Promi
     }),
   );
   return user.uid;
+}
+
+export async function setPassword({ currentUser }: Auth, password: string): Promise<void> {
+  if (!currentUser) throw new TokenLost();
+  await bounded(BRIEF_MS, () => updatePassword(currentUser, password));
 }
 
 /** Left to itself, the SDK answers a failed refresh by sending the request with no token. */

@@ -18,6 +18,7 @@ export function lazyServer(load: () => Promise<Server>): Server {
 
   return {
     signIn: async (email, password) => (await loaded()).signIn(email, password),
+    setPassword: async (password) => (await loaded()).setPassword(password),
     call: async (name, request) => (await loaded()).call(name, request),
     readRows: async (query) => (await loaded()).readRows(query),
     readOwned: async (owner, name) => (await loaded()).readOwned(owner, name),

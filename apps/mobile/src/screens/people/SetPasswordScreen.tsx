@@ -1,5 +1,0 @@
-import { Screen } from '../../components/Screen';
-
-export function SetPasswordScreen() {
-  return <Screen title="Set password" />;
-}

@@ -1,0 +1,43 @@
+import { counted } from '@emberseal/domain/text/counting';
+
+import type { Directory } from '../../application/people/directory';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { Grants } from './Grants';
+import { WithDirectory } from './WithDirectory';
+
+export function SiteAccessScreen({ route }: ScreenProps<'SiteAccess'>) {
+  return (
+    <WithDirectory>
+      {(directory) => <SiteAccess directory={directory} siteId={route.params.siteId} />}
+    </WithDirectory>
+  );
+}
+
+function SiteAccess({ directory, siteId }: Readonly<{ directory: Directory; siteId: string }>) {
+  const go = useGo();
+  const site = directory.sites.find(({ id }) => id === siteId);
+  if (!site) {
+    return (
+      <Screen title="Site access">
+        <EmptyState icon="domain-off" title="This site is not on this device" />
+      </Screen>
+    );
+  }
+  const pairings = directory.teams.map(({ id, name }) => {
+    const note = counted(directory.membersOf(id).length, 'member');
+    return { id, name, note, siteId, teamId: id, level: site.teams[id] };
+  });
+  return (
+    <Screen title="Site access" subtitle={site.name}>
+      <Grants title="Teams" pairings={pairings} empty="Only admins reach this site so far." />
+      <Banner
+        message="Admins reach every site. Someone in two teams gets the higher level."
+        action={{ label: 'Manage teams', onPress: () => go.to('People', { tab: 'teams' }) }}
+      />
+    </Screen>
+  );
+}
