@@ -1,5 +1,38 @@
+import { useCan } from '../../application/commands';
+import { useImport } from '../../application/import/useImport';
+import { useRow } from '../../application/rows';
+import { EmptyState } from '../../components/EmptyState';
+import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { ChooseRegister } from './ChooseRegister';
+import { ImportEnded } from './ImportEnded';
+import { ImportProgress } from './ImportProgress';
+import { Matching, TITLE } from './Matching';
 
-export function ImportScreen() {
-  return <Screen title="Import" />;
+export function ImportScreen({ route }: ScreenProps<'Import'>) {
+  const { siteId } = route.params;
+  const site = useRow(siteId, 'sites', siteId);
+  const importing = useImport(siteId);
+  const { step } = importing;
+  if (!useCan('item.import', siteId)) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="lock-outline"
+          title="You cannot import into this site"
+          message="Ask an administrator to give your team write access to it."
+        />
+      </Screen>
+    );
+  }
+  if (step.name === 'match') return <Matching {...{ siteId, importing }} opened={step.register} />;
+  return (
+    <Screen title={TITLE} subtitle={site?.name}>
+      {step.name === 'choose' && <ChooseRegister refusal={step.refusal} onPick={importing.pick} />}
+      {step.name === 'reading' && <Loading label={`Reading ${step.fileName}`} />}
+      {step.name === 'importing' && <ImportProgress run={step} onCancel={importing.cancel} />}
+      {step.name === 'ended' && <ImportEnded {...{ siteId, importing }} run={step} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,20 @@
+import type { Register } from '@emberseal/reports/register/Register';
+
+import { pause } from '../../media/pause';
+import { pickFiles } from '../../media/pickFiles';
+
+/** Phones give a CSV file any of several types, so the reader goes by the content instead. */
+const ANY_FILE = ['*/*'];
+
+/** Null when the picker is closed. A file that cannot be read throws one sentence. */
+export async function pickRegister(onPicked: (name: string) => void): Promise<Register | null> {
+  const [picked] = await pickFiles({ types: ANY_FILE });
+  if (!picked) return null;
+  onPicked(picked.name);
+  try {
+    const [reader] = await Promise.all([import('@emberseal/reports/register/Register'), pause()]);
+    return await reader.Register.open(picked.name, picked.file);
+  } finally {
+    picked.file.release();
+  }
+}

@@ -1,0 +1,59 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { Refusal } from '@emberseal/domain/commands/define';
+import type { Preview } from '@emberseal/reports/register/mapping/preview';
+import type { Register } from '@emberseal/reports/register/Register';
+
+import { useWorkspace } from '../session';
+import { importRows } from './importRows';
+import { pickRegister } from './pickRegister';
+
+export type ImportRun = Readonly<{ register: Register; preview: Preview; imported: number }>;
+
+type Step =
+  | { name: 'choose'; refusal?: { fileName: string; reason: string } }
+  | { name: 'reading'; fileName: string }
+  | { name: 'match'; register: Register }
+  | ({ name: 'importing' | 'ended' } & ImportRun);
+
+/** The steps of an import, from choosing a file to its last row. Leaving the screen stops it. */
+export function useImport(siteId: string) {
+  const workspace = useWorkspace();
+  const [step, setStep] = useState<Step>({ name: 'choose' });
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function pick() {
+    let fileName = '';
+    try {
+      const register = await pickRegister((name) =>
+        setStep({ name: 'reading', fileName: (fileName = name) }),
+      );
+      if (register) setStep({ name: 'match', register });
+    } catch (error) {
+      const refusal = error instanceof Refusal ? { fileName, reason: error.message } : undefined;
+      setStep({ name: 'choose', refusal });
+      if (!refusal) throw error;
+    }
+  }
+
+  async function start(register: Register, preview: Preview, done = 0) {
+    running.current = new AbortController();
+    const run = { register, preview, imported: done };
+    function onProgress(imported: number) {
+      run.imported = done + imported;
+      setStep({ name: 'importing', ...run });
+    }
+    onProgress(0);
+    try {
+      const payloads = register.payloads({ ...preview, fresh: preview.fresh.slice(done) });
+      await importRows(workspace, siteId, payloads, { onProgress, signal: running.current.signal });
+    } finally {
+      setStep({ name: 'ended', ...run });
+    }
+  }
+
+  return { step, pick, start, cancel: () => running.current?.abort() };
+}
+
+export type Importing = ReturnType<typeof useImport>;

@@ -1,0 +1,116 @@
+import { fieldsOf } from '@emberseal/domain/forms/fields';
+import type { Field } from '@emberseal/domain/forms/model';
+import { LIMITS } from '@emberseal/domain/limits';
+
+import { isUnknown, type Column, type Filled } from '../model';
+import { referenceWarnings } from '../references';
+import { answer, groupRow, together } from './answers';
+import { fieldReader, glossaryFor, measure, NOT_KNOWN } from './fieldReaders';
+import type { Reader, Setting } from './fieldReaders';
+import { NAME_TOO_LONG, type Vocabulary } from './Glossary';
+import type { Reading } from './model';
+import { splitServices, splitSize } from './splits';
+import { meaning, type Target } from './targets';
+import { buildingVocabulary, levelVocabulary } from './vocabularies';
+
+export interface ReadColumn extends Omit<Reader, 'read'> {
+  column: Column;
+  target: Target;
+  /** One for each of the column's values. */
+  readings: Reading[];
+}
+
+const NOTHING: Reading = {};
+const KEPT: Reading = { keep: true };
+
+export const readingAt = (read: ReadColumn | undefined, index: number): Reading =>
+  read?.readings[read.column.codes[index] ?? 0] ?? NOTHING;
+
+function readName(cell: Filled): Reading {
+  if (isUnknown(cell)) return NOT_KNOWN;
+  return `${cell}`.length > LIMITS.nameCharacters ? NAME_TOO_LONG : { text: `${cell}` };
+}
+
+function placeReader(vocabulary: Vocabulary, setting: Setting): Reader {
+  const glossary = glossaryFor(vocabulary, setting);
+  return { glossary, read: (cell) => glossary.read(`${cell}`) };
+}
+
+function readSize(cell: Filled, { destination, column }: Setting): Reading {
+  const size = splitSize(`${cell}`);
+  if (!size) return isUnknown(cell) ? NOT_KNOWN : { fault: 'Write a size as 300x200 or 110 dia.' };
+  const parts = (['width', 'height', 'diameter'] as const).map((side) => {
+    const [field, amount] = [meaning(fieldsOf(destination.template), side), size[side]];
+    if (amount === undefined) return NOTHING;
+    return field ? measure(field, amount, column) : KEPT;
+  });
+  return together(parts);
+}
+
+/** A split is only a proposal, so the words that it came from are always kept. */
+function servicesReader(group: Field, setting: Setting): Reader {
+  const { fields } = group;
+  const kinds = fieldReader(meaning(fields, 'service') ?? group, setting);
+  const quantityField = fields?.find(
+    ({ type, whole, unit }) => type === 'number' && whole && !unit,
+  );
+  const given = (field?: Field, amount?: number) =>
+    field && amount !== undefined ? answer(field, amount) : NOTHING;
+
+  function read(cell: Filled): Reading {
+    if (isUnknown(cell) || /^(none|nil|blank|no services?)$/i.test(`${cell}`)) return KEPT;
+    const rows = splitServices(`${cell}`).map(({ kind, size, quantity }) =>
+      together([
+        kinds.read(kind),
+        given(meaning(fields, 'serviceSize'), size),
+        given(quantityField, quantity),
+      ]),
+    );
+    const answered = rows.map(({ values = {} }) => values).filter((row) => Object.keys(row).length);
+    return rows.find(({ fault }) => fault) ?? { ...answer(group, answered.map(groupRow)), ...KEPT };
+  }
+  return { read, glossary: kinds.glossary };
+}
+
+function inGroup(reader: Reader, { group, index }: { group: Field; index: number }): Reader {
+  function read(cell: Filled): Reading {
+    const { values, ...reading } = reader.read(cell);
+    return { ...reading, values: values && { [group.key]: [groupRow(values, index)] } };
+  }
+  return { ...reader, read };
+}
+
+function readerFor(target: Target, setting: Setting): Reader {
+  switch (target.kind) {
+    case 'field': {
+      const reader = fieldReader(target.field, setting);
+      return target.within ? inGroup(reader, target.within) : reader;
+    }
+    case 'services':
+      return servicesReader(target.group, setting);
+    case 'size':
+      return { read: (cell) => readSize(cell, setting) };
+    case 'building':
+      return placeReader(buildingVocabulary(setting.destination), setting);
+    case 'level':
+      return placeReader(levelVocabulary(setting.destination), setting);
+    case 'notes':
+      return { read: () => KEPT };
+    case 'skip':
+      return { read: () => NOTHING };
+    default:
+      return { read: readName };
+  }
+}
+
+export function readColumn(target: Target, setting: Setting): ReadColumn {
+  const { column } = setting;
+  const { read, ...reader } = readerFor(target, setting);
+  const warnings = target.kind === 'number' ? referenceWarnings(column) : [];
+  const readings = column.values.map((value, code) => {
+    const reading = value === null ? NOTHING : read(value);
+    if (reading.fault && setting.choices.lenient) return { ...KEPT, warning: reading.fault };
+    return warnings[code] ? { ...reading, warning: warnings[code] } : reading;
+  });
+  return { ...reader, column, target, readings };
+}

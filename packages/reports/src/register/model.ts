@@ -1,0 +1,70 @@
+/** A workbook's dates arrive as `YYYY-MM-DD`. Everything in a CSV file arrives as text. */
+export type Filled = string | number;
+export type Cell = Filled | null;
+
+/** Stands in each lower cell of a merged range. */
+export const MERGED = '\u3003';
+
+export interface Spot {
+  /** Given where several sheets are read as one. */
+  sheet?: string;
+  /** As the spreadsheet numbers it. */
+  row: number;
+}
+
+export interface Problem extends Partial<Spot> {
+  column?: string;
+  value?: Filled;
+  message: string;
+}
+
+/** A row of the file with something in it. */
+export interface Line extends Spot {
+  cells: Cell[];
+  /** Why none of its cells can be trusted. */
+  fault?: string;
+}
+
+export interface Sheet {
+  name: string;
+  lines: Line[];
+  /** Saved with semicolons, as it is where 1.200 may mean twelve hundred. */
+  continental?: boolean;
+  colouredRows?: ReadonlySet<number>;
+  /** What the sheet shows that its values do not. */
+  losses?: string[];
+}
+
+/** Registers repeat themselves, so each different value is held, and later read, only once. */
+export interface Column {
+  name: string;
+  /** The first is null. */
+  values: Cell[];
+  /** For each row, the place of its value in `values`. */
+  codes: Uint32Array;
+}
+
+export interface Table {
+  columns: Column[];
+  lines: Line[];
+  continental: boolean;
+  /** How many cells are merged with the one above, or say "ditto". */
+  dittos: number;
+  problems: Problem[];
+}
+
+export const cellAt = ({ values, codes }: Column, index: number): Cell =>
+  values[codes[index] ?? 0] ?? null;
+
+export const isFilled = (cell: Cell | undefined): cell is Filled =>
+  typeof cell === 'string' ? cell.trim() !== '' : typeof cell === 'number';
+
+export function spotOf(line: Spot | undefined): Partial<Spot> {
+  return line?.sheet ? { sheet: line.sheet, row: line.row } : { row: line?.row };
+}
+
+const UNKNOWN =
+  /^(tb[acd]|t\.b\.[acd]\.?|n[/.]?[ak]\.?|unknown|not known|null|[-–—?]+|#[A-Z/0]+[!?]|#N\/A)$/i;
+
+/** "TBC", a dash or a formula's error, where a value should be. */
+export const isUnknown = (cell: Filled) => typeof cell === 'string' && UNKNOWN.test(cell);
