@@ -19,6 +19,8 @@ export interface Run {
 
 /** How many rows are written before the screen is given a turn. */
 const WRITES_A_TURN = 400;
+/** Reusing a result is cheap, but a large import reuses thousands at once. */
+const REUSE_COST = 0.05;
 
 /** The rows of one scope that unsent commands have changed. */
 export class Overlay {
@@ -69,7 +71,8 @@ export class Overlay {
       const run =
         known && this.holds(known, sender) ? known : await this.run(command, sender, copy);
       this.take(run);
-      if (run !== known && run.result.status === 'applied') written += run.result.writes.length;
+      const writes = run.result.status === 'applied' ? run.result.writes.length : 0;
+      written += run === known ? writes * REUSE_COST : writes;
       if (written < WRITES_A_TURN) continue;
       written = 0;
       await new Promise((resume) => setTimeout(resume, 0));

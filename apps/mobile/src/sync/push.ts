@@ -1,3 +1,4 @@
+import { addressesIn } from '@emberseal/domain/commands/ordering';
 import { LIMITS } from '@emberseal/domain/limits';
 import { editTime } from '@emberseal/domain/sync/clock';
 import { WIRE_FORMAT, type Command } from '@emberseal/domain/sync/wire';
@@ -8,15 +9,21 @@ import type { Store } from '../db/Store';
 import type { Account } from './Account';
 import { granted, Unreachable, type Server } from './Server';
 
+/** The server reads every row that a request names, though one commit holds only about this many. */
+const ROWS_NAMED = 2_000;
+
 /** The head of the queue, each command timed no earlier than the one before it. */
 function nextBatch(store: Store, account: Account, notBefore: number): Command[] {
   const { contact } = account.session.get();
   const batch: Command[] = [];
   let bytes = 0;
+  let named = 0;
   for (const queued of store.outbox.get()) {
     if (!isDue(queued)) continue;
     bytes += byteLength(JSON.stringify(queued.command));
     if (batch.length === LIMITS.batchCommands || (batch.length && bytes > LIMITS.batchBytes)) break;
+    named += addressesIn([queued.command]).length;
+    if (batch.length && named > ROWS_NAMED) break;
     const previous = batch.at(-1)?.at ?? notBefore;
     const at = Math.max(previous + 1, editTime(queued.clock, contact, account.deviceTime()));
     batch.push({ ...queued.command, at });
