@@ -7,9 +7,10 @@ import { byteLength } from '@emberseal/domain/text/counting';
 
 import { ATOMIC_KEYS } from '../db/Disk';
 import type { Unsubscribe } from '../db/Observable';
-import type { Queued } from '../db/Outbox';
+import type { Queued, Remedy } from '../db/Outbox';
 import { Store } from '../db/Store';
 import type { Account } from './Account';
+import { BuilderDrafts } from './BuilderDrafts';
 import { reportDeviceStatus } from './deviceStatus';
 import { Transfers } from './files/Transfers';
 import { Scheduler } from './Scheduler';
@@ -19,6 +20,8 @@ import { Syncer } from './Syncer';
 
 /** The shelf of typing that has not been saved as a command yet. */
 export const DRAFTS_SHELF = 'drafts';
+/** The same for forms that are not records, such as a new issue. */
+export const KEPT_FORMS_SHELF = 'keptForms';
 
 export interface Unsent {
   changes: number;
@@ -39,6 +42,7 @@ export function countChanges(outbox: readonly Queued[]): number {
 /** A signed-in user's store, kept in step with the server. */
 export class Workspace {
   readonly transfers: Transfers;
+  readonly builderDrafts: BuilderDrafts;
   readonly syncer: Syncer;
   readonly scheduler: Scheduler;
   private stopReporting: Unsubscribe | undefined;
@@ -53,6 +57,7 @@ export class Workspace {
     this.syncer = new Syncer(services.server, store, account, wipeFilesOf);
     this.scheduler = new Scheduler(services, this.syncer, account, onRefused);
     this.transfers = new Transfers(this);
+    this.builderDrafts = new BuilderDrafts(this);
   }
 
   static async open(services: Services, account: Account, onRefused: OnRefused) {
@@ -64,12 +69,14 @@ export class Workspace {
     this.stopReporting = reportDeviceStatus(this);
     this.scheduler.start();
     this.transfers.start();
+    this.builderDrafts.start();
   }
 
   async close(): Promise<void> {
     this.stopReporting?.();
     this.scheduler.stop();
     await this.transfers.stop();
+    await this.builderDrafts.stop();
     await this.store.close();
   }
 
@@ -89,18 +96,26 @@ export class Workspace {
     await this.enqueue(requests.map((request) => this.commandFor(request)));
   }
 
-  /** Sends a refused change again, or throws it away with its files. */
-  async reconsider(commandId: string, choice: 'retry' | 'discard'): Promise<void> {
+  /** Sends a refused change again, sends what waits behind it, or throws it away with its files. */
+  async reconsider(commandId: string, choice: Remedy): Promise<void> {
     await this.store.reconsider(commandId, choice);
     if (choice === 'discard') await this.transfers.discard(commandId);
     void this.scheduler.nudge();
   }
 
+  async retryAll(): Promise<void> {
+    await this.store.retryAll();
+    void this.scheduler.nudge();
+  }
+
   unsent(): Unsent {
+    const typed = [DRAFTS_SHELF, KEPT_FORMS_SHELF].flatMap((name) =>
+      this.store.work.shelf(name).get(),
+    );
     return {
       changes: countChanges(this.store.outbox.get()),
       uploads: this.transfers.pendingCount.get(),
-      drafts: this.store.work.shelf(DRAFTS_SHELF).get().length,
+      drafts: typed.length + this.builderDrafts.unsentCount(),
     };
   }
 

@@ -1,4 +1,4 @@
-import type { Condition, Field, FieldType, Questions, Value, Values } from './model';
+import type { Condition, Field, FieldType, Questions, Section, Value, Values } from './model';
 import { isAnswered, optionsOf, rowsOf } from './values';
 
 /** Works something out once for each version of a form. */
@@ -31,6 +31,10 @@ export const groupsByKey = perForm(
   (form): ReadonlyMap<string, Field> =>
     new Map(fieldsOf(form).flatMap((group) => (group.fields ?? []).map(({ key }) => [key, group]))),
 );
+
+/** Names a field or a section, which may share a key. */
+export const partKey = (part: Field | Section) =>
+  'title' in part ? `section:${part.key}` : part.key;
 
 export const isFileType = (type: FieldType) =>
   type === 'photo' || type === 'video' || type === 'document';

@@ -12,6 +12,7 @@ import {
   Shape,
   ShortText,
 } from '../schema/primitives';
+import { fold, matcher } from '../search/matching';
 
 const Names = Type.Array(Name, { maxItems: LIMITS.fieldOptions });
 const Amount = Type.Optional(Type.Number({ minimum: 0 }));
@@ -81,4 +82,14 @@ export function choiceOf({ id, maker, reference, revision }: TestedSystem): Syst
 
 export function systemName({ maker, reference, revision }: Omit<SystemChoice, 'systemId'>): string {
   return `${maker} ${reference}${revision ? `, revision ${revision}` : ''}`;
+}
+
+export const detailsOf = ({ id, version, earlier, ...details }: TestedSystem): SystemDetails =>
+  details;
+
+export function systemsMatching(systems: readonly TestedSystem[], query: string): TestedSystem[] {
+  const matches = matcher(query);
+  return systems.filter((system) =>
+    matches(fold(`${systemName(system)} ${system.description ?? ''}`)),
+  );
 }

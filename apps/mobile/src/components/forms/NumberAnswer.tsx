@@ -15,7 +15,7 @@ import type { ControlProps } from './controls';
 const answerFrom = (text: string, unit?: string): Value | undefined =>
   readNumber(text, unit) ?? (text || undefined);
 
-function keypadFor({ min = -1, whole }: Field) {
+export function keypadFor({ min = -1, whole }: Pick<Field, 'min' | 'whole'>) {
   // The iPhone's number pads have no minus sign.
   if (min < 0) return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return whole ? 'number-pad' : 'decimal-pad';

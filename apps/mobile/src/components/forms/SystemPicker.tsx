@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { LIMITS } from '@emberseal/domain/limits';
-import { fold, matcher } from '@emberseal/domain/search/matching';
 import type { Facts } from '@emberseal/domain/systems/facts';
 import {
   choiceOf,
   systemName,
+  systemsMatching,
   type SystemChoice,
   type TestedSystem,
 } from '@emberseal/domain/systems/model';
@@ -66,10 +66,6 @@ export function SystemPicker({ title, systems, facts, choice, onChange, onClose 
     );
   }
 
-  const matches = matcher(query);
-  const found = systems.filter((system) =>
-    matches(fold(`${systemName(system)} ${system.description ?? ''}`)),
-  );
   return (
     <Sheet
       title={title}
@@ -89,7 +85,7 @@ export function SystemPicker({ title, systems, facts, choice, onChange, onClose 
       }
     >
       <List
-        data={rankSystems(found, facts)}
+        data={rankSystems(systemsMatching(systems, query), facts)}
         keyExtractor={({ system }) => system.id}
         renderItem={({ item: { system, ...check } }) => (
           <OptionRow

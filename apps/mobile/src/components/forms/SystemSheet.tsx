@@ -12,6 +12,14 @@ type Props = Readonly<{ system: TestedSystem; onClose: () => void }>;
 
 /** How to build a tested system, for the installer standing at the opening. */
 export function SystemSheet({ system, onClose }: Props) {
+  return (
+    <Sheet title={systemName(system)} subtitle={system.description} gap="small" onClose={onClose}>
+      <SystemSpecification system={system} />
+    </Sheet>
+  );
+}
+
+export function SystemSpecification({ system }: Pick<Props, 'system'>) {
   const { depth, faces, withdrawnOn } = system;
   const details = {
     Maker: system.maker,
@@ -25,7 +33,7 @@ export function SystemSheet({ system, onClose }: Props) {
   };
   const files = { Drawing: system.drawings, Evidence: system.evidence };
   return (
-    <Sheet title={systemName(system)} subtitle={system.description} gap="small" onClose={onClose}>
+    <>
       {Object.entries(details).map(([label, value]) =>
         value ? <KeyValue key={label} {...{ label, value }} /> : null,
       )}
@@ -37,6 +45,6 @@ export function SystemSheet({ system, onClose }: Props) {
             </Field>
           ),
       )}
-    </Sheet>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { staff, type Routes } from '../../navigation/routeTypes';
 
 export type SystemsParams = {
-  Systems: undefined;
+  Systems: { systemId?: string } | undefined;
 };
 
 export const systemsRoutes: Routes<SystemsParams> = {

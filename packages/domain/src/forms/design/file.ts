@@ -31,8 +31,12 @@ export function writeFormFile(design: FormDesign, listOptions: ListOptions): str
   return JSON.stringify(file, null, 2);
 }
 
+export function checkFormFileSize(bytes: number): void {
+  if (bytes > FILE_BYTES) refuse('This file is over the limit of 5 MB for a form.');
+}
+
 function parsed(text: string): unknown {
-  if (byteLength(text) > FILE_BYTES) refuse('This file is over the limit of 5 MB for a form.');
+  checkFormFileSize(byteLength(text));
   try {
     return JSON.parse(text.trim());
   } catch {

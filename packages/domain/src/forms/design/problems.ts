@@ -1,12 +1,12 @@
 import { LIMITS } from '../../limits';
 import { schemaProblem } from '../../schema/validator';
 import { figure } from '../../text/counting';
-import { everyFieldOf, fieldsByKey, groupsByKey } from '../fields';
+import { everyFieldOf, fieldsByKey, groupsByKey, partKey } from '../fields';
 import { FormDesign, type Condition, type Field } from '../model';
 import { fieldProblems, offers, type ListOptions } from './fieldProblems';
 
 export interface DesignProblem {
-  /** The field or section to mend, or null for the form as a whole. */
+  /** The `partKey` of the field or section to mend, or null for the form as a whole. */
   key: string | null;
   message: string;
 }
@@ -90,7 +90,8 @@ export function designProblems(
   if (!hasWorkflow(design.workflowId)) report(null, 'Choose a workflow for this form.');
   if (design.sections.length === 0) report(null, 'The form has no fields.');
 
-  for (const { key, title, fields } of design.sections) {
+  for (const section of design.sections) {
+    const [key, { title, fields }] = [partKey(section), section];
     if (!title.trim()) report(key, 'A section needs a title.');
     else if (fields.length === 0) report(key, `The section “${title}” has no fields.`);
   }

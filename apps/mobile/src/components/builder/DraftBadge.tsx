@@ -1,0 +1,5 @@
+import { Badge } from '../Badge';
+
+export function DraftBadge() {
+  return <Badge tone="accent" icon="pencil" label="Draft" />;
+}

@@ -1,0 +1,85 @@
+import { memo, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { withDefaults } from '@emberseal/domain/forms/carry';
+import { excerptAround } from '@emberseal/domain/forms/design/outline';
+import { structureProblem } from '@emberseal/domain/forms/design/problems';
+import { everyFieldOf, fieldsOf } from '@emberseal/domain/forms/fields';
+import type { FormDesign } from '@emberseal/domain/forms/model';
+
+import type { FormLibrary } from '../../application/forms/library';
+import { Banner } from '../../components/Banner';
+import { Column } from '../../components/builder/Column';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FormView } from '../../components/forms/FormView';
+import { useAnswers } from '../../components/forms/useAnswers';
+import { notify } from '../../components/notices';
+
+type Props = Readonly<{ design: FormDesign; library: FormLibrary; selected: string | undefined }>;
+
+/** Each new design compiles a schema, which is too much work for every keystroke. */
+const PAUSE_MS = 200;
+
+export function FormPreview({ design, library, selected }: Props) {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [settled, setSettled] = useState({ design, selected });
+  const [whole, setWhole] = useState(false);
+  useEffect(() => {
+    const pause = setTimeout(() => setSettled({ design, selected }), PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [design, selected]);
+
+  const excerpt = useMemo(() => excerptAround(settled.design, settled.selected), [settled]);
+  const form = whole ? settled.design : excerpt;
+  const unsound = useMemo(() => structureProblem(form), [form]);
+  const fields = everyFieldOf(form);
+  // Trial answers are kept until they could no longer fit their fields.
+  const shape = fields.map((field) => [field.key, field.type, field.default]).join();
+
+  return (
+    <Column ref={scrollRef}>
+      {excerpt !== settled.design && (
+        <Banner
+          tone="neutral"
+          icon="eye-outline"
+          message={whole ? 'The whole form' : 'Part of the form'}
+          action={{ label: whole ? 'Show less' : 'Show all', onPress: () => setWhole(!whole) }}
+        />
+      )}
+      {unsound || fields.length === 0 ? (
+        <EmptyState
+          icon="eye-outline"
+          title="Nothing to preview"
+          message={
+            unsound?.message ?? 'Fields appear here as you add them, as installers will see them.'
+          }
+        />
+      ) : (
+        <Trial key={shape} {...{ form, library, scrollRef }} />
+      )}
+    </Column>
+  );
+}
+
+type TrialProps = Readonly<{
+  form: FormDesign;
+  library: FormLibrary;
+  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
+}>;
+
+const Trial = memo(function Trial({ form, library, scrollRef }: TrialProps) {
+  const [initialValues] = useState(() => withDefaults(fieldsOf(form), {}, library.today()));
+  const answers = useAnswers({
+    form,
+    initialValues,
+    onSubmit: async () => notify('These answers could be submitted. A preview saves nothing'),
+  });
+  return (
+    <>
+      <FormView {...{ answers, library, scrollRef }} scope={SHARED} />
+      <Button variant="outlined" label="Try submitting" onPress={answers.submit} />
+    </>
+  );
+});

@@ -1,0 +1,44 @@
+import type { ListOptions } from '@emberseal/domain/forms/design/fieldProblems';
+import type { Condition, Field } from '@emberseal/domain/forms/model';
+
+import { MultiChoice } from '../../../components/Choice';
+import type { FieldProps } from '../../../components/Field';
+
+type Choices = Condition['values'];
+
+export const choiceText = (choice: Field['default']) =>
+  typeof choice === 'boolean' ? (choice ? 'Yes' : 'No') : String(choice);
+
+export const choiceFrom = ({ type }: Field, text: string) =>
+  type === 'yesNo' ? text === 'Yes' : text;
+
+export function optionsFor({ type, listId, options }: Field, listOptions: ListOptions) {
+  const texts = type === 'yesNo' ? ['Yes', 'No'] : listId ? listOptions(listId) : options;
+  return (texts ?? []).map((text) => ({ value: text, label: text }));
+}
+
+type Props = FieldProps &
+  Readonly<{
+    field: Field;
+    listOptions: ListOptions;
+    values: Choices;
+    onChange: (values: Choices) => void;
+  }>;
+
+/** Picks some of the answers that a select or a yes/no field offers. */
+export function Answers({ field, listOptions, values, onChange, ...frame }: Props) {
+  return (
+    <MultiChoice
+      {...frame}
+      options={optionsFor(field, listOptions)}
+      values={values.map(choiceText)}
+      onChange={(texts) =>
+        onChange(
+          texts.map(
+            (text) => values.find((one) => choiceText(one) === text) ?? choiceFrom(field, text),
+          ),
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { typeAnswer } from './forms';
+
+export const press = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true }).click();
+
+export async function startBuilding(page: Page, kind: 'form' | 'workflow', name: string) {
+  await press(page, `New ${kind}`);
+  await typeAnswer(page, 'Name', name);
+  await press(page, 'Start building');
+}
+
+/** Leaves the new field's settings open. */
+export async function addField(page: Page, type: string, label: string, parent = 'Details') {
+  await press(page, `Add field to ${parent}`);
+  await page.getByRole('dialog').getByText(type, { exact: true }).click();
+  await typeAnswer(page, 'Label', label);
+}
+
+export async function dragField(page: Page, label: string, onto: string) {
+  const handle = (name: string) => page.getByRole('img', { name: `Drag ${name}`, exact: true });
+  await handle(label).hover();
+  const { x = 0, y = 0, width = 0, height = 0 } = (await handle(onto).boundingBox()) ?? {};
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+export async function publish(page: Page, change: string) {
+  await press(page, 'Publish');
+  await expect(page.getByRole('dialog').getByText(change)).toBeVisible();
+  await press(page, /^Publish version/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
