@@ -87,13 +87,13 @@ export async function tellSchool(works: Works): Promise<void> {
   const { company, ledger, storeys } = works;
   installAndApprove(works, company.inspector, spotsOn(works, nth(storeys, 0), 30), 40);
   installAndApprove(works, company.installer, spotsOn(works, nth(storeys, 2), 14), 16);
-  schedule(works, 35, { type: 'installation' });
+  schedule(works, 35, { type: 'installation', teamId: company.teams.installation });
 
   ledger.daysAgo(3);
   withdrawMistakes(works);
   ledger.daysAgo(2);
-  await recordWithConcerns(works);
   for (const spot of spotsOn(works, nth(storeys, 1), 14)) record(works, company.inspector, spot);
   ledger.daysAgo(1);
   leaveForInspector(works);
+  await recordWithConcerns(works);
 }

@@ -10,6 +10,7 @@ import {
 import { Refusal } from '@emberseal/domain/commands/define';
 import { execute } from '@emberseal/domain/commands/execute';
 import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
+import type { Write } from '@emberseal/domain/commands/transaction';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { filesOf, type Attachment, type FileRef } from '@emberseal/domain/media/model';
 import { ORGANISATION } from '@emberseal/domain/organisation/model';
@@ -46,8 +47,7 @@ export class Ledger {
     const ledger = new Ledger(organisation, dice, SHARED);
     const reading = COLLECTION_NAMES.filter((name) => COLLECTIONS[name].shared).map(
       async (name) => {
-        for (const row of await organisation.rows(SHARED, name))
-          ledger.table(name).set(row.id, row);
+        for (const row of await organisation.rows(SHARED, name)) ledger.put(name, row);
       },
     );
     await Promise.all(reading);
@@ -83,7 +83,7 @@ export class Ledger {
     if (result.status === 'needs') throw new Error('A ledger answers every lookup.');
     if (result.status === 'refused') throw result.fault ?? new Refusal(`${type}: ${result.reason}`);
     for (const { collection, id, row } of result.writes) {
-      if (row) this.table(collection).set(id, row);
+      if (row) this.put(collection, row);
       else this.table(collection).delete(id);
     }
     for (const hash of files) this.files.delete(hash);
@@ -102,6 +102,11 @@ export class Ledger {
     return row;
   }
 
+  /** With no checks or history. */
+  put<C extends Collection>(collection: C, row: Rows[C]): void {
+    this.table(collection).set(row.id, row);
+  }
+
   all<C extends Collection>(collection: C): Rows[C][] {
     return [...this.table(collection).values()];
   }
@@ -111,12 +116,16 @@ export class Ledger {
     return COLLECTION_NAMES.filter((name) => this.tables.get(name)?.size);
   }
 
-  async store(collections = this.collections()): Promise<void> {
-    const { scope } = this;
-    const writes = collections.flatMap((collection) =>
-      this.all(collection).map((row) => ({ scope, collection, id: row.id, row })),
+  writes(collections = this.collections()): Write[] {
+    return collections.flatMap((collection) =>
+      this.all(collection).map((row) => ({ scope: this.scope, collection, id: row.id, row })),
     );
-    for (const some of inBatches(writes, ROWS_A_COMMIT)) await this.organisation.write(scope, some);
+  }
+
+  async store(collections?: Collection[]): Promise<void> {
+    for (const writes of inBatches(this.writes(collections), ROWS_A_COMMIT)) {
+      await this.organisation.write(this.scope, writes);
+    }
   }
 
   private table<C extends Collection>(collection: C): Map<string, Rows[C]> {

@@ -71,8 +71,8 @@ export async function foundCompany(backend: Backend, takes: number, founding: Fo
     return teamId;
   }
   const teams = {
-    installation: addTeam('Installation', manager, inspector, installer),
-    audit: addTeam('Audit', manager, inspector, auditor),
+    installation: addTeam('Installation team', manager, inspector, installer),
+    audit: addTeam('Audit team', manager, inspector, auditor),
     client: addTeam('Client estates office', viewer),
   };
   await addSystems(shared, manager, files);

@@ -1,3 +1,4 @@
+import { addDays, localDay } from '@emberseal/domain/calendar/dates';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 import type { Backend } from '@emberseal/functions/Backend';
 
@@ -5,6 +6,8 @@ import { foundCompany, type Company, type Founding } from './company';
 import { diceFrom, nth, times } from './dice';
 import { floorOfFlats } from './floors/layout';
 import { drawFloor, type DrawnFloor } from './floors/sheet';
+import type { Ledger } from './Ledger';
+import { copyWork } from './work/copying';
 import { carryOut, close, schedule } from './work/inspecting';
 import { installAndApprove, record } from './work/recording';
 import { openSite, spotsOn, type Works } from './work/sites';
@@ -24,55 +27,54 @@ export const LARGE: Size = [[5000, 2000, 2000, 1000], ...smallSites(199, 40_000)
 /** How many of the first site's records wait for approval, at either size. */
 export const WAITING = 500;
 
+export const waitingRecords = ({ ledger }: Works) =>
+  ledger.all('records').filter(({ final }) => !final);
+
+export const referenceOf = (site: number) => `DS-${101 + site}`;
+
 const TREES =
   'Ash Beech Birch Cedar Chestnut Elder Elm Hawthorn Hazel Holly Juniper Larch Laurel Lime Maple Oak Poplar Rowan Willow Yew'.split(
     ' ',
   );
 const ESTATES = 'Court House Gardens Heights Lodge Mews Place Point Terrace Wharf'.split(' ');
-const SAMPLE = {
-  type: 'periodic',
-  extent: { ...WHOLE_SITE, samplePercent: 20 },
-  repeatMonths: 6,
-} as const;
+const SAMPLE = { type: 'periodic', extent: { ...WHOLE_SITE, samplePercent: 20 } } as const;
 
-function writeSite(
-  company: Company,
-  floor: DrawnFloor,
-  seed: number,
-  index: number,
-  plans: Size[number],
-) {
+/** Small sites take after this many originals of each size. */
+const ORIGINALS = 4;
+
+function openFlats(company: Company, floor: DrawnFloor, seed: number, size: Size, index: number) {
   const dice = diceFrom(seed, index);
-  const floors = plans.map((_, storey) => ({
-    ...floor,
-    name: `Level ${storey + 1}`,
-    level: `Level ${storey + 1}`,
-  }));
+  const levels = nth(size, index).map((_, storey) => `Level ${storey + 1}`);
   const works = openSite(company, dice, {
     name: `${nth(TREES, index)} ${nth(ESTATES, Math.floor(index / TREES.length))}`,
-    reference: `DS-${101 + index}`,
+    reference: referenceOf(index),
     openedDaysAgo: 1100 - index,
     clientReads: index % 4 === 0,
-    buildings: [{ name: 'Main block', floors }],
+    buildings: [
+      { name: 'Main block', floors: levels.map((level) => ({ ...floor, name: level, level })) },
+    ],
   });
-  const spots = plans.flatMap((count, storey) => spotsOn(works, nth(works.storeys, storey), count));
-  const waiting = index === 0 ? spots.splice(-WAITING) : [];
-  installAndApprove(
-    works,
-    nth([company.inspector, company.installer], index),
-    spots,
-    dice.whole(400, 880),
-  );
-
-  works.ledger.daysAgo(dice.whole(60, 200));
-  const failing = spots.filter(() => dice.whole(1, 5) === 1);
-  const faults = carryOut(works, schedule(works, 7, SAMPLE), failing);
-  works.ledger.daysAgo(dice.whole(10, 40));
-  for (const fault of faults.filter(() => dice.whole(1, 2) === 1)) close(works, fault);
-
-  works.ledger.daysAgo(3);
-  for (const spot of waiting) record(works, company.inspector, spot);
+  const date = addDays(localDay(company.organisation.backend.now()), dice.whole(-20, 340));
+  works.ledger.run(company.manager, 'site.setAuditDate', { date });
   return works;
+}
+
+function doWork(works: Works, plans: Size[number], waiting: number): void {
+  const { company, ledger } = works;
+  const { whole } = ledger.dice;
+  const spots = plans.flatMap((count, storey) => spotsOn(works, nth(works.storeys, storey), count));
+  const newest = spots.splice(spots.length - waiting);
+  installAndApprove(works, company.installer, spots, whole(400, 880));
+
+  ledger.daysAgo(whole(60, 200));
+  const failing = spots.filter(() => whole(1, 5) === 1);
+  const faults = carryOut(works, schedule(works, 7, SAMPLE), failing);
+  schedule(works, 190, SAMPLE);
+  ledger.daysAgo(whole(10, 40));
+  for (const fault of faults.filter(() => whole(1, 2) === 1)) close(works, fault);
+
+  ledger.daysAgo(3);
+  for (const spot of newest) record(works, company.inspector, spot);
 }
 
 /**
@@ -88,12 +90,26 @@ export async function seedDataSet(backend: Backend, seed: number, founding: Foun
     titles,
   );
   await company.shared.store();
-  const site = (plans: Size[number], index = 0) => writeSite(company, floor, seed, index, plans);
-  return {
-    ...company,
-    largestSite: (size: Size) => site(nth(size, 0)),
-    *sites(size: Size): Generator<Works> {
-      for (const [index, plans] of size.entries()) yield site(plans, index);
-    },
-  };
+
+  function largestSite(size: Size): Works {
+    const works = openFlats(company, floor, seed, size, 0);
+    doWork(works, nth(size, 0), WAITING);
+    return works;
+  }
+
+  function* sites(size: Size, largest = largestSite(size)): Generator<Works> {
+    yield largest;
+    const originals = new Map<string, Ledger>();
+    for (const [index, plans] of [...size.entries()].slice(1)) {
+      const works = openFlats(company, floor, seed, size, index);
+      const likeness = `${plans}/${index % ORIGINALS}`;
+      const original = originals.get(likeness);
+      if (original) copyWork(works, company.installer, original);
+      else doWork(works, plans, 0);
+      originals.set(likeness, original ?? works.ledger);
+      yield works;
+    }
+  }
+
+  return { ...company, largestSite, sites };
 }

@@ -177,8 +177,9 @@ export function sheetOf(floor: Floor, titles: Titles): Buffer {
 
 export type DrawnFloor = Awaited<ReturnType<typeof drawFloor>>;
 
-export async function drawFloor(files: Files, floor: Floor, titles: Titles) {
+export async function drawFloor(files: Files, floor: Floor, titles: Titles, width = SHEET.width) {
   const picture = await sharp(sheetOf(floor, titles))
+    .resize(width)
     .removeAlpha()
     .png({ compressionLevel: 1 })
     .toBuffer();
