@@ -23,6 +23,8 @@ const reactNative = [
   'standard-navigation',
   '@shopify',
   '@?firebase',
+  'pdfkit',
+  'png-js',
 ];
 const compileOnly = (packages) => `/node_modules/(?!.*node_modules/)(?!${packages.join('|')})`;
 

@@ -118,6 +118,6 @@ export class Pages extends Pen {
     this.write(this.fit(made, room, TYPE.small), MARGIN, top, TYPE.small);
     this.write(warning, MARGIN + end, top, inked(TYPE.label, 'waiting'), 'right');
     const page = dotted(`Page ${this.number}`, last && 'End');
-    this.write(page, MARGIN + across, top, { ...TYPE.label, code: true }, 'right');
+    this.write(page, MARGIN + across, top, TYPE.label, 'right');
   }
 }

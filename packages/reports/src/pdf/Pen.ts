@@ -9,11 +9,6 @@ const SHIFTS = { centre: 0.5, right: 1 };
 /** Inter's own line, as a share of its size. */
 const LINE = 1.21;
 
-/** Inter's contextual rules take longer on a new word than all the rest of a line does. */
-const AS_CODE: object = {
-  features: { calt: false, ccmp: false, kern: false, mark: false, mkmk: false },
-};
-
 /** Accents are joined to their letters, and what has no shape is dropped. */
 const printable = (text: string) =>
   text
@@ -25,8 +20,8 @@ const printable = (text: string) =>
 export class Pen {
   constructor(readonly doc: PDFKit.PDFDocument) {}
 
-  measure(text: string, { font, size, code }: Style): number {
-    return this.doc.font(font, size).widthOfString(text, code ? AS_CODE : undefined);
+  measure(text: string, { font, size }: Style): number {
+    return this.doc.font(font, size).widthOfString(text);
   }
 
   /** One line, which the caller knows to fit. Users' text goes through `wrap` or `fit` first. */
@@ -34,7 +29,7 @@ export class Pen {
     const left = align === 'left' ? x : x - SHIFTS[align] * this.measure(line, style);
     const y = top + (style.leading - style.size * LINE) / 2;
     this.doc.font(style.font, style.size).fillColor(INKS[style.ink]);
-    this.doc.text(line, left, y, { lineBreak: false, ...(style.code && AS_CODE) });
+    this.doc.text(line, left, y, { lineBreak: false });
   }
 
   /** Gives the foot of the last line. */
@@ -45,8 +40,10 @@ export class Pen {
 
   /** Lines are known before they are drawn, so that a row can be measured and split over pages. */
   wrap(text: string, width: number, style: Style): string[] {
+    const whole = printable(text).trim();
+    if (!whole.includes('\n') && this.measure(whole, style) <= width) return [whole];
     const lines: string[] = [];
-    for (const paragraph of printable(text).trim().split('\n')) {
+    for (const paragraph of whole.split('\n')) {
       let [line, used] = ['', 0];
       for (const word of paragraph.match(/\S+\s*/g) ?? []) {
         for (const piece of this.measure(word, style) > width ? [...word] : [word]) {

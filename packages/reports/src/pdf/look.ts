@@ -28,8 +28,6 @@ export interface Style {
   size: number;
   leading: number;
   ink: Ink;
-  /** For numbers and hashes, which seldom repeat and need no typesetting. */
-  code?: boolean;
 }
 
 export const TYPE = {

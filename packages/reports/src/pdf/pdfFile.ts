@@ -10,6 +10,7 @@ import { dotted, fileName } from '../wording';
 import { notice } from './blocks';
 import { GAP } from './look';
 import { Pages, type Stationery } from './Pages';
+import { plainFont } from './plainFont';
 
 /** Draws a document, and yields wherever what has been drawn so far may be sent on. */
 export type Drawing = AsyncGenerator<void>;
@@ -24,7 +25,9 @@ async function openPages(source: Source, stationery: Stationery): Promise<Pages>
     CreationDate: new Date(source.now),
   };
   const doc = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-GB', info });
-  for (const [name, bytes] of Object.entries(await source.fonts())) doc.registerFont(name, bytes);
+  for (const [name, bytes] of Object.entries(await source.fonts())) {
+    doc.registerFont(name, plainFont(bytes));
+  }
   const pages = new Pages(doc, source, stationery);
   const { logo } = source.organisation;
   pages.logo = logo && (await pages.pictures.photo(logo, SHARED)).picture;

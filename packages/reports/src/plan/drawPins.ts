@@ -9,7 +9,7 @@ import { onPage } from './drawTiles';
 import { MARK_RADIUS, nearestOn } from './placeTags';
 import { frameOf, type Part, type PlanSheet } from './planSheets';
 
-const TAG: Style = { font: 'bold', size: 6.5, leading: 9, ink: 'text', code: true };
+const TAG: Style = { font: 'bold', size: 6.5, leading: 9, ink: 'text' };
 const TAG_PADDING = 2;
 const LONGEST_TAG = 110;
 

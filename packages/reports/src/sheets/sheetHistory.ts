@@ -21,7 +21,7 @@ export function drawHistory(pages: Pages, dossier: Dossier): void {
   const fingerprint = last ? fingerprintText(last.hash) : 'None until its history has synced';
   table.row(strong('History fingerprint'), {
     height: TYPE.body.leading,
-    draw: (left, top) => pages.write(fingerprint, left, top, { ...TYPE.body, code: true }),
+    draw: (left, top) => pages.write(fingerprint, left, top, TYPE.body),
   });
 
   const broken = historyBreak(dossier);

@@ -4,7 +4,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 import { isCurrent } from '@emberseal/domain/records/rules';
 
-import { useCan } from '../../application/commands';
+import { useCan, useCommands } from '../../application/commands';
 import { usePlanToPinOn } from '../../application/items/places';
 import { useTransitions } from '../../application/items/stages';
 import { useGo } from '../../navigation/useGo';
@@ -14,6 +14,7 @@ import { LabelSheet } from './LabelSheet';
 import { useFollowUps } from './useFollowUps';
 import { useItemDeeds } from './useItemDeeds';
 import { useTakeStep } from './useTakeStep';
+import { WhereaboutsSheet } from './WhereaboutsSheet';
 
 type Offers = readonly (MenuAction | false | undefined)[];
 
@@ -24,14 +25,27 @@ export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more
   const { siteId, item, record } = subject;
   const go = useGo();
   const [showingLabel, setShowingLabel] = useState(false);
+  const [locating, setLocating] = useState(false);
+  const { run } = useCommands();
+  const mayLocate = useCan('item.locate', siteId) && !item.pin && !item.deleted;
   const actions: Offers = [
     ...more,
     ...useFollowUps(siteId, item, record),
     ...usePinActions(subject),
+    mayLocate && {
+      label: 'Set building and level',
+      icon: 'stairs',
+      onPress: () => setLocating(true),
+    },
     !item.deleted && {
       label: 'Label and QR code',
       icon: 'qrcode',
       onPress: () => setShowingLabel(true),
+    },
+    {
+      label: 'Share record sheet',
+      icon: 'export-variant',
+      onPress: () => go.to('Reports', { siteId, itemId: item.id, kind: 'sheets' }),
     },
     ...useEndings(subject),
   ];
@@ -43,6 +57,14 @@ export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more
         onPress={() => go.to('History', { siteId, itemId: item.id })}
       />
       <Menu title={item.number} actions={actions} />
+      {locating && (
+        <WhereaboutsSheet
+          siteId={siteId}
+          start={item}
+          onSave={(whereabouts) => run('item.locate', siteId, { itemId: item.id, ...whereabouts })}
+          onClose={() => setLocating(false)}
+        />
+      )}
       {showingLabel && (
         <LabelSheet siteId={siteId} item={item} onClose={() => setShowingLabel(false)} />
       )}

@@ -25,6 +25,11 @@ export function LabelSheet({ siteId, item: { id: itemId, number, labelCode }, on
     go.to('Scan', { siteId, bindItemId: itemId });
   }
 
+  function print() {
+    onClose();
+    go.to('Reports', { siteId, itemId, kind: 'labels' });
+  }
+
   async function unbind() {
     await run('item.label', siteId, { itemId, labelCode: null });
     notify('Sticker unbound', { undo: () => run('item.label', siteId, { itemId, labelCode }) });
@@ -51,6 +56,7 @@ export function LabelSheet({ siteId, item: { id: itemId, number, labelCode }, on
       <Text variant="small" tone="muted" align="center">
         Opens the item for anyone who may see this site.
       </Text>
+      <Button variant="text" icon="printer-outline" label="Print label" onPress={print} />
       {labelCode !== null && (
         <Card>
           <KeyValue label="Sticker" value={labelCode} />

@@ -23,6 +23,7 @@ import { useGutter, useIsWide } from '../../theme/useIsWide';
 import { RecordPane } from '../record/RecordPane';
 import { DeletedRow } from './records/DeletedRow';
 import { RecordFilters } from './records/RecordFilters';
+import { ShareButton } from './records/ShareButton';
 import { SortButton } from './records/SortButton';
 import { useRecordsTab } from './records/useRecordsTab';
 
@@ -55,6 +56,7 @@ export function RecordsTab({ siteId }: Props) {
             <SearchBox label="Search records" {...search} />
           </View>
           <SortButton {...sorting} />
+          <ShareButton siteId={siteId} filters={filtering.filters} />
           {wide && newRecord && <Button {...newRecord} />}
         </Row>
         <RecordFilters {...filtering} />

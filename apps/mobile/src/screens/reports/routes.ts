@@ -1,11 +1,32 @@
-import type { Routes } from '../../navigation/routeTypes';
+import type { Filters } from '@emberseal/reports/request';
 
-export type ReportsParams = {
-  Reports:
-    | { siteId?: string; kind?: string; itemId?: string; planId?: string; inspectionId?: string }
-    | undefined;
+import { flag, type Routes } from '../../navigation/routeTypes';
+
+/** Every choice is in the URL, so that a report can be linked to and made again. */
+export type ReportChoices = Filters & {
+  siteId?: string;
+  kind?: string;
+  format?: string;
+  inspectionId?: string;
+  severity?: string;
+  issueStatus?: string;
+  assigneeId?: string;
+  overdue?: boolean;
+  everySite?: boolean;
 };
 
+export type ReportsParams = { Reports: ReportChoices | undefined };
+
 export const reportsRoutes: Routes<ReportsParams> = {
-  Reports: { path: 'reports', screen: () => require('./ReportsScreen').ReportsScreen },
+  Reports: {
+    path: 'reports',
+    parse: {
+      byApproval: flag,
+      earlierWork: flag,
+      everything: flag,
+      overdue: flag,
+      everySite: flag,
+    },
+    screen: () => require('./ReportsScreen').ReportsScreen,
+  },
 };

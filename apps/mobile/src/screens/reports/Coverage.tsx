@@ -1,0 +1,45 @@
+import { counted } from '@emberseal/domain/text/counting';
+import { leftOutText } from '@emberseal/reports/selection/describe';
+import type { Selection } from '@emberseal/reports/selection/select';
+
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { KINDS, type KindName } from './kinds';
+
+type Props = Readonly<{ kind: KindName; title: string; detail: string }>;
+
+/** What the report will hold, before it is made. */
+export function Coverage({ kind, title, detail }: Props) {
+  return (
+    <Card>
+      <Row gap="medium">
+        <IconDisc icon={KINDS[kind].icon} />
+        <Stack grow gap="none" aria-live="polite">
+          <Text variant="title">{title}</Text>
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function coverageOf(selection: Selection | undefined) {
+  if (!selection) return { title: 'Counting items', detail: 'This needs no signal.' };
+  const { items, filters, defectsElsewhere } = selection;
+  const leftOut = leftOutText(selection);
+  const count = items.length ? counted(items.length, 'item') : 'No items to report';
+  const defects = counted(defectsElsewhere.length, 'item');
+  const sentences = [
+    leftOut ? `Left out: ${leftOut}.` : 'No drafts, void or deleted records are left out.',
+    defectsElsewhere.length > 0 && `Open defects outside these filters: ${defects}.`,
+  ];
+  return {
+    title: (filters.itemId && items[0]?.number) || count,
+    detail: sentences.filter(Boolean).join(' '),
+  };
+}
