@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tiny,
     borderRadius: radius.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

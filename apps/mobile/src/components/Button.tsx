@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   tight: { paddingHorizontal: space.medium },
-  shared: { flexGrow: 1, minWidth: 132, paddingHorizontal: space.large },
+  shared: { flexGrow: 1, minWidth: 124, paddingHorizontal: space.medium },
   content: { maxWidth: '100%' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   unseen: { opacity: 0 },
 });

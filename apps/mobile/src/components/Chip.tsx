@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   answer: { minHeight: touchTarget, minWidth: 72, paddingHorizontal: space.large },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -10,10 +10,10 @@ export function Figure({ value, label, tone }: Props) {
   const count = figure(value);
   return (
     <Stack grow gap="none" accessible role="group" aria-label={`${count} ${label}`}>
-      <Text variant="display" tone={tone} tabular>
+      <Text variant="display" tone={tone} tabular maxFontSizeMultiplier={1.3}>
         {count}
       </Text>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Stack>

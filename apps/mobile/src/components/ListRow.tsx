@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text, type TextTone } from './Text';
+import { Trailed } from './Trailed';
 
 type Props = Readonly<{
   title: string;
@@ -35,7 +36,7 @@ export function ListRow(props: Props) {
     <>
       {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
       {props.leading}
-      <Stack grow gap="none">
+      <Trailed by={trailing}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
@@ -49,8 +50,7 @@ export function ListRow(props: Props) {
             {props.children}
           </Stack>
         ) : null}
-      </Stack>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Trailed>
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </>
   );
@@ -92,12 +92,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   more: { paddingTop: space.tiny },
-  trailing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.small,
-    maxWidth: '50%',
-  },
 });

@@ -65,7 +65,7 @@ export function ScreenHeader({ title, subtitle, large, trailing, actions, onBack
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" tone="muted" numberOfLines={2}>
+            <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : null}

@@ -48,6 +48,11 @@ export function useListLayout<Item>({ separator, ...props }: ListProps<Item>) {
     ListEmptyComponent: props.empty,
     ItemSeparatorComponent: Separator,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { paddingHorizontal: gutter, paddingBottom: gutter + clearance },
+    contentContainerStyle: {
+      // An empty state sits in the middle, as it does outside a list.
+      flexGrow: props.data.length === 0 ? 1 : 0,
+      paddingHorizontal: gutter,
+      paddingBottom: gutter + clearance,
+    },
   } as const;
 }

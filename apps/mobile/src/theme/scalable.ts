@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-const USUAL_REM = 16;
+export const USUAL_REM = 16;
 
 /**
  * Makes text sizes follow the reader's setting, up to `mostTimes` larger. A phone does that by

@@ -11,6 +11,7 @@ import { radius } from '../../theme/scale';
 import { useTheme } from '../../theme/useTheme';
 import { STATUS_LOOKS, type StatusLook } from '../items/statusLook';
 import { Tappable } from '../Tappable';
+import { Neighbours } from './Neighbours';
 import { paper } from './paper';
 import { Halo, PinMark } from './PinMark';
 import { sharpPixels, Tiles } from './Tiles';
@@ -22,13 +23,14 @@ type Props = Readonly<{
   /** Gives the pin that item's status. */
   itemId?: string;
   height: number;
+  withNeighbours?: boolean;
   onPress?: () => unknown;
 }>;
 
 const NEW_PIN: StatusLook = { tone: 'accent', glyph: 'plus', hollow: false };
 
 /** The part of a plan around one pin. */
-export function PlanExtract({ siteId, pin, itemId, height, onPress }: Props) {
+export function PlanExtract({ siteId, pin, itemId, height, withNeighbours, onPress }: Props) {
   const { colours } = useTheme();
   const { plan, drawing } = usePlanDrawing(siteId, pin.planId);
   const item = useRow(siteId, 'items', itemId);
@@ -37,7 +39,9 @@ export function PlanExtract({ siteId, pin, itemId, height, onPress }: Props) {
   const style = [styles.extract, { height, borderColor: colours.divider }];
   const content = (
     <View aria-hidden onLayout={onLayout} style={styles.inside}>
-      {drawing && frame && <Surroundings {...{ siteId, drawing, frame, pin, look }} />}
+      {drawing && frame && (
+        <Surroundings {...{ siteId, drawing, frame, pin, look, withNeighbours }} />
+      )}
     </View>
   );
   return onPress ? (
@@ -51,16 +55,17 @@ export function PlanExtract({ siteId, pin, itemId, height, onPress }: Props) {
   );
 }
 
-type SurroundingsProps = Pick<Props, 'siteId' | 'pin'> &
+type SurroundingsProps = Pick<Props, 'siteId' | 'pin' | 'withNeighbours'> &
   Readonly<{ drawing: Drawing; frame: Size; look: StatusLook }>;
 
-function Surroundings({ siteId, drawing, frame, pin, look }: SurroundingsProps) {
+function Surroundings({ siteId, drawing, frame, pin, look, withNeighbours }: SurroundingsProps) {
   const { shown, area } = extractAround({ picture: sizeOf(drawing), frame }, pin);
   const layer = layersUpTo(drawing.layers, sharpPixels(shown.width)).at(-1);
   const sheet = { ...shown, left: -area.left * shown.width, top: -area.top * shown.height };
   return (
     <View style={[styles.sheet, sheet]}>
       {layer && <Tiles {...{ siteId, layer, area }} tileSize={drawing.tileSize} />}
+      {withNeighbours && <Neighbours {...{ siteId, pin, shown, area }} />}
       <View style={[styles.pin, { left: pin.x * shown.width, top: pin.y * shown.height }]}>
         <Halo />
         <PinMark look={look} />

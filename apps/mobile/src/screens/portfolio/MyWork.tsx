@@ -16,7 +16,7 @@ import { Text } from '../../components/Text';
 import { useGo, type Place } from '../../navigation/useGo';
 import type { Tone } from '../../theme/palette';
 import { radius, space, touchTarget } from '../../theme/scale';
-import { useIsWide } from '../../theme/useIsWide';
+import { useIsCramped, useIsWide } from '../../theme/useIsWide';
 import { useTheme } from '../../theme/useTheme';
 
 type Job = Readonly<{ label: string; count: number; tone?: Tone; place: Place }>;
@@ -57,6 +57,7 @@ export function MyWork() {
   const go = useGo();
   const { tints } = useTheme();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const jobs = useJobs();
   if (jobs.length === 0) return null;
   return (
@@ -67,7 +68,12 @@ export function MyWork() {
           <Tappable
             key={label}
             onPress={() => go.to(...place)}
-            style={[styles.job, wide && styles.atDesk, { backgroundColor: tints[tone] }]}
+            style={[
+              styles.job,
+              wide && styles.atDesk,
+              cramped && styles.alone,
+              { backgroundColor: tints[tone] },
+            ]}
           >
             <Text grow variant="label" tone={tone}>
               {label}
@@ -84,6 +90,7 @@ export function MyWork() {
 
 const styles = StyleSheet.create({
   section: { paddingBottom: space.small },
+  alone: { flexBasis: '100%' },
   atDesk: { flexGrow: 0, flexBasis: 'auto', minWidth: 176, gap: space.large },
   job: {
     flexGrow: 1,

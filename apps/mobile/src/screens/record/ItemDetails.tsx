@@ -52,7 +52,7 @@ function OtherRecord({ siteId, item, recordId }: Props) {
   return (
     <ListRow
       title={record.follows?.kind === 'correction' ? `${template.name}, corrected` : template.name}
-      subtitle={`${record.createdBy.name}, ${dateText(record.createdAt)}`}
+      subtitle={`${record.createdBy.name} · ${dateText(record.createdAt)}`}
       trailing={<StageBadge record={record} />}
       onPress={() => go.push('Record', { siteId, itemId: item.id, recordId })}
     />

@@ -24,6 +24,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { UnsentBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
+import { Trailed } from '../../components/Trailed';
 import { useGo } from '../../navigation/useGo';
 import { ItemDetails } from './ItemDetails';
 
@@ -100,12 +101,13 @@ function Chapter({ siteId, item, record, template }: ChapterProps) {
   return (
     <>
       <StageHeader {...{ siteId, item, record }} />
-      <Row wrap>
-        {current && <StatusBadge status={statusOf(item)} deleted={item.deleted} />}
-        <Text grow variant="small" tone="muted">
-          {place ? `${place}\n` : null}
-          {record.createdBy.name}, {dateTimeText(record.createdAt)}
-        </Text>
+      <Row>
+        <Trailed by={current && <StatusBadge status={statusOf(item)} deleted={item.deleted} />}>
+          <Text variant="small" tone="muted">
+            {place ? `${place}\n` : null}
+            {record.createdBy.name} · {dateTimeText(record.createdAt)}
+          </Text>
+        </Trailed>
       </Row>
       {failing && (
         <Banner

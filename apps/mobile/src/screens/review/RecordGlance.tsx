@@ -85,6 +85,7 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
       )}
       {pin && (
         <PlanExtract
+          withNeighbours
           {...{ siteId, pin, itemId }}
           height={EXTRACT_HEIGHT}
           onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}

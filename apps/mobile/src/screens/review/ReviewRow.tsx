@@ -1,10 +1,13 @@
+import { warningName } from '@emberseal/domain/systems/warningName';
 import { dequal } from 'dequal';
 import { memo } from 'react';
 
 import { shortDateText } from '@emberseal/domain/calendar/dates';
 import { counted } from '@emberseal/domain/text/counting';
 
+import { useConcerns } from '../../application/items/concerns';
 import type { Waiting } from '../../application/review/queue';
+import { useRow } from '../../application/rows';
 import { Badge } from '../../components/Badge';
 import { Checkbox } from '../../components/Checkbox';
 import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
@@ -57,12 +60,19 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
   );
 }, dequal);
 
-function Standing({ entry: { warnings, filesToCome, failing, at } }: Pick<Props, 'entry'>) {
+/** The queue knows only how many there are, so a row with warnings reads its record to name them. */
+function Warnings({ entry: { siteId, recordId, warnings: count } }: Pick<Props, 'entry'>) {
+  const { warnings } = useConcerns(siteId, useRow(siteId, 'records', recordId) ?? null);
+  const [name, another] = new Set(warnings.map(warningName));
+  const label = name && !another ? name : counted(count, 'warning');
+  return <Badge tone="waiting" icon="alert-outline" label={label} />;
+}
+
+function Standing({ entry }: Pick<Props, 'entry'>) {
+  const { warnings, filesToCome, failing, at } = entry;
   return (
     <>
-      {warnings > 0 && (
-        <Badge tone="waiting" icon="alert-outline" label={counted(warnings, 'warning')} />
-      )}
+      {warnings > 0 && <Warnings entry={entry} />}
       {filesToCome > 0 && (
         <Badge icon="cloud-upload-outline" label={`${counted(filesToCome, 'file')} to come`} />
       )}

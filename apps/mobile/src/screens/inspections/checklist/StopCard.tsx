@@ -9,8 +9,8 @@ import { Card } from '../../../components/Card';
 import { StatusBadge } from '../../../components/items/StatusBadge';
 import { digestLine, dotted } from '../../../components/items/wording';
 import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { Trailed } from '../../../components/Trailed';
 import { NoteButton } from './NoteButton';
 import { OpenIssue } from './OpenIssue';
 import { ResultSoFar } from './ResultSoFar';
@@ -35,15 +35,14 @@ export function StopCard({
   return (
     <Card gap="small">
       <Row>
-        <Stack grow gap="none">
+        <Trailed by={<StatusBadge status={statusOf(item)} deleted={item.deleted} />}>
           <Text variant="title" heading={2}>
             {item.number}
           </Text>
           <Text variant="small" tone="muted">
             {item.current ? digestLine(item.current) : 'Pinned defect'}
           </Text>
-        </Stack>
-        <StatusBadge status={statusOf(item)} deleted={item.deleted} />
+        </Trailed>
       </Row>
       <StopPictures siteId={siteId} item={item} lastResult={lastResult} onShowPlan={onShowPlan} />
       <Row>
@@ -55,7 +54,9 @@ export function StopCard({
               : 'First inspection',
           )}
         </Text>
-        {working && <NoteButton checklist={checklist} stop={stop} result={result} />}
+        {working && (
+          <NoteButton key={stop.itemId} checklist={checklist} stop={stop} result={result} />
+        )}
       </Row>
       {openFail && (
         <Banner tone="bad" message={`Failed ${dateText(openFail.at)}, and not put right yet`} />

@@ -70,5 +70,5 @@ export function SummaryEntry({ siteId, inspectionId, row }: Props) {
 
 const styles = StyleSheet.create({
   floor: { paddingVertical: space.small },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

@@ -24,10 +24,10 @@ export function Bar({ title, message, leading, trailing, children }: Props) {
       <Row gap="medium" style={styles.line}>
         {leading}
         <Stack grow gap="none" aria-live="polite">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {message}
           </Text>
         </Stack>
