@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileRef } from '@emberseal/domain/media/model';
 
+import { clearCaches } from './caches';
 import { filesNamed, storedName, type OpenFiles } from './DeviceFiles';
 import { diskFile, erase, writeWhole } from './diskFile';
 import { pause } from './pause';
@@ -41,7 +42,10 @@ export const openFiles: OpenFiles = (userId) => {
         if ((index + 1) % ERASED_AT_A_TIME === 0) await pause();
       }
     },
-    clear: async (scope) => erase(folder(scope)),
+    async clear(scope) {
+      erase(folder(scope));
+      await clearCaches();
+    },
     freeBytes: async () => Paths.availableDiskSpace,
   };
 };

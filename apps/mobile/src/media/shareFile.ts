@@ -1,8 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { safeFileName } from '@emberseal/domain/media/fileTypes';
 
+import { sharedCopies } from './caches';
 import { erase } from './diskFile';
 
 export interface SharedFile {
@@ -16,7 +17,7 @@ export interface SharedFile {
 const KEPT_MS = 60 * 60_000;
 
 function sharingFolder(): Directory {
-  const folder = new Directory(Paths.cache, 'shared');
+  const folder = sharedCopies();
   folder.create({ idempotent: true });
   for (const old of folder.list()) {
     if (old instanceof File && (old.lastModified ?? 0) < Date.now() - KEPT_MS) old.delete();

@@ -47,6 +47,7 @@ test.each([
   ['../../register.csv', 'register.csv'],
   ['Łódź – сграда.xlsx', 'Łódź – сграда.xlsx'],
   ['CON.zip', 'CON file.zip'],
+  ['Plan [rev B].pdf', 'Plan rev B.pdf'],
   ['???.pdf', 'File.pdf'],
   [`${'a'.repeat(300)}.pdf`, `${'a'.repeat(100)}.pdf`],
 ])('%j is shared as %j', (name, safe) => {
