@@ -14,6 +14,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useFieldInView } from './useFieldInView';
 import { FootClearance } from './useListLayout';
 
 export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'> &
@@ -79,6 +80,7 @@ function Panel(props: SheetFrameProps) {
   const wide = useIsWide();
   const gutter = useGutter();
   const { bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   const sides = { paddingHorizontal: gutter };
   return (
     <Animated.View
@@ -110,7 +112,7 @@ function Panel(props: SheetFrameProps) {
         </Stack>
       ) : null}
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+        <ScrollView {...fieldInView} keyboardShouldPersistTaps="handled" style={styles.body}>
           <Stack gap={gap} style={[sides, { paddingBottom: footer ? space.small : gutter }]}>
             {children}
           </Stack>

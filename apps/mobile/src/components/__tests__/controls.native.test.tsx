@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, TextInput } from 'react-native';
 
 import { Button } from '../Button';
 import { Choice } from '../Choice';
@@ -96,6 +96,27 @@ it('shows a sheet that replaces another, on iOS only once the first has gone', a
   expect(modals()).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   await act(() => jest.runOnlyPendingTimers());
   expect(screen.getByText('Making the report')).toBeOnTheScreen();
+});
+
+it('scrolls a sheet to the field in use on iOS, as Android does by itself', async () => {
+  const field = {
+    measureLayout: (_: unknown, give: (...box: number[]) => void) => give(0, 500, 300, 48),
+  };
+  const focus = jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue(field as never);
+  jest.spyOn(ScrollView.prototype, 'getInnerViewRef').mockReturnValue({} as never);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  await render(
+    <Sheet title="Edit issue" onClose={jest.fn()}>
+      <Text>Remedy</Text>
+    </Sheet>,
+  );
+  await fireEvent(screen.getByText('Remedy'), 'layout', {
+    nativeEvent: { layout: { height: 264 } },
+  });
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 300, animated: false }]] : []);
+  focus.mockRestore();
 });
 
 it('runs a menu’s action once another sheet can be presented', async () => {
