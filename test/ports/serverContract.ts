@@ -91,7 +91,11 @@ export function serverContract(backend: Backend, newDevice: () => Server): void 
     const { server, access } = await signedInAs(person);
     const heard: Head[] = [];
     const onDoubt = jest.fn();
-    const stop = server.watch(access, { onHeads: (heads) => heard.push(...heads), onDoubt });
+    const stop = server.watch(access, {
+      scopes: [SHARED],
+      onHeads: (heads) => heard.push(...heads),
+      onDoubt,
+    });
     const hearing = (scope: string, seq = 1) =>
       until(() => heard.some((head) => head.scope === scope && head.seq >= seq));
 

@@ -10,6 +10,7 @@ import { BadCall } from '@emberseal/functions/calls';
 import { accessPath, headPath, headsPath } from '@emberseal/functions/database/paths';
 import { HANDLERS } from '@emberseal/functions/handlers';
 
+import { headTracker } from '@emberseal/mobile/src/sync/headTracker';
 import {
   SignInRefused,
   TokenLost,
@@ -96,18 +97,14 @@ export class MemoryServer implements Server {
 
   watch(access: Access, watcher: Watcher) {
     const { database } = this.backend;
-    let known = new Map<string, number>();
+    const track = headTracker(watcher, 1);
     const report = async () => {
       if (!database.listeners.has(look)) return;
       if (!dequal(database.peek(accessPath(access.id))?.data, access)) return watcher.onDoubt();
       const heads = database
         .peekAll(headsPath(access.orgId))
         .flatMap(([, head]) => (reaches(access, head) ? headOf(head) : []));
-      const before = known;
-      known = new Map(heads.map(({ scope, seq }) => [scope, seq]));
-      const moved = heads.filter(({ scope, seq }) => before.get(scope) !== seq);
-      if (moved.length) watcher.onHeads(moved);
-      if ([...before.keys()].some((scope) => !known.has(scope))) watcher.onDoubt();
+      track(0, heads);
     };
     const look = () => {
       Promise.resolve()

@@ -19,6 +19,8 @@ export interface Queued {
   behind?: string;
 }
 
+export type Remedy = 'retry' | 'skip' | 'discard';
+
 export const isDue = (queued: Queued) => !queued.refusal && !queued.behind;
 
 const released = ({ refusal: _refusal, behind: _behind, ...queued }: Queued): Queued => queued;
@@ -58,10 +60,20 @@ export class Outbox {
     return this.shelf.put(...stopped.map(released));
   }
 
+  retryAll(): Promise<void> {
+    return this.shelf.put(
+      ...this.shelf.get().flatMap((queued) => (isDue(queued) ? [] : released(queued))),
+    );
+  }
+
   /** Those that waited with it go on, to be judged by themselves. */
-  async discard(id: string): Promise<void> {
+  skip(id: string): Promise<void> {
     const waiting = this.shelf.get().filter((queued) => queued.behind === id);
-    await this.shelf.put(...waiting.map(released));
+    return this.shelf.put(...waiting.map(released));
+  }
+
+  async discard(id: string): Promise<void> {
+    await this.skip(id);
     await this.shelf.remove(id);
   }
 

@@ -35,6 +35,8 @@ export interface Arrival {
   collection: Collection;
   rows: readonly StoredRow[];
   cursor: Cursor;
+  /** Set where the server's rows end before its head says that they do. */
+  latest?: number;
 }
 
 /** The server's rows for one site, or for the organisation. */
@@ -64,9 +66,10 @@ export class ScopeCopy {
   async receive(arrivals: readonly Arrival[], settled = this.cover.settled): Promise<Address[]> {
     const cover = { ...this.cover, tables: { ...this.cover.tables }, settled };
     const steps = await Promise.all(
-      arrivals.map(async ({ collection, rows, cursor }) => {
+      arrivals.map(async ({ collection, rows, cursor, latest }) => {
         const staged = await this.table(collection).stage(rows);
         cover.tables[collection] = { ...staged.contents, cursor };
+        if (latest !== undefined) cover.latest = { ...cover.latest, [collection]: latest };
         for (const { seq } of rows) cover.glimpsed = Math.max(cover.glimpsed ?? 0, seq);
         const site = collection === 'sites' ? staged.changed.at(-1) : undefined;
         if (site) cover.site = site[2] as Site | null;

@@ -14,7 +14,7 @@ import { Copy } from './Copy';
 import { Disk } from './Disk';
 import type { OpenStorage } from './KeyValues';
 import { Observable, type Watchable } from './Observable';
-import { isDue, Outbox, type Queued } from './Outbox';
+import { isDue, Outbox, type Queued, type Remedy } from './Outbox';
 import { Overlay } from './Overlay';
 import { pageKey, readParts, type Slot } from './pages';
 import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
@@ -75,9 +75,7 @@ export class Store {
     const copyDisk = disk('copy');
     const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(copyDisk)]);
     const store = new Store(work, copy, copyDisk, sender);
-    for (const scope of new Set(store.outbox.get().map(({ command }) => command.scope))) {
-      await store.inTurn(URGENT, () => store.replay(scope));
-    }
+    await store.inTurn(URGENT, () => store.replayAll());
     return store;
   }
 
@@ -198,8 +196,8 @@ export class Store {
     });
   }
 
-  /** Puts a refused command back in the queue, or throws it away on purpose. */
-  reconsider(id: string, choice: 'retry' | 'discard'): Promise<void> {
+  /** Puts a refused command back in the queue, lets others pass it, or throws it away on purpose. */
+  reconsider(id: string, choice: Remedy): Promise<void> {
     return this.inTurn(URGENT, async () => {
       const queued = this.queue.shelf.find(id);
       if (!queued || isDue(queued)) return;
@@ -209,6 +207,11 @@ export class Store {
         await this.replay(queued.command.scope);
       }
     });
+  }
+
+  /** In one step, so that a finish is never sent ahead of the results that it needs. */
+  retryAll(): Promise<void> {
+    return this.inTurn(URGENT, () => this.queue.retryAll().finally(() => this.replayAll()));
   }
 
   /** Lets work that has begun finish, and then refuses every write. */
@@ -227,6 +230,11 @@ export class Store {
 
   private blankOverlay(scope: string): Overlay {
     return new Overlay(scope, (address) => this.copy.peek(address));
+  }
+
+  private async replayAll(): Promise<void> {
+    const scopes = new Set(this.outbox.get().map(({ command }) => command.scope));
+    for (const scope of scopes) await this.replay(scope);
   }
 
   private async replay(scope: string, changed: readonly Address[] = []): Promise<void> {

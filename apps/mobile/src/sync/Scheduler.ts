@@ -84,6 +84,7 @@ export class Scheduler {
     this.activity.set('syncing');
     if (this.stops.length === 0) return;
     this.stopWatching ??= this.services.server.watch(this.account.access.get(), {
+      scopes: this.syncer.scopes(),
       onHeads: (heads) => {
         this.listenerFailures = 0;
         this.syncer.hear(heads);

@@ -17,6 +17,8 @@ export interface RowQuery {
 }
 
 export interface Watcher {
+  /** Those that the last check-in gave. One may have gone before the first snapshot. */
+  scopes: readonly string[];
   /** Heads that the server has just confirmed as new or moved. Never from a cache. */
   onHeads(heads: Head[]): void;
   /** The user's access differs from the one given, a head has gone, or a listener has failed. */

@@ -15,6 +15,7 @@ export class Syncer {
   inDoubt = true;
   private readonly heard = new Map<string, Head>();
   private readonly pageSizes = new PageSizes();
+  private readonly shortfalls = new Map<string, number>();
 
   constructor(
     private readonly server: Server,
@@ -22,6 +23,10 @@ export class Syncer {
     private readonly account: Account,
     private readonly wipeFilesOf: (scope: string) => Promise<void>,
   ) {}
+
+  scopes(): string[] {
+    return this.store.scopes();
+  }
 
   hear(heads: readonly Head[]): void {
     const held = new Set(this.store.scopes());
@@ -49,7 +54,8 @@ export class Syncer {
         if (this.inDoubt) await this.checkIn().then(onCheckedIn);
         await push(this.server, this.store, this.account);
         const { orgId } = this.account.access.get();
-        await pullSome({ server: this.server, orgId, pageSizes: this.pageSizes }, this.store);
+        const { server, pageSizes, shortfalls } = this;
+        await pullSome({ server, orgId, pageSizes, shortfalls }, this.store);
       }
     } catch (error) {
       this.inDoubt = true;

@@ -6,11 +6,14 @@ import type { PageSizes } from './PageSizes';
 import { Unreachable, type Server } from './Server';
 
 const REQUESTS_AT_ONCE = 6;
+const SHORTFALLS_BELIEVED = 3;
 
 interface Source {
   server: Server;
   orgId: string;
   pageSizes: PageSizes;
+  /** How often a download has ended at each place that is short of its head. */
+  shortfalls: Map<string, number>;
 }
 
 interface Need {
@@ -29,7 +32,8 @@ export function needsOf(store: Store): Need[] {
   return store.scopes().flatMap((scope) => store.gaps(scope).map((gap) => ({ scope, gap })));
 }
 
-async function pullPage({ server, orgId, pageSizes }: Source, store: Store, { scope, gap }: Need) {
+async function pullPage(source: Source, store: Store, { scope, gap }: Need) {
+  const { server, orgId, pageSizes, shortfalls } = source;
   const { collection, cursor: after, latest } = gap;
   const limit = pageSizes.of(collection);
   const rows = await server.readRows({ orgId, scope, collection, after, limit }).catch((error) => {
@@ -39,10 +43,19 @@ async function pullPage({ server, orgId, pageSizes }: Source, store: Store, { sc
   const last = rows.at(-1) ?? after;
   const isFull = rows.length === limit;
   if (isFull) pageSizes.filled(collection, rows);
+  if (isFull || last.seq >= latest) {
+    const cursor = { seq: last.seq, id: isFull ? last.id : null };
+    return store.receive(scope, gap, { collection, rows, cursor });
+  }
+
   // The SDK passes over an error part-way through a reply, so the last page must reach the head.
-  if (!isFull && last.seq < latest) throw new Unreachable();
-  const cursor = { seq: last.seq, id: isFull ? last.id : null };
-  await store.receive(scope, gap, { collection, rows, cursor });
+  const place = [scope, collection, latest, last.seq, last.id].join();
+  const times = (shortfalls.get(place) ?? 0) + 1;
+  shortfalls.set(place, times);
+  if (times < SHORTFALLS_BELIEVED) throw new Unreachable();
+  // Unless its newest rows were taken out of the database. Each check-in asks for them again.
+  const seq = last.id === null ? last.seq : last.seq - 1;
+  await store.receive(scope, gap, { collection, rows, cursor: { seq, id: null }, latest: seq });
 }
 
 /** Downloads the next few pages that the device lacks. False when there were none. */

@@ -46,6 +46,12 @@ function footprint(command: Command): Footprint {
 /** The address key of the thing that a command changes. */
 export const subjectKey = (command: Command) => footprint(command).subject;
 
+/** Whether a command names something that an earlier one brings into being. */
+export function buildsOn(command: Command, earlier: Command): boolean {
+  const { creates } = footprint(earlier);
+  return footprint(command).names.some((address) => creates.includes(addressKey(address)));
+}
+
 /** What to fetch before running a batch of commands, so that they share one round trip. */
 export const addressesIn = (commands: readonly Command[]) =>
   commands.flatMap((command) => footprint(command).names);

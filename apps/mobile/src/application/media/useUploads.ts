@@ -38,12 +38,12 @@ export function useUploads() {
 
   function stateOf(upload: Upload): UploadState {
     if (progress.has(upload.id)) return 'sending';
-    if (!services.mediaStore) return 'noStore';
-    if (waitBefore(upload, upload.failedAt) === Infinity) return 'failed';
     if (upload.files.some((held) => held.commandIds.some((id) => refused.has(id))))
       return 'refused';
+    if (activity === 'idle' && uploader.lacksAccess(upload)) return 'noAccess';
+    if (!services.mediaStore) return 'noStore';
+    if (waitBefore(upload, upload.failedAt) === Infinity) return 'failed';
     if (activity === 'offline') return 'noSignal';
-    if (activity === 'idle' && uploader.lacksSite(upload)) return 'noAccess';
     if (uploader.waitsForWifi(upload)) return 'noWifi';
     return upload.failures ? 'retrying' : 'queued';
   }
@@ -56,6 +56,7 @@ export function useUploads() {
   });
   return {
     uploads: uploads.sort((a, b) => FIRST.indexOf(b.state) - FIRST.indexOf(a.state)),
+    discard: (ids: readonly string[]) => transfers.discardUploads(ids),
     retry: (ids: readonly string[]) => Promise.all(ids.map((id) => transfers.retry(id))),
   };
 }

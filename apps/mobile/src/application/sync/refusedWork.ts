@@ -6,6 +6,7 @@ import { partsOf } from '@emberseal/domain/media/contentHash';
 import { EXTENSIONS, safeFileName } from '@emberseal/domain/media/fileTypes';
 import type { ZipEntry } from '@emberseal/reports/zip/zipStream';
 
+import type { Upload } from '../../sync/files/uploads';
 import type { Workspace } from '../../sync/Workspace';
 import type { QueuedWork } from './queuedWork';
 
@@ -35,9 +36,26 @@ export async function* exportOf(
   yield { path: 'change.json', content: encoder.encode(JSON.stringify(work.commands, null, 2)) };
 
   const hashes = new Set(work.commands.flatMap(({ files }) => files));
-  for (const { scope, label, files } of transfers.queue.shelf.get()) {
+  const uploads = transfers.queue.shelf.get().filter(({ scope }) => scope === work.scope);
+  yield* filesIn(transfers, uploads, (hash) => hashes.delete(hash));
+}
+
+/** The files of uploads whose records reached the server before access was withdrawn. */
+export function exportOfUploads({ transfers }: Workspace, ids: readonly string[]) {
+  const uploads = ids.flatMap((id) => transfers.queue.shelf.find(id) ?? []);
+  const hashes = new Set(uploads.flatMap(({ files }) => files.map(({ file }) => file.hash)));
+  const named = uploads.map((upload) => ({ ...upload, label: `${upload.thing} ${upload.label}` }));
+  return filesIn(transfers, named, (hash) => hashes.delete(hash));
+}
+
+async function* filesIn(
+  transfers: Workspace['transfers'],
+  uploads: readonly Upload[],
+  take: (hash: string) => boolean,
+): AsyncGenerator<ZipEntry> {
+  for (const { scope, label, files } of uploads) {
     for (const { file } of files) {
-      if (scope !== work.scope || !hashes.delete(file.hash)) continue;
+      if (!take(file.hash)) continue;
       const local = await transfers.open(scope, file);
       try {
         const name = `${label} ${file.hash.slice(0, 12)}.${EXTENSIONS[file.type]}`;

@@ -1,10 +1,11 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
+import type { ZipEntry } from '@emberseal/reports/zip/zipStream';
 
 import { useShareFile } from '../media/useShareFile';
 import { useRows } from '../rows';
 import { useWorkspace } from '../session';
 import type { QueuedWork } from './queuedWork';
-import { discard, exportOf, linesOf } from './refusedWork';
+import { discard, exportOf, exportOfUploads, linesOf } from './refusedWork';
 
 export function useContentOf(work: QueuedWork) {
   const templates = useRows(SHARED, 'templates');
@@ -14,15 +15,19 @@ export function useContentOf(work: QueuedWork) {
 export function useRefusedWork() {
   const workspace = useWorkspace();
   const shareFile = useShareFile();
+
+  async function shareZip(name: string, entries: AsyncGenerator<ZipEntry>) {
+    const { zipStream } = await import('@emberseal/reports/zip/zipStream');
+    await shareFile({ name: `${name}.zip`, type: 'application/zip', content: zipStream(entries) });
+  }
+
   return {
-    async retry(works: readonly QueuedWork[]) {
-      for (const { id } of works) await workspace.reconsider(id, 'retry');
-    },
+    retry: ({ id }: QueuedWork) => workspace.reconsider(id, 'retry'),
+    retryAll: () => workspace.retryAll(),
+    skip: ({ id }: QueuedWork) => workspace.reconsider(id, 'skip'),
     discard: (work: QueuedWork) => discard(workspace, work),
-    async share(work: QueuedWork) {
-      const { zipStream } = await import('@emberseal/reports/zip/zipStream');
-      const content = zipStream(exportOf(workspace, work));
-      await shareFile({ name: `${work.title}.zip`, type: 'application/zip', content });
-    },
+    share: (work: QueuedWork) => shareZip(work.title, exportOf(workspace, work)),
+    shareUploads: (ids: readonly string[]) =>
+      shareZip('Files not uploaded', exportOfUploads(workspace, ids)),
   };
 }

@@ -10,6 +10,7 @@ import { ProgressBar } from '../ProgressBar';
 import { SectionHeading } from '../SectionHeading';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { StrandedUploads } from './StrandedUploads';
 import { Thumbnail } from './Thumbnail';
 
 const ROWS_AT_A_TIME = 20;
@@ -34,19 +35,23 @@ const ICONS = {
 
 /** The upload queue under its own heading. With nothing pending it shows nothing. */
 export function UploadList() {
-  const { uploads, retry } = useUploads();
+  const { uploads, retry, discard } = useUploads();
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   if (uploads.length === 0) return null;
   const failed = uploads.flatMap(({ id, state }) => (state === 'failed' ? id : []));
+  const stranded = uploads.flatMap(({ id, state }) => (state === 'noAccess' ? id : []));
   return (
     <Stack gap="tiny">
       <SectionHeading title="Uploads" />
-      {uploads[0]?.state === 'noStore' && (
+      {uploads.some(({ state }) => state === 'noStore') && (
         <Banner
           tone="waiting"
           title="These files are only on this device"
           message="Your provider has not set up file storage. They are safe here, and will upload once there is somewhere to send them."
         />
+      )}
+      {stranded.length > 0 && (
+        <StrandedUploads ids={stranded} onDiscard={() => discard(stranded)} />
       )}
       {failed.length > 1 && (
         <Banner

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { buildsOn } from '@emberseal/domain/commands/ordering';
+
 import type { QueuedWork } from '../../application/sync/queuedWork';
 import { useRefusedWork } from '../../application/sync/useRefusedWork';
 import { Banner } from '../../components/Banner';
@@ -15,16 +17,14 @@ import { space } from '../../theme/scale';
 import { ContentSheet, whereAndWhen } from './ContentSheet';
 
 export function RefusedList({ refused }: Readonly<{ refused: readonly QueuedWork[] }>) {
-  const { retry } = useRefusedWork();
+  const { retryAll } = useRefusedWork();
   if (refused.length === 0) return null;
   return (
     <>
       <SectionHeading
         title="Refused changes"
         trailing={
-          refused.length > 1 && (
-            <Button variant="text" label="Retry all" onPress={() => retry(refused)} />
-          )
+          refused.length > 1 && <Button variant="text" label="Retry all" onPress={retryAll} />
         }
       />
       <SomeOf list={refused}>{(work) => <RefusedCard key={work.id} work={work} />}</SomeOf>
@@ -33,7 +33,8 @@ export function RefusedList({ refused }: Readonly<{ refused: readonly QueuedWork
 }
 
 function RefusedCard({ work }: Readonly<{ work: QueuedWork }>) {
-  const { retry, share, discard } = useRefusedWork();
+  const { retry, skip, share, discard } = useRefusedWork();
+  const [refused, ...waiting] = work.commands;
   const [reading, setReading] = useState(false);
 
   async function discardOnPurpose() {
@@ -51,7 +52,10 @@ function RefusedCard({ work }: Readonly<{ work: QueuedWork }>) {
       <ListRow title={work.title} subtitle={whereAndWhen(work)} onPress={() => setReading(true)} />
       <Banner tone="bad" message={`${work.refusal} Your work is kept on this device.`} />
       <Row wrap>
-        <Button variant="outlined" label="Retry" onPress={() => retry([work])} />
+        <Button variant="outlined" label="Retry" onPress={() => retry(work)} />
+        {waiting.some((command) => !buildsOn(command, refused)) && (
+          <Button variant="outlined" label="Send the later changes" onPress={() => skip(work)} />
+        )}
         <Button variant="outlined" label="Export" onPress={() => share(work)} />
         <Button variant="danger" label="Discard" onPress={discardOnPurpose} />
       </Row>

@@ -106,6 +106,19 @@ export class Transfers {
     await this.dropOrphans(({ hash }) => hashes.includes(hash));
   }
 
+  /** The user gave up on uploads that they may no longer send. What only a draft holds stays. */
+  async discardUploads(ids: readonly string[]): Promise<void> {
+    for (const { id, scope, files } of ids.flatMap((id) => this.queue.shelf.find(id) ?? [])) {
+      await this.queue.change(id, (upload) =>
+        withFiles(upload, (held) => (isClaimed(held) ? null : held)),
+      );
+      await this.evict(
+        scope,
+        files.map(({ file }) => file),
+      );
+    }
+  }
+
   /** Access to a site has gone: remove its downloaded files, never its unsent ones. */
   async wipeScope(scope: string): Promise<void> {
     this.surveys.withdrawn.add(scope);

@@ -1,3 +1,4 @@
+import { levelOn, managers } from '@emberseal/domain/access/permissions';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { bytesIn } from '@emberseal/domain/media/model';
 
@@ -77,7 +78,8 @@ export class Uploader {
 
     let soonest = Infinity;
     for (const upload of this.queue.due().sort((a, b) => TURN[a.kind] - TURN[b.kind])) {
-      if (this.runs.has(upload.id) || this.waitsForWifi(upload) || this.lacksSite(upload)) continue;
+      if (this.runs.has(upload.id) || this.waitsForWifi(upload) || this.lacksAccess(upload))
+        continue;
       const wait = waitBefore(upload, deviceTime());
       // A video starts only on a clear line, and a later photo does not wait for it.
       const room = this.runs.size < (upload.kind === 'video' ? 1 : UPLOADS_AT_ONCE);
@@ -87,9 +89,12 @@ export class Uploader {
     if (soonest < Infinity) this.timer = setTimeout(this.wake, soonest);
   };
 
-  /** Just after a sign-in, or with access withdrawn, there is no site to confirm the files to. */
-  lacksSite({ scope }: Upload): boolean {
-    return scope !== SHARED && !this.workspace.store.view.summary(scope).get();
+  /** Just after a sign-in, or with write access withdrawn, there is nowhere to send the files. */
+  lacksAccess({ scope }: Upload): boolean {
+    const me = this.workspace.account.access.get();
+    if (scope === SHARED) return !managers({ ...me, level: null });
+    const site = this.workspace.store.view.summary(scope).get()?.site;
+    return !site || levelOn(site.teams, me) !== 'write';
   }
 
   private begin(upload: Upload, mediaStore: MediaStore): void {

@@ -7,7 +7,6 @@ import {
   where,
   type DocumentSnapshot,
   type Firestore,
-  type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
 
@@ -16,6 +15,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { headOf, inFilterGroups, LAYOUT, type HeadDocument } from '@emberseal/domain/sync/layout';
 
 import type { Unsubscribe } from '../../db/Observable';
+import { headTracker } from '../headTracker';
 import type { Watcher } from '../Server';
 
 /** Without this, no event says that the server has confirmed what the cache showed. */
@@ -37,35 +37,23 @@ function confirmed<S extends DocumentSnapshot | QuerySnapshot>(
   };
 }
 
-/** Compares each list of heads with the one before it. */
-function headTracker(watcher: Watcher) {
-  let known = new Map<string, unknown>();
-  return (documents: DocumentSnapshot[]) => {
-    const before = known;
-    known = new Map(documents.map((document) => [document.id, document.get('seq')]));
-    const moved = documents.filter(({ id }) => known.get(id) !== before.get(id));
-    if (moved.length) watcher.onHeads(moved.map((head) => headOf(head.data() as HeadDocument)));
-    if ([...before.keys()].some((id) => !known.has(id))) watcher.onDoubt();
-  };
-}
-
-function watchQuery(heads: Query, watcher: Watcher): Unsubscribe {
-  const track = headTracker(watcher);
-  const observer = confirmed(watcher, ({ docs }: QuerySnapshot) => track(docs));
-  return onSnapshot(heads, WITH_METADATA, observer);
-}
-
 function watchReachable(firestore: Firestore, access: Access, watcher: Watcher): Unsubscribe[] {
   const heads = collection(firestore, LAYOUT.heads(access.orgId));
-  if (access.role === 'admin') return [watchQuery(heads, watcher)];
-
-  const track = headTracker(watcher);
-  const observer = confirmed(watcher, (head: DocumentSnapshot) => track([head]));
+  const ofTeams = (ids: string[]) => query(heads, where('teamIds', 'array-contains-any', ids));
+  const queries = access.role === 'admin' ? [heads] : inFilterGroups(access.teamIds).map(ofTeams);
+  const track = headTracker(watcher, queries.length + 1);
+  const headIn = (document: DocumentSnapshot) => headOf(document.data() as HeadDocument);
+  const shared = confirmed(watcher, (head: DocumentSnapshot) =>
+    track(queries.length, [headIn(head)]),
+  );
   return [
-    onSnapshot(doc(heads, SHARED), WITH_METADATA, observer),
-    ...inFilterGroups(access.teamIds).map((teamIds) =>
-      watchQuery(query(heads, where('teamIds', 'array-contains-any', teamIds)), watcher),
-    ),
+    onSnapshot(doc(heads, SHARED), WITH_METADATA, shared),
+    ...queries.map((sites, index) => {
+      const observer = confirmed(watcher, ({ docs }: QuerySnapshot) =>
+        track(index, docs.map(headIn)),
+      );
+      return onSnapshot(sites, WITH_METADATA, observer);
+    }),
   ];
 }
 

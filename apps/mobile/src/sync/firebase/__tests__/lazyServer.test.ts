@@ -24,7 +24,7 @@ test('the SDK loads when first needed, and again only if that failed', async () 
 test('a watch that is stopped while the SDK loads never starts', async () => {
   const { backend } = await memorySite();
   const server = lazyServer(async () => new MemoryServer(backend));
-  const watcher = { onHeads: jest.fn(), onDoubt: jest.fn() };
+  const watcher = { scopes: [], onHeads: jest.fn(), onDoubt: jest.fn() };
   server.watch(person('viewer'), watcher)();
   const stop = server.watch(person('viewer'), watcher);
   await server.signOut();
