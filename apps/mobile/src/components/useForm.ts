@@ -2,7 +2,7 @@ import { useFormik, type FormikValues } from 'formik';
 
 import { useAction } from './useAction';
 
-type Options<Values> = Readonly<{
+export type FormOptions<Values> = Readonly<{
   initial: Values;
   /** A sentence for each field that is wrong. Falsy entries mean that the field is fine. */
   problems: (values: Values) => { [Name in keyof Values]?: string | false | null };
@@ -14,7 +14,7 @@ export function useForm<Values extends FormikValues>({
   initial,
   problems,
   onSubmit,
-}: Options<Values>) {
+}: FormOptions<Values>) {
   const form = useFormik({
     initialValues: initial,
     validate: (values) =>

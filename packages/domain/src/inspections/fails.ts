@@ -23,3 +23,8 @@ export function afterRepairApproved(
 export function afterIssueClosed(item: Item, issue: Issue, closedAt: number): Item {
   return putRight(item, (fail) => isFoundIn(issue, fail.inspectionId) && fail.at <= closedAt);
 }
+
+/** The inspection whose fail has no issue yet, so that one raised later still answers for it. */
+export function inspectionOwedAnIssue({ openFails, openIssueIds }: Item): string | undefined {
+  return openIssueIds.length === 0 ? openFails.at(-1)?.inspectionId : undefined;
+}

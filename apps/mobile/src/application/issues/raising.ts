@@ -11,17 +11,15 @@ export interface IssueOrigin {
   pin: Pin | null;
 }
 
-/** Raises an issue, and gives its id. */
 export function useRaiseIssue({ siteId, itemId, inspectionId, pin }: IssueOrigin) {
   const { run, newId, nextNumber } = useCommands();
-  return async (values: IssueValues) => {
-    const issue = { issueId: newId(), inspectionId, values };
+  return async (values: IssueValues, issueId: string) => {
+    const issue = { issueId, inspectionId, values };
     if (pin && !itemId) {
       const item = { itemId: newId(), number: await nextNumber(), labelCode: null };
       await run('issue.pin', siteId, { ...issue, ...item, pin, buildingId: null, level: '' });
     } else {
       await run('issue.raise', siteId, { ...issue, itemId });
     }
-    return issue.issueId;
   };
 }

@@ -6,6 +6,7 @@ import { withTyping } from '@emberseal/domain/forms/typing';
 import { problemsIn } from '@emberseal/domain/forms/validation';
 
 import { useWorkSites } from '../items/myWork';
+import { useUnfinishedForms } from '../keptForms';
 import { useIndex, useRow } from '../rows';
 import { useMe, useWorkspace } from '../session';
 import { useFollowed } from '../watching';
@@ -18,9 +19,10 @@ export const useTypingShelf = () => typingShelf(useWorkspace());
 
 /** Unsaved typing that the count of saved drafts does not cover. */
 export function useTypingCount(): number {
-  return useFollowed(useTypingShelf()).filter(
+  const records = useFollowed(useTypingShelf()).filter(
     ({ touchedAt, onOwnDraft }) => touchedAt && !onOwnDraft,
-  ).length;
+  );
+  return records.length + useUnfinishedForms().length;
 }
 
 /** This user's saved drafts on every site, and their unsaved typing, the latest first. */

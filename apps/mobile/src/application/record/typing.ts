@@ -48,6 +48,10 @@ export interface Typing {
 
 export const typingShelf = ({ store }: Workspace) => store.work.shelf<Typing>(DRAFTS_SHELF);
 
+/** By record, the inspection on which a draft was saved, wherever it is then finished from. */
+export const draftInspections = ({ store }: Workspace) =>
+  store.work.shelf<{ id: string; inspectionId: string }>('draftInspections');
+
 /** The answers that typing of each kind is laid over. */
 export function groundOf(
   kind: Typing['kind'],
@@ -61,7 +65,10 @@ export function groundOf(
 }
 
 /** Closes forms that were on screen when the app was killed, as leaving them would have. */
-export async function closeAbandoned(shelf: Shelf<Typing>, abandoned: readonly Typing[]) {
+export async function closeAbandoned<Form extends Pick<Typing, 'id' | 'touchedAt'>>(
+  shelf: Shelf<Form>,
+  abandoned: readonly Form[],
+) {
   for (const typing of abandoned) {
     await (typing.touchedAt ? shelf.put({ ...typing, open: false }) : shelf.remove(typing.id));
   }

@@ -4,8 +4,10 @@ import { useEffect } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { confirm } from '../dialogs';
 
+type Exit = Readonly<{ dirty: boolean; saved: boolean; onDiscard?: () => Promise<void> }>;
+
 /** For a form that fills a screen: leaves once it is saved, and asks before leaving otherwise. */
-export function useGuardedExit({ dirty, saved }: Readonly<{ dirty: boolean; saved: boolean }>) {
+export function useGuardedExit({ dirty, saved, onDiscard }: Exit) {
   const navigation = useNavigation();
   const go = useGo();
 
@@ -17,7 +19,9 @@ export function useGuardedExit({ dirty, saved }: Readonly<{ dirty: boolean; save
       cancelLabel: 'Keep editing',
       danger: true,
     });
-    if (discard) navigation.dispatch(data.action);
+    if (!discard) return;
+    await onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

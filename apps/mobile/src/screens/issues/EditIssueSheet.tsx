@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { Issue } from '@emberseal/domain/issues/model';
 import { editsBetween } from '@emberseal/domain/merge/cells';
 
@@ -7,24 +5,24 @@ import { useCommands } from '../../application/commands';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { IssueFields } from './IssueFields';
+import { sheetKeeping } from './issueSheets';
 import { useIssueForm } from './useIssueForm';
 
 type Props = Readonly<{ siteId: string; issue: Issue; onClose: () => void }>;
 
 export function EditIssueSheet({ siteId, issue, onClose }: Props) {
   const { run } = useCommands();
+  const keeping = { ...sheetKeeping('edit', siteId, issue), onEnd: onClose };
   // Edits are measured from what showed when typing began, so a sync meanwhile is not undone.
-  const [showing] = useState(issue);
-  const form = useIssueForm(showing.values, async (values) => {
-    const edits = editsBetween(showing, values);
+  const form = useIssueForm(keeping, issue.values, issue, async (values, showing) => {
+    const edits = editsBetween(showing, { ...values, assignee: showing.values.assignee });
     if (edits.length > 0) await run('issue.edit', siteId, { issueId: issue.id, edits });
-    onClose();
   });
   return (
     <Sheet
       title="Edit issue"
       dirty={form.dirty}
-      onClose={onClose}
+      onClose={form.end}
       footer={<Button label="Save" {...form.submit} />}
     >
       <IssueFields siteId={siteId} form={form} />

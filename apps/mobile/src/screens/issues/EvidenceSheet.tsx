@@ -8,7 +8,8 @@ import { PhotosField } from '../../components/issues/PhotosField';
 import { notify } from '../../components/notices';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { useForm } from '../../components/useForm';
+import { useKeptForm } from '../../components/useKeptForm';
+import { sheetKeeping } from './issueSheets';
 
 const WORDING = {
   evidence: { title: 'Add evidence', button: 'Save evidence', done: 'Evidence added' },
@@ -16,7 +17,7 @@ const WORDING = {
   close: { title: 'Close this issue', button: 'Close issue', done: 'Issue closed' },
 };
 
-export type Purpose = keyof typeof WORDING;
+type Purpose = keyof typeof WORDING;
 
 type Props = Readonly<{ purpose: Purpose; siteId: string; issue: Issue; onClose: () => void }>;
 
@@ -24,7 +25,8 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
   const { runAll } = useCommands();
   const { title, button, done } = WORDING[purpose];
   const optional = purpose !== 'evidence' && issue.evidence.length > 0;
-  const form = useForm<Pick<Evidence, 'note' | 'photos'>>({
+  const keeping = { ...sheetKeeping(purpose, scope, issue), onEnd: onClose };
+  const form = useKeptForm<Pick<Evidence, 'note' | 'photos'>>(keeping, {
     initial: { note: '', photos: [] },
     problems: (proof) => ({ note: !optional && !isEvidence(proof) && EVIDENCE_NEEDED }),
     async onSubmit(proof) {
@@ -37,7 +39,6 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
       }
       await runAll(requests);
       notify(done);
-      onClose();
     },
   });
   return (
@@ -45,7 +46,7 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
       title={title}
       subtitle={issue.values.title}
       dirty={form.dirty}
-      onClose={onClose}
+      onClose={form.end}
       footer={<Button label={button} {...form.submit} />}
     >
       <TextField
@@ -56,7 +57,12 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
         }
         {...form.text('note')}
       />
-      <PhotosField siteId={scope} label="Resolution photos" {...form.field('photos')} />
+      <PhotosField
+        siteId={scope}
+        label="Resolution photos"
+        slot={form.slot}
+        {...form.field('photos')}
+      />
     </Sheet>
   );
 }

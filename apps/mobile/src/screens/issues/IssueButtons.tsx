@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { Issue } from '@emberseal/domain/issues/model';
 import { progressOf } from '@emberseal/domain/issues/progress';
 
@@ -7,12 +5,13 @@ import { useCan, useCommands } from '../../application/commands';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { askReason } from '../../components/dialogs';
-import { EvidenceSheet, type Purpose } from './EvidenceSheet';
+import { EvidenceSheet } from './EvidenceSheet';
+import { useIssueSheet } from './issueSheets';
 
 export function IssueButtons({ siteId, issue }: Readonly<{ siteId: string; issue: Issue }>) {
   const { run } = useCommands();
   const canClose = useCan('issue.close', siteId);
-  const [purpose, setPurpose] = useState<Purpose>();
+  const [purpose, setPurpose] = useIssueSheet(issue.id, 'ready', 'close');
   const issueId = issue.id;
   const progress = progressOf(issue);
 

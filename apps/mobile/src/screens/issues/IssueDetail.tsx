@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { dateText } from '@emberseal/domain/calendar/dates';
 
 import { useCan } from '../../application/commands';
@@ -15,6 +13,7 @@ import { EditIssueSheet } from './EditIssueSheet';
 import { IssueButtons } from './IssueButtons';
 import { IssueFacts } from './IssueFacts';
 import { IssueLinks } from './IssueLinks';
+import { useIssueSheet } from './issueSheets';
 import { IssueTimeline } from './IssueTimeline';
 import { Resolution } from './Resolution';
 
@@ -25,7 +24,7 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
   const site = useSiteSummary(siteId)?.site;
   const canEdit = useCan('issue.edit', siteId);
   const canReopen = useCan('issue.reopen', siteId);
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useIssueSheet(issueId, 'edit');
   if (!issue) return <NotOnDevice thing="Issue" loading={issue === undefined} />;
 
   const { title, description, photos } = issue.values;
@@ -37,7 +36,7 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
       onBack={onClose}
       actions={
         workable && (
-          <IconButton icon="pencil-outline" label="Edit issue" onPress={() => setEditing(true)} />
+          <IconButton icon="pencil-outline" label="Edit issue" onPress={() => setEditing('edit')} />
         )
       }
       footer={(workable || canReopen) && <IssueButtons siteId={siteId} issue={issue} />}
@@ -61,7 +60,7 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
       <IssueLinks siteId={siteId} issue={issue} />
       <IssueTimeline siteId={siteId} issue={issue} />
       {editing && (
-        <EditIssueSheet siteId={siteId} issue={issue} onClose={() => setEditing(false)} />
+        <EditIssueSheet siteId={siteId} issue={issue} onClose={() => setEditing(undefined)} />
       )}
     </Screen>
   );

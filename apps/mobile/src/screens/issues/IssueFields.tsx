@@ -7,17 +7,17 @@ import { PhotosField } from '../../components/issues/PhotosField';
 import { TextField } from '../../components/TextField';
 import type { IssueForm } from './useIssueForm';
 
-type Props = Readonly<{
+type Props<Basis> = Readonly<{
   siteId: string;
-  form: IssueForm;
+  form: IssueForm<Basis>;
   onSeverity?: (severity: Severity) => void;
 }>;
 
-export function IssueFields({ siteId, form, onSeverity }: Props) {
+export function IssueFields<Basis>({ siteId, form, onSeverity }: Props<Basis>) {
   const severity = form.field('severity');
   return (
     <>
-      <PhotosField siteId={siteId} label="Photos" {...form.field('photos')} />
+      <PhotosField siteId={siteId} label="Photos" slot={form.slot} {...form.field('photos')} />
       <Choice
         label="Severity"
         options={SEVERITY_OPTIONS}

@@ -6,7 +6,7 @@ import type { Defect, IssueValues, Severity } from '@emberseal/domain/issues/mod
 import { dueDateFor } from '@emberseal/domain/issues/suggested';
 import { defectText } from '@emberseal/domain/issues/wording';
 
-import { useClock } from '../../application/commands';
+import { useClock, useCommands } from '../../application/commands';
 import { useRaiseIssue, type IssueOrigin } from '../../application/issues/raising';
 import { useRows } from '../../application/rows';
 import { Banner } from '../../components/Banner';
@@ -16,26 +16,33 @@ import { notify } from '../../components/notices';
 import { PlanExtract } from '../../components/plans/PlanExtract';
 import { Screen } from '../../components/Screen';
 import { useGuardedExit } from '../../components/inspections/useGuardedExit';
+import type { Keeping } from '../../components/useKeptForm';
 import { IssueFields } from './IssueFields';
 import { useIssueForm } from './useIssueForm';
 
 const EXTRACT_HEIGHT = 120;
 
-type Props = Readonly<{ origin: IssueOrigin; subtitle: string; start: IssueValues }>;
+type Props = Readonly<{
+  origin: IssueOrigin;
+  subtitle: string;
+  start: IssueValues;
+  keeping: Keeping;
+}>;
 
-export function NewIssueForm({ origin, subtitle, start }: Props) {
+export function NewIssueForm({ origin, subtitle, start, keeping }: Props) {
   const { siteId, pin } = origin;
   const today = useClock().today();
   const raise = useRaiseIssue(origin);
   const defects = inLibraryOrder(useRows(SHARED, 'defects') ?? []);
   const [defect, setDefect] = useState<Defect>();
   const [saved, setSaved] = useState(false);
-  const form = useIssueForm(start, async (values) => {
-    await raise(values);
+  const [issueId] = useState(useCommands().newId);
+  const form = useIssueForm(keeping, start, issueId, async (values, id) => {
+    await raise(values, id);
     notify(pin ? 'Defect pinned' : 'Issue raised');
     setSaved(true);
   });
-  useGuardedExit({ dirty: form.dirty, saved });
+  useGuardedExit({ dirty: form.dirty, saved, onDiscard: form.end });
 
   // The library fills in only what the user has not made their own.
   function chooseSeverity(severity: Severity, from = defect) {

@@ -1,3 +1,4 @@
+import { inspectionOwedAnIssue } from '@emberseal/domain/inspections/fails';
 import { resultId } from '@emberseal/domain/inspections/model';
 import { suggestedIssue } from '@emberseal/domain/issues/suggested';
 
@@ -10,11 +11,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import { NewIssueForm } from './NewIssueForm';
 
 export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
-  const { siteId, itemId = null, inspectionId = null, planId, x, y, ...given } = route.params;
+  const { siteId, itemId = null, planId, x, y, ...given } = route.params;
   const today = useClock().today();
   const canRaise = useCan('issue.raise', siteId);
   const site = useSiteSummary(siteId)?.site;
   const item = useRow(siteId, 'items', itemId);
+  const inspectionId = given.inspectionId ?? (item && inspectionOwedAnIssue(item)) ?? null;
   const result = useRow(
     siteId,
     'results',
@@ -35,6 +37,12 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
     <NewIssueForm
       origin={{ siteId, itemId, inspectionId, pin }}
       subtitle={[site?.name, item?.number].filter(Boolean).join(' · ')}
+      keeping={{
+        id: ['issue', siteId, itemId, planId, x, y].join('/'),
+        siteId,
+        title: item ? `${item.number} · New issue` : 'New issue',
+        place: ['NewIssue', route.params],
+      }}
       start={{
         ...suggested,
         title: given.title ?? suggested.title,

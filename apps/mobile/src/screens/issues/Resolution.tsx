@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { isStanding } from '@emberseal/domain/items/status';
@@ -14,6 +12,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useGo } from '../../navigation/useGo';
 import { EvidenceSheet } from './EvidenceSheet';
+import { useIssueSheet } from './issueSheets';
 
 type Props = Readonly<{ siteId: string; issue: Issue; workable: boolean }>;
 
@@ -21,7 +20,7 @@ export function Resolution({ siteId, issue, workable }: Props) {
   const go = useGo();
   const { run } = useCommands();
   const item = useRow(siteId, 'items', issue.itemId);
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useIssueSheet(issue.id, 'evidence');
   if (!workable && issue.evidence.length === 0) return null;
 
   async function recordRepair(itemId: string) {
@@ -56,7 +55,7 @@ export function Resolution({ siteId, issue, workable }: Props) {
               onPress={() => recordRepair(item.id)}
             />
           )}
-          <Button variant="outlined" label="Add evidence" onPress={() => setAdding(true)} />
+          <Button variant="outlined" label="Add evidence" onPress={() => setAdding('evidence')} />
         </ButtonRow>
       )}
       {adding && (
@@ -64,7 +63,7 @@ export function Resolution({ siteId, issue, workable }: Props) {
           purpose="evidence"
           siteId={siteId}
           issue={issue}
-          onClose={() => setAdding(false)}
+          onClose={() => setAdding(undefined)}
         />
       )}
     </Card>

@@ -1,34 +1,38 @@
 import { IssueValues } from '@emberseal/domain/issues/model';
 import { schemaProblem } from '@emberseal/domain/schema/validator';
 
-import { useForm } from '../../components/useForm';
+import { useKeptForm, type Keeping } from '../../components/useKeptForm';
 
 const problemWith = (part: Partial<IssueValues>) =>
   schemaProblem(IssueValues, { title: 'Any', severity: 'low', ...part });
 
-/** The form for raising an issue and for editing one. */
-export function useIssueForm(
+/** The form for raising an issue and for editing one. `basis` is kept with the typing. */
+export function useIssueForm<Basis>(
+  keeping: Keeping,
   start: IssueValues,
-  onSave: (values: IssueValues) => Promise<unknown>,
+  basis: Basis,
+  onSave: (values: IssueValues, basis: Basis) => Promise<unknown>,
 ) {
   const { title, description = '', remedy = '', severity, dueDate, photos = [] } = start;
-  return useForm({
-    initial: { title, description, remedy, severity, dueDate, photos },
+  return useKeptForm(keeping, {
+    initial: { title, description, remedy, severity, dueDate, photos, basis },
     problems: (typed) => ({
       title: problemWith({ title: typed.title }),
       description: problemWith({ description: typed.description }),
       remedy: problemWith({ remedy: typed.remedy }),
     }),
-    onSubmit: (typed) =>
-      onSave({
-        ...typed,
-        title: typed.title.trim(),
-        description: typed.description.trim() || undefined,
-        remedy: typed.remedy.trim() || undefined,
-        photos: typed.photos.length > 0 ? typed.photos : undefined,
-        assignee: start.assignee,
-      }),
+    onSubmit: ({ basis: kept, ...typed }) =>
+      onSave(
+        {
+          ...typed,
+          title: typed.title.trim(),
+          description: typed.description.trim() || undefined,
+          remedy: typed.remedy.trim() || undefined,
+          photos: typed.photos.length > 0 ? typed.photos : undefined,
+        },
+        kept,
+      ),
   });
 }
 
-export type IssueForm = ReturnType<typeof useIssueForm>;
+export type IssueForm<Basis> = ReturnType<typeof useIssueForm<Basis>>;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { counted } from '@emberseal/domain/text/counting';
 
+import { useUnfinishedForms } from '../../application/keptForms';
 import { useMyDrafts } from '../../application/record/myDrafts';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -9,9 +10,11 @@ import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { space } from '../../theme/scale';
 import { DraftCard } from './DraftCard';
+import { KeptFormCard } from './KeptFormCard';
 
 export function MyDraftsScreen() {
   const drafts = useMyDrafts();
+  const forms = useUnfinishedForms();
   const none = (
     <EmptyState
       icon="clipboard-check-outline"
@@ -26,9 +29,11 @@ export function MyDraftsScreen() {
       scroll={false}
     >
       <List
-        data={drafts ?? []}
+        data={[...forms, ...(drafts ?? [])]}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DraftCard draft={item} />}
+        renderItem={({ item }) =>
+          'title' in item ? <KeptFormCard form={item} /> : <DraftCard draft={item} />
+        }
         header={<View style={styles.above} />}
         separator="medium"
         empty={drafts ? none : <Loading />}

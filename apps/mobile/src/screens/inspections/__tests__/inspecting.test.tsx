@@ -112,3 +112,47 @@ it('gives a new defect the usual deadline for its severity', async () => {
     ),
   );
 });
+
+it.each([
+  ['a new issue', 'new-issue?itemId=A1', null, 'Description', 'Save issue'],
+  ['a resolution note', 'issues/gap', 'Add evidence', 'Resolution note', 'Save evidence'],
+  ['a result note', `inspections/${inspectionId}?itemId=A2`, 'Note and photos', 'Note', 'Save'],
+])(
+  'reopens %s that was half typed when the app was killed',
+  async (_, path, opener, label, save) => {
+    const { siteId, inspector, organisation, backend } = await scheduled();
+    const fail = { verdict: 'fail' as const, reason: '', seen: null, seenFails: [] };
+    const values = { title: 'Gap', severity: 'high' } as const;
+    await inspector.run('inspection.start', siteId, {
+      inspectionId,
+      page: 0,
+      itemIds: ['A1', 'A2'],
+    });
+    await inspector.run('result.give', siteId, { inspectionId, itemId: 'A1', page: 0, ...fail });
+    await inspector.run('issue.raise', siteId, {
+      issueId: 'gap',
+      itemId: null,
+      inspectionId,
+      values,
+    });
+    const services = memoryServices(backend);
+    const app = await renderApp(services, { as: inspector, url: `/sites/${siteId}/${path}` });
+    if (opener) await press(opener);
+    await type(label, 'Half a sen');
+
+    // A killed app tidies nothing away, so what unmounting writes is taken back.
+    const work = services.storage.stores.get(`emberseal-${inspector.id}-work`) ?? new Map();
+    await waitFor(() => expect([...work].join()).toContain('Half a sen'));
+    const left = [...work];
+    await app.unmount();
+    for (const [key, text] of left) work.set(key, text);
+
+    await renderApp(services);
+    await screen.findByDisplayValue('Half a sen');
+    await press(save);
+    await waitFor(async () =>
+      expect(JSON.stringify(await organisation.rows(siteId, 'events'))).toContain('Half a sen'),
+    );
+    await waitFor(() => expect([...work].join()).not.toContain('Half a sen'));
+  },
+);

@@ -6,19 +6,23 @@ import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 import type { Stamped } from '@emberseal/domain/merge/model';
 
 import { useCommands } from '../../../application/commands';
+import { useKeptForms } from '../../../application/keptForms';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { PhotosField } from '../../../components/issues/PhotosField';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
-import { useForm } from '../../../components/useForm';
+import { useKeptForm, type Keeping } from '../../../components/useKeptForm';
 import { space } from '../../../theme/scale';
 import type { StopProps } from './useChecklist';
 
 type Props = StopProps & Readonly<{ result: Result | null | undefined }>;
 
+const keptId = ({ checklist, stop }: StopProps) => `note/${checklist.inspection.id}/${stop.itemId}`;
+
 export function NoteButton(props: Props) {
-  const [open, setOpen] = useState(false);
+  const unfinished = useKeptForms().find(keptId(props));
+  const [open, setOpen] = useState(unfinished !== undefined);
   return (
     <View style={styles.tucked}>
       <IconButton
@@ -42,11 +46,22 @@ function NoteSheet({
 }: Props & Readonly<{ onClose: () => void }>) {
   const { siteId, inspection } = checklist;
   const { run } = useCommands();
-  const [showing] = useState<Stamped<ResultValues>>(result ?? BLANK);
-  const form = useForm({
-    initial: { note: showing.values.note ?? '', photos: showing.values.photos ?? [] },
+  const current: Stamped<ResultValues> = result ?? BLANK;
+  const keeping: Keeping = {
+    id: keptId({ checklist, stop }),
+    siteId,
+    title: `${stop.item.number} · Inspection note`,
+    place: ['Inspection', { siteId, inspectionId: inspection.id, itemId: stop.itemId }],
+    onEnd: onClose,
+  };
+  const form = useKeptForm(keeping, {
+    initial: {
+      note: current.values.note ?? '',
+      photos: current.values.photos ?? [],
+      showing: current,
+    },
     problems: () => ({}),
-    async onSubmit({ note, photos }) {
+    async onSubmit({ note, photos, showing }) {
       const edits = editsBetween(showing, {
         ...showing.values,
         note: note.trim() || undefined,
@@ -59,7 +74,6 @@ function NoteSheet({
           edits,
         });
       }
-      onClose();
     },
   });
   return (
@@ -67,10 +81,10 @@ function NoteSheet({
       title="Note and photos"
       subtitle={stop.item.number}
       dirty={form.dirty}
-      onClose={onClose}
+      onClose={form.end}
       footer={<Button label="Save" {...form.submit} />}
     >
-      <PhotosField siteId={siteId} label="Photos" {...form.field('photos')} />
+      <PhotosField siteId={siteId} label="Photos" slot={form.slot} {...form.field('photos')} />
       <TextField multiline label="Note" {...form.text('note')} />
     </Sheet>
   );
