@@ -2,6 +2,7 @@ import type { Item } from '../items/model';
 import { levelsOn } from '../items/place';
 import type { Plan } from '../plans/model';
 import type { Building } from '../sites/model';
+import { naturalKey } from '../text/naturalKey';
 import { shortRoute } from './shortRoute';
 
 /** One level of one building, with its items in the order in which to walk them. */
@@ -21,9 +22,6 @@ const LAST = Number.MAX_SAFE_INTEGER;
 
 const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-/** Sorts "D9" before "D10". */
-const padded = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-
 function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
   const side = Math.max(width, height);
   const pins = items.flatMap((item) =>
@@ -36,7 +34,7 @@ function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
 
 function routeThrough(items: readonly Item[], plans: readonly Plan[]): Item[] {
   const numbered = items
-    .map((item) => ({ item, number: padded(item.number) }))
+    .map((item) => ({ item, number: naturalKey(item.number) }))
     .sort((a, b) => byText(a.number, b.number))
     .map(({ item }) => item);
   const planIds = new Set(items.map(({ pin }) => pin?.planId));

@@ -41,7 +41,7 @@ export const itemIndexes = {
     const work = toReviewOn(item);
     if (!work?.review) return null;
     const { review, state, ...shown } = work;
-    return { ...shown, ...review, number: item.number, level: item.level };
+    return { ...shown, ...review, number: item.number, level: item.level, pin: item.pin };
   }),
 
   awaited: defineIndex('awaited', ({ marks }) => (marks.length ? { marks } : null)),

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { fold } from '../search/matching';
+import { naturalKey } from '../text/naturalKey';
 import type { Item } from './model';
 import { STATUSES, statusOf } from './status';
 
@@ -39,10 +39,6 @@ export function filterItems(items: readonly Item[], filters: ItemFilters, facets
       chosen.every((facet) => facets[facet](item)[0] === filters[facet]),
   );
 }
-
-/** Sorts "Level 2" before "Level 10", without a collator, which is slow on phones. */
-const naturalKey = (text: string) =>
-  fold(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 function sortedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | number): Row[] {
   return rows

@@ -3,6 +3,7 @@ import type { Pin, Plan } from '../plans/model';
 import type { Item } from './model';
 
 export type Place = Pick<Item, 'buildingId' | 'level' | 'pin'>;
+export type Whereabouts = Omit<Place, 'pin'>;
 
 /** A pinned item is in its plan's building and on its level. */
 export function placeAt(docs: Pick<Documents, 'get'>, pin: Pin): Place {
@@ -11,7 +12,9 @@ export function placeAt(docs: Pick<Documents, 'get'>, pin: Pin): Place {
 }
 
 /** An item keeps the level that it was pinned on, but its plan may have renamed that since. */
-export function levelsOn(plans: readonly Plan[]): (place: Place) => string {
+export function levelsOn(
+  plans: readonly Pick<Plan, 'id' | 'level'>[],
+): (place: Omit<Place, 'buildingId'>) => string {
   const levels = new Map(plans.map(({ id, level }) => [id, level]));
   return ({ pin, level }) => (pin && levels.get(pin.planId)) ?? level;
 }

@@ -21,12 +21,13 @@ export function usePlanToPinOn(siteId: string, place?: Partial<Place>): string |
   return place?.pin?.planId ?? (likeliest ?? plans[0])?.id;
 }
 
-/** The levels that a site's items are on, as options. */
+/** The levels of a site's plans and items, as options. */
 export function useLevels(siteId: string) {
   const items = useRows(siteId, 'items');
   const plans = useRows(siteId, 'plans');
   return useMemo(() => {
     const levelOf = levelsOn(plans ?? []);
-    return optionsAmong(items ?? [], (item) => [levelOf(item)]);
+    const levels = [...(plans ?? []).map(({ level }) => level), ...(items ?? []).map(levelOf)];
+    return optionsAmong(levels, (level) => [level]);
   }, [items, plans]);
 }

@@ -13,6 +13,7 @@ import { fieldsOf } from '@emberseal/domain/forms/fields';
 import type { Template, Values } from '@emberseal/domain/forms/model';
 import { typedEdits, valuesToSave, withTyping } from '@emberseal/domain/forms/typing';
 import type { Item } from '@emberseal/domain/items/model';
+import type { Whereabouts } from '@emberseal/domain/items/place';
 import { BLANK } from '@emberseal/domain/merge/cells';
 import type { Edit, Stamped } from '@emberseal/domain/merge/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
@@ -20,10 +21,10 @@ import type { ItemRecord } from '@emberseal/domain/records/model';
 import { Observable } from '../../db/Observable';
 import type { Workspace } from '../../sync/Workspace';
 import { lastAnswers, loadAnswers, loadRow } from './sameAsLast';
-import { copyOf, groundOf, typingShelf, type Copy, type Typing } from './typing';
+import { copyOf, draftInspections, groundOf, typingShelf, type Copy, type Typing } from './typing';
 
 /** What the screen shows around the form. A keystroke leaves it alone. */
-interface Look extends Pick<Typing, 'number' | 'copied'> {
+interface Look extends Pick<Typing, 'number' | 'copied' | 'place'> {
   template: Template;
   touched: boolean;
   /** Rises when the answers are replaced wholesale, so that the form lays itself out afresh. */
@@ -59,10 +60,17 @@ export class Editing {
     /** It changes a record that was submitted before, rather than finishing one. */
     readonly wasSubmitted: boolean,
   ) {
-    const { number, copied, touchedAt } = began;
+    const { number, copied, place, touchedAt } = began;
     this.key = workspace.services.newId();
     this.typing = began;
-    this.look = new Observable<Look>({ template, number, copied, touched: !!touchedAt, layout: 0 });
+    this.look = new Observable<Look>({
+      template,
+      number,
+      copied,
+      place,
+      touched: !!touchedAt,
+      layout: 0,
+    });
   }
 
   static async of(workspace: Workspace, typing: Typing, template: Template, sameAs?: Item | null) {
@@ -103,6 +111,13 @@ export class Editing {
   follow(record: ItemRecord): Values {
     if (this.typing.kind === 'edit' && record.id === this.typing.recordId) this.ground = record;
     return this.values;
+  }
+
+  /** For a new record that has no pin. */
+  locate(whereabouts: Whereabouts): void {
+    const place = { ...(this.typing.place ?? NOWHERE), ...whereabouts };
+    this.keep({ place });
+    this.show({ place });
   }
 
   /** Fills in what is on offer, around whatever has been typed. */
@@ -163,6 +178,8 @@ export class Editing {
       const since = typedEdits({ ...shown, stamps: saved.stamps }, this.values, []);
       this.ground = saved;
       await this.keep({ kind: 'edit', recordId: savedId, edits: since, copied: undefined });
+      // The record is saved by now, so a failure here must not say otherwise.
+      await this.noteInspection(submit).catch(this.workspace.services.reportError);
       return number;
     });
   }
@@ -170,6 +187,13 @@ export class Editing {
   async discard(): Promise<void> {
     this.discarded = true;
     await typingShelf(this.workspace).remove(this.typing.id);
+  }
+
+  private async noteInspection(submitted: boolean): Promise<void> {
+    const { recordId: id, inspectionId } = this.typing;
+    if (!id || !inspectionId) return;
+    const shelf = draftInspections(this.workspace);
+    await (submitted ? shelf.remove(id) : shelf.put({ id, inspectionId }));
   }
 
   private requestFor(number: string, edits: Edit[], submit: boolean): Request {

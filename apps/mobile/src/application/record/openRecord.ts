@@ -11,7 +11,7 @@ import { isLocked } from '@emberseal/domain/records/rules';
 import type { Workspace } from '../../sync/Workspace';
 import { Editing } from './Editing';
 import { isMine, lastFormId, loadRow } from './sameAsLast';
-import { typingShelf, type NewPlace, type Typing } from './typing';
+import { draftInspections, typingShelf, type NewPlace, type Typing } from './typing';
 
 export type RecordRequest = Readonly<{
   siteId: string;
@@ -48,7 +48,7 @@ async function unsavedTyping(
   await shelf.settled();
   const typing = shelf.find(itemId);
   const current = typing && (await loadRow(workspace, siteId, 'records', item?.current?.recordId));
-  if (!current) return typing;
+  if (!current || (typing.kind !== 'edit' && typing.recordId === current.id)) return typing;
   if (dequal(current.values, trimmedValues(withTyping(current.values, typing.edits)))) {
     await shelf.remove(itemId);
     return undefined;
@@ -82,7 +82,9 @@ async function startNew(workspace: Workspace, request: RecordRequest): Promise<O
 }
 
 async function startOn(workspace: Workspace, request: RecordRequest, item: Item): Promise<Opening> {
-  const { siteId, intent, inspectionId, recordId = item.current?.recordId ?? null } = request;
+  const { siteId, intent, recordId = item.current?.recordId ?? null } = request;
+  const inspectionId =
+    request.inspectionId ?? draftInspections(workspace).find(recordId ?? '')?.inspectionId;
   const record = await loadRow(workspace, siteId, 'records', recordId);
   const editable = record !== null && isEditable(record);
   const kind = intent === 'work' ? intent : editable ? 'edit' : 'correction';

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { IndexEntry } from '@emberseal/domain/indexes/registry';
 import { reviewTally } from '@emberseal/domain/items/indexes';
 import { optionsAmong } from '@emberseal/domain/items/listing';
+import { levelsOn } from '@emberseal/domain/items/place';
 import { stillToCome } from '@emberseal/domain/records/evidence';
 import type { Step } from '@emberseal/domain/workflows/stages';
 
@@ -28,6 +29,7 @@ const newestFirst = (a: Waiting, b: Waiting) => b.at - a.at || (a.number < b.num
 function useWaiting(): readonly Waiting[] | undefined {
   const entries = useIndex('review');
   const awaited = useIndex('awaited');
+  const plans = useIndex('planLevels');
   const stages = useMyStages();
   // Summaries change with every save anywhere, and the set of sites hardly ever.
   const siteIds = useWorkSites()
@@ -35,7 +37,8 @@ function useWaiting(): readonly Waiting[] | undefined {
     .join();
 
   return useMemo(() => {
-    if (!entries || !awaited || !stages) return undefined;
+    if (!entries || !awaited || !plans || !stages) return undefined;
+    const levelOf = levelsOn(plans);
     const writable = new Set(siteIds.split(','));
     const toCome = new Set(
       awaited.flatMap(({ siteId, marks }) => marks.map((mark) => siteId + mark)),
@@ -48,10 +51,10 @@ function useWaiting(): readonly Waiting[] | undefined {
         const missing = stillToCome(entry.evidence ?? [], (mark) =>
           toCome.has(entry.siteId + mark),
         );
-        return { ...entry, step, filesToCome: missing.length };
+        return { ...entry, level: levelOf(entry), step, filesToCome: missing.length };
       })
       .sort(newestFirst);
-  }, [entries, awaited, stages, siteIds]);
+  }, [entries, awaited, plans, stages, siteIds]);
 }
 
 export function useReviewQueue({ site, level, installer, warnings }: ReviewFilters) {

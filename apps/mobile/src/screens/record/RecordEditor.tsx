@@ -19,6 +19,7 @@ import { EditorActions } from './EditorActions';
 import { EditorHeading } from './EditorHeading';
 import { ItemDetails } from './ItemDetails';
 import { useEndings, type EndingProps } from './useEndings';
+import { WhereaboutsField } from './WhereaboutsField';
 
 type Props = EndingProps &
   Readonly<{ field?: string; onClose: () => void; onSuperseded: () => void }>;
@@ -86,6 +87,7 @@ export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) 
     >
       <EditorHeading {...{ editing, item, record }} />
       <CopyBanner editing={editing} values={answers.values} />
+      <WhereaboutsField editing={editing} />
       <FormView
         key={layout}
         {...{ answers, library, scrollRef, earlier }}

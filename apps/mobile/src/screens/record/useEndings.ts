@@ -23,6 +23,7 @@ export function useEndings({ editing, inspectionId, onSaved, onDiscarded }: Endi
   const inspectionRequests = useInspectionRequests(
     siteId,
     inspectionId ?? editing.began.inspectionId,
+    itemId,
   );
   const ended = useRef(false);
 
@@ -32,7 +33,7 @@ export function useEndings({ editing, inspectionId, onSaved, onDiscarded }: Endi
     const outcome = submit && template.check ? outcomeOf(template, values) : { verdict: null };
     const number = await editing.save(
       submit,
-      inspectionRequests({ itemId, isNew: kind === 'new', ...outcome }),
+      inspectionRequests({ isNew: kind === 'new', ...outcome }),
     );
     if (ended.current) return;
     ended.current = true;

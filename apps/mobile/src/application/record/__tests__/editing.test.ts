@@ -206,3 +206,27 @@ describe('following up an approved record', () => {
     });
   });
 });
+
+test('a fresh check survives a restart though its answers so far match the last one', async () => {
+  await record({ room: 'Riser', notes: 'Sound' });
+  await type(await open({ intent: 'work', formId: 'trial' }), { notes: 'Sound' });
+  await phone.launch();
+  expect((await open()).began.kind).toBe('work');
+});
+
+test('a draft saved on an inspection still belongs to it when opened from elsewhere', async () => {
+  await (await type(await open({ ...NEW, inspectionId: 'doors' }), { room: 'Hall' })).save(false);
+  await phone.launch();
+  const reopened = await open();
+  expect(reopened.began.inspectionId).toBe('doors');
+  await reopened.save(true);
+  expect((await open({ intent: 'edit' })).began.inspectionId).toBeUndefined();
+});
+
+test('a new record with no plan is saved on the level that was chosen for it', async () => {
+  const editing = await type(await open(NEW), { room: 'Riser' });
+  editing.locate({ buildingId: site.buildingId, level: 'Roof' });
+  await editing.save(true);
+  await phone.sync();
+  expect(await onServer('items')).toMatchObject([{ buildingId: site.buildingId, level: 'Roof' }]);
+});

@@ -1,0 +1,59 @@
+import type { Whereabouts } from '@emberseal/domain/items/place';
+import { planProblems } from '@emberseal/domain/plans/planDetails';
+import { inOrder } from '@emberseal/domain/sites/buildings';
+
+import { useLevels } from '../../application/items/places';
+import { useRows } from '../../application/rows';
+import { Button } from '../Button';
+import { Choice } from '../Choice';
+import { Sheet } from '../Sheet';
+import { useForm } from '../useForm';
+
+type Props = Readonly<{
+  siteId: string;
+  start: Whereabouts;
+  onSave: (whereabouts: Whereabouts) => unknown;
+  onClose: () => void;
+}>;
+
+/** For an item with no pin. A pinned one takes its building and level from its plan. */
+export function WhereaboutsSheet({ siteId, start, onSave, onClose }: Props) {
+  const buildings = inOrder(useRows(siteId, 'buildings') ?? []);
+  const levels = useLevels(siteId);
+  const form = useForm<Whereabouts>({
+    initial: { buildingId: start.buildingId, level: start.level },
+    problems: ({ level }) => ({ level: planProblems({ name: '', level }).level }),
+    async onSubmit(whereabouts) {
+      await onSave(whereabouts);
+      onClose();
+    },
+  });
+  const building = form.field('buildingId');
+  const level = form.field('level');
+  return (
+    <Sheet
+      title="Building and level"
+      dirty={form.dirty}
+      onClose={onClose}
+      footer={<Button label="Save" {...form.submit} />}
+    >
+      {buildings.length > 0 && (
+        <Choice
+          label="Building"
+          options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+          value={building.value ?? undefined}
+          onChange={building.onChange}
+          onClear={() => building.onChange(null)}
+        />
+      )}
+      <Choice
+        {...level}
+        label="Level"
+        options={levels}
+        value={level.value || undefined}
+        onOther={level.onChange}
+        onClear={() => level.onChange('')}
+      />
+    </Sheet>
+  );
+}
