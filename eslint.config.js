@@ -63,7 +63,7 @@ const impurities = [
 
 /** What runs on a phone. The rest of these folders runs in a browser, a web view or Node. */
 const onPhones = {
-  files: ['apps/mobile/{App.tsx,index.ts,src/**}', 'packages/*/src/**'],
+  files: ['apps/mobile/{App.tsx,index.ts}', '{apps/mobile,packages/*}/src/**/*.{ts,tsx}'],
   ignores: [
     TESTS,
     '**/*.web.*',
