@@ -77,9 +77,10 @@ function nothingIsDoubled(events: HistoryEvent[]) {
 }
 
 function mergesAreFair(scene: Scene, events: HistoryEvent[]) {
-  for (const { commandId, changes = [], clashes = [] } of events) {
+  for (const { commandId, action, changes = [], clashes = [] } of events) {
     for (const { field, kept, lost } of clashes) {
-      const byTime = field !== 'verdict' && kept.value !== null;
+      // An imported record is locked, so a second import never replaces its answers.
+      const byTime = field !== 'verdict' && kept.value !== null && action !== 'record.importAgain';
       assert(!byTime || kept.at >= lost.at, 'An earlier edit beat a later one.');
     }
     for (const { text, over } of scene.saved.get(commandId)?.typed ?? []) {

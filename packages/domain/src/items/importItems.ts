@@ -49,7 +49,7 @@ function importAgain(
       lost: { value: to, by, at },
     }));
   if (clashes.length === 0) return;
-  const cause = sameForm ? 'bothChanged' : 'noField';
+  const cause = sameForm ? 'importedTwice' : 'noField';
   reportDisputes(docs, context, item, record.id, [{ cause, clashes, template }]);
   docs.log(['items', item.id], {
     action: 'record.importAgain',

@@ -56,7 +56,7 @@ export interface Clash extends Cell {
 /** Something that the server settled, listed on Sync status for the people whom it concerns. */
 export interface Conflict extends Cell {
   id: string;
-  cause: 'bothChanged' | 'deleted' | 'noField' | 'renumbered';
+  cause: 'bothChanged' | 'deleted' | 'importedTwice' | 'noField' | 'renumbered';
   subject: Named;
   itemId: string | null;
   /** Such as "K7-0139 · Fire rating". */

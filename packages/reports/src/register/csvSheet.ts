@@ -5,13 +5,15 @@ import Papa from 'papaparse';
 import { refuse } from '@emberseal/domain/commands/define';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
 
-import { checkExtent } from './limits';
+import { checkExtent, checkRows } from './limits';
 import { isFilled, type Line, type Sheet } from './model';
 
 /** In a tie the comma loses, because it also turns up in decimals and sentences. */
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE = { characters: 65_536, rows: 100 };
 const CHUNK_CHARACTERS = 1_000_000;
+/** Excel may save every empty row of a sheet, but it has no more than these. */
+const MOST_LINES = 2 ** 20;
 const NOT_A_TABLE = /[\0-\x08\x0e-\x19]|^\s*(%PDF|<[?!a-z]|\{|\[\s*[{["])/i;
 
 /** Papa's own guess is thrown by a title above the headings. This goes by the commonest width. */
@@ -36,7 +38,7 @@ export function csvSheet(bytes: Uint8Array): Sheet {
   const lines: Line[] = [];
   let row = 0;
 
-  function chunk({ data, errors }: Papa.ParseResult<string[]>) {
+  function chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
     // A stray quotation mark swallows the rows after it. The chunk's unfinished row comes again.
     const broken = errors[0]?.row ?? data.length;
     if (broken < data.length) {
@@ -44,6 +46,12 @@ export function csvSheet(bytes: Uint8Array): Sheet {
         `Row ${row + broken + 1} has a quotation mark that is not closed, so mend it or save the file again.`,
       );
     }
+    if (data.length === 0 && decoded.length - meta.cursor > CHUNK_CHARACTERS) {
+      refuse(
+        `Row ${row + 1} runs on for over a million characters, so look for a stray quotation mark.`,
+      );
+    }
+    if (row > MOST_LINES) checkRows(row);
     for (const cells of data) {
       row++;
       if (cells.some(isFilled)) lines.push({ row, cells });
@@ -52,6 +60,6 @@ export function csvSheet(bytes: Uint8Array): Sheet {
   }
 
   const options = { delimiter, newline: '\n', chunkSize: CHUNK_CHARACTERS, chunk } as const;
-  Papa.parse<string[]>(decoded.replace(/\r\n?/g, '\n'), options);
+  Papa.parse<string[]>(decoded.replace(/\r(?!\n)/g, '\n'), options);
   return { name: 'Register', lines, continental: delimiter === ';' };
 }

@@ -64,7 +64,7 @@ function strayTest(headings: readonly string[]) {
     const place = cells.findIndex(isFilled);
     const first = `${cells[place]}`.trim().toLowerCase();
     if (first.startsWith(initials[place] ?? '') && cells.every(repeats)) {
-      return 'the headings again';
+      return 'a repeat of the headings';
     }
     if (
       TOTAL.test(first) &&

@@ -5,7 +5,7 @@ export type Cell = Filled | null;
 /** Stands in each lower cell of a merged range. */
 export const MERGED = '\u3003';
 
-export interface Spot {
+interface Spot {
   /** Given where several sheets are read as one. */
   sheet?: string;
   /** As the spreadsheet numbers it. */
@@ -62,6 +62,8 @@ export const isFilled = (cell: Cell | undefined): cell is Filled =>
 export function spotOf(line: Spot | undefined): Partial<Spot> {
   return line?.sheet ? { sheet: line.sheet, row: line.row } : { row: line?.row };
 }
+
+export const byRow = (a: Problem, b: Problem) => (a.row ?? 0) - (b.row ?? 0);
 
 const UNKNOWN =
   /^(tb[acd]|t\.b\.[acd]\.?|n[/.]?[ak]\.?|unknown|not known|null|[-–—?]+|#[A-Z/0]+[!?]|#N\/A)$/i;

@@ -24,7 +24,7 @@ function tidied(cell: Cell): Cell {
   if (typeof cell !== 'string' || !UNTIDY.test(cell)) return cell;
   const text = cell
     .normalize()
-    .replace(/[\u200b\ufeff\x1a]/g, '')
+    .replace(/[\r\u200b\ufeff\x1a]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ');
   return text.trim().replace(/^'(?=[-=+@]|\d+$)/, '') || null;
 }

@@ -1,7 +1,7 @@
 import { readAmount } from './amounts';
 import { readDate, readWrittenDate } from './dates';
 import { topicOf, unitIn, wordsIn } from './headings';
-import { cellAt, isFilled, isUnknown, spotOf } from './model';
+import { byRow, cellAt, isFilled, isUnknown, spotOf } from './model';
 import type { Cell, Column, Filled, Problem, Table } from './model';
 import { amountNotation, dateNotation, type Way } from './notation';
 import { referenceWarnings } from './references';
@@ -9,7 +9,7 @@ import { holdsNames } from './table';
 
 type ColumnType = 'text' | 'number' | 'date';
 
-export interface TypedTable {
+interface TypedTable {
   columns: { name: string; type: ColumnType }[];
   rows: Cell[][];
   problems: Problem[];
@@ -106,6 +106,6 @@ export function typedTable(table: Table, answers: Answers = {}): TypedTable {
   return {
     columns: columns.map(({ name, type }) => ({ name, type })),
     rows: table.lines.map((_, index) => columns.map((column) => cellAt(column, index))),
-    problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
+    problems: problems.sort(byRow),
   };
 }

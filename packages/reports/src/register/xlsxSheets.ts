@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
 import { Refusal, refuse } from '@emberseal/domain/commands/define';
@@ -31,14 +31,19 @@ function unpack(bytes: Uint8Array): Unzipped {
   return unzipSync(bytes, { filter: ({ name }) => isPart(name) });
 }
 
-/** In the order of the workbook's tabs. */
-function looksIn(parts: Unzipped): Looks[] {
+/** Readies each sheet for the library, and gives their looks in the order of the tabs. */
+function prepare(parts: Unzipped): Looks[] {
   const xmlOf = (name: string) => strFromU8(parts[`xl/${name}`] ?? new Uint8Array());
   const styles = stylesIn(xmlOf('styles.xml'));
   const links = tagsIn(xmlOf('_rels/workbook.xml.rels'), 'Relationship');
   return tagsIn(xmlOf('workbook.xml'), 'sheet').map((tab) => {
     const link = links.find((one) => attribute(one, 'Id') === attribute(tab, '\\w+:id')) ?? '';
-    return looksOf(xmlOf(attribute(link, 'Target').replace(/^\/xl\//, '')), styles);
+    const name = attribute(link, 'Target').replace(/^\/xl\//, '');
+    const xml = xmlOf(name);
+    const looks = looksOf(xml, styles);
+    // The library would pass off #REF! as an empty cell.
+    if (xml.includes(' t="e"')) parts[`xl/${name}`] = strToU8(xml.replaceAll(' t="e"', ' t="str"'));
+    return looks;
   });
 }
 
@@ -74,7 +79,7 @@ function sheetOf(name: string, data: readonly unknown[][], looks: Looks): Sheet 
 export async function xlsxSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
-    const looks = looksIn(parts);
+    const looks = prepare(parts);
     // The library would unpack large parts in a Worker, which phones lack.
     const tabs = await readExcelFile(zipSync(parts, { level: 0 }));
     return looks.flatMap((look, index) => {

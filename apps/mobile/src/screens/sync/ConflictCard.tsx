@@ -24,6 +24,11 @@ const WORDS: Record<Conflict['cause'], { why: string; kept: string; lost: string
     kept: 'Before',
     lost: 'The edit',
   },
+  importedTwice: {
+    why: 'This item was imported twice with different answers. The first import stands.',
+    kept: 'Kept',
+    lost: 'In history',
+  },
   noField: {
     why: 'The record is on another form, which has no place for this answer.',
     kept: 'Kept',

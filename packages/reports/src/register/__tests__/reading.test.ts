@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile, { type SheetData } from 'write-excel-file/universal-single-thread';
 
 import { openRegister } from '../../../../../test/support/openRegister';
@@ -136,6 +136,22 @@ test('a workbook gives its dates, shown zeros and merged cells, and says that co
   ]);
 });
 
+test('a formula’s error is named, not taken for an empty cell', async () => {
+  const parts = unzipSync(
+    await workbook({
+      Seals: [
+        ['Ref', 'Width'],
+        [1, 300],
+        [2, 999],
+      ],
+    }),
+  );
+  const name = 'xl/worksheets/sheet1.xml';
+  const xml = Buffer.from(parts[name] ?? []).toString();
+  parts[name] = strToU8(xml.replace(/<c r="B3".*?999/, '<c r="B3" t="e"><v>#REF!'));
+  expect((await read(zipSync(parts))).problems).toMatchObject([{ row: 3, value: '#REF!' }]);
+});
+
 test('a tab for each floor is read as one table, by heading', async () => {
   const register = await openRegister(
     await workbook({
@@ -157,7 +173,9 @@ test('a tab for each floor is read as one table, by heading', async () => {
 
 /** A small ZIP whose directory says that its one part unpacks to this size. */
 function zipClaiming(bytes: number): Buffer {
-  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(1_000_000) }));
+  const zip = Buffer.from(
+    zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(1_000) }, { level: 0 }),
+  );
   zip.writeUInt32LE(bytes, zip.indexOf('PK\x01\x02') + 24);
   return zip;
 }

@@ -1,7 +1,7 @@
 import { counted } from '@emberseal/domain/text/counting';
 
 import { topicOf } from '../headings';
-import { isFilled, spotOf, type Problem, type Table } from '../model';
+import { byRow, isFilled, spotOf, type Problem, type Table } from '../model';
 import { spelling } from './Glossary';
 import type { Choices, Destination } from './model';
 import { numberRows, type Numbered } from './numbering';
@@ -107,6 +107,7 @@ export function previewOf(table: Table, destination: Destination, choices: Choic
     ...rowRemarks(rows, fresh, table.lines.length - numbered.length),
     ...columnRemarks(rows),
   ];
+  warnings.sort(byRow);
   const present = numbered.filter((row) => row.present);
   return { rows, targets, fresh, present, unreadable, warnings, remarks };
 }
