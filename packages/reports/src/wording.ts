@@ -44,7 +44,7 @@ export function syncNotes({ sync }: Source): string[] {
     sync.unsentChanges > 0 &&
       `Includes unsynced work: ${counted(sync.unsentChanges, 'change')} not yet sent from this device.`,
     sync.filesToCome > 0 && `This site has ${counted(sync.filesToCome, 'file')} still to upload.`,
-    sync.behind && 'This site has not finished downloading, so recent work may be missing.',
+    sync.behind && 'This device had not finished downloading, so recent work may be missing.',
   ]);
 }
 

@@ -32,6 +32,11 @@ export class Pictures {
     return { picture: full ?? small, small: small !== null };
   }
 
+  /** Any failure is met again by whoever asks for the photo. */
+  fetchEarly({ view, original }: Attachment): void {
+    this.open(view ?? original).catch(() => undefined);
+  }
+
   private async read(file: FileRef, scope = this.source.site.id): Promise<Picture | null> {
     const readable = isPrintable(file) ? await this.source.open(scope, file) : null;
     const bytes = await readable?.read();

@@ -3,6 +3,7 @@ import type { Area, Point, Size } from '@emberseal/domain/plans/model';
 export const MARK_RADIUS = 4.6;
 
 const CELL = 1.5;
+const SPECKS_IN_A_MARK = 2;
 /** How far a tag may stand from its pin, nearest first. */
 const REACHES = [11, 17, 24, 32, 42, 54, 68, 84, 102];
 /** Diagonals first, which keep a tag off the wall that its pin is on. */
@@ -75,7 +76,7 @@ class Ground {
 }
 
 export interface Tag extends Area {
-  /** Its line passes under another tag. */
+  /** Its line passes under another tag or pin, and so could be misread. */
   tangled: boolean;
 }
 
@@ -89,11 +90,12 @@ function* placesAround({ x, y, width, height }: Point & Size): Generator<Area> {
   }
 }
 
-function bestPlace(pin: Point & Size, everything: Ground, tags: Ground): Tag | null {
+function bestPlace(pin: Point & Size, everything: Ground, solids: Ground): Tag | null {
   let fallback: Tag | null = null;
   for (const place of placesAround(pin)) {
     if (!everything.isFree(place)) continue;
-    const tangled = !lineTo(place, pin).every((speck) => tags.isFree(speck));
+    const beyondMark = lineTo(place, pin).slice(SPECKS_IN_A_MARK);
+    const tangled = !beyondMark.every((speck) => solids.isFree(speck));
     if (!tangled) return { ...place, tangled };
     fallback ??= { ...place, tangled };
   }
@@ -106,13 +108,16 @@ export function placeTags(
   window: Area,
   reserved: readonly Area[],
 ): (Tag | null)[] {
-  const [everything, tags] = [new Ground(window), new Ground(window)];
+  const [everything, solids] = [new Ground(window), new Ground(window)];
   for (const area of reserved) everything.take(area);
-  for (const pin of pins) everything.take(around(pin, MARK_RADIUS + CELL));
+  for (const pin of pins) {
+    everything.take(around(pin, MARK_RADIUS + CELL));
+    solids.take(around(pin, CELL));
+  }
   return pins.map((pin) => {
     const tag = bestPlace(pin, everything, tags);
     if (!tag) return null;
-    tags.take(tag);
+    solids.take(tag);
     for (const area of [tag, ...lineTo(tag, pin)]) everything.take(area);
     return tag;
   });

@@ -22,6 +22,9 @@ type Drawings = ReadonlyMap<string, PlanDrawing>;
 
 const PHOTO = { width: 204, height: 153 };
 const PHOTO_PITCH = PHOTO.height + CAPTION_HEIGHT;
+/** How many photos go beside the answers. */
+const BESIDE = 2;
+const SHEETS_AHEAD = 8;
 const EXTRACT_HEIGHT = 116;
 /** The extract shows this much of the plan's longer side. */
 const EXTRACT_SHARE = 0.25;
@@ -53,6 +56,19 @@ function photosOf({ template, record }: Work) {
     .sort((a, b) => Number(pair.includes(b.photo)) - Number(pair.includes(a.photo)));
 }
 
+/** Passes entries on a little late, so that their photos load while earlier sheets are drawn. */
+export async function* readingAhead({ pictures }: Pages, entries: AsyncIterable<Entry>) {
+  const waiting: Entry[] = [];
+  for await (const entry of entries) {
+    for (const { photo } of entry.work ? photosOf(entry.work).slice(0, BESIDE) : []) {
+      pictures.fetchEarly(photo);
+    }
+    waiting.push(entry);
+    yield* waiting.splice(0, waiting.length - SHEETS_AHEAD);
+  }
+  yield* waiting;
+}
+
 /** Answers on the left, the plan and photos beside them, and the history beneath. */
 export async function* drawRecordSheet(pages: Pages, entry: Entry, drawings: Drawings): Drawing {
   const { dossier, standing, work } = entry;
@@ -67,7 +83,10 @@ export async function* drawRecordSheet(pages: Pages, entry: Entry, drawings: Dra
   const side = { ...PHOTO, left: pages.left + pages.width - PHOTO.width, top: pages.y };
   const extract = await drawExtract(pages, standing, drawings, { ...side, height: EXTRACT_HEIGHT });
   const photos = work ? photosOf(work) : [];
-  const beside = photos.splice(0, Math.min(2, Math.floor((pages.room - extract) / PHOTO_PITCH)));
+  const beside = photos.splice(
+    0,
+    Math.min(BESIDE, Math.floor((pages.room - extract) / PHOTO_PITCH)),
+  );
   const topOf = (index: number) => side.top + extract + index * PHOTO_PITCH;
   await drawPhotos(pages, beside, (index) => ({ ...side, top: topOf(index) }));
 

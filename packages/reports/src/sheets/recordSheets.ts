@@ -12,7 +12,7 @@ import { particularsOf } from '../selection/describe';
 import { entriesOf, type Selection } from '../selection/select';
 import type { Source } from '../source';
 import { partTitle, placeText } from '../wording';
-import { drawRecordSheet } from './recordSheet';
+import { drawRecordSheet, readingAhead } from './recordSheet';
 
 /** With its photos, a longer file is more than a PDF reader copes with. */
 export const SHEETS_A_FILE = 500;
@@ -45,7 +45,7 @@ export function recordSheetsFile(source: Source, selection: Selection, name: str
   return pdfFile(source, { title, name, paper: 'portrait' }, async function* (pages) {
     const drawings = await drawingsInUse(source);
     if (!selection.filters.itemId) await drawCover(pages, selection, name);
-    for await (const entry of entriesOf(source, selection, 'Sheet')) {
+    for await (const entry of readingAhead(pages, entriesOf(source, selection, 'Sheet'))) {
       yield* drawRecordSheet(pages, entry, drawings);
     }
   });

@@ -11,8 +11,8 @@ import { dateCell, type Cell } from './sheetFile';
 const dayCell = (source: Source, event?: { at: number } | null) =>
   event && dateCell(dayOf(source, event.at));
 
-function workText({ work }: Entry): string {
-  if (!work) return 'Pinned defect';
+function workText({ work, standing }: Entry): string {
+  if (!work) return standing.recordId ? 'Not downloaded' : 'Pinned defect';
   return present([
     work.isFollowUp ? 'Follow-up' : 'First record',
     work.record.follows?.kind === 'correction' && 'corrected',

@@ -17,13 +17,20 @@ export interface Shared {
   lacking: number;
 }
 
-async function syncOf({ store }: Workspace, siteId: string): Promise<Source['sync']> {
-  const unsent = store.outbox.get().filter((one) => one.command.scope === siteId && isDue(one));
-  const awaited = await store.view.rows(siteId, 'awaited').load();
+async function syncOf(
+  { store }: Workspace,
+  siteId: string,
+  request: ReportRequest,
+): Promise<Source['sync']> {
+  const everySite = request.kind === 'issueLog' && !request.filters.siteId;
+  const covers = (scope: string) => everySite || scope === siteId;
+  const unsent = store.outbox.get().filter((one) => covers(one.command.scope) && isDue(one));
+  const awaited = everySite ? [] : await store.view.rows(siteId, 'awaited').load();
+  const isBehind = (scope: string) => store.hasGlimpsedAhead(scope) || store.gaps(scope).length > 0;
   return {
     unsentChanges: countChanges(unsent),
     filesToCome: awaited.flatMap(({ marks }) => marks).length,
-    behind: store.hasGlimpsedAhead(siteId) || store.gaps(siteId).length > 0,
+    behind: store.scopes().filter(covers).some(isBehind),
   };
 }
 
@@ -47,7 +54,7 @@ export async function shareReport(
     author: account.access.get().name,
     now: account.now(),
     appUrl: services.appUrl,
-    sync: await syncOf(workspace, siteId),
+    sync: await syncOf(workspace, siteId, request),
     sha256: services.sha256,
     open: files.open,
     fonts,

@@ -6,20 +6,17 @@ import { useCan, useCommands } from '../../application/commands';
 import { useItemsToDownload } from '../../application/items/downloads';
 import { usePlanToPinOn } from '../../application/items/places';
 import { Banner } from '../../components/Banner';
-import { Button, type Action } from '../../components/Button';
+import { type Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FloatingButton, floatingClearance } from '../../components/FloatingButton';
 import { ItemRow } from '../../components/items/ItemRow';
 import { List } from '../../components/List';
 import { Loading } from '../../components/Loading';
 import { Row } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
-import { Stack } from '../../components/Stack';
-import { FootClearance } from '../../components/useListLayout';
+import { TabFrame } from '../../components/TabFrame';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/scale';
-import { useGutter, useIsWide } from '../../theme/useIsWide';
 import { RecordPane } from '../record/RecordPane';
 import { DeletedRow } from './records/DeletedRow';
 import { RecordFilters } from './records/RecordFilters';
@@ -32,8 +29,6 @@ type Props = Readonly<{ siteId: string }>;
 /** A site's ongoing and historic work in one list. */
 export function RecordsTab({ siteId }: Props) {
   const go = useGo();
-  const wide = useIsWide();
-  const gutter = useGutter();
   const { newId } = useCommands();
   const { all, shown, open, opened, close, search, sorting, filtering, clear } =
     useRecordsTab(siteId);
@@ -49,18 +44,21 @@ export function RecordsTab({ siteId }: Props) {
   const { deleted } = filtering.filters;
   const EachRow = deleted ? DeletedRow : ItemRow;
   const list = (
-    <FootClearance value={newRecord && !wide ? floatingClearance : 0}>
-      <Stack gap="tiny" style={[styles.toolbar, { paddingHorizontal: gutter }]}>
-        <Row>
-          <View style={styles.search}>
-            <SearchBox label="Search records" {...search} />
-          </View>
-          <SortButton {...sorting} />
-          <ShareButton siteId={siteId} filters={filtering.filters} />
-          {wide && newRecord && <Button {...newRecord} />}
-        </Row>
-        <RecordFilters {...filtering} />
-      </Stack>
+    <TabFrame
+      mainAction={newRecord}
+      toolbar={
+        <>
+          <Row gap="tiny">
+            <View style={styles.search}>
+              <SearchBox label="Search records" {...search} />
+            </View>
+            <SortButton {...sorting} />
+            <ShareButton siteId={siteId} filters={filtering.filters} />
+          </Row>
+          <RecordFilters {...filtering} />
+        </>
+      }
+    >
       <List
         data={shown}
         separator="line"
@@ -83,19 +81,10 @@ export function RecordsTab({ siteId }: Props) {
           />
         )}
       />
-      {!wide && newRecord && <FloatingButton {...newRecord} />}
-    </FootClearance>
+    </TabFrame>
   );
-  const detail = opened ? (
-    <RecordPane siteId={siteId} {...opened} onClose={close} />
-  ) : (
-    <EmptyState
-      icon="clipboard-text-outline"
-      title={counted(shown.length, 'item')}
-      message="Choose one to see its record here."
-    />
-  );
-  return <SplitView list={list} detail={(opened || shown.length > 0) && detail} />;
+  const detail = opened && <RecordPane siteId={siteId} {...opened} onClose={close} />;
+  return <SplitView list={list} detail={detail} />;
 }
 
 function Unpinned({ siteId, count }: Props & Readonly<{ count: number }>) {

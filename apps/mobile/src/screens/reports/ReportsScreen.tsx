@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-
 import { useSitesByName } from '../../application/sites/siteLists';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
@@ -20,15 +18,11 @@ import type { ReportChoices } from './routes';
 
 const NO_CHOICES: ReportChoices = {};
 
-const FORMS: Record<KindName, ComponentType<FormProps>> = {
-  sheets: ItemsForm,
-  plan: ItemsForm,
-  audit: AuditForm,
-  issues: IssuesForm,
-  register: ItemsForm,
-  labels: LabelsForm,
-  pack: ItemsForm,
-};
+function ReportForm(props: FormProps) {
+  if (props.kind === 'audit') return <AuditForm {...props} />;
+  if (props.kind === 'issues') return <IssuesForm {...props} />;
+  return props.kind === 'labels' ? <LabelsForm {...props} /> : <ItemsForm {...props} />;
+}
 
 export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
   const choices = route.params ?? NO_CHOICES;
@@ -39,10 +33,9 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
   const site = choices.siteId ? sites.find(({ id }) => id === choices.siteId) : sites[0];
   const named = KIND_NAMES.find((name) => name === choices.kind);
   const kind = named ?? (wide || choices.itemId ? 'sheets' : undefined);
-  const Form = kind && FORMS[kind];
 
-  const form = site && Form && (
-    <Form
+  const form = site && kind && (
+    <ReportForm
       key={`${site.id}/${kind}`}
       {...{ kind, site, choices }}
       choose={(changed) => navigation.setParams(changed)}
