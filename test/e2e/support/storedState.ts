@@ -46,3 +46,22 @@ export async function unsentWork(page: Page): Promise<string[]> {
     ...outbox.filter(isDue).map(({ command }) => command.type),
   ];
 }
+
+/** How many entries a person has in each of their databases, signed in or not. */
+export function storedFor(page: Page, { id }: { id: string }): Promise<Record<string, number>> {
+  return page.evaluate(async (userId) => {
+    const counts: Record<string, number> = {};
+    for (const { name } of await indexedDB.databases()) {
+      if (!name?.includes(userId)) continue;
+      const opening = indexedDB.open(name);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      for (const store of Array.from(opening.result.objectStoreNames)) {
+        const counting = opening.result.transaction(store).objectStore(store).count();
+        await new Promise((resolve) => (counting.onsuccess = resolve));
+        if (counting.result > 0) counts[name.replace(/.*-/, '')] = counting.result;
+      }
+      opening.result.close();
+    }
+    return counts;
+  }, id);
+}

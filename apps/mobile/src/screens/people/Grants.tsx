@@ -58,6 +58,7 @@ export function Grants({ title, pairings, empty }: Props) {
         {(pairing) => (
           <ListRow
             key={pairing.id}
+            icon={title === 'Sites' ? 'domain' : 'account-group-outline'}
             title={pairing.name}
             subtitle={pairing.note}
             after={

@@ -9,7 +9,7 @@ export function NewPasswordField(props: Omit<ComponentProps<typeof TextField>, '
     <TextField
       password
       label="New password"
-      help={`${SHORTEST_PASSWORD} characters or more. A few unrelated words work well.`}
+      help={`${SHORTEST_PASSWORD} characters or more, such as a few unrelated words.`}
       autoComplete="new-password"
       enterKeyHint="go"
       {...props}

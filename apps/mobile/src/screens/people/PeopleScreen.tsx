@@ -8,6 +8,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
+import { Stack } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
@@ -59,7 +60,7 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
   const opening = { openId: wide ? openId : undefined, onOpen: open };
 
   const toolbar = (
-    <>
+    <Stack gap="small">
       <Tabs
         tabs={[
           { value: 'people', label: 'People', count: people.length },
@@ -92,7 +93,7 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
           />
         </ChipRow>
       )}
-    </>
+    </Stack>
   );
 
   return (

@@ -43,6 +43,7 @@ export function PersonTeams({ directory, person }: Props) {
         {(team) => (
           <ListRow
             key={team.id}
+            icon="account-group-outline"
             title={team.name}
             onPress={() => go.to('Team', { teamId: team.id })}
             after={
@@ -84,6 +85,7 @@ export function PersonSites({ directory: { teams, sites }, person }: Props) {
           {({ site, level, through }) => (
             <ListRow
               key={site.id}
+              icon="domain"
               title={site.name}
               subtitle={`Through ${through.map(({ id, name }) => `${name} (${site.teams[id]})`).join(', ')}`}
               trailing={<Badge {...LEVEL_LOOKS[level]} />}

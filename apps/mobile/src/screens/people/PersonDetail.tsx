@@ -45,7 +45,7 @@ export function PersonDetail({ directory, userId, onClose }: Props) {
   return (
     <Screen
       title={person.name}
-      subtitle={person.email}
+      subtitle={ROLE_NAMES[person.role]}
       onBack={onClose}
       trailing={<Badge {...STATUS_LOOKS[status]} />}
     >
@@ -64,6 +64,7 @@ export function PersonDetail({ directory, userId, onClose }: Props) {
         />
       )}
       <Card>
+        <KeyValue label="E-mail" value={person.email} />
         {editable ? (
           <RoleChoice person={person} />
         ) : (

@@ -89,6 +89,7 @@ function Members({ directory, team }: Readonly<{ directory: Directory; team: Tea
         {(person) => (
           <ListRow
             key={person.id}
+            icon="account-outline"
             title={person.name}
             subtitle={`${person.active ? ROLE_NAMES[person.role] : 'Deactivated'} · ${person.email}`}
             after={

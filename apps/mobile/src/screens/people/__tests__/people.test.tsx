@@ -46,7 +46,7 @@ it('tells an admin whose mail failed, finds them among 2,000 people, and resends
   await renderApp(memoryServices(backend), { as: admin, url: '/people' });
   expect((await screen.findAllByText(/^Fitter/)).length).toBeLessThan(100);
 
-  await press('Invite people');
+  await press(/Invite people/);
   await type(/E-mail addresses/, 'one@emberseal.test, UNLUCKY@emberseal.test\ntwo@emberseal.test');
   await press('Send 3 invitations');
   expect(await screen.findByText('2 invitations sent')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ it('tells an admin whose mail failed, finds them among 2,000 people, and resends
   await type('Search people', 'unluck');
   await press(/Unlucky/);
   backend.mailer.takes = () => true;
-  await press('Resend');
+  await press(/Resend/);
   expect(await screen.findByText(/Their link works until/)).toBeOnTheScreen();
   expect(backend.mailer.sent).toHaveLength(3);
 });
