@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, touchTarget } from '../theme/scale';
+import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -20,6 +21,7 @@ type Props = Readonly<{
 export function Chip({ label, onPress, selected, icon, role = 'button', ...props }: Props) {
   const { colours, tints } = useTheme();
   const answer = role !== 'button';
+  const fills = !useIsWide() && answer;
   const tone = selected ? 'accent' : 'text';
   return (
     <Tappable
@@ -27,7 +29,7 @@ export function Chip({ label, onPress, selected, icon, role = 'button', ...props
       aria-label={props['aria-label'] ?? label}
       {...(answer ? { 'aria-checked': selected === true } : toggleProps(selected))}
       onPress={onPress}
-      style={[styles.target, !answer && styles.inset]}
+      style={[styles.target, !answer && styles.inset, fills && styles.filling]}
       shadeStyle={!answer && styles.shade}
     >
       <View
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: touchTarget / 2,
     borderWidth: 1,
   },
-  answer: { minHeight: touchTarget, minWidth: 72, paddingHorizontal: space.large },
+  answer: { minHeight: touchTarget, minWidth: 64 },
+  filling: { flexGrow: 1 },
   label: { flexShrink: 1, minWidth: 0 },
 });

@@ -12,6 +12,8 @@ import { Trailed } from './Trailed';
 type Props = Readonly<{
   title: string;
   subtitle?: string;
+  /** Cuts the subtitle to one line, so that a long list keeps its rhythm. */
+  brief?: boolean;
   icon?: IconName;
   tone?: TextTone;
   /** Pictures and badges, inside the row's own target. */
@@ -41,7 +43,7 @@ export function ListRow(props: Props) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone="muted" numberOfLines={props.brief ? 1 : undefined}>
             {subtitle}
           </Text>
         ) : null}

@@ -50,7 +50,8 @@ export function Screen({
   const wide = useIsWide();
   const gutter = useGutter();
   const safeArea = useSafeArea();
-  const column = useColumn(width);
+  const column = useColumn(width, wide && header.large);
+  const wholeDesk = !use(Pane) && wide;
   const [footerHeight, setFooterHeight] = useState(0);
   const padded = [column, { paddingHorizontal: gutter }];
   const floating = !wide && mainAction;
@@ -112,7 +113,9 @@ export function Screen({
           style={{ backgroundColor: colours.page }}
         >
           <Divider />
-          <Stack style={[padded, styles.footer]}>{footer}</Stack>
+          <View style={padded}>
+            <Stack style={[styles.footer, wholeDesk && styles.deskFooter]}>{footer}</Stack>
+          </View>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -132,10 +135,15 @@ function useSafeArea() {
   };
 }
 
-function useColumn(wanted: Props['width']) {
+/** The sidebar's destinations keep to its side, so that their titles all stand in one place. */
+function useColumn(wanted: Props['width'], bySidebar?: boolean) {
   const pane = use(Pane);
   const width = wanted ?? (pane ? 'full' : 'readable');
-  return [styles.column, width !== 'full' && { maxWidth: contentWidth[width] }];
+  return [
+    styles.column,
+    width !== 'full' && { maxWidth: contentWidth[width] },
+    bySidebar && styles.start,
+  ];
 }
 
 const styles = StyleSheet.create({
@@ -146,4 +154,6 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, paddingTop: space.tiny },
   belowDivider: { paddingTop: space.medium },
   footer: { paddingVertical: space.medium },
+  deskFooter: { alignSelf: 'flex-end', width: contentWidth.readable / 2 },
+  start: { alignSelf: 'flex-start' },
 });

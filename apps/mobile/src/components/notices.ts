@@ -10,17 +10,21 @@ export type Notice = Readonly<{
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 7000;
 
-let showing: Notice | undefined;
+let showing: { notice: Notice; until: number } | undefined;
 
-function show(notice: Notice) {
-  showing = notice;
+function present(notice: Notice, visibilityTime: number) {
+  showing = { notice, until: Date.now() + visibilityTime };
   Toast.show({
     props: notice,
-    visibilityTime: notice.failed || notice.action ? READ_AND_ACT_MS : GLANCE_MS,
+    visibilityTime,
     onHide: () => {
       showing = undefined;
     },
   });
+}
+
+function show(notice: Notice) {
+  present(notice, notice.failed || notice.action ? READ_AND_ACT_MS : GLANCE_MS);
   AccessibilityInfo.announceForAccessibility(notice.message);
 }
 
@@ -41,5 +45,5 @@ export function notifyError(problem: unknown) {
 
 /** A notice raised inside a sheet would otherwise vanish with the sheet. */
 export function handNoticeOn() {
-  if (showing) show(showing);
+  if (showing && showing.until > Date.now()) present(showing.notice, showing.until - Date.now());
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { dateText } from '@emberseal/domain/calendar/dates';
 import type { IssueEntry } from '@emberseal/domain/issues/log';
 
+import { dotted } from '../items/wording';
 import { ListRow } from '../ListRow';
 import { Thumbnail } from '../media/Thumbnail';
 import { IssueBadges } from './IssueBadges';
@@ -22,12 +23,12 @@ function whenText({ closedAt, dueDate }: IssueEntry) {
 }
 
 export function IssueRow({ issue, siteName, ...row }: Props) {
-  const facts = [siteName, issue.itemNumber, issue.assignee?.name, whenText(issue)];
+  const lines = [dotted(siteName, issue.itemNumber), dotted(whenText(issue), issue.assignee?.name)];
   return (
     <ListRow
       {...row}
       title={issue.title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={lines.filter(Boolean).join(siteName ? '\n' : ' · ')}
       chevron={false}
       leading={<Thumbnail scope={issue.siteId} file={issue.thumbnail ?? null} size={56} label="" />}
     >

@@ -23,6 +23,7 @@ export const ItemRow = memo(function ItemRow({ siteId, item, onPress, ...row }: 
   const { current } = item;
   return (
     <ListRow
+      brief
       {...row}
       title={item.number}
       subtitle={current ? digestLine(current) : 'No work recorded yet'}

@@ -26,7 +26,10 @@ export function StoredImage({ scope, file, label, style, fit = 'cover', small }:
   const { state, uri } = useFileUri(scope, file);
   const absence = state === 'ready' || state === 'loading' ? null : ABSENCES[state];
   return (
-    <View style={[styles.frame, !uri && { backgroundColor: tints.neutral }, style]}>
+    <View
+      aria-busy={state === 'loading'}
+      style={[styles.frame, !uri && { backgroundColor: tints.neutral }, style]}
+    >
       {uri !== null && (
         <Image
           source={{ uri }}

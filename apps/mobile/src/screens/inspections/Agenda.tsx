@@ -16,6 +16,7 @@ import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { AuditBadge } from '../../components/sites/AuditBadge';
 import { Text } from '../../components/Text';
+import { useOpenFirst } from '../../components/useOpenFirst';
 import { useGo } from '../../navigation/useGo';
 import { InspectionCard } from './InspectionCard';
 
@@ -38,6 +39,8 @@ type Props = Readonly<{
 export function Agenda({ siteId, openId, onOpen }: Props) {
   const go = useGo();
   const rows = useAgenda(siteId);
+  const first = rows?.find((row) => row.kind === 'inspection');
+  useOpenFirst(openId, first, ({ entry }) => onOpen?.(entry));
   if (!rows) return <Loading label="Loading inspections" />;
 
   function open(entry: InspectionEntry) {

@@ -21,9 +21,9 @@ import { useGo } from '../../navigation/useGo';
 import { InspectionFacts } from './InspectionFacts';
 import { useManagerActions } from './useManagerActions';
 
-type Props = Readonly<{ siteId: string; inspection: Inspection; onClose?: () => void }>;
+type Props = Readonly<{ siteId: string; inspection: Inspection }>;
 
-export function BeforeStart({ siteId, inspection, onClose }: Props) {
+export function BeforeStart({ siteId, inspection }: Props) {
   const go = useGo();
   const summary = useSiteSummary(siteId);
   const actions = useManagerActions(siteId, inspection);
@@ -47,7 +47,7 @@ export function BeforeStart({ siteId, inspection, onClose }: Props) {
     <Screen
       title={title}
       subtitle={summary?.site.name}
-      onBack={onClose}
+
       actions={actions.length > 0 && <Menu title={title} actions={actions} />}
       footer={
         canStart &&

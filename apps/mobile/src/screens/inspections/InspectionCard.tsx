@@ -29,7 +29,7 @@ export function InspectionCard({ entry, namesSite, ...card }: Props) {
     <Card gap="small" {...card}>
       <Stack gap="none">
         <Row>
-          <Text grow variant="title">
+          <Text grow variant="strong">
             {TYPE_NAMES[entry.type]}
           </Text>
           {isOutstanding(entry) && mine && (

@@ -1,13 +1,13 @@
 import { useRow } from '../../application/rows';
-import { NotOnDevice } from '../../components/inspections/NotOnDevice';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { BeforeStart } from './BeforeStart';
 import { Summary } from './summary/Summary';
 
-type Props = Readonly<{ siteId: string; inspectionId: string; onClose?: () => void }>;
+type Props = Readonly<{ siteId: string; inspectionId: string }>;
 
-export function InspectionDetail({ inspectionId, ...frame }: Props) {
-  const inspection = useRow(frame.siteId, 'inspections', inspectionId);
+export function InspectionDetail({ siteId, inspectionId }: Props) {
+  const inspection = useRow(siteId, 'inspections', inspectionId);
   if (!inspection) return <NotOnDevice thing="Inspection" loading={inspection === undefined} />;
-  if (inspection.startedAt === null) return <BeforeStart {...frame} inspection={inspection} />;
-  return <Summary {...frame} inspection={inspection} />;
+  if (inspection.startedAt === null) return <BeforeStart siteId={siteId} inspection={inspection} />;
+  return <Summary siteId={siteId} inspection={inspection} />;
 }

@@ -2,7 +2,7 @@ import type { Inspection } from '@emberseal/domain/inspections/model';
 
 import { useWalk } from '../../application/inspections/walk';
 import { useRow } from '../../application/rows';
-import { NotOnDevice } from '../../components/inspections/NotOnDevice';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { BeforeStart } from './BeforeStart';
 import { Checklist } from './checklist/Checklist';

@@ -19,7 +19,6 @@ export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspection
   const schedules = useManagedSites().length > 0;
   return (
     <SplitView
-      detailWidth="50%"
       list={
         <Screen
           large
@@ -29,7 +28,7 @@ export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspection
             overdue > 0 && `${figure(overdue)} overdue`,
           )}
           scroll={false}
-          width="readable"
+
           mainAction={
             schedules && {
               label: 'New inspection',
@@ -51,12 +50,7 @@ export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspection
       detail={
         siteId &&
         inspectionId && (
-          <InspectionDetail
-            key={inspectionId}
-            siteId={siteId}
-            inspectionId={inspectionId}
-            onClose={() => navigation.replaceParams({})}
-          />
+          <InspectionDetail key={inspectionId} siteId={siteId} inspectionId={inspectionId} />
         )
       }
     />

@@ -7,32 +7,32 @@ import type { Site } from '@emberseal/domain/sites/model';
 import { useCan } from '../../application/commands';
 import { useSiteSummary } from '../../application/rows';
 import { Button } from '../../components/Button';
-import { TabFrame } from '../../components/inspections/TabFrame';
 import { ListRow } from '../../components/ListRow';
+import { SplitView } from '../../components/SplitView';
+import { TabFrame } from '../../components/TabFrame';
 import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
 import { AuditDateSheet } from '../sites/AuditDateSheet';
 import { Agenda } from './Agenda';
+import { InspectionDetail } from './InspectionDetail';
 
 export function InspectionsTab({ siteId }: Readonly<{ siteId: string }>) {
   const go = useGo();
   const site = useSiteSummary(siteId)?.site;
   const schedules = useCan('inspection.schedule', siteId) && !site?.archived;
-  return (
+  const wide = useIsWide();
+  const [openId, setOpenId] = useState<string>();
+  const schedule = () => go.to('ScheduleInspection', { siteId });
+  const list = (
     <TabFrame
       toolbar={site && <NextAudit site={site} />}
-      footer={
-        schedules && (
-          <Button
-            icon="plus"
-            label="New inspection"
-            onPress={() => go.to('ScheduleInspection', { siteId })}
-          />
-        )
-      }
+      mainAction={schedules && { label: 'New inspection', icon: 'plus', onPress: schedule }}
     >
-      <Agenda siteId={siteId} />
+      <Agenda siteId={siteId} {...(wide && { openId, onOpen: ({ id }) => setOpenId(id) })} />
     </TabFrame>
   );
+  const detail = openId && <InspectionDetail key={openId} siteId={siteId} inspectionId={openId} />;
+  return <SplitView list={list} detail={detail} />;
 }
 
 function NextAudit({ site }: Readonly<{ site: Site }>) {

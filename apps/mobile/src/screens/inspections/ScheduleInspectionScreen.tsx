@@ -1,7 +1,7 @@
 import { INSPECTION_TYPES } from '@emberseal/domain/inspections/model';
 
 import { useRow } from '../../application/rows';
-import { NotOnDevice } from '../../components/inspections/NotOnDevice';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { ScheduleForm } from './schedule/ScheduleForm';
 

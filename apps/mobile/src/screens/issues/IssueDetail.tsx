@@ -4,9 +4,9 @@ import { useCan } from '../../application/commands';
 import { useRow, useSiteSummary } from '../../application/rows';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
-import { NotOnDevice } from '../../components/inspections/NotOnDevice';
 import { IssueBadges } from '../../components/issues/IssueBadges';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { EditIssueSheet } from './EditIssueSheet';
@@ -17,9 +17,9 @@ import { useIssueSheet } from './issueSheets';
 import { IssueTimeline } from './IssueTimeline';
 import { Resolution } from './Resolution';
 
-type Props = Readonly<{ siteId: string; issueId: string; onClose?: () => void }>;
+type Props = Readonly<{ siteId: string; issueId: string }>;
 
-export function IssueDetail({ siteId, issueId, onClose }: Props) {
+export function IssueDetail({ siteId, issueId }: Props) {
   const issue = useRow(siteId, 'issues', issueId);
   const site = useSiteSummary(siteId)?.site;
   const canEdit = useCan('issue.edit', siteId);
@@ -33,7 +33,7 @@ export function IssueDetail({ siteId, issueId, onClose }: Props) {
     <Screen
       title="Issue"
       subtitle={[site?.name, issue.itemNumber].filter(Boolean).join(' · ')}
-      onBack={onClose}
+
       actions={
         workable && (
           <IconButton icon="pencil-outline" label="Edit issue" onPress={() => setEditing('edit')} />

@@ -9,6 +9,7 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
+import { useOpenFirst } from '../../components/useOpenFirst';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -38,6 +39,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
 
   const open = ({ siteId, id }: IssueEntry) =>
     wide ? navigation.setParams({ issueId: id }) : go.to('Issue', { siteId, issueId: id });
+  useOpenFirst(shown, view.found?.[0], open);
   const raiseOn = (siteId: string) => go.to('NewIssue', { siteId });
   const raise = () => (sites[0] && !sites[1] ? raiseOn(sites[0].id) : setChoosingSite(true));
 
@@ -52,7 +54,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
           actions={
             editsLibrary && (
               <IconButton
-                icon="book-open-outline"
+                icon="book-alert-outline"
                 label="Defect library"
                 onPress={() => go.to('Defects')}
               />
@@ -94,16 +96,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
           )}
         </Screen>
       }
-      detail={
-        shown && (
-          <IssueDetail
-            key={shown.id}
-            siteId={shown.siteId}
-            issueId={shown.id}
-            onClose={() => navigation.setParams({ issueId: undefined })}
-          />
-        )
-      }
+      detail={shown && <IssueDetail key={shown.id} siteId={shown.siteId} issueId={shown.id} />}
     />
   );
 }

@@ -3,10 +3,13 @@ import { useState } from 'react';
 import type { IssueFilters } from '@emberseal/domain/issues/log';
 
 import { useCan } from '../../application/commands';
-import { Button } from '../../components/Button';
-import { TabFrame } from '../../components/inspections/TabFrame';
+import { SplitView } from '../../components/SplitView';
+import { TabFrame } from '../../components/TabFrame';
+import { useOpenFirst } from '../../components/useOpenFirst';
 import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
 import { AssignBar } from './AssignBar';
+import { IssueDetail } from './IssueDetail';
 import { LogList } from './LogList';
 import { LogToolbar } from './LogToolbar';
 import { useLogView } from './useLogView';
@@ -16,21 +19,30 @@ export function IssuesTab({ siteId }: Readonly<{ siteId: string }>) {
   const canRaise = useCan('issue.raise', siteId);
   const [filters, setFilters] = useState<IssueFilters>({});
   const view = useLogView({ ...filters, siteId });
-  const raise = canRaise && (
-    <Button icon="plus" label="Raise an issue" onPress={() => go.to('NewIssue', { siteId })} />
-  );
-  return (
+  const wide = useIsWide();
+  const [openId, setOpenId] = useState<string>();
+  const open = ({ id }: { id: string }) =>
+    wide ? setOpenId(id) : go.to('Issue', { siteId, issueId: id });
+  useOpenFirst(openId, view.found?.[0], open);
+  const raise = () => go.to('NewIssue', { siteId });
+  const list = (
     <TabFrame
       toolbar={
         <LogToolbar view={view} onFilter={(change) => setFilters({ ...filters, ...change })} />
       }
-      footer={view.ticks.ticked ? <AssignBar view={view} /> : raise}
+      mainAction={
+        canRaise && !view.ticks.ticked && { label: 'Raise an issue', icon: 'plus', onPress: raise }
+      }
+      footer={view.ticks.ticked && <AssignBar view={view} />}
     >
       <LogList
         view={view}
-        onOpen={({ id }) => go.to('Issue', { siteId, issueId: id })}
+        openId={wide ? openId : undefined}
+        onOpen={open}
         onClearFilters={() => setFilters({})}
       />
     </TabFrame>
   );
+  const detail = openId && <IssueDetail key={openId} siteId={siteId} issueId={openId} />;
+  return <SplitView list={list} detail={detail} />;
 }

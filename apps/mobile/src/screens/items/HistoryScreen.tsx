@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { dotted } from '../../components/items/wording';
-import { Loading } from '../../components/Loading';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
@@ -27,7 +27,7 @@ export function HistoryScreen({ route: { params }, navigation }: ScreenProps<'Hi
   const go = useGo();
   const wide = useIsWide();
   const history = useItemHistory(siteId, itemId, asAt);
-  if (!history) return <NoHistory loading={history === undefined} />;
+  if (!history) return <NotOnDevice thing="Item" loading={history === undefined} />;
 
   const { item, entries, verification } = history;
   const [latest] = entries;
@@ -122,22 +122,5 @@ function AsItStood({ siteId, asAt, latest, onOpen }: AsItStoodProps) {
         <Button variant="outlined" label="Open it as it stood" onPress={() => onOpen(latest)} />
       )}
     </Standing>
-  );
-}
-
-function NoHistory({ loading }: Readonly<{ loading: boolean }>) {
-  return (
-    <Screen title="History">
-      {loading ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon="history"
-          tone="neutral"
-          title="This item is not on this device"
-          message="Either it has not downloaded yet, or your teams have no access to its site."
-        />
-      )}
-    </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { counted } from '@emberseal/domain/text/counting';
+import { StyleSheet } from 'react-native';
 
 import { useSentBack } from '../../application/items/myWork';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
 import { dotted } from '../../components/items/wording';
@@ -11,8 +13,8 @@ import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { Screen } from '../../components/Screen';
-import { Stack } from '../../components/Stack';
 import { useGo } from '../../navigation/useGo';
+import { space } from '../../theme/scale';
 
 export function SentBackScreen() {
   const go = useGo();
@@ -34,10 +36,10 @@ export function SentBackScreen() {
       ) : (
         <List
           data={entries}
-          separator="medium"
+
           keyExtractor={({ recordId }) => recordId}
           renderItem={({ item: { id: itemId, siteId, recordId, sentBack, ...entry } }) => (
-            <Stack gap="none">
+            <Card gap="tiny" style={styles.card}>
               <ListRow
                 title={dotted(entry.number, entry.formName)}
                 subtitle={dotted(entry.siteName, entry.location)}
@@ -57,10 +59,12 @@ export function SentBackScreen() {
                 title={dotted(sentBack.by.name, dateText(sentBack.at))}
                 message={sentBack.reason ?? 'No reason was given.'}
               />
-            </Stack>
+            </Card>
           )}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { marginTop: space.medium, paddingTop: space.small } });

@@ -1,7 +1,5 @@
 import { useRow } from '../../application/rows';
-import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/Loading';
-import { Screen } from '../../components/Screen';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanViewer } from './viewer/PlanViewer';
 
@@ -11,17 +9,5 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
   if (plan && !plan.removed) {
     return <PlanViewer key={plan.id} {...{ plan, params }} setParams={navigation.setParams} />;
   }
-  return (
-    <Screen title="Plan">
-      {plan === undefined ? (
-        <Loading label="Opening the plan" />
-      ) : (
-        <EmptyState
-          icon="floor-plan"
-          title="This plan is not here"
-          message="It has been removed, or has not reached this device yet."
-        />
-      )}
-    </Screen>
-  );
+  return <NotOnDevice thing="Plan" loading={plan === undefined} />;
 }

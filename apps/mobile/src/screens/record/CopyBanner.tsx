@@ -21,7 +21,7 @@ export function CopyBanner({ editing, values }: Readonly<{ editing: Editing; val
     offer && (
       <Banner
         icon="content-copy"
-        message={`Start from the answers of ${offer.from}`}
+        message={`Start from ${offer.from}`}
         action={{ label: 'Same as last', onPress: () => editing.copy() }}
       />
     )

@@ -1,6 +1,7 @@
 import { useCan } from '../../application/commands';
 import { useFormsOnOffer } from '../../application/forms/library';
 import { EmptyState } from '../../components/EmptyState';
+import { IconDisc } from '../../components/IconDisc';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
@@ -27,7 +28,12 @@ export function FormChooser({ title, onPick, onClose }: Props) {
         data={forms ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ListRow chevron icon="form-select" title={item.name} onPress={() => onPick(item.id)} />
+          <ListRow
+            chevron
+            leading={<IconDisc icon="form-select" />}
+            title={item.name}
+            onPress={() => onPick(item.id)}
+          />
         )}
         separator="line"
         empty={forms ? none : <Loading />}

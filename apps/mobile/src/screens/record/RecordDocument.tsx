@@ -9,17 +9,18 @@ import type { ItemRecord } from '@emberseal/domain/records/model';
 import { useCan } from '../../application/commands';
 import { useConcerns } from '../../application/items/concerns';
 import { usePlaceText } from '../../application/items/places';
+import { useTransitions } from '../../application/items/stages';
 import { isEditable } from '../../application/record/openRecord';
 import { useRow } from '../../application/rows';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { AnswersView } from '../../components/forms/AnswersView';
+import { IconButton } from '../../components/IconButton';
 import { ItemActions } from '../../components/items/ItemActions';
 import { StageHeader } from '../../components/items/StageHeader';
 import { StatusBadge } from '../../components/items/StatusBadge';
 import { TransitionButtons } from '../../components/items/TransitionButtons';
-import { Loading } from '../../components/Loading';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { UnsentBadge } from '../../components/SyncBadge';
@@ -41,13 +42,19 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
   const recordId = wanted && item?.recordIds.includes(wanted) ? wanted : item?.current?.recordId;
   const record = useRow(siteId, 'records', recordId);
   const template = useRow(SHARED, 'templates', record?.templateId);
-  const mayWrite = useCan('record.edit', siteId);
+  const editable = useCan('record.edit', siteId) && record && isEditable(record);
+  const decides = useTransitions(siteId, record ?? null).length > 0;
+  const edit = { label: 'Edit answers', icon: 'pencil-outline', onPress: onEdit } as const;
+  // A reviewer's footer is kept for the decision. Work that was sent back is there to be edited.
+  const editsAbove = editable && decides && record.moved?.direction !== 'back';
 
   if (!item || record === undefined || (recordId && !template)) {
     return (
-      <Screen title={item?.number ?? 'Record'} onBack={onClose}>
-        {[item, record, template].includes(undefined) ? <Loading /> : <NotHere />}
-      </Screen>
+      <NotOnDevice
+        thing="Record"
+        loading={[item, record, template].includes(undefined)}
+        onBack={onClose}
+      />
     );
   }
   return (
@@ -55,19 +62,17 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
       title={item.number}
       subtitle={template?.name}
       trailing={<UnsentBadge scope={siteId} collection="items" id={itemId} />}
-      actions={<ItemActions {...{ siteId, item, record }} />}
+      actions={
+        <>
+          {editsAbove && <IconButton {...edit} />}
+          <ItemActions {...{ siteId, item, record }} />
+        </>
+      }
       onBack={onClose}
       footer={
-        mayWrite &&
-        record &&
-        isEditable(record) && (
+        editable && (
           <>
-            <Button
-              variant="outlined"
-              icon="pencil-outline"
-              label="Edit answers"
-              onPress={onEdit}
-            />
+            {!editsAbove && <Button variant="outlined" {...edit} />}
             <TransitionButtons {...{ siteId, item, record }} />
           </>
         )
@@ -142,16 +147,6 @@ function NoRecord({ siteId, item }: Pick<ChapterProps, 'siteId' | 'item'>) {
       icon="clipboard-text-outline"
       message="No work has been recorded on this item yet."
       action={useCan('record.followUp', siteId) && { label: 'Record work', onPress: start }}
-    />
-  );
-}
-
-function NotHere() {
-  return (
-    <EmptyState
-      icon="cloud-search-outline"
-      title="This record is not on this device"
-      message="If you have access to its site, it downloads by itself when you have signal."
     />
   );
 }

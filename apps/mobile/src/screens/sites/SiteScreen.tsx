@@ -2,8 +2,7 @@ import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 
 import { useSiteSummary } from '../../application/rows';
 import { useSyncState } from '../../application/syncState';
-import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/Loading';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { Screen } from '../../components/Screen';
 import { SiteSyncBadge } from '../../components/SyncBadge';
 import { Tabs } from '../../components/Tabs';
@@ -53,18 +52,5 @@ export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
 
 function MissingSite() {
   const { phase } = useSyncState();
-  return (
-    <Screen title="Site">
-      {phase === 'syncing' ? (
-        <Loading label="Looking for this site" />
-      ) : (
-        <EmptyState
-          icon="domain-off"
-          tone="neutral"
-          title="This site is not on this device"
-          message="Either it has not downloaded yet, or your teams have no access to it."
-        />
-      )}
-    </Screen>
-  );
+  return <NotOnDevice thing="Site" loading={phase === 'syncing'} />;
 }

@@ -1,8 +1,10 @@
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { counted } from '@emberseal/domain/text/counting';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
 import type { Stop } from '@emberseal/domain/inspections/walk';
 
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { Ticks } from '../../../components/inspections/useTicks';
 import { List } from '../../../components/List';
@@ -14,10 +16,17 @@ import type { PartProps } from './useChecklist';
 
 type Props = PartProps & Readonly<{ stops: readonly Stop[]; ticks: Ticks; onChosen: () => void }>;
 
-export function StopList({ checklist, stops, ticks, onChosen }: Props) {
+const MOST_SHOWN_BEHIND = 8;
+
+export function StopList({ checklist, stops: all, ticks, onChosen }: Props) {
   const { siteId, inspection, jumpTo } = checklist;
   const showingId = checklist.stop?.itemId;
   const list = useRef<ListHandle>(null);
+  // A list cannot scroll to a row that it has never measured, so it starts near the item showing.
+  const here = checklist.stop?.index ?? 0;
+  const [start, setStart] = useState(here > MOST_SHOWN_BEHIND ? here - 2 : 0);
+  const earlier = all.length === checklist.walk.stops.length ? Math.min(start, here) : 0;
+  const stops = useMemo(() => all.slice(earlier), [all, earlier]);
 
   const bringIn = useEffectEvent((itemId: string | undefined) => {
     const index = stops.findIndex((stop) => stop.itemId === itemId);
@@ -52,6 +61,16 @@ export function StopList({ checklist, stops, ticks, onChosen }: Props) {
     <List
       ref={list}
       data={stops}
+      header={
+        earlier > 0 ? (
+          <Button
+            variant="text"
+            icon="chevron-up"
+            label={`Show ${counted(earlier, 'earlier item')}`}
+            onPress={() => setStart(0)}
+          />
+        ) : null
+      }
       renderItem={renderItem}
       keyExtractor={({ itemId }) => itemId}
       empty={

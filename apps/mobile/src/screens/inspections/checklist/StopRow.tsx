@@ -33,6 +33,7 @@ export const StopRow = memo(function StopRow({
   const press = () => onPress(stop.itemId);
   return (
     <ListRow
+      brief
       title={number}
       subtitle={current ? digestLine(current) : 'Pinned defect'}
       selected={selected}

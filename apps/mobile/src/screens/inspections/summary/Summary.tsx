@@ -18,9 +18,9 @@ import { SummaryEntry } from './SummaryEntry';
 import { summaryRows } from './summaryRows';
 import { Totals } from './Totals';
 
-type Props = Readonly<{ siteId: string; inspection: Inspection; onClose?: () => void }>;
+type Props = Readonly<{ siteId: string; inspection: Inspection }>;
 
-export function Summary({ siteId, inspection, onClose }: Props) {
+export function Summary({ siteId, inspection }: Props) {
   const go = useGo();
   const site = useSiteSummary(siteId)?.site;
   const actions = useManagerActions(siteId, inspection);
@@ -34,7 +34,7 @@ export function Summary({ siteId, inspection, onClose }: Props) {
       title={`${name} summary`}
       subtitle={site?.name}
       scroll={false}
-      onBack={onClose}
+
       actions={actions.length > 0 && <Menu title={name} actions={actions} />}
       footer={
         <ButtonRow>

@@ -29,12 +29,17 @@ type Props = Readonly<{
 
 export function EventRow({ siteId, entry, selected, broken, onPress }: Props) {
   const { event, lines, photos, losers } = entry;
-  const remarks = useRemarks(entry, broken);
+  // The title of an issue's event goes on to name the issue.
+  const [deed = '', ...issue] = event.issueId ? event.title.split(' · ') : [event.title];
+  const remarks = [
+    ...(issue.length > 0 ? [{ label: issue.join(' · ') }] : []),
+    ...useRemarks(entry, broken),
+  ];
   const hasMore = event.note || remarks.length + lines.length + photos.length + losers.length > 0;
   return (
     <>
       <ListRow
-        title={event.title}
+        title={deed}
         subtitle={`${event.by.name} · ${shortDateText(event.editedAt)}, ${timeText(event.editedAt)}`}
         leading={<IconDisc {...eventLook(event)} />}
         selected={selected}

@@ -5,6 +5,7 @@ import type { Item } from '@emberseal/domain/items/model';
 
 import { useCan } from '../../../application/commands';
 import { useSiteItems } from '../../../application/items/siteItems';
+import { useOpenFirst } from '../../../components/useOpenFirst';
 import { useGo } from '../../../navigation/useGo';
 import { useIsWide } from '../../../theme/useIsWide';
 import { deletedRecordId } from './DeletedRow';
@@ -15,7 +16,8 @@ export function useRecordsTab(siteId: string) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<ItemFilters>({});
   const [order, setOrder] = useState<Order>('newest');
-  const [opened, setOpened] = useState<{ itemId: string; recordId?: string }>();
+  // Null once the user has closed it.
+  const [opened, setOpened] = useState<{ itemId: string; recordId?: string } | null>();
   const { all, shown, choices } = useSiteItems(siteId, { query, filters, order });
   const mayRestore = useCan('record.restore', siteId);
   const { deleted } = filters;
@@ -36,12 +38,16 @@ export function useRecordsTab(siteId: string) {
     [wide, go, siteId, deleted],
   );
 
+  // A draft opens as a form, which nobody should find themselves in unasked.
+  const first = shown?.find(({ current }) => current?.state !== 'draft');
+  useOpenFirst(opened !== undefined, first, open);
+
   return {
     all,
     shown,
     open,
     opened: wide ? opened : undefined,
-    close: () => setOpened(undefined),
+    close: () => setOpened(null),
     search: { value: query, onChangeText: setQuery },
     sorting: { order, onChange: setOrder },
     filtering: {
