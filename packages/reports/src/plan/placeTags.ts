@@ -115,7 +115,7 @@ export function placeTags(
     solids.take(around(pin, CELL));
   }
   return pins.map((pin) => {
-    const tag = bestPlace(pin, everything, tags);
+    const tag = bestPlace(pin, everything, solids);
     if (!tag) return null;
     solids.take(tag);
     for (const area of [tag, ...lineTo(tag, pin)]) everything.take(area);
