@@ -1,5 +1,6 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 
+import { launchOptions } from '../stack/chromium';
 import { field, formWith } from '../support/forms';
 import { addField, dragField, press, publish, startBuilding } from './steps/builder';
 import {
@@ -14,12 +15,19 @@ import {
 import { addPhoto, pickWith, sealPhoto } from './steps/media';
 import { expect, test } from './support/fixtures';
 
+const { args, ...browser } = launchOptions();
+test.use({ launchOptions: { ...browser, args: [...args, '--use-fake-ui-for-media-stream'] } });
+
 test('a form with every type of field is built, published, filled in offline and read elsewhere', async ({
   site,
   openDevice,
 }) => {
   test.slow();
-  const device = await openDevice(site.admin, { width: 'desk', url: '/forms' });
+  const device = await openDevice(site.admin, {
+    width: 'desk',
+    url: '/forms',
+    permissions: ['camera', 'microphone'],
+  });
   const { page } = device;
   await startBuilding(page, 'form', 'Riser survey');
   await addField(page, 'Text', 'Cause');
@@ -68,6 +76,11 @@ test('a form with every type of field is built, published, filled in offline and
   await typeAnswer(page, 'Its date', '2027-08-27');
   await sign(page, 'Its signature');
   await addPhoto(page, 'Its photo');
+  await press(page, 'Record video: Its video');
+  await press(page, 'Start recording');
+  await expect(page.getByRole('timer')).not.toHaveText(/0:0[01]/);
+  await press(page, 'Stop and save');
+  await expect(page.getByRole('button', { name: 'video 1: Its video' })).toBeVisible();
   await pickWith(page, 'Add document: Its document', await sealPhoto({ shade: 1 }));
   await expect(page.getByText('seal.jpg')).toBeVisible();
   await press(page, 'Its tested system: Choose');
@@ -97,7 +110,9 @@ test('a form with every type of field is built, published, filled in offline and
     await expect(reader.page.getByText(text, { exact: true })).toBeVisible();
   }
   await expect(reader.page.getByRole('img', { name: /^Signature of/ })).toBeVisible();
-  await expect(reader.page.getByRole('button', { name: 'photo 1: Its photo' })).toBeVisible();
+  for (const name of ['photo 1: Its photo', 'video 1: Its video']) {
+    await expect(reader.page.getByRole('button', { name })).toBeVisible();
+  }
 });
 
 test('a workflow begun at a desk is mended and published from a phone', async ({

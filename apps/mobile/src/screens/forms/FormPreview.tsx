@@ -35,6 +35,10 @@ export function FormPreview({ design, library, selected }: Props) {
   const form = whole ? settled.design : excerpt;
   const unsound = useMemo(() => structureProblem(form), [form]);
   const fields = everyFieldOf(form);
+  const conditional = fields.some(
+    ({ key, showIf, fields: inner = [] }) =>
+      showIf && [key, ...inner.map((one) => one.key)].includes(settled.selected ?? ''),
+  );
   // Trial answers are kept until they could no longer fit their fields.
   const shape = fields.map((field) => [field.key, field.type, field.default]).join();
 
@@ -47,6 +51,9 @@ export function FormPreview({ design, library, selected }: Props) {
           message={whole ? 'The whole form' : 'Part of the form'}
           action={{ label: whole ? 'Show less' : 'Show all', onPress: () => setWhole(!whole) }}
         />
+      )}
+      {conditional && (
+        <Banner message="The field that you are editing shows once the answers below meet its conditions." />
       )}
       {unsound || fields.length === 0 ? (
         <EmptyState

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { termsText } from '@emberseal/domain/workflows/changes';
 import { diagramOf, type Box } from '@emberseal/domain/workflows/diagram';
@@ -11,6 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { contentWidth, radius, space } from '../../theme/scale';
+import { textScale } from '../../theme/textScale';
 import { useTheme } from '../../theme/useTheme';
 import { Arrows } from './Arrows';
 import { stageLook, stageName } from './stageLooks';
@@ -22,7 +23,7 @@ type Props = Readonly<{ builder: WorkflowBuilder }>;
 
 export function Diagram({ builder }: Props) {
   const { design, selected } = builder;
-  const line = LINE_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const line = LINE_HEIGHT * Math.max(1, textScale());
   const { boxes, arrows, height } = diagramOf(design);
   const drawing = { arrows, line, selected, height: height * line };
   return (

@@ -42,7 +42,7 @@ export function lostOptionProblem(
   for (const option of list.options.filter((one) => !kept.has(one))) {
     const names = users.filter(({ named }) => named.includes(option)).map(({ name }) => name);
     if (names.length === 0) continue;
-    return `“${option}” cannot be removed or reworded while rules in ${names.join('; ')} name it. Put it back, add any new wording on a line of its own, and change those first.`;
+    return `“${option}” cannot be removed or reworded yet. Put it back, with any new wording on a line of its own. Then change what depends on it: ${names.join('; ')}.`;
   }
   return null;
 }

@@ -17,7 +17,7 @@ test('on a phone, an admin renames a field, reads what changes and publishes it'
   await fireEvent.press(await screen.findByText('Room', {}, PATIENTLY));
   await fireEvent.changeText(screen.getByLabelText('Label'), 'Plant room');
   await press('Done');
-  await press('Publish');
+  await press(/Publish$/);
   expect(screen.getByText('Renamed “Room” to “Plant room”')).toBeOnTheScreen();
   await press('Publish version 2');
   await waitFor(

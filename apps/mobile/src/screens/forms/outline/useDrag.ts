@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { haptic } from '../../../components/haptics';
+import { textScale } from '../../../theme/textScale';
 
 /** Every line is as tall as the next, so a distance says which line is under the finger. */
 const LINE_HEIGHT = 56;
@@ -11,7 +11,7 @@ const LINE_HEIGHT = 56;
 export type Drag = ReturnType<typeof useDrag>;
 
 export function useDrag(onDrop: (from: number, to: number) => void) {
-  const height = LINE_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const height = LINE_HEIGHT * Math.max(1, textScale());
   const held = useSharedValue<{ from: number; distance: number } | null>(null);
   return useMemo(() => ({ height, held, onDrop }), [height, held, onDrop]);
 }
