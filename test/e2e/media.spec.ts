@@ -58,7 +58,7 @@ test('acceptance 03: a record with a marked-up photo, made offline, reaches a se
   await submitRecord(page);
 
   await page.goto('/sync');
-  await expect(page.locator('body')).toContainText(/1\s*pending change\s*1\s*pending upload/);
+  await expect(page.locator('body')).toContainText(/1\s*pending\schange\s*1\s*pending\supload/);
   await expect(page.getByText('Waiting for signal').last()).toBeVisible();
   await phone.goOnline();
   await phone.waitForSync();
