@@ -33,7 +33,7 @@ export interface SiteRows {
   atOnce<T>(siteId: string, work: (read: Read) => Promise<T>): Promise<T>;
 }
 
-export type Fonts = Record<'regular' | 'bold', Uint8Array>;
+type Fonts = Record<'regular' | 'bold', Uint8Array>;
 
 export interface Progress {
   message: string;

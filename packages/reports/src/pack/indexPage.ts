@@ -19,7 +19,7 @@ import { fileLink, hrefOf, list, markup, STYLE, table, type Markup } from './mar
 import type { Packer } from './Packer';
 import { documentsOf, type PackPlan } from './volumes';
 
-export interface IndexedItem {
+interface IndexedItem {
   item: Item;
   sheet: string;
   data: string;

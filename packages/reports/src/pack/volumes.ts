@@ -13,7 +13,7 @@ import { attachmentsOf, type ItemData } from './format';
 /** Well inside what a plain ZIP, a memory stick and a phone's share sheet can each take. */
 export const VOLUME_LIMITS = { bytes: 1024 ** 3, files: 20_000, items: 1000 };
 
-export type Load = typeof VOLUME_LIMITS;
+type Load = typeof VOLUME_LIMITS;
 
 const MEASURES = ['bytes', 'files', 'items'] as const;
 

@@ -2,7 +2,7 @@ import type { Area } from '@emberseal/domain/plans/model';
 
 import { INKS, RADIUS, type Ink, type Style } from './look';
 
-export type Align = 'left' | 'centre' | 'right';
+type Align = 'left' | 'centre' | 'right';
 
 const SHIFTS = { centre: 0.5, right: 1 };
 

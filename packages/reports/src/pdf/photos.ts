@@ -8,7 +8,7 @@ import type { Pages } from './Pages';
 import type { Picture } from './Pictures';
 import type { Inset } from './Table';
 
-export interface Captioned {
+interface Captioned {
   label: string;
   photo: Attachment;
 }
