@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 
 import type { FileRef } from '@emberseal/domain/media/model';
+import { withLongSide } from '@emberseal/domain/media/scaling';
 import type { Size, TileLayer } from '@emberseal/domain/plans/model';
-import { layerSizes, TILE_SIZE, tilesIn, withLongSide } from '@emberseal/domain/plans/tiles';
+import { layerSizes, TILE_SIZE, tilesIn } from '@emberseal/domain/plans/tiles';
 
 /** Cuts a picture into the pyramid that the app would make of it, with no browser. */
 export async function tiledDrawing(picture: Buffer, keep: (jpeg: Buffer) => Promise<FileRef>) {

@@ -1,10 +1,9 @@
+import { MINUTE } from '@emberseal/domain/calendar/dates';
 import { hashOf } from '@emberseal/domain/history/hashing';
 
 import type { Backend } from './Backend';
 import { writing, type Path } from './database/Database';
 import { retrying } from './database/retrying';
-
-export const MINUTE = 60_000;
 
 interface Rate {
   name: string;

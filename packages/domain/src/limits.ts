@@ -1,4 +1,4 @@
-const MB = 1024 * 1024;
+export const MB = 1024 * 1024;
 
 /** Past any of these, the answer is a quick refusal that names the limit. */
 export const LIMITS = {

@@ -1,12 +1,13 @@
 import { LinkRequest, PasswordRequest, ResetRequest } from '@emberseal/domain/access/calls';
 import { passwordProblem, RESET_MINUTES } from '@emberseal/domain/access/passwords';
 import { acceptInvitation } from '@emberseal/domain/access/people';
+import { MINUTE } from '@emberseal/domain/calendar/dates';
 import { refuse } from '@emberseal/domain/commands/define';
 
 import type { Backend } from '../Backend';
 import { DONE, refusable, requestIn } from '../calls';
 import { resetLetter } from '../mail/letters';
-import { isWithinRate, MINUTE } from '../rateLimit';
+import { isWithinRate } from '../rateLimit';
 import { changeShared } from '../rows/changeShared';
 import { mailLink, openLink, spendLink } from './links';
 import { alignAccount, memberWithEmail, organisationName, type Member } from './members';

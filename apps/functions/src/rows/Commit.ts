@@ -9,6 +9,7 @@ import {
   type Rows,
 } from '@emberseal/domain/commands/collections';
 import type { Write } from '@emberseal/domain/commands/transaction';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 import { byteLength } from '@emberseal/domain/text/counting';
 
 import { writing, type DocumentWrite } from '../database/Database';
@@ -47,10 +48,8 @@ export class Commit {
 
   /** A row that several commands write is stored, and counted, once. */
   bytesWith(writes: readonly EncodedWrite[]): number {
-    return writes.reduce(
-      (sum, { key, bytes }) => sum + bytes - (this.writes.get(key)?.bytes ?? 0),
-      this.bytes,
-    );
+    const growth = sumOf(writes, ({ key, bytes }) => bytes - (this.writes.get(key)?.bytes ?? 0));
+    return this.bytes + growth;
   }
 
   /** The command's own head moves even if it wrote nothing, so that a racing copy of it loses. */

@@ -1,4 +1,5 @@
 import { addressKey, SHARED, type Address, type Row } from '@emberseal/domain/commands/collections';
+import { keyBy } from '@emberseal/domain/lists/keyBy';
 import type { HeadDocument } from '@emberseal/domain/sync/layout';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
@@ -39,8 +40,7 @@ export class Snapshot {
 
   /** Reads the rows that it lacks in one round trip, and says whether any of those exists. */
   async fetch(addresses: readonly Address[]): Promise<boolean> {
-    const distinct = new Map(addresses.map((address) => [addressKey(address), address]));
-    const wanted = [...distinct].filter(
+    const wanted = [...keyBy(addresses, addressKey)].filter(
       ([key, { id }]) => !this.fetched.has(key) && isDocumentId(id),
     );
     if (wanted.length === 0) return false;

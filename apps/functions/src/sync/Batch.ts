@@ -2,6 +2,7 @@ import { addressKey, type Address } from '@emberseal/domain/commands/collections
 import { execute, type Sender } from '@emberseal/domain/commands/execute';
 import { Holdups } from '@emberseal/domain/commands/ordering';
 import { LIMITS } from '@emberseal/domain/limits';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 import { WIRE_FORMAT, type Command, type Outcome } from '@emberseal/domain/sync/wire';
 import { byteLength } from '@emberseal/domain/text/counting';
 
@@ -9,13 +10,13 @@ import { isDocumentId } from '../database/paths';
 import { encode, type Commit, type EncodedWrite } from '../rows/Commit';
 import type { Receipts } from './receipts';
 
-type Verdict = { writes: EncodedWrite[] } | { reason: string; fault?: unknown };
+type Ruling = { writes: EncodedWrite[] } | { reason: string; fault?: unknown };
 
 const tooLarge = (limit: number) => ({
   reason: `This change is too large to store: the limit is ${limit / 1_000_000} MB.`,
 });
 
-function verdictOn(command: Command, sender: Sender, commit: Commit): Verdict {
+function rulingOn(command: Command, sender: Sender, commit: Commit): Ruling {
   if (command.format !== WIRE_FORMAT) {
     return { reason: 'This change was saved by a version of Emberseal that is not supported.' };
   }
@@ -30,7 +31,7 @@ function verdictOn(command: Command, sender: Sender, commit: Commit): Verdict {
     return { reason: 'This change has a number or code that cannot be stored.' };
   }
   if (writes.some(({ bytes }) => bytes > LIMITS.rowBytes)) return tooLarge(LIMITS.rowBytes);
-  const total = writes.reduce((sum, { bytes }) => sum + bytes, 0);
+  const total = sumOf(writes, ({ bytes }) => bytes);
   return total > LIMITS.batchBytes ? tooLarge(LIMITS.batchBytes) : { writes };
 }
 
@@ -76,20 +77,20 @@ export class Batch {
   private attempt(command: Command): Outcome | null {
     const { id, scope } = command;
     // Run even if it has to wait, so that its rows are fetched in the same round as the others'.
-    const verdict = verdictOn(command, this.sender, this.commit);
+    const ruling = rulingOn(command, this.sender, this.commit);
     const behind = this.holdups.blocking(command);
     if (behind) {
       this.holdups.add(command, behind);
       return { id, status: 'waiting', behind };
     }
-    if ('reason' in verdict) {
+    if ('reason' in ruling) {
       this.holdups.add(command);
-      if (verdict.fault) this.faults.push({ command, fault: verdict.fault });
-      return { id, status: 'refused', reason: verdict.reason };
+      if (ruling.fault) this.faults.push({ command, fault: ruling.fault });
+      return { id, status: 'refused', reason: ruling.reason };
     }
-    if (this.commit.bytesWith(verdict.writes) + this.resentBytes > LIMITS.batchBytes) return null;
-    this.commit.add(scope, verdict.writes);
-    this.applied.set(id, verdict.writes);
+    if (this.commit.bytesWith(ruling.writes) + this.resentBytes > LIMITS.batchBytes) return null;
+    this.commit.add(scope, ruling.writes);
+    this.applied.set(id, ruling.writes);
     return { id, status: 'applied' };
   }
 }

@@ -52,7 +52,7 @@ export class Copy {
 
   /** The scope's copy, started if this device has none yet. */
   async hold(scope: string): Promise<ScopeCopy> {
-    const held = this.scopes.get(scope) ?? new ScopeCopy(this.disk, scope, BLANK_COVER);
+    const held = this.heldOrBlank(scope);
     if (!this.scopes.has(scope)) await this.disk.write([this.listWith([scope])]);
     this.scopes.set(scope, held);
     return held;
@@ -61,7 +61,7 @@ export class Copy {
   /** Remembers how far the server has got, so that an offline device knows what it lacks. */
   async expect(heads: readonly Head[]): Promise<string[]> {
     const moved = heads.flatMap(({ scope, collections }) => {
-      const held = this.scopes.get(scope) ?? new ScopeCopy(this.disk, scope, BLANK_COVER);
+      const held = this.heldOrBlank(scope);
       const same = dequal(held.cover.latest, collections);
       return same ? [] : [{ held, cover: { ...held.cover, latest: collections } }];
     });
@@ -87,6 +87,10 @@ export class Copy {
 
   close(): void {
     this.disk.close();
+  }
+
+  private heldOrBlank(scope: string): ScopeCopy {
+    return this.scopes.get(scope) ?? new ScopeCopy(this.disk, scope, BLANK_COVER);
   }
 
   private listWith(added: string[]): Entry {

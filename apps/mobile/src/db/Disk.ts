@@ -1,14 +1,10 @@
+import { inBatches } from '@emberseal/domain/lists/inBatches';
+
 import { NotSaved, StoreClosed } from './errors';
 import type { KeyValues } from './KeyValues';
 
 /** SQLite on older phones binds at most 999 values to a statement. */
 export const ATOMIC_KEYS = 900;
-
-function batches<T>(list: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(list.length / ATOMIC_KEYS) }, (_, index) =>
-    list.slice(index * ATOMIC_KEYS, (index + 1) * ATOMIC_KEYS),
-  );
-}
 
 export type Entry = [key: string, text: string];
 
@@ -24,7 +20,7 @@ export class Disk {
 
   async read(keys: readonly string[]): Promise<(string | null)[]> {
     const texts = await Promise.all(
-      batches(keys).map(async (batch) => {
+      inBatches(keys, ATOMIC_KEYS).map(async (batch) => {
         const found = await this.storage.getMany(batch);
         return batch.map((key) => found[key] ?? null);
       }),
@@ -34,13 +30,14 @@ export class Disk {
 
   /** In order, and all or nothing up to `ATOMIC_KEYS` entries. */
   async write(entries: readonly Entry[]): Promise<void> {
-    for (const batch of batches(entries)) {
+    for (const batch of inBatches(entries, ATOMIC_KEYS)) {
       await this.change(() => this.storage.setMany(Object.fromEntries(batch)));
     }
   }
 
   async remove(keys: readonly string[]): Promise<void> {
-    for (const batch of batches(keys)) await this.change(() => this.storage.removeMany(batch));
+    for (const batch of inBatches(keys, ATOMIC_KEYS))
+      await this.change(() => this.storage.removeMany(batch));
   }
 
   close(): void {

@@ -23,7 +23,7 @@ export type Remedy = 'retry' | 'skip' | 'discard';
 
 export const isDue = (queued: Queued) => !queued.refusal && !queued.behind;
 
-const released = ({ refusal: _refusal, behind: _behind, ...queued }: Queued): Queued => queued;
+const released = ({ refusal, behind, ...queued }: Queued): Queued => queued;
 
 /** Commands that the server has not yet applied, in the order in which they were made. */
 export class Outbox {

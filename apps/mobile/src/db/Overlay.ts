@@ -7,6 +7,7 @@ import type { Lookup } from '@emberseal/domain/commands/transaction';
 import type { Command } from '@emberseal/domain/sync/wire';
 
 import type { Copy } from './Copy';
+import { pause } from './pause';
 import { recount, type Tallies } from './projections';
 
 /** One run of a command, with what it read. While that stays the same, so does its result. */
@@ -75,7 +76,7 @@ export class Overlay {
       written += run === known ? writes * REUSE_COST : writes;
       if (written < WRITES_A_TURN) continue;
       written = 0;
-      await new Promise((resume) => setTimeout(resume, 0));
+      await pause();
     }
   }
 

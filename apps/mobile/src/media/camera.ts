@@ -12,8 +12,8 @@ import { Platform } from 'react-native';
 
 import { LIMITS } from '@emberseal/domain/limits';
 
+import { pause } from '../db/pause';
 import type { PickedFile } from './LocalFile';
-import { pause } from './pause';
 import { PermissionDenied } from './PermissionDenied';
 import { pickedFile } from './pickedFile';
 

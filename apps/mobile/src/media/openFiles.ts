@@ -2,10 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileRef } from '@emberseal/domain/media/model';
 
+import { pause } from '../db/pause';
 import { clearCaches } from './caches';
 import { filesNamed, storedName, type OpenFiles } from './DeviceFiles';
 import { diskFile, erase, writeWhole } from './diskFile';
-import { pause } from './pause';
 
 const ERASED_AT_A_TIME = 100;
 

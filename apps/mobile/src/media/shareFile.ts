@@ -1,6 +1,8 @@
 import { File, type Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { MINUTE } from '@emberseal/domain/calendar/dates';
+import { chunksOf, type Content } from '@emberseal/domain/media/chunks';
 import { safeFileName } from '@emberseal/domain/media/fileTypes';
 
 import { sharedCopies } from './caches';
@@ -10,11 +12,11 @@ export interface SharedFile {
   /** With its extension. Anything that a file system would misread is taken out. */
   name: string;
   type: string;
-  content: Uint8Array | AsyncIterable<Uint8Array>;
+  content: Content;
 }
 
 /** The receiving app may read a file well after the share sheet has closed. */
-const KEPT_MS = 60 * 60_000;
+const KEPT_MS = 60 * MINUTE;
 
 function sharingFolder(): Directory {
   const folder = sharedCopies();
@@ -30,7 +32,7 @@ export async function shareFile({ name, type, content }: SharedFile): Promise<vo
   const file = new File(sharingFolder(), safeFileName(name));
   file.create({ overwrite: true });
   try {
-    for await (const chunk of 'length' in content ? [content] : content) {
+    for await (const chunk of chunksOf(content)) {
       file.write(chunk, { append: true });
     }
   } catch (error) {

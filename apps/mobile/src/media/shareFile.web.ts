@@ -1,3 +1,4 @@
+import { chunksOf } from '@emberseal/domain/media/chunks';
 import { safeFileName } from '@emberseal/domain/media/fileTypes';
 
 import { BlobFile, blobOf } from './BlobFile';
@@ -9,7 +10,7 @@ const KEPT_MS = 10_000;
 /** Downloads the file. Each chunk becomes a Blob at once, which the browser may keep on disk. */
 export async function shareFile({ name, type, content }: SharedFile): Promise<void> {
   const parts: Blob[] = [];
-  for await (const chunk of 'length' in content ? [content] : content) {
+  for await (const chunk of chunksOf(content)) {
     parts.push(await blobOf(chunk));
   }
   const file = new BlobFile(new Blob(parts, { type }));

@@ -4,11 +4,13 @@ import type { Access } from '@emberseal/domain/access/model';
 import { itemNumber } from '@emberseal/domain/items/numbers';
 import type { Sender } from '@emberseal/domain/commands/execute';
 import { aged, contactAt, correctedTime } from '@emberseal/domain/sync/clock';
-import type { DeviceKey } from '@emberseal/domain/sync/wire';
+import { WIRE_FORMAT, type DeviceKey } from '@emberseal/domain/sync/wire';
 
 import type { Device, DeviceState, StoredSession } from '../db/Device';
 import { NotSaved } from '../db/errors';
 import { Observable } from '../db/Observable';
+
+export const withoutCounter = ({ code, secret }: DeviceKey): DeviceKey => ({ code, secret });
 
 /** A device that is given a new code starts its count again. */
 export function withKey({ keys }: DeviceState, orgId: string, key: DeviceKey): DeviceState['keys'] {
@@ -40,6 +42,15 @@ export class Account {
     const key = state.keys[this.access.get().orgId];
     if (!key) throw new Error('A session was stored without its device key.');
     return key;
+  }
+
+  /** What a check-in and a batch of commands both say of their sender. */
+  envelope() {
+    return {
+      format: WIRE_FORMAT,
+      userId: this.access.get().id,
+      device: withoutCounter(this.key()),
+    };
   }
 
   /** The time by the server's clock. Use this, never the device's own. */

@@ -7,9 +7,9 @@ import { LIMITS } from '@emberseal/domain/limits';
 import type { BuilderDraft } from '@emberseal/domain/sync/owned';
 import { byteLength } from '@emberseal/domain/text/counting';
 
-import type { Unsubscribe } from '../db/Observable';
 import { isDue, type Queued } from '../db/Outbox';
 import type { Shelf } from '../db/Shelf';
+import { Subscriptions } from './Subscriptions';
 import type { Workspace } from './Workspace';
 
 export type DraftKind = BuilderDraft['kind'];
@@ -56,7 +56,7 @@ export class BuilderDrafts {
   private readonly mirroring = new Mutex();
   private readonly newest = new Map<string, object | null>();
   private pause: ReturnType<typeof setTimeout> | undefined;
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
 
   constructor(private readonly workspace: Workspace) {
     this.shelf = workspace.store.work.shelf<Kept>('builder');
@@ -65,16 +65,16 @@ export class BuilderDrafts {
   start(): void {
     const { scheduler, store } = this.workspace;
     const follow = () => void this.followPublishing().catch(() => undefined);
-    this.stops = [
+    this.subscriptions.add(
       store.outbox.subscribe(follow),
       scheduler.activity.subscribe(() => this.mirrorSoon()),
       this.shelf.subscribe(() => this.mirrorSoon()),
-    ];
+    );
     follow();
   }
 
   async stop(): Promise<void> {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     clearTimeout(this.pause);
     await this.storing.waitForUnlock();
   }

@@ -1,4 +1,5 @@
 import type { Collection } from '@emberseal/domain/commands/collections';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 const FIRST_ROWS = 500;
@@ -18,7 +19,7 @@ export class PageSizes {
   }
 
   filled(collection: Collection, rows: readonly StoredRow[]): void {
-    const characters = rows.reduce((sum, { json }) => sum + (json?.length ?? 0), 0);
+    const characters = sumOf(rows, ({ json }) => json?.length ?? 0);
     const growth = Math.min(STEP, MOST_CHARACTERS / characters);
     this.sizes.set(collection, Math.min(MOST_ROWS, Math.ceil(rows.length * growth)));
   }

@@ -1,15 +1,18 @@
+import { MINUTE } from '@emberseal/domain/calendar/dates';
+
 import { NotSaved, StoreClosed } from '../db/errors';
 import { Observable, type Unsubscribe } from '../db/Observable';
 import type { Account } from './Account';
 import { Denied, TokenLost, Unreachable } from './Server';
 import type { Services } from './Services';
+import { Subscriptions } from './Subscriptions';
 import type { Syncer } from './Syncer';
 
 export type Activity = 'idle' | 'syncing' | 'offline' | 'storageFull' | 'updateRequired' | 'faulty';
 
 const RETRY_SECONDS = [1, 2, 4, 8, 15, 30];
 /** Listeners can die without a word, so the device asks for itself this often. */
-const CHECK_IN_MS = 15 * 60_000;
+const CHECK_IN_MS = 15 * MINUTE;
 
 /** Decides when to sync: after a save, on reconnecting, in the foreground, and after a failure. */
 export class Scheduler {
@@ -20,7 +23,7 @@ export class Scheduler {
   private listenerFailures = 0;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private stopWatching: Unsubscribe | undefined;
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
 
   constructor(
     private readonly services: Services,
@@ -31,17 +34,16 @@ export class Scheduler {
 
   start(): void {
     const doubt = () => void this.syncNow();
-    const checking = setInterval(doubt, CHECK_IN_MS);
-    this.stops = [
+    this.subscriptions.every(CHECK_IN_MS, doubt);
+    this.subscriptions.add(
       this.services.connection.subscribe(doubt),
       this.services.onForeground(doubt),
-      () => clearInterval(checking),
-    ];
+    );
     doubt();
   }
 
   stop(): void {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     clearTimeout(this.retry);
     this.unwatch();
   }
@@ -57,7 +59,7 @@ export class Scheduler {
   nudge(): Promise<void> {
     this.wanted = true;
     this.running ??= Promise.resolve().then(async () => {
-      while (this.wanted && this.stops.length) await this.attempt();
+      while (this.wanted && this.subscriptions.active) await this.attempt();
       this.running = null;
     });
     return this.running;
@@ -82,7 +84,7 @@ export class Scheduler {
 
   private checkedIn(): void {
     this.activity.set('syncing');
-    if (this.stops.length === 0) return;
+    if (!this.subscriptions.active) return;
     this.stopWatching ??= this.services.server.watch(this.account.access.get(), {
       scopes: this.syncer.scopes(),
       onHeads: (heads) => {
@@ -107,7 +109,7 @@ export class Scheduler {
     this.syncer.inDoubt = true;
     this.unwatch();
     this.activity.set(this.activityAfter(error));
-    if (this.stops.length && (error instanceof Denied || error instanceof TokenLost)) {
+    if (this.subscriptions.active && (error instanceof Denied || error instanceof TokenLost)) {
       await this.onRefused(error).catch((next) => this.activity.set(this.activityAfter(next)));
     }
     // What was asked for meanwhile waits for the timer too, or a lasting fault would spin.
@@ -117,7 +119,7 @@ export class Scheduler {
 
   private retryAfter(failures: number): void {
     clearTimeout(this.retry);
-    if (this.stops.length === 0) return;
+    if (!this.subscriptions.active) return;
     const seconds = RETRY_SECONDS[failures] ?? Math.max(...RETRY_SECONDS);
     this.retry = setTimeout(() => void this.nudge(), seconds * 1000);
   }

@@ -1,15 +1,17 @@
 import { Mutex } from 'async-mutex';
 
 import { tidyEmail } from '@emberseal/domain/access/invitees';
+import { MINUTE } from '@emberseal/domain/calendar/dates';
 import { daysLeft } from '@emberseal/domain/sync/clock';
 
 import { Device, type DeviceState } from '../db/Device';
 import { NewerStore, StoreClosed } from '../db/errors';
-import { Observable, type Unsubscribe } from '../db/Observable';
+import { Observable } from '../db/Observable';
 import { Account } from './Account';
 import { Denied, Unreachable, TokenLost } from './Server';
 import type { Services } from './Services';
 import { authenticate, signedIn } from './signIn';
+import { Subscriptions } from './Subscriptions';
 import { Visitors } from './Visitors';
 import { Workspace } from './Workspace';
 
@@ -23,7 +25,7 @@ export type SessionState =
   | { phase: 'elsewhere' }
   | { phase: 'failed'; because: 'newerStore' | 'unreadable' };
 
-const LOOK_EVERY_MS = 5 * 60_000;
+const LOOK_EVERY_MS = 5 * MINUTE;
 
 /** Who is signed in on this device, and what happens to their data when that ends. */
 export class Session {
@@ -32,7 +34,7 @@ export class Session {
   private readonly turn = new Mutex();
   private held: { device: Device; visitors: Visitors } | null = null;
   private claimed = false;
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
 
   constructor(readonly services: Services) {}
 
@@ -144,12 +146,11 @@ export class Session {
         }),
       );
     const tidy = () => this.inBackground(this.wipeDeactivated());
-    const looking = setInterval(look, LOOK_EVERY_MS);
-    this.stops = [
-      () => clearInterval(looking),
+    this.subscriptions.every(LOOK_EVERY_MS, look);
+    this.subscriptions.add(
       this.services.onForeground(look),
       this.services.connection.subscribe(tidy),
-    ];
+    );
     tidy();
   }
 
@@ -206,7 +207,7 @@ export class Session {
   }
 
   private async shut(next: SessionState): Promise<void> {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     await this.leave(next);
     await this.held?.device.close();
     this.held = null;

@@ -1,5 +1,5 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { WIRE_FORMAT, type Head } from '@emberseal/domain/sync/wire';
+import type { Head } from '@emberseal/domain/sync/wire';
 
 import { isDue } from '../db/Outbox';
 import type { Store } from '../db/Store';
@@ -65,9 +65,8 @@ export class Syncer {
 
   private async checkIn(): Promise<void> {
     this.inDoubt = false;
-    const { id: userId, role } = this.account.access.get();
-    const { code, secret } = this.account.key();
-    const request = { format: WIRE_FORMAT, userId, device: { code, secret } };
+    const { role } = this.account.access.get();
+    const request = this.account.envelope();
     const { now, access, device, heads } = granted(await this.server.call('checkIn', request));
     await this.account.heardFrom(now);
 

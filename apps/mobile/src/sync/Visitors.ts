@@ -2,7 +2,8 @@ import type { StandingReply } from '@emberseal/domain/sync/wire';
 
 import type { Device, Visitor } from '../db/Device';
 import { storageName } from '../db/Store';
-import { wipeFiles } from './files/Transfers';
+import { withoutCounter } from './Account';
+import { wipeFiles } from './files/storedWork';
 import type { Services } from './Services';
 
 /** The people who have signed in on this device, and the wiping of what they leave on it. */
@@ -19,7 +20,7 @@ export class Visitors {
     const key = visitor && keys[visitor.orgId];
     if (!key) return 'good';
     const { orgId, signedInAt } = visitor;
-    const device = { code: key.code, secret: key.secret };
+    const device = withoutCounter(key);
     const reply = await this.services.server.call('standing', {
       orgId,
       device,

@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 
+import { MINUTE } from '@emberseal/domain/calendar/dates';
+
 import type { Unsubscribe } from '../db/Observable';
 import type { Unsent, Workspace } from './Workspace';
 
-const REFRESH_MS = 5 * 60_000;
+const REFRESH_MS = 5 * MINUTE;
 
 /** After each sync, tells the organisation what this device still holds. */
 export function reportDeviceStatus(workspace: Workspace): Unsubscribe {

@@ -58,13 +58,12 @@ async function pullPage(source: Source, store: Store, { scope, gap }: Need) {
   await store.receive(scope, gap, { collection, rows, cursor: { seq, id: null }, latest: seq });
 }
 
-/** Downloads the next few pages that the device lacks. False when there were none. */
-export async function pullSome(source: Source, store: Store): Promise<boolean> {
+/** Downloads the next few pages that the device lacks. */
+export async function pullSome(source: Source, store: Store): Promise<void> {
   const needs = needsOf(store);
   const first = needs.reduce((lowest, need) => Math.min(lowest, urgency(need)), Infinity);
   const next = needs.filter((need) => urgency(need) === first).slice(0, REQUESTS_AT_ONCE);
   // All are awaited even when one fails, so that a pull never overlaps the push that follows.
   const results = await Promise.allSettled(next.map((need) => pullPage(source, store, need)));
   for (const result of results) if (result.status === 'rejected') throw result.reason;
-  return next.length > 0;
 }

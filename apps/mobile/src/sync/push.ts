@@ -1,7 +1,7 @@
 import { addressesIn } from '@emberseal/domain/commands/ordering';
 import { LIMITS } from '@emberseal/domain/limits';
 import { editTime } from '@emberseal/domain/sync/clock';
-import { WIRE_FORMAT, type Command } from '@emberseal/domain/sync/wire';
+import type { Command } from '@emberseal/domain/sync/wire';
 import { byteLength } from '@emberseal/domain/text/counting';
 
 import { isDue } from '../db/Outbox';
@@ -35,10 +35,7 @@ function nextBatch(store: Store, account: Account, notBefore: number): Command[]
 export async function push(server: Server, store: Store, account: Account): Promise<void> {
   let commands = nextBatch(store, account, 0);
   while (commands.length) {
-    const { code, secret } = account.key();
-    const userId = account.access.get().id;
-    const request = { format: WIRE_FORMAT, userId, device: { code, secret }, commands };
-    const reply = granted(await server.call('sync', request));
+    const reply = granted(await server.call('sync', { ...account.envelope(), commands }));
     if (reply.outcomes.length === 0) throw new Unreachable();
     await Promise.all([account.heardFrom(reply.now), store.settle(reply)]);
 

@@ -2,7 +2,7 @@ import { contactAt } from '@emberseal/domain/sync/clock';
 import { WIRE_FORMAT, type CheckInReply, type Denial } from '@emberseal/domain/sync/wire';
 
 import type { Device, DeviceState } from '../db/Device';
-import { withKey } from './Account';
+import { withKey, withoutCounter } from './Account';
 import { SignInRefused } from './Server';
 import type { Services } from './Services';
 
@@ -22,7 +22,7 @@ export async function authenticate(
   const { visitors, keys } = device.state.get();
   const orgId = (visitors.find(({ id }) => id === userId) ?? visitors.at(-1))?.orgId;
   const key = orgId ? keys[orgId] : Object.values(keys).at(-1);
-  const known = key ? { code: key.code, secret: key.secret } : null;
+  const known = key ? withoutCounter(key) : null;
   const reply = await server.call('checkIn', { format: WIRE_FORMAT, userId, device: known });
   if (!('denied' in reply)) return reply;
   await server.signOut();

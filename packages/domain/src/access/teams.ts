@@ -1,7 +1,8 @@
 import { Type } from '@sinclair/typebox';
 
+import { aboutRow } from '../commands/aboutRow';
 import type { Named } from '../commands/collections';
-import { defineCommand, refuse, type Documents } from '../commands/define';
+import { defineCommand, refuse, type Documents, type RowReader } from '../commands/define';
 import { ORGANISATION } from '../organisation/model';
 import { Id, Name, Shape } from '../schema/primitives';
 import type { Team } from './model';
@@ -9,9 +10,7 @@ import { admins } from './permissions';
 
 export const MEMBERS_A_COMMAND = 100;
 
-type OnTeam = { teamId: string };
-
-export function teamIn(docs: Pick<Documents, 'get'>, teamId: string): Team {
+export function teamIn(docs: RowReader, teamId: string): Team {
   return docs.get('teams', teamId) ?? refuse('That team no longer exists.');
 }
 
@@ -19,19 +18,17 @@ export function noteIntake(docs: Documents, team: Team): void {
   docs.put('teams', { ...team, intakes: (team.intakes ?? 0) + 1 });
 }
 
-const aboutTeam = (change: string) => ({
+const aboutTeam = aboutRow('teams', 'teamId', (docs, id) => docs.get('teams', id)?.name ?? 'Team');
+
+const teamCommand = (change: string) => ({
   scope: 'shared' as const,
   allow: admins,
-  subject: ({ teamId }: OnTeam): Named => ['teams', teamId],
+  ...aboutTeam(change),
   reads: (): Named[] => [ORGANISATION],
-  describe: ({ teamId }: OnTeam, docs: Pick<Documents, 'get'>) => ({
-    thing: docs.get('teams', teamId)?.name ?? 'Team',
-    change,
-  }),
 });
 
 export const createTeam = defineCommand({
-  ...aboutTeam('New team'),
+  ...teamCommand('New team'),
   schema: Shape({ teamId: Id, name: Name }),
   creates: ({ teamId }) => [['teams', teamId]],
   apply(docs, { teamId, ...typed }) {
@@ -43,7 +40,7 @@ export const createTeam = defineCommand({
 });
 
 export const renameTeam = defineCommand({
-  ...aboutTeam('Renamed'),
+  ...teamCommand('Renamed'),
   schema: Shape({ teamId: Id, name: Name }),
   apply(docs, { teamId, ...typed }) {
     const team = teamIn(docs, teamId);
@@ -56,7 +53,7 @@ export const renameTeam = defineCommand({
 });
 
 export const setMembers = defineCommand({
-  ...aboutTeam('Members changed'),
+  ...teamCommand('Members changed'),
   schema: Shape({
     teamId: Id,
     userIds: Type.Array(Id, { maxItems: MEMBERS_A_COMMAND }),
@@ -86,7 +83,7 @@ export const setMembers = defineCommand({
  * `intakes` proves that nobody joined unseen, to be left with access through a team that is gone.
  */
 export const removeTeam = defineCommand({
-  ...aboutTeam('Removed'),
+  ...teamCommand('Removed'),
   schema: Shape({ teamId: Id, intakes: Type.Integer({ minimum: 0 }) }),
   apply(docs, { teamId, intakes }) {
     const team = docs.get('teams', teamId);

@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 
 const STORED = 'YYYY-MM-DD';
 
-export const DAY = 24 * 60 * 60 * 1000;
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
 
 export function isCalendarDate(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && dayjs(text).format(STORED) === text;

@@ -1,4 +1,4 @@
-import type { Role, Team, User } from '../access/model';
+import { ROLES, type Role, type Team, type User } from '../access/model';
 import type { Form, OptionList, Template } from '../forms/model';
 import type { HistoryEvent } from '../history/model';
 import type { ChecklistPage, Inspection, Result } from '../inspections/model';
@@ -58,7 +58,7 @@ export interface Address {
   id: string;
 }
 
-const EVERYONE: readonly Role[] = ['admin', 'manager', 'inspector', 'viewer'];
+const EVERYONE: readonly Role[] = ROLES;
 const STAFF: readonly Role[] = ['admin', 'manager', 'inspector'];
 
 const shared = (readers = EVERYONE) => ({ shared: true, readers });

@@ -1,7 +1,6 @@
 import { dateText, isCalendarDate } from '../calendar/dates';
 import type { Template } from '../forms/model';
-import { VERDICTS } from '../inspections/model';
-import { RESULT_NAMES } from '../inspections/wording';
+import { verdictName } from '../inspections/wording';
 import { Attachment } from '../media/model';
 import { Edits, type Edit } from '../merge/model';
 import { cellLabel, cellText, fieldAt } from '../records/cellText';
@@ -37,9 +36,7 @@ function plainText(value: unknown): string {
       .flatMap(([, part]) => plainText(part) || [])
       .join(', ');
   }
-  const verdict = VERDICTS.find((known) => known === value);
-  if (verdict) return RESULT_NAMES[verdict];
-  return isCalendarDate(value) ? dateText(value) : value;
+  return verdictName(value) ?? (isCalendarDate(value) ? dateText(value) : value);
 }
 
 function plainLine(key: string, value: unknown): ContentLine {

@@ -16,6 +16,8 @@ export interface Documents {
   log(subject: Named, happening: Happening): void;
 }
 
+export type RowReader = Pick<Documents, 'get'>;
+
 export interface Context {
   /** The site's id, or `SHARED`. */
   scope: string;
@@ -44,7 +46,7 @@ export interface CommandDefinition<P = unknown> {
   /** Rows that it may bring into being. If it is refused, commands that name them wait with it. */
   creates?(payload: P, scope: string): Named[];
   /** Called after `apply`, on the device. */
-  describe(payload: P, docs: Pick<Documents, 'get'>, scope: string): Description;
+  describe(payload: P, docs: RowReader, scope: string): Description;
   /** Pure, and run unchanged on the device and the server. It must not catch what `docs` throws. */
   apply(docs: Documents, payload: P, context: Context): void;
 }

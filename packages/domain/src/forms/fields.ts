@@ -1,3 +1,4 @@
+import { keyBy } from '../lists/keyBy';
 import type { Condition, Field, FieldType, Questions, Section, Value, Values } from './model';
 import { isAnswered, optionsOf, rowsOf } from './values';
 
@@ -21,9 +22,8 @@ export const everyFieldOf = perForm((form): readonly Field[] =>
   fieldsOf(form).flatMap((field) => [field, ...(field.fields ?? [])]),
 );
 
-export const fieldsByKey = perForm(
-  (form): ReadonlyMap<string, Field> =>
-    new Map(everyFieldOf(form).map((field) => [field.key, field])),
+export const fieldsByKey = perForm((form): ReadonlyMap<string, Field> =>
+  keyBy(everyFieldOf(form), ({ key }) => key),
 );
 
 /** The repeating group that each field of a row belongs to. */

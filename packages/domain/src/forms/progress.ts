@@ -1,3 +1,4 @@
+import { dotted } from '../text/dotted';
 import { answersTo, briefText } from './answers';
 import { visibleValues } from './fields';
 import type { Field, Questions, Values } from './model';
@@ -12,5 +13,5 @@ export function progressOf(showing: readonly Field[], problems: readonly Problem
 
 /** A collapsed section's answers on one line. */
 export function summaryOf(form: Questions, fields: readonly Field[], values: Values): string {
-  return answersTo(fields, visibleValues(form, values)).map(briefText).filter(Boolean).join(' · ');
+  return dotted(...answersTo(fields, visibleValues(form, values)).map(briefText));
 }

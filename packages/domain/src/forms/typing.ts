@@ -1,4 +1,4 @@
-import { cellKey, editsBetween, withCells } from '../merge/cells';
+import { cellKey, editsBetween } from '../merge/cells';
 import type { Edit, Stamped } from '../merge/model';
 import { fieldsOf, keysIn, visibleValues } from './fields';
 import type { Questions, Value, Values } from './model';
@@ -32,14 +32,6 @@ export function typedEdits(
     ...edit,
     seen: (began.get(cellKey(edit)) ?? edit).seen,
   }));
-}
-
-/** What an open form shows: the saved answers, with the typing on top. */
-export function withTyping(saved: Values, edits: readonly Edit[]): Values {
-  return withCells(
-    saved,
-    edits.map((edit) => ({ ...edit, to: edit.value })),
-  );
 }
 
 /** A draft keeps hidden answers, in case their condition was a slip. Submitting drops them. */

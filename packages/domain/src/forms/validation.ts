@@ -35,8 +35,8 @@ const ASK: Record<FieldType, string> = {
   group: 'Add at least one.',
 };
 
-const memberName = ({ type }: Field) =>
-  type === 'group' ? 'row' : type === 'multiSelect' ? 'option' : type;
+const MEMBER_NAMES: Partial<Record<FieldType, string>> = { group: 'row', multiSelect: 'option' };
+const memberName = ({ type }: Field) => MEMBER_NAMES[type] ?? type;
 
 function rangeMessage({ min, max, unit }: Field): string {
   if (min === undefined) return `Must be ${amountText(max ?? 0, unit)} or less.`;

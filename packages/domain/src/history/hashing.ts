@@ -9,6 +9,9 @@ export function hashOf(value: unknown): string {
   return bytesToHex(sha256(utf8ToBytes(stableJson(value))));
 }
 
+/** For an id that every device works out alike from the same value. */
+export const shortHash = (value: unknown) => hashOf(value).slice(0, 32);
+
 /** Covers every part of the event but the hash itself, and so the event before it too. */
 export function eventHash(event: HistoryEvent): string {
   return hashOf({ ...event, hash: undefined });

@@ -1,14 +1,14 @@
 import { attachmentsIn, answersOf } from '../forms/answers';
 import { isFileType } from '../forms/fields';
 import type { Template, Values } from '../forms/model';
-import type { Verdict } from '../inspections/model';
-import { RESULT_NAMES } from '../inspections/wording';
+import { verdictName } from '../inspections/wording';
 import {
   addedPhotos,
   cellName,
   cellText as issueCellText,
   issueChangeLines,
 } from '../issues/wording';
+import { distinctBy } from '../lists/keyBy';
 import { Attachment } from '../media/model';
 import type { Change, Clash, Side } from '../merge/model';
 import { alone, cellLabel, cellText, fieldAt } from '../records/cellText';
@@ -46,13 +46,16 @@ type Templates = ReadonlyMap<string, Template>;
 
 const photosIn = (values: Values) => attachmentsIn(values).filter(({ kind }) => kind === 'photo');
 
+function fileChangeText({ from, to }: Change): string {
+  if (to === null) return 'Removed';
+  return from === null ? 'Added' : 'Marked up';
+}
+
 function answerLine(template: Template, change: Change): Line[] {
   const { from, to } = change;
   const label = cellLabel(template, change);
   const type = fieldAt(template, change)?.type;
-  if (type && isFileType(type)) {
-    return [{ label, to: to === null ? 'Removed' : from === null ? 'Added' : 'Marked up' }];
-  }
+  if (type && isFileType(type)) return [{ label, to: fileChangeText(change) }];
   const was = from === null ? undefined : cellText(template, change, from);
   return [{ label, from: was, to: cellText(template, change, to) }];
 }
@@ -95,28 +98,30 @@ function ofRecord(event: HistoryEvent, state: ItemState, templates: Templates): 
       facts && !facts.from && !copyOf
         ? linesAgainst(record, state, templates)
         : changes.flatMap((change) => answerLine(changedOn, change)),
-    photos: [...new Map(photos.map((photo) => [photo.id, photo])).values()],
+    photos: distinctBy(photos, ({ id }) => id),
     losers: clashes.map(loser),
   };
 }
 
+function otherLines(event: HistoryEvent, issueChanges: readonly Change[]): Line[] {
+  if (event.action === 'issue.raise') return [];
+  if (event.action !== 'item.label') return issueChangeLines(issueChanges);
+  const { from, to } = detailOf(event).item ?? {};
+  return [{ label: 'Sticker', from: from?.labelCode ?? undefined, to: to?.labelCode ?? 'None' }];
+}
+
 function ofOtherEvent(event: HistoryEvent): Particulars {
-  const { item } = detailOf(event);
   const changes = event.action.startsWith('issue.') ? (event.changes ?? []) : [];
   const photos: unknown[] = Array.isArray(event.detail?.photos) ? event.detail.photos : [];
-  const label = event.action === 'item.label' && {
-    label: 'Sticker',
-    from: item?.from?.labelCode ?? undefined,
-    to: item?.to.labelCode ?? 'None',
-  };
+
   return {
-    lines: label ? [label] : event.action === 'issue.raise' ? [] : issueChangeLines(changes),
+    lines: otherLines(event, changes),
     photos: photos.length
       ? photos.filter((photo) => fits(Attachment, photo))
       : addedPhotos(changes),
     losers: (event.clashes ?? []).map((clash) => {
       const { by, at, value } = clash.lost;
-      const result = clash.field === 'verdict' && RESULT_NAMES[value as Verdict];
+      const result = clash.field === 'verdict' && verdictName(value);
       if (result) return { by, at, label: 'Result', text: result };
       return { by, at, label: cellName(clash), text: issueCellText(clash, value) };
     }),

@@ -1,7 +1,6 @@
 import { inspectionIndexes, inspectionTallies } from '../inspections/indexes';
 import { issueIndexes, issueTallies } from '../issues/indexes';
 import { itemIndexes, itemTallies } from '../items/indexes';
-import { mediaIndexes } from '../media/indexes';
 import { conflictIndex } from '../merge/conflicts';
 import { siteIndexes, siteTallies } from '../sites/indexes';
 import type { Projection } from './define';
@@ -14,7 +13,6 @@ export const INDEXES = {
   ...itemIndexes,
   ...inspectionIndexes,
   ...issueIndexes,
-  ...mediaIndexes,
   conflicts: conflictIndex,
 };
 

@@ -1,4 +1,5 @@
 import { addDays } from '../calendar/dates';
+import { ascending } from '../lists/sortedBy';
 import type { Site } from '../sites/model';
 import { isOutstanding } from './indexes';
 import type { Inspection } from './model';
@@ -28,7 +29,8 @@ export function inAgendaOrder<E extends Entry>(entries: readonly E[], teamIds: r
     (a, b) =>
       mine(b) - mine(a) ||
       (b.completedAt ?? 0) - (a.completedAt ?? 0) ||
-      (a.dueDate + a.id < b.dueDate + b.id ? -1 : 1),
+      ascending(a.dueDate, b.dueDate) ||
+      ascending(a.id, b.id),
   );
 }
 

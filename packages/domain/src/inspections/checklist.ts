@@ -1,6 +1,6 @@
 import { Type } from '@sinclair/typebox';
 
-import { refuse, type Documents } from '../commands/define';
+import { refuse, type Documents, type RowReader } from '../commands/define';
 import { pageId, type Inspection, type Verdict } from './model';
 
 export const PAGE_ITEMS = 1000;
@@ -52,7 +52,7 @@ export function withMark(inspection: Inspection, slot: Slot, mark: Mark): Inspec
   return { ...inspection, marks, counts };
 }
 
-function idsOn(docs: Pick<Documents, 'get'>, inspection: Inspection, page: number): string[] {
+function idsOn(docs: RowReader, inspection: Inspection, page: number): string[] {
   const itemIds = docs.get('checklists', pageId(inspection.id, page))?.itemIds ?? [];
   const length = inspection.marks[page]?.length ?? 0;
   if (itemIds.length < length) refuse('The checklist has not finished downloading.');
@@ -60,7 +60,7 @@ function idsOn(docs: Pick<Documents, 'get'>, inspection: Inspection, page: numbe
 }
 
 export function slotOf(
-  docs: Pick<Documents, 'get'>,
+  docs: RowReader,
   inspection: Inspection,
   itemId: string,
   hint: number,
@@ -78,7 +78,7 @@ export function listedIn(pages: readonly (readonly string[])[]): Listed[] {
   );
 }
 
-export function pagesOf(docs: Pick<Documents, 'get'>, inspection: Inspection): string[][] {
+export function pagesOf(docs: RowReader, inspection: Inspection): string[][] {
   return inspection.marks.map((_, page) => idsOn(docs, inspection, page));
 }
 

@@ -1,7 +1,9 @@
 import { hashOf } from '../history/hashing';
 import type { Item } from '../items/model';
 import { isStanding } from '../items/status';
+import { sortedBy } from '../lists/sortedBy';
 import type { Plan } from '../plans/model';
+import { dotted } from '../text/dotted';
 import type { Extent, Inspection } from './model';
 
 const admits = (chosen: readonly string[], value: string | null | undefined) =>
@@ -38,19 +40,18 @@ export function itemsToInspect(
   const within = itemsWithin(extent, items, plans);
   if (extent.samplePercent === 100) return within;
   const size = Math.ceil((within.length * extent.samplePercent) / 100);
-  return within
-    .map((item) => ({ item, draw: hashOf([id, item.id]) }))
-    .sort((a, b) => (a.draw < b.draw ? -1 : 1))
-    .flatMap(({ item }, place) => (place < size || wasFailedOrUnreached(item) ? item : []));
+  return sortedBy(within, (item) => hashOf([id, item.id])).flatMap((item, place) =>
+    place < size || wasFailedOrUnreached(item) ? item : [],
+  );
 }
 
 /** "20% sample · Block A · Level 1, Level 2", given the names of buildings and forms. */
 export function extentText(extent: Extent, named: readonly { id: string; name: string }[]): string {
   const namesOf = (ids: readonly string[]) =>
     named.flatMap(({ id, name }) => (ids.includes(id) ? name : []));
-  const parts = [namesOf(extent.buildingIds), extent.levels, namesOf(extent.formIds)]
-    .filter((names) => names.length > 0)
-    .map((names) => names.join(', '));
-  const sample = extent.samplePercent < 100 ? [`${extent.samplePercent}% sample`] : [];
-  return [...sample, ...(parts.length ? parts : ['Whole site'])].join(' · ');
+  const parts = [namesOf(extent.buildingIds), extent.levels, namesOf(extent.formIds)].map((names) =>
+    names.join(', '),
+  );
+  const sample = extent.samplePercent < 100 && `${extent.samplePercent}% sample`;
+  return dotted(sample, dotted(...parts) || 'Whole site');
 }

@@ -1,3 +1,4 @@
+import { distinctBy } from '../lists/keyBy';
 import { BLANK } from '../merge/cells';
 import { merge } from '../merge/merge';
 import type { Clash, Stamped } from '../merge/model';
@@ -14,7 +15,7 @@ function enter(contest: Contest, { verdict, id, at, by, device }: Finding, seen:
 
 /** A device may change its mind, so only its last word counts. */
 export function lastWords(findings: readonly Finding[]): Finding[] {
-  return [...new Map(findings.map((finding) => [finding.device, finding])).values()];
+  return distinctBy(findings, ({ device }) => device);
 }
 
 function contestOf(findings: readonly Finding[]): Contest {

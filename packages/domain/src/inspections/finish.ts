@@ -2,8 +2,9 @@ import { siteWriters } from '../access/permissions';
 import { addMonths, dateText, dayIn } from '../calendar/dates';
 import { defineCommand, refuse, type Context, type Documents } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
-import { hashOf } from '../history/hashing';
+import { shortHash } from '../history/hashing';
 import { ORGANISATION } from '../organisation/model';
+import { organisationIn } from '../organisation/organisationIn';
 import { Id, Shape } from '../schema/primitives';
 import { censusOf } from '../sites/census';
 import { CENSUS } from '../sites/model';
@@ -22,7 +23,7 @@ const AUDIT_MONTHS = 12;
 const MOST_STRAGGLERS = 5;
 
 /** Derived, so that two devices finishing offline schedule one repeat. */
-const repeatId = (inspectionId: string) => hashOf(['repeat', inspectionId]).slice(0, 32);
+const repeatId = (inspectionId: string) => shortHash(['repeat', inspectionId]);
 
 function withoutStragglers(docs: Documents, inspection: Inspection): Inspection {
   const { pending } = inspection.counts;
@@ -98,8 +99,7 @@ export const finishInspection = defineCommand({
     if (type === 'annual_audit') checkCoversSite(docs, inspection);
 
     const { at, by } = context.stamp;
-    const { timeZone } =
-      docs.get(...ORGANISATION) ?? refuse('The organisation has not downloaded yet.');
+    const { timeZone } = organisationIn(docs);
     saveInspection(
       docs,
       { ...inspection, status: 'completed', completedAt: at, completedBy: by },

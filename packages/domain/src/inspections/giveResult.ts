@@ -11,7 +11,7 @@ import { startedIn } from './listing';
 import { VERDICTS, type Verdict } from './model';
 import { aboutResult, resultIn, type ResultNaming } from './resultIn';
 import { settleResult } from './settleResult';
-import { RESULT_NAMES, resultTitle, TYPE_NAMES } from './wording';
+import { RESULT_NAMES, resultTitle, TYPE_NAMES, verdictName } from './wording';
 
 const naming = { inspectionId: Id, itemId: Id, page: PageHint };
 
@@ -47,7 +47,7 @@ export const giveResult = defineCommand({
       subject: ['results', result.id],
       itemId,
       title: () => `${item.number} · ${TYPE_NAMES[inspection.type]} result`,
-      text: (_, value) => RESULT_NAMES[value as Verdict],
+      text: (_, value) => verdictName(value) ?? '',
     });
     settleResult(docs, {
       inspection,

@@ -1,5 +1,5 @@
 import type { Named } from '../commands/collections';
-import type { Documents } from '../commands/define';
+import type { Documents, RowReader } from '../commands/define';
 import { itemIn } from '../items/itemIn';
 import type { Item } from '../items/model';
 import { BLANK } from '../merge/cells';
@@ -36,7 +36,7 @@ export const aboutResult = <P extends ResultNaming>(change: (payload: P) => stri
     ['results', resultId(inspectionId, itemId)],
     ...(page === undefined ? [] : [['checklists', pageId(inspectionId, page)] as const]),
   ],
-  describe: (payload: P, docs: Pick<Documents, 'get'>) => ({
+  describe: (payload: P, docs: RowReader) => ({
     thing: itemIn(docs, payload.itemId).number,
     change: change(payload),
   }),

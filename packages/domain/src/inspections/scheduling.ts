@@ -2,6 +2,7 @@ import { Type, type Static } from '@sinclair/typebox';
 import { dequal } from 'dequal';
 
 import { siteManagers } from '../access/permissions';
+import { teamIn } from '../access/teams';
 import { dateText } from '../calendar/dates';
 import type { Named } from '../commands/collections';
 import { defineCommand, refuse, type Documents } from '../commands/define';
@@ -39,7 +40,7 @@ function checkSchedule(docs: Documents, { type, extent, repeatMonths }: Schedule
 }
 
 function writingTeamName(docs: Documents, siteId: string, teamId: string): string {
-  const { name } = docs.get('teams', teamId) ?? refuse('That team no longer exists.');
+  const { name } = teamIn(docs, teamId);
   if (siteIn(docs, siteId).teams[teamId] !== 'write') {
     refuse(`${name} needs write access to this site before it can inspect it.`);
   }

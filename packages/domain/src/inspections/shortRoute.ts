@@ -1,3 +1,4 @@
+import { sortedBy } from '../lists/sortedBy';
 import type { Point } from '../plans/model';
 
 const GRID = 1024;
@@ -49,10 +50,7 @@ function untangle(route: Point[]): boolean {
 
 /** Orders points of the unit square into a short walk. */
 export function shortRoute<P extends Point>(points: readonly P[]): P[] {
-  const route = points
-    .map((point, given) => ({ point, given, distance: alongCurve(point) }))
-    .sort((a, b) => a.distance - b.distance || a.given - b.given)
-    .map(({ point }) => point);
+  const route = sortedBy(points, alongCurve);
   for (let pass = 0; pass < MOST_PASSES; pass += 1) if (!untangle(route)) break;
   return route;
 }

@@ -1,5 +1,7 @@
 import type { Author } from '../access/model';
 import type { Item } from '../items/model';
+import { groupBy } from '../lists/groupBy';
+import { distinctBy, keyBy } from '../lists/keyBy';
 import { markAt } from './checklist';
 import { lastWords } from './findings';
 import { NO_COUNTS, type Addendum, type Counts, type Inspection, type Result } from './model';
@@ -39,13 +41,8 @@ function hasUnansweredFail({ findings }: Result): boolean {
 }
 
 function reasonsOf(unreached: readonly SummaryLine[]): Summary['reasons'] {
-  const counts = new Map<string, number>();
-  for (const { result } of unreached) {
-    const { reason = '' } = result.values;
-    counts.set(reason, (counts.get(reason) ?? 0) + 1);
-  }
-  return [...counts]
-    .map(([reason, count]) => ({ reason, count }))
+  return [...groupBy(unreached, ({ result }) => result.values.reason ?? '')]
+    .map(([reason, lines]) => ({ reason, count: lines.length }))
     .sort((a, b) => b.count - a.count);
 }
 
@@ -56,7 +53,7 @@ export function summaryOf(
 ): Summary {
   const walk = walkOf(inspection.id, sources, finalMarksOf(inspection));
   const own = sources.results.filter(({ inspectionId }) => inspectionId === inspection.id);
-  const results = new Map(own.map((result) => [result.itemId, result]));
+  const results = keyBy(own, ({ itemId }) => itemId);
 
   const floors = new Map<string, Summary['floors'][number]>();
   const lines: SummaryLine[] = [];
@@ -92,6 +89,6 @@ export function summaryOf(
     addenda: sources.items
       .flatMap((item) => results.get(item.id)?.addenda.map((late) => ({ ...late, item })) ?? [])
       .sort((a, b) => a.at - b.at),
-    inspectors: [...new Map(authors.map((author) => [author.id, author])).values()],
+    inspectors: distinctBy(authors, ({ id }) => id),
   };
 }

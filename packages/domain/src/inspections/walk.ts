@@ -1,5 +1,6 @@
 import type { Item } from '../items/model';
 import { isStanding } from '../items/status';
+import { keyBy } from '../lists/keyBy';
 import { listedIn, markAt, type Listed } from './checklist';
 import { pageId, type ChecklistPage, type Counts, type Inspection } from './model';
 import { walkingOrder, type Floor, type Layout } from './walkingOrder';
@@ -43,7 +44,7 @@ export function walkOf(
   finalMarks: readonly string[] | null,
 ): Walk {
   const listed = listedIn(idPagesOf(inspectionId, sources.checklists));
-  const slots = new Map(listed.map((slot) => [slot.itemId, slot]));
+  const slots = keyBy(listed, ({ itemId }) => itemId);
   const belongs = (item: Item) => {
     const slot = slots.get(item.id);
     return slot && (finalMarks ? markAt(finalMarks, slot) !== 'gone' : isStanding(item));

@@ -1,7 +1,10 @@
 import type { Item } from '../items/model';
 import { levelsOn } from '../items/place';
+import { byId } from '../lists/keyBy';
+import { ascending, sortedBy } from '../lists/sortedBy';
 import type { Plan } from '../plans/model';
 import type { Building } from '../sites/model';
+import { dotted } from '../text/dotted';
 import { naturalKey } from '../text/naturalKey';
 import { shortRoute } from './shortRoute';
 
@@ -20,8 +23,6 @@ export interface Layout {
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
-const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-
 function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
   const side = Math.max(width, height);
   const pins = items.flatMap((item) =>
@@ -33,10 +34,7 @@ function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
 }
 
 function routeThrough(items: readonly Item[], plans: readonly Plan[]): Item[] {
-  const numbered = items
-    .map((item) => ({ item, number: naturalKey(item.number) }))
-    .sort((a, b) => byText(a.number, b.number))
-    .map(({ item }) => item);
+  const numbered = sortedBy(items, ({ number }) => naturalKey(number));
   const planIds = new Set(items.map(({ pin }) => pin?.planId));
   const pinned = plans.flatMap((plan) => (planIds.has(plan.id) ? routeOn(plan, numbered) : []));
   return [...new Set([...pinned, ...numbered])];
@@ -54,10 +52,10 @@ function storeyOf(level: string): number {
 export function walkingOrder(items: readonly Item[], { buildings, plans }: Layout): Floor[] {
   const floorKey = (place: Pick<Item, 'buildingId' | 'level'>) =>
     `${place.buildingId ?? ''}/${place.level}`;
-  const ordered = [...plans].sort((a, b) => a.order - b.order || byText(a.id, b.id));
+  const ordered = [...plans].sort((a, b) => a.order - b.order || ascending(a.id, b.id));
   const floorOrder = new Map(ordered.map((plan, place) => [floorKey(plan), place]));
   const levelOf = levelsOn(plans);
-  const buildingsById = new Map(buildings.map((building) => [building.id, building]));
+  const buildingsById = byId(buildings);
 
   const floors = new Map<string, { building?: Building; level: string; items: Item[] }>();
   for (const item of items) {
@@ -75,14 +73,14 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
     .sort(
       ([aKey, a], [bKey, b]) =>
         (a.building?.order ?? LAST) - (b.building?.order ?? LAST) ||
-        byText(a.building?.id ?? '', b.building?.id ?? '') ||
+        ascending(a.building?.id ?? '', b.building?.id ?? '') ||
         (floorOrder.get(aKey) ?? LAST) - (floorOrder.get(bKey) ?? LAST) ||
         storeyOf(a.level) - storeyOf(b.level) ||
-        byText(a.level, b.level),
+        ascending(a.level, b.level),
     )
     .map(([key, floor]) => ({
       key,
-      name: [floor.building?.name, floor.level].filter(Boolean).join(' · ') || 'No location',
+      name: dotted(floor.building?.name, floor.level) || 'No location',
       items: routeThrough(floor.items, ordered),
     }));
 }

@@ -1,4 +1,5 @@
 import { counted, figure } from '../text/counting';
+import { dotted } from '../text/dotted';
 import { VERDICTS, type Counts, type InspectionType, type Verdict } from './model';
 
 export const TYPE_NAMES: Record<InspectionType, string> = {
@@ -13,6 +14,12 @@ export const RESULT_NAMES: Record<Verdict | 'pending', string> = {
   not_accessible: 'Not accessible',
   pending: 'Pending',
 };
+
+/** Undefined for a value that is not a verdict. */
+export function verdictName(value: unknown): string | undefined {
+  const verdict = VERDICTS.find((known) => known === value);
+  return verdict && RESULT_NAMES[verdict];
+}
 
 /** "Passed annual audit". */
 export function resultTitle(verdict: Verdict, type: InspectionType): string {
@@ -39,13 +46,11 @@ export function checkedText(counts: Counts): string {
 
 /** "148 of 212 checked · 6 failed · 11 not accessible". */
 export function progressText(counts: Counts): string {
-  return [
+  return dotted(
     checkedText(counts),
     counts.fail > 0 && `${figure(counts.fail)} failed`,
     counts.not_accessible > 0 && `${figure(counts.not_accessible)} not accessible`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** "131 passed · 6 failed · 64 pending". */

@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 
 import { siteWriters } from '../access/permissions';
 import { defineCommand, refuse } from '../commands/define';
-import { withCells } from '../merge/cells';
+import { withEdits } from '../merge/cells';
 import { reportClashes } from '../merge/conflicts';
 import { merge } from '../merge/merge';
 import { Edits } from '../merge/model';
@@ -27,10 +27,7 @@ export const editIssue = defineCommand({
   apply(docs, payload, context) {
     const issue = issueIn(docs, payload.issueId);
     // Checked as if every edit won, because a losing value is kept too.
-    const wanted = withCells(
-      issue.values,
-      payload.edits.map((edit) => ({ ...edit, to: edit.value })),
-    );
+    const wanted = withEdits(issue.values, payload.edits);
     const problem = schemaProblem(IssueValues, wanted);
     if (problem) refuse(problem);
     const edits = payload.edits.map((edit) =>

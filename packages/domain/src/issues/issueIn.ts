@@ -1,16 +1,12 @@
-import type { Named } from '../commands/collections';
-import { refuse, type Documents } from '../commands/define';
+import { aboutRow } from '../commands/aboutRow';
+import { refuse, type Documents, type RowReader } from '../commands/define';
 import type { Happening } from '../history/model';
 import { afterIssueClosed } from '../inspections/fails';
 import { itemIn } from '../items/itemIn';
 import { saveItem } from '../items/saveItem';
 import type { Issue } from './model';
 
-interface Naming {
-  issueId: string;
-}
-
-export function issueIn(docs: Pick<Documents, 'get'>, issueId: string): Issue {
+export function issueIn(docs: RowReader, issueId: string): Issue {
   return docs.get('issues', issueId) ?? refuse('That issue is not on this site.');
 }
 
@@ -31,10 +27,8 @@ export function saveIssue(docs: Documents, issue: Issue, said: Happening): void 
   saveItem(docs, item, happening);
 }
 
-export const aboutIssue = (change: string) => ({
-  subject: ({ issueId }: Naming): Named => ['issues', issueId],
-  describe: ({ issueId }: Naming, docs: Pick<Documents, 'get'>) => ({
-    thing: issueIn(docs, issueId).values.title,
-    change,
-  }),
-});
+export const aboutIssue = aboutRow(
+  'issues',
+  'issueId',
+  (docs, id) => issueIn(docs, id).values.title,
+);

@@ -1,4 +1,5 @@
 import type { IndexEntry } from '../indexes/registry';
+import { ascending } from '../lists/sortedBy';
 import { fold, searcher } from '../search/matching';
 import type { Site } from '../sites/model';
 import { SEVERITIES } from './model';
@@ -30,8 +31,8 @@ function byUrgency(a: IssueEntry, b: IssueEntry): number {
   if (a.severity !== b.severity) {
     return SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
   }
-  if (a.dueDate !== b.dueDate) return (a.dueDate ?? NEVER) < (b.dueDate ?? NEVER) ? -1 : 1;
-  return a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
+  if (a.dueDate !== b.dueDate) return ascending(a.dueDate ?? NEVER, b.dueDate ?? NEVER);
+  return a.createdAt - b.createdAt || ascending(a.id, b.id);
 }
 
 export function filteredIssues(

@@ -1,6 +1,7 @@
 import { addDays } from '../calendar/dates';
 import type { Result } from '../inspections/model';
 import type { Item } from '../items/model';
+import { dotted } from '../text/dotted';
 import { DEADLINE_DAYS, type Defect, type IssueValues, type Severity } from './model';
 
 /** The library's deadline holds only for the severity that it was set for. */
@@ -16,7 +17,7 @@ export function suggestedIssue(
 ): IssueValues {
   const { verdict, note, photos } = result?.values ?? {};
   const { formName = 'Item', location, summary } = item?.current ?? {};
-  const about = [location, summary].filter(Boolean).join(' · ');
+  const about = dotted(location, summary);
   return {
     title: item && verdict === 'fail' ? `${formName} ${item.number} failed` : '',
     description: [note, about].filter(Boolean).join('\n'),

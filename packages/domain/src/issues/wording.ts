@@ -3,6 +3,7 @@ import { Attachment } from '../media/model';
 import type { Cell, Change } from '../merge/model';
 import { fits } from '../schema/validator';
 import { counted } from '../text/counting';
+import { dotted } from '../text/dotted';
 import type { Defect, Severity } from './model';
 import type { Progress } from './progress';
 
@@ -22,7 +23,7 @@ export const PROGRESS_NAMES: Record<Progress, string> = {
 
 /** "Critical · 7 days · Install tested system". */
 export function defectText({ severity, days, remedy }: Defect): string {
-  return [SEVERITY_NAMES[severity], counted(days, 'day'), remedy].filter(Boolean).join(' · ');
+  return dotted(SEVERITY_NAMES[severity], counted(days, 'day'), remedy);
 }
 
 const FIELD_NAMES: Record<string, string> = {

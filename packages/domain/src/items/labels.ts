@@ -1,5 +1,5 @@
 import type { Named } from '../commands/collections';
-import { hashOf } from '../history/hashing';
+import { shortHash } from '../history/hashing';
 import type { Item } from './model';
 
 /** What a QR label holds. `code` is an item's id or, on a blank label, its printed number. */
@@ -24,7 +24,7 @@ export const plainCode = (code: string) =>
 
 /** Numbers and label codes share one set of rows, so that a scan finds one item on a site. */
 export function codeRow(code: string) {
-  return ['codes', hashOf(plainCode(code)).slice(0, 32)] as const satisfies Named;
+  return ['codes', shortHash(plainCode(code))] as const satisfies Named;
 }
 
 type Labelled = Pick<Item, 'id' | 'number' | 'labelCode'>;

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { sortedBy } from '../lists/sortedBy';
 import { naturalKey } from '../text/naturalKey';
 import type { Item } from './model';
 import { STATUSES, statusOf } from './status';
@@ -38,13 +39,6 @@ export function filterItems(items: readonly Item[], filters: ItemFilters, facets
       changedAt(item) <= latest &&
       chosen.every((facet) => facets[facet](item)[0] === filters[facet]),
   );
-}
-
-function sortedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string | number): Row[] {
-  return rows
-    .map((row) => ({ row, key: keyOf(row) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ row }) => row);
 }
 
 /** The values of a facet that some row has, in the order of their names. */

@@ -2,6 +2,7 @@ import { siteWriters } from '../access/permissions';
 import { defineCommand } from '../commands/define';
 import { Id, Nullable, Shape, ShortText } from '../schema/primitives';
 import { CENSUS } from '../sites/model';
+import { dotted } from '../text/dotted';
 import { aboutItem, itemIn } from './itemIn';
 import { saveItem } from './saveItem';
 
@@ -20,7 +21,7 @@ export const locateItem = defineCommand({
     saveItem(docs, item.pin ? item : { ...item, buildingId, level }, {
       action: 'item.place',
       title: item.pin ? 'Building and level overtaken by a pin' : 'Building and level set',
-      note: [building?.name, level].filter(Boolean).join(' · ') || 'None',
+      note: dotted(building?.name, level) || 'None',
     });
   },
 });

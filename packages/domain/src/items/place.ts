@@ -1,13 +1,14 @@
-import { refuse, type Documents } from '../commands/define';
+import type { RowReader } from '../commands/define';
 import type { Pin, Plan } from '../plans/model';
+import { planIn } from '../plans/planIn';
 import type { Item } from './model';
 
 export type Place = Pick<Item, 'buildingId' | 'level' | 'pin'>;
 export type Whereabouts = Omit<Place, 'pin'>;
 
 /** A pinned item is in its plan's building and on its level. */
-export function placeAt(docs: Pick<Documents, 'get'>, pin: Pin): Place {
-  const plan = docs.get('plans', pin.planId) ?? refuse('That plan is not on this site.');
+export function placeAt(docs: RowReader, pin: Pin): Place {
+  const plan = planIn(docs, pin.planId);
   return { buildingId: plan.buildingId, level: plan.level, pin };
 }
 

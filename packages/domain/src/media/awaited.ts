@@ -1,4 +1,4 @@
-import type { Documents } from '../commands/define';
+import type { Documents, RowReader } from '../commands/define';
 
 /** Files that a site's rows name but that are still on their author's device. */
 export interface AwaitedFiles {
@@ -12,7 +12,7 @@ export const awaitedRowId = (hash: string) => hash.charAt(0);
 /** Enough of a hash to tell a site's files apart, at a quarter of the size. */
 export const awaitedMark = (hash: string) => hash.slice(0, 16);
 
-export function isAwaited(docs: Pick<Documents, 'get'>, hash: string): boolean {
+export function isAwaited(docs: RowReader, hash: string): boolean {
   return docs.get('awaited', awaitedRowId(hash))?.marks.includes(awaitedMark(hash)) ?? false;
 }
 

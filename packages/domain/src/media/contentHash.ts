@@ -1,8 +1,9 @@
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
+import { MB } from '../limits';
 import { isVideo } from './fileTypes';
 
-export const HASH_PART_BYTES = 4 * 1024 * 1024;
+export const HASH_PART_BYTES = 4 * MB;
 
 export interface Readable {
   size: number;

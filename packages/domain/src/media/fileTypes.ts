@@ -1,3 +1,4 @@
+import { MB } from '../limits';
 import type { FileType } from './model';
 
 export const EXTENSIONS: Record<FileType, string> = {
@@ -36,7 +37,7 @@ export function typeOfContent(head: Uint8Array): FileType | null {
 
 /** "640 kB", "4.1 MB", "1.2 GB". */
 export function sizeText(bytes: number): string {
-  const megabytes = bytes / 1024 ** 2;
+  const megabytes = bytes / MB;
   if (megabytes >= 1000) return `${(megabytes / 1024).toFixed(1)} GB`;
   if (megabytes < 0.95) return `${Math.ceil(bytes / 1024)} kB`;
   return `${Number(megabytes.toFixed(megabytes < 100 ? 1 : 0))} MB`;

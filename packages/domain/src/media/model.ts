@@ -1,5 +1,7 @@
 import { Type, type Static } from '@sinclair/typebox';
 
+import { distinctBy } from '../lists/keyBy';
+import { sumOf } from '../lists/sumOf';
 import { Id, Instant, OneOf, Sha256, Shape, ShortText } from '../schema/primitives';
 import { Marks } from './marks';
 
@@ -55,11 +57,10 @@ export function filesOf({ thumbnail, view, original, markup }: Attachment): File
 }
 
 export function distinctFiles(files: readonly FileRef[]): FileRef[] {
-  return [...new Map(files.map((file) => [file.hash, file])).values()];
+  return distinctBy(files, ({ hash }) => hash);
 }
 
-export const bytesIn = (files: readonly FileRef[]) =>
-  files.reduce((sum, { bytes }) => sum + bytes, 0);
+export const bytesIn = (files: readonly FileRef[]) => sumOf(files, ({ bytes }) => bytes);
 
 /** The photo as it was before anyone drew on it. */
 export function withoutMarkup({ markup, ...photo }: Attachment): Attachment {

@@ -1,4 +1,3 @@
-import type { Size } from '../plans/model';
 import type { Attachment } from './model';
 
 /** The longest side and JPEG quality of each copy that is made of a picture. */
@@ -9,15 +8,6 @@ export const COPIES = {
 } as const;
 
 export type Copy = Readonly<{ side: number; quality: number }>;
-
-/** Never enlarges. */
-export function sizeWithin({ width, height }: Size, side: number): Size {
-  const scale = Math.min(1, side / Math.max(width, height));
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
 
 /** An attachment that is a still picture, with all that showing it and drawing on it need. */
 export type Photo = Attachment &

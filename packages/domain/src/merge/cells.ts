@@ -44,6 +44,14 @@ export function withCells<V extends Fields>(
   return next as V;
 }
 
+/** The values as they would be if every edit won. */
+export function withEdits<V extends Fields>(values: V, edits: readonly Edit[]): V {
+  return withCells(
+    values,
+    edits.map((edit) => ({ ...edit, to: edit.value })),
+  );
+}
+
 export function stampsByCell({ stamps }: Pick<Stamped<unknown>, 'stamps'>): Map<string, Stamp> {
   return new Map(stamps.flatMap(({ cells, ...stamp }) => cells.map((key) => [key, stamp])));
 }

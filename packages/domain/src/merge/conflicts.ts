@@ -1,5 +1,5 @@
 import { defineCommand, type Context, type Documents } from '../commands/define';
-import { hashOf } from '../history/hashing';
+import { shortHash } from '../history/hashing';
 import { defineIndex } from '../indexes/define';
 import { Id, Shape } from '../schema/primitives';
 import type { Cell, Clash, Conflict } from './model';
@@ -20,7 +20,7 @@ export function reportClashes(
     docs.put('conflicts', {
       ...about,
       ...cell,
-      id: hashOf([stamp.id, about, cell]).slice(0, 32),
+      id: shortHash([stamp.id, about, cell]),
       title: title(cell),
       kept: { ...kept, text: text(cell, kept.value) },
       lost: { ...lost, text: text(cell, lost.value) },

@@ -6,6 +6,7 @@ import { changesBetween } from '../history/changesBetween';
 import { Attachment } from '../media/model';
 import { Id, Name, Nullable, Shape } from '../schema/primitives';
 import { ORGANISATION } from './model';
+import { organisationIn } from './organisationIn';
 import { isTimeZone } from './timeZones';
 
 const editOrganisation = defineCommand({
@@ -15,8 +16,7 @@ const editOrganisation = defineCommand({
   subject: () => ORGANISATION,
   describe: () => ({ thing: 'Organisation', change: 'Settings changed' }),
   apply(docs, payload) {
-    const organisation =
-      docs.get(...ORGANISATION) ?? refuse('The organisation has not downloaded yet.');
+    const organisation = organisationIn(docs);
     const { name, timeZone, logo } = payload;
     if (timeZone && !isTimeZone(timeZone)) {
       refuse(`${timeZone} is not a time zone. Give one such as Europe/London.`);

@@ -3,14 +3,15 @@ import { Type, type Static } from '@sinclair/typebox';
 import { siteManagers } from '../access/permissions';
 import { defineCommand, refuse, type Context, type Documents } from '../commands/define';
 import { LIMITS } from '../limits';
+import { isImage } from '../media/fileTypes';
 import { FileRef } from '../media/model';
 import { Id, Shape, ShortText } from '../schema/primitives';
 import { countHeld } from '../sites/census';
 import { CENSUS } from '../sites/model';
 import { figure } from '../text/counting';
-import { aboutPlan, planIn } from './aboutPlan';
 import { TileLayer } from './model';
 import { PlanDetails } from './planDetails';
+import { aboutPlan, planIn } from './planIn';
 import { shapeDiffers, sizeOf, TILE_SIZE, tilesIn } from './tiles';
 
 const NewDrawing = Shape({
@@ -26,7 +27,7 @@ function isPyramid({ layers, tileSize }: NewDrawing): boolean {
   return layers.every((layer, index) => {
     const coarser = layers[index - 1];
     const follows = coarser ? coarser.width <= layer.width : layer.tiles.length === 1;
-    const pictures = layer.tiles.every(({ type }) => type.startsWith('image/'));
+    const pictures = layer.tiles.every(({ type }) => isImage(type));
     return follows && pictures && layer.tiles.length === tilesIn(layer, tileSize).length;
   });
 }

@@ -1,3 +1,4 @@
+import { withLongSide } from '../media/scaling';
 import {
   cameraAt,
   clamp,
@@ -9,7 +10,6 @@ import {
 } from './camera';
 import { PIN_SIZE, RING_SIZE } from './markers';
 import type { Area, Point } from './model';
-import { withLongSide } from './tiles';
 
 /** How long the plan's longer side is on screen when a few rooms fill a phone. */
 const ROOMS_IN_VIEW = 1800;

@@ -1,3 +1,4 @@
+import { sum } from '../lists/sumOf';
 import type { Sight } from './camera';
 import type { Point } from './model';
 
@@ -108,7 +109,7 @@ const LEAST_SHARE = 0.08;
 
 /** How much of a ring each count takes. One defect among a thousand seals still shows. */
 export function ringShares(counts: readonly number[]): number[] {
-  const total = counts.reduce((sum, count) => sum + count, 0);
+  const total = sum(counts);
   const free = 1 - LEAST_SHARE * counts.filter(Boolean).length;
   return counts.map((count) => count && LEAST_SHARE + (free * count) / total);
 }

@@ -8,7 +8,7 @@ import { schemaProblem } from '../schema/validator';
 import { censusOf, countHeld, holdsNothing } from '../sites/census';
 import { CENSUS } from '../sites/model';
 import { aboutSite } from '../sites/siteIn';
-import { aboutPlan, planIn } from './aboutPlan';
+import { aboutPlan, planIn } from './planIn';
 
 export const PlanDetails = Shape({ name: Name, level: ShortText });
 

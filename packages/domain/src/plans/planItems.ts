@@ -29,14 +29,7 @@ export function itemsToPlaceOn(plan: Plan, plans: readonly Plan[], items: readon
   const waiting = items.filter(
     (item) => needsPin(item) && (item.buildingId ?? plan.buildingId) === plan.buildingId,
   );
-  return [
-    ...sortItems(
-      waiting.filter((item) => isAt(item, plan)),
-      'number',
-    ),
-    ...sortItems(
-      waiting.filter((item) => !neighbours.some((other) => isAt(item, other))),
-      'number',
-    ),
-  ];
+  const here = waiting.filter((item) => isAt(item, plan));
+  const planless = waiting.filter((item) => !neighbours.some((other) => isAt(item, other)));
+  return [...sortItems(here, 'number'), ...sortItems(planless, 'number')];
 }

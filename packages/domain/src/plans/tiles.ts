@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { sizeWithin } from '../media/scaling';
 import type { Area, Size } from './model';
 
 /** 4 MB decoded. An A0 sheet makes 65 of them, and a phone shows about four of a layer. */
@@ -9,17 +10,9 @@ const WHOLE_PLAN: Area = { left: 0, top: 0, width: 1, height: 1 };
 /** Where a tile lies in its layer, in pixels, and its place in the layer's list. */
 export type Tile = Area & Readonly<{ index: number }>;
 
-export function withLongSide({ width, height }: Size, side: number): Size {
-  const scale = side / Math.max(width, height);
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
-
 /** The size at which a drawing is kept: its own, or scaled down to the limit. */
 export function storedSize(size: Size): Size {
-  return withLongSide(size, Math.min(LIMITS.planSidePixels, Math.max(size.width, size.height)));
+  return sizeWithin(size, LIMITS.planSidePixels);
 }
 
 /** The layers of a drawing's pyramid, coarsest first. Each is half as wide as the next. */

@@ -59,7 +59,8 @@ function headline(before: ItemRecord, after: ItemRecord): Pick<Happening, 'actio
   const submitted = after.status === 'submitted';
   if (before.version === 0) {
     const thing = after.follows?.kind === 'work' ? 'Follow-up' : 'Correction';
-    const done = after.deleted ? 'received after deletion' : submitted ? 'recorded' : 'started';
+    const progress = submitted ? 'recorded' : 'started';
+    const done = after.deleted ? 'received after deletion' : progress;
     return { action: 'record.followUp', title: `${thing} ${done}` };
   }
   const action = 'record.edit';

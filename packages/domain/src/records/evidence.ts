@@ -1,4 +1,4 @@
-import type { Documents } from '../commands/define';
+import type { RowReader } from '../commands/define';
 import { attachmentsIn } from '../forms/answers';
 import { visibleValues } from '../forms/fields';
 import type { Template, Values } from '../forms/model';
@@ -25,7 +25,7 @@ export interface Concerns {
   missing: Evidence;
 }
 
-export function concernsAbout(docs: Pick<Documents, 'get'>, record: ItemRecord): Concerns {
+export function concernsAbout(docs: RowReader, record: ItemRecord): Concerns {
   const template = templateIn(docs, record.templateId);
   return {
     warnings: warningsFor(template, record.values, docs),

@@ -1,7 +1,7 @@
 import type { Context, Documents } from '../commands/define';
 import { withoutSignatures } from '../forms/carry';
 import type { Template } from '../forms/model';
-import { hashOf } from '../history/hashing';
+import { shortHash } from '../history/hashing';
 import type { Item } from '../items/model';
 import { keeping } from './answering';
 import type { ItemRecord } from './model';
@@ -15,7 +15,7 @@ import { blankRecord } from './saveRecord';
  */
 export function nextFollowUpId(item: Item, lockedId = item.current?.recordId ?? null): string {
   for (let withdrawn = 0; ; withdrawn++) {
-    const id = hashOf([item.id, lockedId, withdrawn]).slice(0, 32);
+    const id = shortHash([item.id, lockedId, withdrawn]);
     if (!item.recordIds.includes(id)) return id;
   }
 }

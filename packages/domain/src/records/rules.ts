@@ -1,6 +1,6 @@
 import type { Access } from '../access/model';
 import type { Template } from '../forms/model';
-import { hashOf } from '../history/hashing';
+import { shortHash } from '../history/hashing';
 import type { Item } from '../items/model';
 import type { ItemRecord } from './model';
 
@@ -31,5 +31,5 @@ export function mayChangeForm(record: ItemRecord, person: Pick<Access, 'id'>): b
 
 /** Names what someone saw by the content itself, so that their own unsent edits are part of it. */
 export function contentOf({ templateId, values }: Pick<ItemRecord, 'templateId' | 'values'>) {
-  return hashOf([templateId, values]).slice(0, 32);
+  return shortHash([templateId, values]);
 }

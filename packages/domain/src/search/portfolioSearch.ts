@@ -1,3 +1,4 @@
+import { sortedBy } from '../lists/sortedBy';
 import { fold, searcher } from './matching';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
@@ -28,9 +29,7 @@ const MOST_SORTED = 100;
 
 /** Nobody reads through a longer list, so no keystroke is spent on sorting one. */
 function byNumber<Item extends ItemLike>(items: readonly Item[]): readonly Item[] {
-  return items.length > MOST_SORTED
-    ? items
-    : [...items].sort((a, b) => (a.number < b.number ? -1 : 1));
+  return items.length > MOST_SORTED ? items : sortedBy(items, ({ number }) => number);
 }
 
 /** One search over all that a person reaches. A typed number finds its own item first. */

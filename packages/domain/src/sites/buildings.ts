@@ -1,11 +1,12 @@
 import { Type } from '@sinclair/typebox';
 
 import { siteManagers } from '../access/permissions';
-import type { Named } from '../commands/collections';
-import { defineCommand, refuse, type Documents } from '../commands/define';
+import { aboutRow } from '../commands/aboutRow';
+import { defineCommand, refuse, type RowReader } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
+import { ascending } from '../lists/sortedBy';
 import { Id, Name, Nullable, Shape } from '../schema/primitives';
-import { holdsNothing } from './census';
+import { censusOf, holdsNothing } from './census';
 import { CENSUS, type Building } from './model';
 import { aboutSite } from './siteIn';
 
@@ -22,20 +23,14 @@ export function inOrder<Row extends Pick<Building, 'id' | 'order' | 'removed'>>(
 ): Row[] {
   return rows
     .filter((row) => !row.removed)
-    .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => a.order - b.order || ascending(a.id, b.id));
 }
 
-function buildingIn(docs: Pick<Documents, 'get'>, buildingId: string): Building {
+function buildingIn(docs: RowReader, buildingId: string): Building {
   return docs.get('buildings', buildingId) ?? refuse('That building is not on this site.');
 }
 
-const aboutBuilding = (change: string) => ({
-  subject: ({ buildingId }: { buildingId: string }): Named => ['buildings', buildingId],
-  describe: ({ buildingId }: { buildingId: string }, docs: Pick<Documents, 'get'>) => ({
-    thing: buildingIn(docs, buildingId).name,
-    change,
-  }),
-});
+const aboutBuilding = aboutRow('buildings', 'buildingId', (docs, id) => buildingIn(docs, id).name);
 
 export const addBuilding = defineCommand({
   scope: 'site',
@@ -97,7 +92,7 @@ export const removeBuilding = defineCommand({
   apply(docs, { buildingId }, { scope }) {
     const building = buildingIn(docs, buildingId);
     if (building.removed) return;
-    if (!holdsNothing(docs.get(...CENSUS), buildingId)) {
+    if (!holdsNothing(censusOf(docs), buildingId)) {
       refuse(`${building.name} still has plans or items, so it cannot be removed.`);
     }
     docs.put('buildings', { ...building, removed: true });

@@ -1,9 +1,9 @@
-import { refuse, type Documents } from '../commands/define';
+import { refuse, type Documents, type RowReader } from '../commands/define';
 import { CENSUS, type Census } from './model';
 
 type Counted = Pick<Documents, 'get' | 'put'>;
 
-export function censusOf(docs: Pick<Documents, 'get'>): Census {
+export function censusOf(docs: RowReader): Census {
   return docs.get(...CENSUS) ?? { id: CENSUS[1], auditable: 0, holds: {} };
 }
 

@@ -2,6 +2,7 @@ import { Type } from '@sinclair/typebox';
 
 import { managers, siteManagers } from '../access/permissions';
 import { logAccess } from '../access/siteAccess';
+import { teamIn } from '../access/teams';
 import { dateText } from '../calendar/dates';
 import { defineCommand, refuse } from '../commands/define';
 import { changesBetween } from '../history/changesBetween';
@@ -25,7 +26,7 @@ export const createSite = defineCommand({
     if (actor.role !== 'admin' && !(teamId && actor.teamIds.includes(teamId))) {
       refuse('Choose one of your own teams for this site.');
     }
-    if (teamId && !docs.get('teams', teamId)) refuse('That team no longer exists.');
+    if (teamId) teamIn(docs, teamId);
     docs.put('sites', {
       id: scope,
       name: name.trim(),

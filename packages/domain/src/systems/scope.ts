@@ -1,4 +1,5 @@
 import { amountText } from '../forms/numbers';
+import { sumOf } from '../lists/sumOf';
 import { fold } from '../search/matching';
 import type { Facts } from './facts';
 import type { ScopeRow } from './model';
@@ -89,6 +90,6 @@ export function compareWithScope(
   );
   return {
     warnings: [...new Set(closest.flatMap(({ warnings }) => warnings))],
-    compared: closest.reduce((sum, { compared }) => sum + compared, 0),
+    compared: sumOf(closest, ({ compared }) => compared),
   };
 }

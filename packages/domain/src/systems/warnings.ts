@@ -2,6 +2,7 @@ import { dateText } from '../calendar/dates';
 import { fieldsOf, perForm, visibleValues } from '../forms/fields';
 import type { Questions, Values } from '../forms/model';
 import { rowsOf, systemOf } from '../forms/values';
+import { ascending } from '../lists/sortedBy';
 import { factsOf, type Facts } from './facts';
 import { choiceOf, systemName, type SystemChoice, type TestedSystem } from './model';
 import { byCloseness, compareWithScope, type Comparison } from './scope';
@@ -72,7 +73,7 @@ export function warningsFor(form: Questions, values: Values, docs: Library): str
 export function rankSystems(systems: readonly TestedSystem[], facts: readonly Facts[]) {
   return systems
     .map((system) => ({ system, ...checkChoice(choiceOf(system), system, facts) }))
-    .sort((a, b) => byCloseness(a, b) || (systemName(a.system) < systemName(b.system) ? -1 : 1));
+    .sort((a, b) => byCloseness(a, b) || ascending(systemName(a.system), systemName(b.system)));
 }
 
 /** Never "compliant": the app compares a few values, and no more. */

@@ -57,6 +57,11 @@ function transitionFindings(workflow: WorkflowDesign, transition: Transition): F
   ];
 }
 
+function effectOnRecords(was: Stage, is: Stage): string {
+  if (!is.final) return 'unlock';
+  return was.final ? 'change the meaning of' : 'lock';
+}
+
 /** A phone with no signal may hold records in any stage that was ever published. */
 function changeFindings(workflow: WorkflowDesign, published: Stage): Finding[] {
   const stage = stageOf(workflow, published.key);
@@ -64,7 +69,7 @@ function changeFindings(workflow: WorkflowDesign, published: Stage): Finding[] {
     return [`Removing ${named(published)} would strand any record in it. Retire it instead.`];
   }
   if (stage.final === published.final) return [];
-  const effect = !stage.final ? 'unlock' : !published.final ? 'lock' : 'change the meaning of';
+  const effect = effectOnRecords(published, stage);
   return [
     `Changing how ${named(stage)} ends would ${effect} the records in it. Retire it and add a new stage instead.`,
   ];

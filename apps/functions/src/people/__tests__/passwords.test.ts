@@ -1,7 +1,8 @@
+import { MINUTE } from '@emberseal/domain/calendar/dates';
+
 import { memoryOffice, NEW_PASSWORD } from '../../../../../test/support/memory/memoryOffice';
 import { Phone } from '../../../../../test/support/memory/Phone';
 import { answer } from '../../answer';
-import { MINUTE } from '../../rateLimit';
 
 const TOO_MANY = { refused: expect.stringContaining('Too many') };
 

@@ -1,6 +1,6 @@
 import type { Payload } from '@emberseal/domain/commands/registry';
 
-import { pause } from '../../media/pause';
+import { pause } from '../../db/pause';
 import type { Workspace } from '../session';
 
 interface Watcher {

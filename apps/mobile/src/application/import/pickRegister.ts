@@ -1,6 +1,6 @@
 import type { Register } from '@emberseal/reports/register/Register';
 
-import { pause } from '../../media/pause';
+import { pause } from '../../db/pause';
 import { pickFiles } from '../../media/pickFiles';
 
 /** Phones give a CSV file any of several types, so the reader goes by the content instead. */

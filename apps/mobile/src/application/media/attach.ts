@@ -7,7 +7,8 @@ import {
   type AttachmentKind,
   type FileType,
 } from '@emberseal/domain/media/model';
-import { COPIES, sizeWithin } from '@emberseal/domain/media/pictures';
+import { COPIES } from '@emberseal/domain/media/pictures';
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { checkFile } from '../../media/checkFile';
 import { openFootage, openPicture } from '../../media/decoding';

@@ -1,6 +1,7 @@
 import type { Mark } from '@emberseal/domain/media/marks';
 import { withoutMarkup, type Attachment } from '@emberseal/domain/media/model';
-import { COPIES, sizeWithin, type Photo } from '@emberseal/domain/media/pictures';
+import { COPIES, type Photo } from '@emberseal/domain/media/pictures';
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { openPicture } from '../../media/decoding';
 import type { Picture } from '../../media/Picture';

@@ -1,4 +1,5 @@
-import { sizeWithin, type Copy } from '@emberseal/domain/media/pictures';
+import type { Copy } from '@emberseal/domain/media/pictures';
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { NotSaved } from '../../db/errors';
 import type { Picture } from '../../media/Picture';

@@ -11,10 +11,10 @@ import {
 import { copiesFor, withoutCopied } from '@emberseal/domain/forms/copying';
 import { fieldsOf } from '@emberseal/domain/forms/fields';
 import type { Template, Values } from '@emberseal/domain/forms/model';
-import { typedEdits, valuesToSave, withTyping } from '@emberseal/domain/forms/typing';
+import { typedEdits, valuesToSave } from '@emberseal/domain/forms/typing';
 import type { Item } from '@emberseal/domain/items/model';
 import type { Whereabouts } from '@emberseal/domain/items/place';
-import { BLANK } from '@emberseal/domain/merge/cells';
+import { BLANK, withEdits } from '@emberseal/domain/merge/cells';
 import type { Edit, Stamped } from '@emberseal/domain/merge/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 
@@ -82,7 +82,7 @@ export class Editing {
   }
 
   get values(): Values {
-    return withTyping(this.ground.values, this.typing.edits);
+    return withEdits(this.ground.values, this.typing.edits);
   }
 
   get superseded(): boolean {

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { digestOf } from '@emberseal/domain/forms/digest';
-import { withTyping } from '@emberseal/domain/forms/typing';
 import { problemsIn } from '@emberseal/domain/forms/validation';
+import { withEdits } from '@emberseal/domain/merge/cells';
 
 import { useWorkSites } from '../items/myWork';
 import { useUnfinishedForms } from '../keptForms';
@@ -60,7 +60,7 @@ export function useDraftContent({ siteId, kind, recordId, templateId, edits }: D
   const template = useRow(SHARED, 'templates', templateId ?? record?.templateId);
   return useMemo(() => {
     if (!template || record === undefined) return undefined;
-    const values = withTyping(groundOf(kind, template, record).values, edits);
+    const values = withEdits(groundOf(kind, template, record).values, edits);
     return {
       template,
       values,

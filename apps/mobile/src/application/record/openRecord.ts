@@ -2,9 +2,9 @@ import { dequal } from 'dequal';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { templateIdInUse } from '@emberseal/domain/forms/model';
-import { withTyping } from '@emberseal/domain/forms/typing';
 import { trimmedValues } from '@emberseal/domain/forms/values';
 import type { Item } from '@emberseal/domain/items/model';
+import { withEdits } from '@emberseal/domain/merge/cells';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 import { isLocked } from '@emberseal/domain/records/rules';
 
@@ -49,7 +49,7 @@ async function unsavedTyping(
   const typing = shelf.find(itemId);
   const current = typing && (await loadRow(workspace, siteId, 'records', item?.current?.recordId));
   if (!current || (typing.kind !== 'edit' && typing.recordId === current.id)) return typing;
-  if (dequal(current.values, trimmedValues(withTyping(current.values, typing.edits)))) {
+  if (dequal(current.values, trimmedValues(withEdits(current.values, typing.edits)))) {
     await shelf.remove(itemId);
     return undefined;
   }

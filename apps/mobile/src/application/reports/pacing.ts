@@ -1,6 +1,6 @@
 import type { Progress } from '@emberseal/reports/source';
 
-import { pause } from '../../media/pause';
+import { pause } from '../../db/pause';
 
 const WORK_MS = 80;
 

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 
 import type { FileRef } from '@emberseal/domain/media/model';
-import { COPIES, sizeWithin } from '@emberseal/domain/media/pictures';
+import { COPIES } from '@emberseal/domain/media/pictures';
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { useFileUri } from '../../application/media/useFileUri';
 import { lightTheme } from '../../theme/palette';

@@ -1,5 +1,6 @@
-import { withLongSide } from '@emberseal/domain/plans/tiles';
 import { toByteArray } from 'base64-js';
+
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { cutTiles } from '../plans/cutTiles';
 import { jpegUri, withCanvas } from './canvas';
@@ -21,7 +22,7 @@ async function openFile({ name, type, size }: FileFacts, bridge: Bridge): Promis
 
 function pictureOf(page: Page, longSide: number): Promise<PagePicture> {
   const { width, height } = page;
-  const size = withLongSide(page, Math.min(longSide, Math.max(width, height)));
+  const size = sizeWithin(page, longSide);
   return withCanvas(size, async (context) => {
     await page.draw(context, new DOMMatrix().scale(size.width / width, size.height / height));
     return { ...size, uri: jpegUri(context), storedSize: { width, height } };

@@ -1,5 +1,5 @@
 import { LIMITS } from '@emberseal/domain/limits';
-import { withLongSide } from '@emberseal/domain/plans/tiles';
+import { withLongSide } from '@emberseal/domain/media/scaling';
 import {
   fetchData,
   getDocument,

@@ -1,6 +1,8 @@
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import type { FileRef } from '@emberseal/domain/media/model';
+import { withLongSide } from '@emberseal/domain/media/scaling';
 import type { TileLayer } from '@emberseal/domain/plans/model';
-import { layerSizes, TILE_SIZE, tilesIn, withLongSide } from '@emberseal/domain/plans/tiles';
+import { layerSizes, TILE_SIZE, tilesIn } from '@emberseal/domain/plans/tiles';
 
 import { jpegUri, withCanvas } from '../pdf/canvas';
 import type { Bridge, Tasks } from '../pdf/jobs';
@@ -28,10 +30,9 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
 
   /** Tiles are stored a few at once, which hides the disk's delay and leaves room for Cancel. */
   async function tilesOf({ canvas }: Context): Promise<FileRef[]> {
-    const waiting = tilesIn(canvas);
     const tiles: FileRef[] = [];
-    while (waiting.length > 0) {
-      const few = waiting.splice(0, TILES_AT_ONCE).map((tile) =>
+    for (const batch of inBatches(tilesIn(canvas), TILES_AT_ONCE)) {
+      const few = batch.map((tile) =>
         withCanvas(
           tile,
           (context) => {

@@ -1,9 +1,11 @@
+import { MB } from '@emberseal/domain/limits';
 import { bytesIn } from '@emberseal/domain/media/model';
 import { TIERS, WITH_FILES, type Tier } from '@emberseal/domain/media/wanted';
 
 import { NotSaved, StoreClosed } from '../../db/errors';
 import type { Unsubscribe } from '../../db/Observable';
 import { Topics } from '../../db/Topics';
+import { Subscriptions } from '../Subscriptions';
 import type { Workspace } from '../Workspace';
 import type { FileChoices } from './FileChoices';
 import { FileAbsent, type Library } from './Library';
@@ -11,7 +13,6 @@ import type { Survey } from './Survey';
 import type { Surveys } from './Surveys';
 import { inLanes, isOnline } from './transfer';
 
-const MB = 1024 * 1024;
 /** Downloads stop while there is still room for a day's own photos. */
 const ROOM_TO_LEAVE: Record<Tier, number> = { basics: 100 * MB, kept: 500 * MB };
 const FILES_AT_ONCE = 3;
@@ -29,7 +30,7 @@ export class Downloader {
   readonly full = new Set<Tier>();
   private readonly watchers = new Topics();
   private readonly life = new AbortController();
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
   private starting: ReturnType<typeof setTimeout> | undefined;
   private running: Promise<void> | undefined;
   private resting = false;
@@ -43,17 +44,21 @@ export class Downloader {
 
   start(): void {
     const { store, scheduler } = this.workspace;
-    const causes = [store.arrived, scheduler.activity, this.choices.shelf];
-    const trying = setInterval(() => this.tryAgain(), TRY_AGAIN_MS);
-    this.stops = [
-      ...[...causes, this.library.lastDownloaded].map((cause) => cause.subscribe(this.wake)),
-      this.workspace.services.connection.subscribe(() => this.tryAgain(true)),
-      () => clearInterval(trying),
+    const causes = [
+      store.arrived,
+      scheduler.activity,
+      this.choices.shelf,
+      this.library.lastDownloaded,
     ];
+    this.subscriptions.every(TRY_AGAIN_MS, () => this.tryAgain());
+    this.subscriptions.add(
+      ...causes.map((cause) => cause.subscribe(this.wake)),
+      this.workspace.services.connection.subscribe(() => this.tryAgain(true)),
+    );
   }
 
   async stop(): Promise<void> {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     this.life.abort();
     clearTimeout(this.starting);
     await this.running;
@@ -81,7 +86,7 @@ export class Downloader {
   }
 
   private readonly wake = (): void => {
-    if (this.stops.length === 0) return;
+    if (!this.subscriptions.active) return;
     this.starting ??= setTimeout(() => {
       this.starting = undefined;
       void this.run();

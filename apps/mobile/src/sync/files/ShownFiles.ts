@@ -2,8 +2,9 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { awaitedMark, awaitedRowId } from '@emberseal/domain/media/awaited';
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import { Observable, type Unsubscribe, type Watchable } from '../../db/Observable';
+import { Observable, type Watchable } from '../../db/Observable';
 import type { LocalFile } from '../../media/LocalFile';
+import { Subscriptions } from '../Subscriptions';
 import type { Workspace } from '../Workspace';
 import { FileAbsent, type Absence, type Library } from './Library';
 
@@ -28,7 +29,7 @@ interface Entry {
 /** Keeps a file open while anything shows it, and goes on looking for one that is absent. */
 export class ShownFiles {
   private readonly entries = new Map<string, Entry>();
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
 
   constructor(
     private readonly workspace: Workspace,
@@ -40,12 +41,12 @@ export class ShownFiles {
     const lookAgain = () => {
       if (activity.get() !== 'syncing') this.entries.forEach((entry) => void this.open(entry));
     };
-    const looking = setInterval(lookAgain, LOOK_AGAIN_MS);
-    this.stops = [activity.subscribe(lookAgain), () => clearInterval(looking)];
+    this.subscriptions.every(LOOK_AGAIN_MS, lookAgain);
+    this.subscriptions.add(activity.subscribe(lookAgain));
   }
 
   stop(): void {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     for (const key of [...this.entries.keys()]) this.close(key);
   }
 

@@ -8,10 +8,10 @@ import {
   type WantedFile,
 } from '@emberseal/domain/media/wanted';
 
+import { pause } from '../../db/pause';
 import type { Arrival } from '../../db/ScopeCopy';
 import type { Store } from '../../db/Store';
 import type { DeviceFiles } from '../../media/DeviceFiles';
-import { pause } from '../../media/pause';
 import type { Absence } from './Library';
 
 /** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */

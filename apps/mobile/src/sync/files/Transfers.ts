@@ -23,8 +23,6 @@ import {
   type HeldFile,
 } from './uploads';
 
-export { wipeFiles } from './storedWork';
-
 /** Every file of one user, from capture to the media store and from there to other devices. */
 export class Transfers {
   /** Attachments (not files) that saved commands name and that are not yet uploaded. */

@@ -1,9 +1,11 @@
 import { levelOn, managers } from '@emberseal/domain/access/permissions';
 import { SHARED } from '@emberseal/domain/commands/collections';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { bytesIn } from '@emberseal/domain/media/model';
 
-import { Observable, type Unsubscribe } from '../../db/Observable';
+import { Observable } from '../../db/Observable';
 import type { MediaStore } from '../../media/MediaStore';
+import { Subscriptions } from '../Subscriptions';
 import type { Workspace } from '../Workspace';
 import type { FileChoices } from './FileChoices';
 import type { Library } from './Library';
@@ -29,7 +31,7 @@ export class Uploader {
   /** From 0 to 1, for each upload under way. */
   readonly progress = new Observable<ReadonlyMap<string, number>>(new Map());
   private readonly runs = new Map<string, Run>();
-  private stops: Unsubscribe[] = [];
+  private readonly subscriptions = new Subscriptions();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private resting: ReturnType<typeof setTimeout> | undefined;
 
@@ -42,15 +44,19 @@ export class Uploader {
 
   start(): void {
     const { store, services, scheduler } = this.workspace;
-    const causes = [this.queue.shelf, this.choices.shelf, store.outbox];
-    this.stops = [...causes, services.connection, scheduler.activity].map((cause) =>
-      cause.subscribe(this.wake),
-    );
+    const causes = [
+      this.queue.shelf,
+      this.choices.shelf,
+      store.outbox,
+      services.connection,
+      scheduler.activity,
+    ];
+    this.subscriptions.add(...causes.map((cause) => cause.subscribe(this.wake)));
     this.wake();
   }
 
   async stop(): Promise<void> {
-    for (const stop of this.stops.splice(0)) stop();
+    this.subscriptions.end();
     for (const { control } of this.runs.values()) control.abort();
     await this.settled();
     clearTimeout(this.timer);
@@ -73,7 +79,7 @@ export class Uploader {
     for (const { upload, control } of this.runs.values()) {
       if (connection.get() === 'none' || this.waitsForWifi(upload)) control.abort();
     }
-    const idle = this.stops.length === 0 || this.resting || this.queue.shelf.get().length === 0;
+    const idle = !this.subscriptions.active || this.resting || this.queue.shelf.get().length === 0;
     if (idle || !mediaStore || !isOnline(this.workspace)) return;
 
     let soonest = Infinity;
@@ -145,9 +151,8 @@ export class Uploader {
 
   /** The command is saved before the queue lets go, so a crash between them only repeats it. */
   private async confirm(upload: Upload): Promise<void> {
-    const left = upload.scope === SHARED ? [] : upload.files.map(({ file }) => file.hash);
-    while (left.length) {
-      const hashes = left.splice(0, HASHES_A_COMMAND);
+    const sent = upload.scope === SHARED ? [] : upload.files.map(({ file }) => file.hash);
+    for (const hashes of inBatches(sent, HASHES_A_COMMAND)) {
       await this.workspace.run('files.confirm', upload.scope, { hashes });
     }
     await this.queue.confirmed(upload);

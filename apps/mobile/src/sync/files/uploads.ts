@@ -1,3 +1,4 @@
+import { MINUTE } from '@emberseal/domain/calendar/dates';
 import type { AttachmentKind, FileRef } from '@emberseal/domain/media/model';
 
 export const UPLOADS_SHELF = 'uploads';
@@ -31,7 +32,7 @@ export interface Upload extends Omit<FileGroup, 'files'> {
   failedAt: number;
 }
 
-const RETRY_MS = [30_000, 2 * 60_000, 10 * 60_000];
+const RETRY_MS = [30_000, 2 * MINUTE, 10 * MINUTE];
 
 export const isClaimed = ({ commandIds }: HeldFile) => commandIds.length > 0;
 

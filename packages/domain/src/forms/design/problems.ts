@@ -91,7 +91,8 @@ export function designProblems(
   if (design.sections.length === 0) report(null, 'The form has no fields.');
 
   for (const section of design.sections) {
-    const [key, { title, fields }] = [partKey(section), section];
+    const { title, fields } = section;
+    const key = partKey(section);
     if (!title.trim()) report(key, 'A section needs a title.');
     else if (fields.length === 0) report(key, `The section “${title}” has no fields.`);
   }

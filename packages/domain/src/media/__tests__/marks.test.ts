@@ -1,6 +1,6 @@
 import { fits } from '../../schema/validator';
 import { coatsOf, finishedMark, Marks, type Mark, type Spot } from '../marks';
-import { sizeWithin } from '../pictures';
+import { sizeWithin } from '../scaling';
 
 const photo = { width: 4032, height: 3024 };
 const trail = (tool: Mark['tool'], ...points: Spot[]): Mark => ({ tool, ink: 'red', points });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import { sizeWithin } from '@emberseal/domain/media/pictures';
+import { sizeWithin } from '@emberseal/domain/media/scaling';
 import type { Size } from '@emberseal/domain/plans/model';
 
 /** Stands in for the phone's codecs. A "JPEG" holds a scene in words, and a blank holds none. */
