@@ -2,7 +2,8 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 
 import { launchOptions } from '../stack/chromium';
 import { field, formWith } from '../support/forms';
-import { addField, dragField, press, publish, startBuilding } from './steps/builder';
+import { addField, dragField, publish, startBuilding } from './steps/builder';
+import { pickWith, press } from './steps/controls';
 import {
   answerBox,
   chooseForm,
@@ -12,7 +13,7 @@ import {
   tapAnswer,
   typeAnswer,
 } from './steps/forms';
-import { addPhoto, pickWith, sealPhoto } from './steps/media';
+import { addPhoto, sealPhoto } from './steps/media';
 import { expect, test } from './support/fixtures';
 
 const { args, ...browser } = launchOptions();

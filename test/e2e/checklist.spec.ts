@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { SHARED } from '@emberseal/domain/commands/collections';
 
 import { field, formWith } from '../support/forms';
+import { press } from './steps/controls';
 import { chooseForm, pickAnswer, submitRecord, tapAnswer, typeAnswer } from './steps/forms';
-import { fail, goToItem, press, seedInspection, showing, topSheet } from './steps/inspections';
+import { fail, goToItem, seedInspection, showing, topSheet } from './steps/inspections';
 import { addPhoto } from './steps/media';
 import { pinOn, planOn, pointIn } from './steps/plans';
 import { expect, test } from './support/fixtures';

@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Field } from '@emberseal/domain/forms/model';
 
 import { field, formWith } from '../support/forms';
+import { button, pickWith } from './steps/controls';
 import {
   answerBox,
   chooseForm,
@@ -16,13 +15,11 @@ import {
   tapAnswer,
   typeAnswer,
 } from './steps/forms';
-import { addPhoto, pickWith, sealPhoto } from './steps/media';
+import { addPhoto, sealPhoto } from './steps/media';
 import { longPressPlan, pinOn, planUrl, tapPlan } from './steps/plans';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const version = (basedOn: number, ...fields: Field[]) => ({
   formId: 'trial',
   basedOn,

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { addMonths, dateText, dayIn } from '@emberseal/domain/calendar/dates';
 
+import { press } from './steps/controls';
 import { pickAnswer } from './steps/forms';
 import {
   fail,
@@ -9,7 +10,6 @@ import {
   giveReason,
   goToItem,
   pass,
-  press,
   seedInspection,
   showing,
   topSheet,

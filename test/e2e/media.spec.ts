@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { button } from './steps/controls';
 import { saveDraft, submitRecord, typeAnswer } from './steps/forms';
 import {
   closeViewer,
@@ -21,7 +21,6 @@ const ARROW = [
   [0.1, 0.1],
 ] as const;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const hashOf = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
 const newRecord = (siteId: string, itemId: string = randomUUID()) =>
   `/sites/${siteId}/new-record/${itemId}?formId=quick-seal`;

@@ -7,8 +7,9 @@ import { attachmentsIn } from '@emberseal/domain/forms/answers';
 import type { SeededSite } from '../../dev/seed/site';
 import { launchOptions } from '../stack/chromium';
 import { evidenceForm } from '../support/evidenceForm';
+import { pickWith } from './steps/controls';
 import { submitRecord } from './steps/forms';
-import { addPhoto, closeViewer, pickWith, savedCopy, sealPhoto } from './steps/media';
+import { addPhoto, closeViewer, savedCopy, sealPhoto } from './steps/media';
 import { expect, test } from './support/fixtures';
 import { realFile } from './support/realFile';
 

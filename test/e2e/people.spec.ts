@@ -7,7 +7,7 @@ import { serverEnvironment } from '../../dev/stack/environment';
 import { inRoot } from '../../scripts/root';
 import { answerBox, submitRecord, typeAnswer } from './steps/forms';
 import { addPhoto } from './steps/media';
-import { linkMailedTo, press, setPassword, signOut } from './steps/people';
+import { linkMailedTo, pressLast, setPassword, signOut } from './steps/people';
 import { chooseFromMenu, createSite } from './steps/sites';
 import { expect, test } from './support/fixtures';
 import { seedQuickForm } from './support/records';
@@ -43,19 +43,19 @@ test('acceptance 01: an inspector invited into a team sees only that team’s si
   }
 
   await page.goto('/people?tab=teams');
-  await press(page, 'Create team');
+  await pressLast(page, 'Create team');
   await page.getByLabel('Team name').fill('North crew');
   await page.keyboard.press('Enter');
-  await press(page, 'Give access');
+  await pressLast(page, 'Give access');
   await page.getByRole('checkbox', { name: 'Harbour View' }).check();
-  await press(page, 'Give access');
+  await pressLast(page, 'Give access');
   await expect(page.getByRole('button', { name: 'Write access: Harbour View' })).toBeVisible();
 
   await page.getByRole('tab', { name: /People/ }).click();
-  await press(page, 'Invite people');
+  await pressLast(page, 'Invite people');
   await page.getByLabel('E-mail addresses').fill(`New Inspector <Inspector@${domain}>`);
   await page.getByRole('checkbox', { name: 'North crew' }).check();
-  await press(page, 'Send invitation');
+  await pressLast(page, 'Send invitation');
   await page.getByRole('button', { name: /New Inspector/ }).click({ timeout: 45_000 });
   await expect(page.getByText('Through North crew (write)')).toBeVisible();
 
@@ -69,10 +69,10 @@ test('acceptance 01: an inspector invited into a team sees only that team’s si
   await page.goto('/');
   await page.getByText('Mill Court').click();
   await chooseFromMenu(page, 'Site actions', 'Site access');
-  await press(page, 'Give access');
+  await pressLast(page, 'Give access');
   await page.getByRole('checkbox', { name: 'North crew' }).check();
   await page.getByRole('radio', { name: 'Read' }).check();
-  await press(page, 'Give access');
+  await pressLast(page, 'Give access');
   await expect(page.getByRole('button', { name: 'Read access: North crew' })).toBeVisible();
   await admin.goOnline();
   await page.goto('/activity');
@@ -118,9 +118,9 @@ test('deactivation wipes a shared browser of one person, and leaves a colleague�
   await recordOffline('Wiped');
   expect(Object.keys(await storedFor(page, inspector)).sort()).toEqual(['copy', 'files', 'work']);
 
-  await press(desk, 'Deactivate');
+  await pressLast(desk, 'Deactivate');
   await expect(desk.getByRole('dialog')).toContainText('Last synced');
-  await press(desk, 'Deactivate');
+  await pressLast(desk, 'Deactivate');
   await expect(desk.getByRole('dialog')).toBeHidden({ timeout: 45_000 });
   await expect(desk.getByRole('button', { name: 'Reactivate' })).toBeVisible();
 
@@ -144,17 +144,17 @@ test('a forgotten password is reset by mail, then changed in Settings', async ({
   const device = await openDevice(null);
   const { page } = device;
   await page.getByLabel('E-mail address').fill(email.toUpperCase());
-  await press(page, 'Forgotten your password?');
-  await press(page, 'Send link');
+  await pressLast(page, 'Forgotten your password?');
+  await pressLast(page, 'Send link');
   await expect(page.getByText('Check your e-mail')).toBeVisible({ timeout: 45_000 });
   await page.goto(await linkMailedTo(email, /Reset/));
   await setPassword(page, 'batt and mastic');
 
   await page.goto('/settings');
-  await press(page, 'Change password');
+  await pressLast(page, 'Change password');
   await page.getByLabel('Current password', { exact: true }).fill('batt and mastic');
   await page.getByLabel('New password', { exact: true }).fill('collar and wrap');
-  await press(page, 'Change password');
+  await pressLast(page, 'Change password');
   await expect(page.getByText('Password changed')).toBeVisible();
   await signOut(page);
   await device.signIn({ email, password: 'collar and wrap' });

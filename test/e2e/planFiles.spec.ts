@@ -24,8 +24,14 @@ const file = (name: string, content: Buffer) => ({ name, mimeType: '', buffer: c
 /** A black quarter at the bottom right, coded as an office scanner codes it: eight fax lines. */
 function drawScan(pdf: PDFKit.PDFDocument) {
   const scan = pdf.ref({
-    ...{ Subtype: 'Image', Width: 8, Height: 8, BitsPerComponent: 1, ColorSpace: 'DeviceGray' },
-    ...{ Filter: 'CCITTFaxDecode', DecodeParms: { K: -1, Columns: 8, Rows: 8 }, Decode: [1, 0] },
+    Subtype: 'Image',
+    Width: 8,
+    Height: 8,
+    BitsPerComponent: 1,
+    ColorSpace: 'DeviceGray',
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: 8, Rows: 8 },
+    Decode: [1, 0],
   });
   scan.end(Buffer.from('ff001001', 'hex'));
   pdf.page.xobjects.Scan = scan;

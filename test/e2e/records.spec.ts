@@ -5,13 +5,13 @@ import { addDays, dayIn } from '@emberseal/domain/calendar/dates';
 import { eventId } from '@emberseal/domain/history/model';
 import { rowPath } from '@emberseal/functions/database/paths';
 
+import { button } from './steps/controls';
 import { editAnswers, openSection, saveChanges, submitRecord, typeAnswer } from './steps/forms';
 import { chooseItemAction, seedStage, showAsAt, stageShown, takeStep } from './steps/records';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
 import { seedRecord } from './support/records';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 test('acceptance 06: only a manager can approve, and approval locks the record', async ({

@@ -4,11 +4,11 @@ import { labelUrl } from '@emberseal/domain/items/labels';
 
 import { APP_URL } from '../stack/appUrl';
 import { photo } from '../support/SealWorld';
+import { button } from './steps/controls';
 import { chooseItemAction, giveReason, holdUpLabel, stageShown } from './steps/records';
 import { expect, test } from './support/fixtures';
 import { seedRecord } from './support/records';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 
 test('a manager clears Review offline, by key and in bulk, then deletes and restores', async ({

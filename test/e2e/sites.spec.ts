@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { pickWith } from './steps/media';
+import { pickWith } from './steps/controls';
 import { addBuilding, chooseFromMenu, createSite } from './steps/sites';
 import { expect, test } from './support/fixtures';
 import { seedRecord } from './support/records';

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { button, downloadWith } from './steps/controls';
 import { answerBox, saveDraft, submitRecord, typeAnswer } from './steps/forms';
 import { addPhoto } from './steps/media';
 import type { Device } from './support/Device';
@@ -10,8 +11,6 @@ import { expect, test } from './support/fixtures';
 import { seedQuickForm, seedRecord } from './support/records';
 
 const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 for (const firstToSync of ['earlier', 'later'] as const) {
   test(`acceptance 11: the later edit wins when the ${firstToSync} one syncs first`, async ({
@@ -84,11 +83,7 @@ test('work saved offline outlives the browser and a refusal, and syncs once acce
   await expect(page.getByRole('dialog').locator('img').first()).toBeVisible();
   await page.keyboard.press('Escape');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Export').click(),
-  ]);
-  const files = unzipSync(await readFile(await download.path()));
+  const files = unzipSync(await readFile(await downloadWith(button(page, 'Export'))));
   expect(strFromU8(files['change.txt'] ?? new Uint8Array())).toContain('Room: Basement riser');
   expect(Object.keys(files)).toContainEqual(expect.stringMatching(/^files\/Photo .*\.jpg$/));
 

@@ -46,12 +46,13 @@ export class AuditedSite extends World {
   }
 
   get summary() {
-    const [items, checklists, results] = [
-      this.all('items'),
-      this.all('checklists'),
-      this.all('results'),
-    ];
-    return summaryOf(this.inspection, { items, checklists, results, buildings: [], plans: [] });
+    return summaryOf(this.inspection, {
+      items: this.all('items'),
+      checklists: this.all('checklists'),
+      results: this.all('results'),
+      buildings: [],
+      plans: [],
+    });
   }
 
   result = (itemId: string) => this.get('results', resultId(this.inspectionId, itemId));

@@ -4,13 +4,16 @@ import { withoutSignatures } from '@emberseal/domain/forms/carry';
 import type { Field, Value, Values } from '@emberseal/domain/forms/model';
 import { hashOf } from '@emberseal/domain/history/hashing';
 import { historyBreak, type Dossier } from '@emberseal/domain/history/verify';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import type { Attachment } from '@emberseal/domain/media/model';
 import { BLANK, editsBetween, withCells } from '@emberseal/domain/merge/cells';
 import type { Stamped } from '@emberseal/domain/merge/model';
 import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
 import { contentOf } from '@emberseal/domain/records/rules';
+import { capitalised } from '@emberseal/domain/text/keyWords';
 import { starterWorkflowRequests } from '@emberseal/domain/workflows/starters';
 
+import { field as plainField } from './forms';
 import { person, World } from './World';
 
 export const admin = person('admin');
@@ -26,13 +29,8 @@ export function photo(id: string): Attachment {
 export const PIN = { planId: 'plan', x: 0.25, y: 0.5 };
 export const COMPLETE: Values = { room: 'Riser', rating: 'EI 60', after: [photo('first')] };
 
-const field = (key: string, type: Field['type'], more?: Partial<Field>): Field => ({
-  key,
-  label: key.replace(/^./, (letter) => letter.toUpperCase()),
-  type,
-  required: false,
-  ...more,
-});
+const field = (key: string, type: Field['type'], more?: Partial<Field>) =>
+  plainField(key, type, { label: capitalised(key), ...more });
 
 const room = field('room', 'text', { required: true, mark: 'location' });
 const FORMS = {
@@ -207,7 +205,7 @@ export function dossierOf(world: World, itemId = 'seal'): Dossier {
       .all('events')
       .filter(({ subjectId }) => subjectId === itemId)
       .sort((a, b) => a.position - b.position),
-    templates: new Map(world.all('templates').map((template) => [template.id, template])),
+    templates: byId(world.all('templates')),
   };
 }
 

@@ -37,7 +37,10 @@ export async function capture(
   const { transfers, services, account } = workspace;
   const copy = (which: string) => transfers.store(scope, bytesOf(`${name} ${which}`), 'image/jpeg');
   const attachment: Attachment = {
-    ...{ id: services.newId(), kind, name, at: account.now() },
+    id: services.newId(),
+    kind,
+    name,
+    at: account.now(),
     by: { id: account.access.get().id, name: 'Test inspector' },
     original: await transfers.store(scope, bytesOf(name), TYPES[kind]),
     ...(kind !== 'document' && { view: await copy('view'), thumbnail: await copy('thumbnail') }),

@@ -6,6 +6,7 @@ import { historyBreak } from '@emberseal/domain/history/verify';
 import { SEVERITIES } from '@emberseal/domain/issues/model';
 import { STATUSES, statusOf } from '@emberseal/domain/items/status';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { awaitedMark } from '@emberseal/domain/media/awaited';
 import { fileKey } from '@emberseal/domain/media/model';
 
@@ -34,7 +35,7 @@ test('every history in the demo verifies, runs forwards and lies in the past', a
     ({ subjectId }) => subjectId,
   );
   const records = await everywhere('records');
-  const templates = new Map((await everywhere('templates')).map((one) => [one.id, one]));
+  const templates = byId(await everywhere('templates'));
   const items = await everywhere('items');
   expect(items.length).toBeGreaterThan(300);
   for (const item of items) {

@@ -1,13 +1,13 @@
 import { historyBreak } from '@emberseal/domain/history/verify';
 import { resultId } from '@emberseal/domain/inspections/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { byId } from '@emberseal/domain/lists/keyBy';
+import { sum } from '@emberseal/domain/lists/sumOf';
 
 import { memoryBackend } from '../../../test/support/memory/memoryBackend';
 import { MemoryMediaStore } from '../../../test/support/memory/MemoryMediaStore';
 import { LARGE, seedDataSet, USUAL, WAITING } from '../dataSet';
 import { nth, times } from '../dice';
-
-const sum = (counts: readonly number[]) => counts.reduce((total, count) => total + count);
 
 test.each([
   [[20, 5000, 1000, 300], USUAL],
@@ -24,7 +24,7 @@ test('copied sites share no id or number with their originals, and their histori
   const ledgers = [...sites([[WAITING + 10], ...times(9, () => [30, 20])])].map(
     ({ ledger }) => ledger,
   );
-  const templates = new Map(shared.all('templates').map((template) => [template.id, template]));
+  const templates = byId(shared.all('templates'));
 
   const items = ledgers.flatMap((ledger) => ledger.all('items'));
   expect(new Set(items.flatMap(({ id, number }) => [id, number])).size).toBe(2 * 960);

@@ -1,9 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { press } from './controls';
 import { typeAnswer } from './forms';
-
-export const press = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true }).click();
 
 export async function startBuilding(page: Page, kind: 'form' | 'workflow', name: string) {
   await press(page, `New ${kind}`);

@@ -1,11 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { button, press } from './controls';
+
 const exactly = (name: string) => ({ name, exact: true });
 
 /** On a new record or new work, where the app asks which form to use. */
 export async function chooseForm(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', exactly(name)).click();
-  await expect(page.getByRole('button', exactly('Submit'))).toBeVisible();
+  await press(page, name);
+  await expect(button(page, 'Submit')).toBeVisible();
 }
 
 /** A section that is already complete starts collapsed. */
@@ -38,13 +40,13 @@ export async function pickAnswer(page: Page, label: string, option: string | str
     await sheet.getByRole('radio', { name: option }).first().click();
   } else {
     for (const name of option) await sheet.getByRole('checkbox', exactly(name)).click();
-    await sheet.getByRole('button', exactly('Done')).click();
+    await press(sheet, 'Done');
   }
   await expect(sheet).toBeHidden();
 }
 
 export async function sign(page: Page, label: string): Promise<void> {
-  await page.getByRole('button', exactly(`${label}: Tap to sign`)).click();
+  await press(page, `${label}: Tap to sign`);
   const pad = page.getByRole('img', exactly('Signature pad'));
   await pad.hover({ position: { x: 40, y: 90 } });
   const { x = 0, y = 0 } = (await pad.boundingBox()) ?? {};
@@ -53,13 +55,12 @@ export async function sign(page: Page, label: string): Promise<void> {
     await page.mouse.move(x + 40 + step * 12, y + 90 - 40 * Math.sin(step));
   }
   await page.mouse.up();
-  await page.getByRole('button', exactly('Use signature')).click();
+  await press(page, 'Use signature');
 }
 
 async function finishWith(page: Page, name: string): Promise<void> {
-  const button = page.getByRole('button', exactly(name));
-  await button.click();
-  await expect(button).toBeHidden();
+  await press(page, name);
+  await expect(button(page, name)).toBeHidden();
 }
 
 export const saveDraft = (page: Page) => finishWith(page, 'Save draft');
@@ -67,7 +68,6 @@ export const saveDraft = (page: Page) => finishWith(page, 'Save draft');
 export const submitRecord = (page: Page) => finishWith(page, 'Submit');
 
 /** A submitted record opens as a document. This turns it into its form. */
-export const editAnswers = (page: Page) =>
-  page.getByRole('button', exactly('Edit answers')).click();
+export const editAnswers = (page: Page) => press(page, 'Edit answers');
 
 export const saveChanges = (page: Page) => finishWith(page, 'Save changes');

@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Payload } from '@emberseal/domain/commands/registry';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 
 import type { SeededSite } from '../../../dev/seed/site';
-
-export const press = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true }).click();
+import { press } from './controls';
 
 export const topSheet = (page: Page) => page.getByRole('dialog').last();
 

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-type Files = Parameters<FileChooser['setFiles']>[0];
+import { downloadWith, pickWith, type Files } from './controls';
+
 type Fraction = readonly [x: number, y: number];
 
 export const PHOTO_SIZE = { width: 1200, height: 900 };
@@ -20,13 +21,6 @@ export async function sealPhoto({ shade = 0, size = PHOTO_SIZE } = {}) {
   </svg>`;
   const buffer = await sharp(Buffer.from(scene)).jpeg().toBuffer();
   return { name: 'seal.jpg', mimeType: 'image/jpeg', buffer };
-}
-
-/** Presses a button such as "Add document: Attachment", and answers the file picker that opens. */
-export async function pickWith(page: Page, button: string, files: Files): Promise<void> {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: button, exact: true }).click();
-  await (await choosing).setFiles(files);
 }
 
 export const markupOf = (page: Page) => page.getByRole('dialog', { name: 'Markup' });
@@ -74,7 +68,5 @@ export async function closeViewer(page: Page): Promise<void> {
 
 /** The bytes of the file that the gallery is showing. */
 export async function savedCopy(page: Page): Promise<Buffer> {
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save a copy' }).click();
-  return readFile(await (await downloading).path());
+  return readFile(await downloadWith(page.getByRole('button', { name: 'Save a copy' })));
 }

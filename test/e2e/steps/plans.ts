@@ -1,8 +1,8 @@
-import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point } from '@emberseal/domain/plans/model';
 
-type Files = Parameters<FileChooser['setFiles']>[0];
+import { pickWith, type Files } from './controls';
 
 const DRAWING_TIME = { timeout: 120_000 };
 
@@ -49,9 +49,7 @@ export async function choosePlanAction(page: Page, name: string): Promise<void> 
 
 /** On Upload plan or Replace drawing. */
 export async function choosePlanFiles(page: Page, files: Files): Promise<void> {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^(Choose files?|More files|Another file)$/ }).click();
-  await (await choosing).setFiles(files);
+  await pickWith(page, /^(Choose files?|More files|Another file)$/, files);
 }
 
 /** Waits for the previews, confirms, and waits until the tiles are stored. */

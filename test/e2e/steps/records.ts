@@ -4,8 +4,7 @@ import { encode } from 'uqr';
 import { contentOf } from '@emberseal/domain/records/rules';
 
 import type { SeededSite } from '../../../dev/seed/site';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './controls';
 
 export const stageShown = (page: Page, label: string) =>
   page.getByRole('img', { name: `Stage: ${label}`, exact: true });

@@ -6,11 +6,11 @@ import {
 } from '@playwright/test';
 
 import { APP_URL } from '../../stack/appUrl';
+import type { Login } from '../../support/memory/openSession';
 import { hasDownloaded, unsentWork } from './storedState';
 
 export const SCREENS = { phone: { width: 390, height: 844 }, desk: { width: 1400, height: 860 } };
 
-export type Login = Readonly<{ email: string; password: string }>;
 export type DeviceOptions = BrowserContextOptions & { width?: keyof typeof SCREENS | number };
 export type Launch = (options: BrowserContextOptions) => Promise<BrowserContext>;
 

@@ -9,7 +9,8 @@ import { seedSite, type SeededSite } from '../../../dev/seed/site';
 import { mediaOn } from '../../../dev/seed/upload';
 import { testStack } from '../../../dev/stack/address';
 import { launchWithProfile } from '../../stack/chromium';
-import { Device, type DeviceOptions, type Launch, type Login } from './Device';
+import type { Login } from '../../support/memory/openSession';
+import { Device, type DeviceOptions, type Launch } from './Device';
 
 type OpenOptions = DeviceOptions & {
   /** Where to start, after signing in. */

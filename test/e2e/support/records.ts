@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Payload } from '@emberseal/domain/commands/registry';
 import { templateId, type FormDesign, type Values } from '@emberseal/domain/forms/model';
+import { itemNumber } from '@emberseal/domain/items/numbers';
 import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 
 import type { SeededSite } from '../../../dev/seed/site';
@@ -43,7 +44,7 @@ export async function seedRecord(site: SeededSite, { values, at, ...given }: New
   const record = {
     itemId: randomUUID(),
     recordId: randomUUID(),
-    number: `T1-${String(count).padStart(4, '0')}`,
+    number: itemNumber('T1', count),
     templateId: templateId(FORM_ID, 1),
     buildingId: site.buildingId,
     level: 'Ground',

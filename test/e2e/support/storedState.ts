@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { DeviceState } from '@emberseal/mobile/src/db/Device';
 import { isDue, type Queued } from '@emberseal/mobile/src/db/Outbox';
-import type { Upload } from '@emberseal/mobile/src/sync/files/uploads';
+import { isPending, type Upload } from '@emberseal/mobile/src/sync/files/uploads';
 
 /** Reads what the app has stored, so that a test can wait on any screen, with no hook in the app. */
 function stored<T>(page: Page, storageSuffix: string, keyPrefix: string): Promise<T[]> {
@@ -40,7 +40,7 @@ export async function unsentWork(page: Page): Promise<string[]> {
   // Uploads first: one that ends puts its confirmation in the outbox.
   const uploads = await stored<Upload>(page, work, 'uploads/');
   const outbox = await stored<Queued>(page, work, 'outbox/');
-  const saved = uploads.filter(({ files }) => files.some((file) => file.commandIds.length > 0));
+  const saved = uploads.filter(isPending);
   return [
     ...saved.map(({ label }) => label),
     ...outbox.filter(isDue).map(({ command }) => command.type),

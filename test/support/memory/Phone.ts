@@ -1,3 +1,4 @@
+import { storageName } from '@emberseal/mobile/src/db/Store';
 import { Session } from '@emberseal/mobile/src/sync/Session';
 
 import { memoryServices, type MemoryServices } from './memoryServices';
@@ -87,6 +88,6 @@ export class Phone {
 
   /** One part of what a user has on this device, as AsyncStorage holds it. */
   stored({ id }: { id: string }, part: 'work' | 'copy'): Map<string, string> {
-    return this.services.storage.stores.get(`emberseal-${id}-${part}`) ?? new Map();
+    return this.services.storage.stores.get(storageName(id, part)) ?? new Map();
   }
 }

@@ -3,6 +3,7 @@ import type { Payload } from '@emberseal/domain/commands/registry';
 import type { Values } from '@emberseal/domain/forms/model';
 import { starterFormRequests } from '@emberseal/domain/forms/starters';
 import { hashOf } from '@emberseal/domain/history/hashing';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 import type { NewDrawing } from '@emberseal/domain/plans/drawings';
 import type { SiteRows } from '@emberseal/reports/source';
@@ -51,8 +52,13 @@ export class ReportSite extends AuditedSite {
   seal(number: string, { values, by = POLISH, ...given }: Seal = {}): string {
     const itemId = idOf(number);
     this.run(by, 'record.create', {
-      ...{ itemId, recordId: `${itemId}-first`, number, labelCode: null },
-      ...{ buildingId: 'block', level: '', pin: { planId: 'plan', x: 0.35, y: 0.44 } },
+      itemId,
+      recordId: `${itemId}-first`,
+      number,
+      labelCode: null,
+      buildingId: 'block',
+      level: '',
+      pin: { planId: 'plan', x: 0.35, y: 0.44 },
       ...this.answers(values),
       ...given,
     });
@@ -92,7 +98,7 @@ export class ReportSite extends AuditedSite {
       plans: this.all('plans'),
       items: this.all('items'),
       issues: this.all('issues'),
-      templates: new Map(this.all('templates').map((template) => [template.id, template])),
+      templates: byId(this.all('templates')),
       workflows: this.all('workflows'),
       systems: this.all('systems'),
       atOnce: (scope, work) =>

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import sharp from 'sharp';
@@ -9,11 +8,10 @@ import { makeReport } from '@emberseal/reports/makeReport';
 import type { ReportFile, ReportRequest } from '@emberseal/reports/request';
 import type { Source } from '@emberseal/reports/source';
 
+import { sha256 } from '../../../dev/media/sha256';
 import { tiledDrawing } from '../../../dev/seed/drawing';
 import { interFonts } from './fonts';
 import { ReportSite } from './ReportSite';
-
-const sha256 = async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest();
 
 const svg = (width: number, height: number, body: string) =>
   Buffer.from(
@@ -54,9 +52,14 @@ export class Studio {
           .toBuffer(),
       );
     return {
-      ...{ id: name, kind: 'photo', name: `${name}.jpg` },
-      ...{ by: { id: 'ann', name: 'Test ann' }, at: Date.UTC(2027, 0, 7, 12) },
-      ...{ original: await copy(800), view: await copy(600), thumbnail: await copy(160) },
+      id: name,
+      kind: 'photo',
+      name: `${name}.jpg`,
+      by: { id: 'ann', name: 'Test ann' },
+      at: Date.UTC(2027, 0, 7, 12),
+      original: await copy(800),
+      view: await copy(600),
+      thumbnail: await copy(160),
     };
   }
 
