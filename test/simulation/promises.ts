@@ -8,6 +8,7 @@ import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { historyBreak } from '@emberseal/domain/history/verify';
 import { isStanding } from '@emberseal/domain/items/status';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { isLocked } from '@emberseal/domain/records/rules';
 import { CENSUS } from '@emberseal/domain/sites/model';
 import { isDue } from '@emberseal/mobile/src/db/Outbox';
@@ -15,9 +16,6 @@ import { recount, type Tallies } from '@emberseal/mobile/src/db/projections';
 
 import type { Handset } from './Handset';
 import { AUDIT, SITES, type Scene } from './Scene';
-
-const byId = <T extends { id: string }>(rows: readonly T[]) =>
-  new Map(rows.map((row) => [row.id, row]));
 
 async function eventsOn({ organisation }: Scene): Promise<HistoryEvent[]> {
   return (await Promise.all(SITES.map((site) => organisation.rows(site, 'events')))).flat();

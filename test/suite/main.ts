@@ -64,7 +64,7 @@ async function main() {
   // The browser tests have it to themselves.
   const [stopStack, sourceChecks] = await Promise.all([
     startTestStack(),
-    checkInTurn('format:check', 'lint', 'typecheck'),
+    checkInTurn('format:check', 'lint', 'typecheck', 'knip'),
   ]);
   const buildAndJest = await Promise.all([check('build'), jestTests()]);
   const browser = await browserTests();

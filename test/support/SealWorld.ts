@@ -58,7 +58,7 @@ function typed(showing: Stamped<Values>, typing: Typing) {
 type Sent = (server: World) => unknown;
 
 /** One person's view of the item `seal`. Offline, their commands wait for `sync`. */
-export class Hands {
+class Hands {
   private outbox: Sent[] = [];
   private made = 0;
 

@@ -7,7 +7,7 @@ import { downloadWith, pickWith, type Files } from './controls';
 
 type Fraction = readonly [x: number, y: number];
 
-export const PHOTO_SIZE = { width: 1200, height: 900 };
+const PHOTO_SIZE = { width: 1200, height: 900 };
 
 /** A sealed opening in a block wall. Photos of different `shade` have different bytes. */
 export async function sealPhoto({ shade = 0, size = PHOTO_SIZE } = {}) {

@@ -60,14 +60,6 @@ export async function savePlanFiles(page: Page): Promise<void> {
   await expect(page).not.toHaveURL(/\/upload/, DRAWING_TIME);
 }
 
-/** Starts and ends on a site's Plans tab, and adds one plan to its first building. */
-export async function uploadPlan(page: Page, file: Files, name: string): Promise<void> {
-  await page.getByRole('button', { name: 'Upload plan' }).first().click();
-  await choosePlanFiles(page, file);
-  await page.getByLabel('Plan name').fill(name, DRAWING_TIME);
-  await savePlanFiles(page);
-}
-
 /** From a site's Plans tab, or the list of plans to switch to. Ends with the drawing showing. */
 export async function openPlan(page: Page, name: string): Promise<void> {
   await page.getByRole('button').getByText(name, { exact: true }).click();

@@ -12,7 +12,7 @@ export const memoryFile = (bytes: Uint8Array, uri = 'memory:file'): LocalFile =>
 });
 
 /** One user's files. Set `free` low to fill the disk. */
-export class MemoryFiles implements DeviceFiles {
+class MemoryFiles implements DeviceFiles {
   free = Infinity;
   private readonly folders = new Map<string, Map<string, { file: FileRef; bytes: Uint8Array }>>();
 

@@ -1,7 +1,6 @@
 import type { Shelf } from '../db/Shelf';
 import { useWorkspace } from './session';
 
-export { DRAFTS_SHELF } from '../sync/Workspace';
 export type { Shelf };
 
 /** Things kept only on this device, for this user. Follow its contents with `useFollowed`. */

@@ -20,7 +20,7 @@ interface Counts {
   conflicts: number;
 }
 
-export function syncPhase(activity: Activity, counts: Counts): SyncPhase {
+function syncPhase(activity: Activity, counts: Counts): SyncPhase {
   if (activity !== 'idle') return activity;
   if (counts.refused || counts.conflicts) return 'attention';
   return counts.changes || counts.uploads ? 'pending' : 'synced';

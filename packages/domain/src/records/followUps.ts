@@ -13,7 +13,7 @@ import { blankRecord } from './saveRecord';
  * Derived from the locked record and its count of withdrawn follow-ups, so that two offline
  * devices arrive at the same one. Every follow-up that the current record already has is withdrawn.
  */
-export function nextFollowUpId(item: Item, lockedId = item.current?.recordId ?? null): string {
+function nextFollowUpId(item: Item, lockedId = item.current?.recordId ?? null): string {
   for (let withdrawn = 0; ; withdrawn++) {
     const id = shortHash([item.id, lockedId, withdrawn]);
     if (!item.recordIds.includes(id)) return id;

@@ -20,7 +20,7 @@ export function directionOf(workflow: WorkflowDesign, transition: Transition): D
 export const isOnward = ({ direction }: Step) => direction === 'approve' || direction === 'forward';
 
 /** The ways out of a stage that are still in use. */
-export function stepsFrom(workflow: WorkflowDesign, key: string): Step[] {
+function stepsFrom(workflow: WorkflowDesign, key: string): Step[] {
   return workflow.transitions
     .filter(({ from, to }) => from === key && stageOf(workflow, to)?.retired === false)
     .map((transition) => ({ ...transition, direction: directionOf(workflow, transition) }));

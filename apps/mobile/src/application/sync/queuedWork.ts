@@ -32,7 +32,7 @@ function workOf([first, ...rest]: [Queued, ...Queued[]]): QueuedWork {
   };
 }
 
-export function queuedWorkIn(outbox: readonly Queued[]) {
+function queuedWorkIn(outbox: readonly Queued[]) {
   const due = outbox.filter((queued) => isDue(queued) && isChange(queued));
   const stopped = outbox.filter((queued) => !isDue(queued));
   return {
