@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import { cachedFile } from '@emberseal/mobile/src/media/diskFile';
+import { cachedFile } from '@emberseal/mobile/src/media/files/diskFile';
 import type { LocalFile } from '@emberseal/mobile/src/media/LocalFile';
 import type { TransferOptions } from '@emberseal/mobile/src/media/MediaStore';
 

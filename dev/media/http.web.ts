@@ -1,4 +1,4 @@
-import { BlobFile, blobOf } from '@emberseal/mobile/src/media/BlobFile';
+import { BlobFile, blobOf } from '@emberseal/mobile/src/media/files/BlobFile';
 import type { Http } from './http';
 
 export const http: Http = {

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { diskFile, erase, writeWhole } from '@emberseal/mobile/src/media/diskFile';
+import { diskFile, erase, writeWhole } from '@emberseal/mobile/src/media/files/diskFile';
 import type { MediaStore } from '@emberseal/mobile/src/media/MediaStore';
 
 const placeOf = (key: string) => new File(Paths.document, 'media-store', ...key.split('/'));

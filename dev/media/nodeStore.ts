@@ -1,7 +1,7 @@
 import { contentHash, readableBytes } from '@emberseal/domain/media/contentHash';
 import { fileKey, type FileRef, type FileType } from '@emberseal/domain/media/model';
 
-import { BlobFile, blobOf } from '@emberseal/mobile/src/media/BlobFile';
+import { BlobFile, blobOf } from '@emberseal/mobile/src/media/files/BlobFile';
 import type { MediaStore } from '@emberseal/mobile/src/media/MediaStore';
 import type { Http } from './http';
 import { http } from './http.web';

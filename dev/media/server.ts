@@ -8,7 +8,7 @@ import { pipeline } from 'node:stream/promises';
 import { admins, contributors, type Permission } from '@emberseal/domain/access/permissions';
 import { contentHash } from '@emberseal/domain/media/contentHash';
 
-import { BlobFile } from '@emberseal/mobile/src/media/BlobFile';
+import { BlobFile } from '@emberseal/mobile/src/media/files/BlobFile';
 import { firebaseRights, type RightsOf } from './access';
 import { sha256 } from './sha256';
 

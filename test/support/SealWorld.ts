@@ -1,6 +1,6 @@
 import type { Access } from '@emberseal/domain/access/model';
 import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
-import { withoutSignatures } from '@emberseal/domain/forms/carry';
+import { withoutSignatures } from '@emberseal/domain/forms/filling/carry';
 import type { Field, Value, Values } from '@emberseal/domain/forms/model';
 import { hashOf } from '@emberseal/domain/history/hashing';
 import { historyBreak, type Dossier } from '@emberseal/domain/history/verify';

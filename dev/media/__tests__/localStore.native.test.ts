@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
-import { cachedFile } from '@emberseal/mobile/src/media/diskFile';
+import { cachedFile } from '@emberseal/mobile/src/media/files/diskFile';
 
 import { localStore } from '../localStore';
 import { testMediaStore } from './contract';

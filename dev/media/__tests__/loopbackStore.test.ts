@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { BlobFile } from '@emberseal/mobile/src/media/BlobFile';
+import { BlobFile } from '@emberseal/mobile/src/media/files/BlobFile';
 
 import { nodeStore } from '../nodeStore';
 import { createMediaServer } from '../server';

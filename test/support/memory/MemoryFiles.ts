@@ -1,7 +1,7 @@
 import { readableBytes } from '@emberseal/domain/media/contentHash';
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import type { DeviceFiles } from '@emberseal/mobile/src/media/DeviceFiles';
+import type { DeviceFiles } from '@emberseal/mobile/src/media/files/DeviceFiles';
 import type { LocalFile } from '@emberseal/mobile/src/media/LocalFile';
 import { sha256 } from '../../../dev/media/sha256';
 

@@ -8,8 +8,9 @@ import {
 } from '@emberseal/domain/commands/collections';
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Sender } from '@emberseal/domain/commands/execute';
-import type { Cursor, Delivery, Head, SyncReply } from '@emberseal/domain/sync/wire';
+import type { Cursor, Head, SyncReply } from '@emberseal/domain/sync/wire';
 
+import { arrivalsOf } from './arrivalsOf';
 import { Copy } from './Copy';
 import { Disk } from './Disk';
 import type { OpenStorage } from './KeyValues';
@@ -28,21 +29,6 @@ export const storageName = (userId: string, part: 'work' | 'copy') => `emberseal
 /** What the user is waiting for goes ahead of downloads. */
 const URGENT = 1;
 const BACKGROUND = 0;
-
-/** Joins a reply's rows by collection, moving each cursor over the commits that follow on from it. */
-function arrivalsOf(held: ScopeCopy, deliveries: readonly Delivery[]): Arrival[] {
-  const arrivals = new Map<Collection, Arrival>();
-  for (const { scope, collection, rows, span } of deliveries) {
-    if (scope !== held.scope) continue;
-    const before = arrivals.get(collection) ?? { rows: [], ...held.contents(collection) };
-    const follows = span && before.cursor.id === null && before.cursor.seq >= span.from;
-    const cursor = follows
-      ? { seq: Math.max(span.to, before.cursor.seq), id: null }
-      : before.cursor;
-    arrivals.set(collection, { collection, rows: [...before.rows, ...rows], cursor });
-  }
-  return [...arrivals.values()];
-}
 
 /** One user's data on this device. Every change to it goes through here, one at a time. */
 export class Store {

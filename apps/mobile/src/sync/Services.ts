@@ -3,7 +3,7 @@ import type { Digest } from '@emberseal/domain/media/contentHash';
 import type { ClaimStore } from '../db/claimStore';
 import type { OpenStorage } from '../db/KeyValues';
 import type { Unsubscribe, Watchable } from '../db/Observable';
-import type { OpenFiles } from '../media/DeviceFiles';
+import type { OpenFiles } from '../media/files/DeviceFiles';
 import type { MediaStore } from '../media/MediaStore';
 import type { Server } from './Server';
 

@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 
 import { claimStore } from '../db/claimStore';
 import { Observable } from '../db/Observable';
-import { openFiles } from '../media/openFiles';
+import { openFiles } from '../media/files/openFiles';
 import type { Connection, Services } from './Services';
 
 type Chosen = Pick<Services, 'server' | 'mediaStore' | 'appUrl' | 'reportError'>;

@@ -59,20 +59,20 @@ export const addressesIn = (commands: readonly Command[]) =>
 /** Tracks refused commands, and tells which later ones must wait with them. All others go on. */
 export class Holdups {
   private readonly subjects = new Map<string, string>();
-  private readonly unborn = new Map<string, string>();
+  private readonly uncreated = new Map<string, string>();
 
   /** Notes a command that did not take effect, because of itself or of the refused one named. */
   add(command: Command, refusedId = command.id): void {
     const { subject, creates } = footprint(command);
     this.subjects.set(subject, refusedId);
-    for (const key of creates) this.unborn.set(key, refusedId);
+    for (const key of creates) this.uncreated.set(key, refusedId);
   }
 
   /** The id of the refused command that this one has to wait for, if there is one. */
   blocking(command: Command): string | undefined {
     if (this.subjects.size === 0) return undefined;
     const { subject, names } = footprint(command);
-    const creators = names.map((address) => this.unborn.get(addressKey(address)));
+    const creators = names.map((address) => this.uncreated.get(addressKey(address)));
     return this.subjects.get(subject) ?? creators.find(Boolean);
   }
 }

@@ -2,16 +2,11 @@ import { attachmentsIn, answersOf } from '../forms/answers';
 import { isFileType } from '../forms/fields';
 import type { Template, Values } from '../forms/model';
 import { verdictName } from '../inspections/wording';
-import {
-  addedPhotos,
-  cellName,
-  cellText as issueCellText,
-  issueChangeLines,
-} from '../issues/wording';
+import { addedPhotos, issueCellLabel, issueCellText, issueChangeLines } from '../issues/wording';
 import { distinctBy } from '../lists/keyBy';
 import { Attachment } from '../media/model';
 import type { Change, Clash, Side } from '../merge/model';
-import { alone, cellLabel, cellText, fieldAt } from '../records/cellText';
+import { asOnlyAnswer, cellLabel, cellText, fieldAt } from '../records/cellText';
 import { fits } from '../schema/validator';
 import { BEFORE_ANY_EVENT, stateAfter, type ItemState, type RecordState } from './asAt';
 import { detailOf } from './facts';
@@ -90,8 +85,8 @@ function ofRecord(event: HistoryEvent, state: ItemState, templates: Templates): 
     return { by, at, label: cellLabel(form, clash), text: cellText(form, clash, value) };
   };
   const photos = [
-    ...changes.flatMap((change) => photosIn(alone(change, change.to ?? change.from))),
-    ...clashes.flatMap((clash) => photosIn(alone(clash, clash.lost.value))),
+    ...changes.flatMap((change) => photosIn(asOnlyAnswer(change, change.to ?? change.from))),
+    ...clashes.flatMap((clash) => photosIn(asOnlyAnswer(clash, clash.lost.value))),
   ];
   return {
     lines:
@@ -123,7 +118,7 @@ function ofOtherEvent(event: HistoryEvent): Particulars {
       const { by, at, value } = clash.lost;
       const result = clash.field === 'verdict' && verdictName(value);
       if (result) return { by, at, label: 'Result', text: result };
-      return { by, at, label: cellName(clash), text: issueCellText(clash, value) };
+      return { by, at, label: issueCellLabel(clash), text: issueCellText(clash, value) };
     }),
   };
 }

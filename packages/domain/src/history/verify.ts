@@ -61,25 +61,25 @@ export interface Dossier {
   unsentIds?: ReadonlySet<string>;
 }
 
-function recordFault(told: RecordState, { records, templates }: Dossier): string | undefined {
-  const it = `the record of ${dateText(told.createdAt)}`;
-  const record = records.find(({ id }) => id === told.id);
+function recordFault(replayed: RecordState, { records, templates }: Dossier): string | undefined {
+  const it = `the record of ${dateText(replayed.createdAt)}`;
+  const record = records.find(({ id }) => id === replayed.id);
   if (!record) return `The events describe ${it}, which is missing.`;
-  const part = firstDifference(comparable(record), comparable(told), RECORD_PARTS);
+  const part = firstDifference(comparable(record), comparable(replayed), RECORD_PARTS);
   if (part) return `The ${part} of ${it} is not what its events add up to.`;
-  if (dequal(record.values, told.values)) return undefined;
-  const [change] = changesFrom(told.values, record.values);
-  const template = templates.get(told.templateId);
+  if (dequal(record.values, replayed.values)) return undefined;
+  const [change] = changesFrom(replayed.values, record.values);
+  const template = templates.get(replayed.templateId);
   const answer = change && template ? `“${cellLabel(template, change)}”` : 'An answer';
   return `${answer} on ${it} is not what its events add up to.`;
 }
 
 function itemFault(state: ItemState, { item }: Dossier): string | undefined {
-  const told = currentIn(state);
-  const digest = told && {
-    stage: told.stage,
-    state: told.final ?? told.status,
-    by: told.createdBy,
+  const replayed = currentIn(state);
+  const digest = replayed && {
+    stage: replayed.stage,
+    state: replayed.final ?? replayed.status,
+    by: replayed.createdBy,
   };
   const part =
     firstDifference<ItemFacts>(itemFacts(item), state, ITEM_PARTS) ||
@@ -91,13 +91,13 @@ function itemFault(state: ItemState, { item }: Dossier): string | undefined {
 /** A later edit or approval would otherwise paper over what was altered before it. */
 function startsFrom(state: ItemState, event: HistoryEvent): boolean {
   const { item, record, copyOf, content } = detailOf(event);
-  const told = state.records.get(copyOf ?? event.recordId ?? '');
+  const replayed = state.records.get(copyOf ?? event.recordId ?? '');
   if (!includes(state, item?.from)) return false;
-  if (!told) return true;
+  if (!replayed) return true;
   return (
-    includes(told, record?.from) &&
-    (!content || content === contentOf(told)) &&
-    (event.changes ?? []).every((change) => dequal(readCell(told.values, change), change.from))
+    includes(replayed, record?.from) &&
+    (!content || content === contentOf(replayed)) &&
+    (event.changes ?? []).every((change) => dequal(readCell(replayed.values, change), change.from))
   );
 }
 
@@ -121,7 +121,7 @@ export function historyBreak(dossier: Dossier): Break | null {
     }
     state = stateAfter(state, event);
   }
-  const faults = [...state.records.values()].map((told) => recordFault(told, dossier));
+  const faults = [...state.records.values()].map((replayed) => recordFault(replayed, dossier));
   const message = faults.find(Boolean) ?? itemFault(state, dossier);
   return message ? { message } : null;
 }

@@ -1,7 +1,7 @@
 import { finishInspection } from './finish';
-import { giveResult, undoResult } from './giveResult';
 import { addItems, dropItems, startInspection } from './listing';
-import { noteResult } from './noteResult';
+import { giveResult, undoResult } from './results/giveResult';
+import { noteResult } from './results/noteResult';
 import {
   cancelInspection,
   editInspection,

@@ -49,9 +49,9 @@ export function itemsToInspect(
 export function extentText(extent: Extent, named: readonly { id: string; name: string }[]): string {
   const namesOf = (ids: readonly string[]) =>
     named.flatMap(({ id, name }) => (ids.includes(id) ? name : []));
-  const parts = [namesOf(extent.buildingIds), extent.levels, namesOf(extent.formIds)].map((names) =>
-    names.join(', '),
-  );
+  const parts = [namesOf(extent.buildingIds), extent.levels, namesOf(extent.formIds)]
+    .filter((names) => names.length > 0)
+    .map((names) => names.join(', '));
   const sample = extent.samplePercent < 100 && `${extent.samplePercent}% sample`;
-  return dotted(sample, dotted(...parts) || 'Whole site');
+  return dotted(sample, ...(parts.length ? parts : ['Whole site']));
 }

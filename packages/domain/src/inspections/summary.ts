@@ -3,8 +3,8 @@ import type { Item } from '../items/model';
 import { groupBy } from '../lists/groupBy';
 import { distinctBy, keyBy } from '../lists/keyBy';
 import { markAt } from './checklist';
-import { lastWords } from './findings';
 import { NO_COUNTS, type Addendum, type Counts, type Inspection, type Result } from './model';
+import { latestOfEachDevice } from './results/findings';
 import { countsOn, finalMarksOf, walkOf, type WalkSources } from './walk';
 import { totalsOf } from './wording';
 
@@ -35,7 +35,7 @@ export interface Summary {
 
 function hasUnansweredFail({ findings }: Result): boolean {
   const answered = findings.flatMap(({ cleared }) => cleared.map(({ id }) => id));
-  return lastWords(findings).some(
+  return latestOfEachDevice(findings).some(
     ({ id, verdict }) => verdict === 'fail' && !answered.includes(id),
   );
 }

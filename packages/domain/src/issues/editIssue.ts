@@ -11,7 +11,7 @@ import { schemaProblem } from '../schema/validator';
 import { assigneeIn } from './assignees';
 import { aboutIssue, issueIn, saveIssue } from './issueIn';
 import { IssueValues } from './model';
-import { addedPhotos, cellName, cellText } from './wording';
+import { addedPhotos, issueCellLabel, issueCellText } from './wording';
 
 export const editIssue = defineCommand({
   scope: 'site',
@@ -43,8 +43,8 @@ export const editIssue = defineCommand({
       cause: 'bothChanged',
       subject: ['issues', issue.id],
       itemId: issue.itemId,
-      title: (cell) => `${values.title} · ${cellName(cell)}`,
-      text: cellText,
+      title: (cell) => `${values.title} · ${issueCellLabel(cell)}`,
+      text: issueCellText,
     });
     saveIssue(docs, edited, {
       action: 'issue.edit',

@@ -1,7 +1,7 @@
 import { aboutRow } from '../commands/aboutRow';
 import { refuse, type Documents, type RowReader } from '../commands/define';
 import type { Happening } from '../history/model';
-import { afterIssueClosed } from '../inspections/fails';
+import { afterIssueClosed } from '../inspections/results/fails';
 import { itemIn } from '../items/itemIn';
 import { saveItem } from '../items/saveItem';
 import type { Issue } from './model';

@@ -21,7 +21,7 @@ function withEvidence(issue: Issue, { note, photos }: Proof, { id, by, at }: Sta
   return { ...issue, evidence: [...issue.evidence, { id, note: note.trim(), photos, by, at }] };
 }
 
-const told = ({ note, photos }: Proof) => ({
+const eventDetails = ({ note, photos }: Proof) => ({
   ...(note.trim() && { note: note.trim() }),
   detail: { photos },
 });
@@ -37,7 +37,7 @@ export const addEvidence = defineCommand({
     saveIssue(docs, withEvidence(issue, proof, stamp), {
       action: 'issue.evidence',
       title: `Evidence added · ${issue.values.title}`,
-      ...told(proof),
+      ...eventDetails(proof),
     });
   },
 });
@@ -62,7 +62,11 @@ export const closeIssue = defineCommand({
     saveIssue(
       docs,
       { ...issue, status: 'closed', ready: false, closedAt: stamp.at, closedBy: stamp.by },
-      { action: 'issue.close', title: `Issue closed · ${issue.values.title}`, ...told(proof) },
+      {
+        action: 'issue.close',
+        title: `Issue closed · ${issue.values.title}`,
+        ...eventDetails(proof),
+      },
     );
   },
 });

@@ -36,9 +36,9 @@ const FIELD_NAMES: Record<string, string> = {
   photos: 'Photo',
 };
 
-export const cellName = ({ field }: Cell) => FIELD_NAMES[field] ?? 'Detail';
+export const issueCellLabel = ({ field }: Cell) => FIELD_NAMES[field] ?? 'Detail';
 
-export function cellText({ field }: Cell, value: unknown): string {
+export function issueCellText({ field }: Cell, value: unknown): string {
   if (value === null || value === undefined) return 'None';
   if (typeof value === 'object') return 'name' in value ? String(value.name) : 'Photos';
   if (field === 'dueDate') return dateText(String(value));
@@ -54,8 +54,8 @@ export function issueChangeLines(changes: readonly Change[]) {
   return changes
     .filter(({ field, to }) => field !== 'photos' || to === null)
     .map((change) => ({
-      label: cellName(change),
-      from: cellText(change, change.from),
-      to: cellText(change, change.to),
+      label: issueCellLabel(change),
+      from: issueCellText(change, change.from),
+      to: issueCellText(change, change.to),
     }));
 }

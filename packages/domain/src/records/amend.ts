@@ -7,7 +7,7 @@ import type { Item } from '../items/model';
 import { readCell } from '../merge/cells';
 import type { Clash, Edit, Stamp } from '../merge/model';
 import { changesFrom, checkShape, NOT_COMPLETE, reportDisputes, withAnswers } from './answering';
-import { alone } from './cellText';
+import { asOnlyAnswer } from './cellText';
 import type { ItemRecord } from './model';
 import { recordIn, templateIn } from './recordIn';
 import { saveRecord } from './saveRecord';
@@ -36,7 +36,7 @@ function straysIn(docs: Documents, item: Item, record: ItemRecord, amendment: Am
   if (!otherForm && oldPhotos.size === 0) return [];
 
   return amendment.edits.filter((edit) => {
-    const answer = alone(edit, edit.value);
+    const answer = asOnlyAnswer(edit, edit.value);
     checkShape(amendment.template, answer);
     if (otherForm && shapeProblem(otherForm, answer)) return true;
     return attachmentsIn(answer).some(({ id }) => oldPhotos.has(id));
@@ -90,23 +90,23 @@ export function amend(
   }
   if (record.version > 0 && !amendment.edits.length && answered.status === record.status) return;
 
-  const homeless = strays.map((edit) => unplaced({ ...record, values: {} }, edit, stamp));
+  const fieldless = strays.map((edit) => unplaced({ ...record, values: {} }, edit, stamp));
   const late = record.deleted ? edits.map((edit) => unplaced(record, edit, stamp)) : [];
   reportDisputes(docs, context, item, record.id, [
     record.deleted
       ? { cause: 'deleted', clashes: late, template }
       : { cause: 'bothChanged', clashes, template },
-    { cause: 'noField', clashes: homeless, template: amendment.template },
+    { cause: 'noField', clashes: fieldless, template: amendment.template },
   ]);
 
-  const losers = [...clashes, ...homeless];
+  const losers = [...clashes, ...fieldless];
   saveRecord(docs, item, answered, {
     ...headline(record, answered),
     changes: copyOf ? changesFrom(copyOf.values, answered.values) : changes,
     ...(losers.length > 0 && { clashes: losers }),
     detail: {
       ...(copyOf && { copyOf: copyOf.id }),
-      ...(homeless.length > 0 && { givenOn: amendment.template.id }),
+      ...(fieldless.length > 0 && { givenOn: amendment.template.id }),
     },
   });
 }

@@ -6,7 +6,7 @@ import { editsBetween, readCell } from '../merge/cells';
 import { reportClashes } from '../merge/conflicts';
 import { merge } from '../merge/merge';
 import type { Change, Clash, Conflict, Edit, Stamp } from '../merge/model';
-import { alone, cellLabel, cellText } from './cellText';
+import { asOnlyAnswer, cellLabel, cellText } from './cellText';
 import type { ItemRecord } from './model';
 
 export function checkShape(template: Template, values: Values): void {
@@ -25,7 +25,7 @@ export function withAnswers(
 ) {
   const { values, stamps, changes, clashes } = merge(record, edits, stamp);
   checkShape(template, values);
-  for (const clash of clashes) checkShape(template, alone(clash, clash.lost.value));
+  for (const clash of clashes) checkShape(template, asOnlyAnswer(clash, clash.lost.value));
   const offered = submit || record.status === 'submitted';
   const status = offered && problemsIn(template, values).length === 0 ? 'submitted' : 'draft';
   const updatedAt = Math.max(record.updatedAt, stamp.at);
@@ -34,7 +34,10 @@ export function withAnswers(
 }
 
 /** The record with only these of its answers, and no stamps left over from the others. */
-export function keeping(record: ItemRecord, values: Values): Pick<ItemRecord, 'values' | 'stamps'> {
+export function narrowedTo(
+  record: ItemRecord,
+  values: Values,
+): Pick<ItemRecord, 'values' | 'stamps'> {
   const isKept = (cell: string) => {
     const [field = ''] = cell.split('/');
     return field in values || !(field in record.values);

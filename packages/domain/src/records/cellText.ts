@@ -9,7 +9,7 @@ export function fieldAt(template: Template, { field }: Cell) {
 }
 
 /** One cell's value as the only answer of a record, for the functions that take whole answers. */
-export function alone({ field, member }: Cell, value: unknown): Values {
+export function asOnlyAnswer({ field, member }: Cell, value: unknown): Values {
   return withCells<Values>({}, [{ field, member, to: value }]);
 }
 
@@ -19,7 +19,7 @@ export function cellLabel(template: Template, cell: Cell): string {
 
 export function cellText(template: Template, cell: Cell, value: unknown): string {
   const field = fieldAt(template, cell);
-  const answer = alone(cell, value)[cell.field];
+  const answer = asOnlyAnswer(cell, value)[cell.field];
   if (field && answer !== undefined) return answerText(field, answer);
   return cell.member ? 'Removed' : 'No answer';
 }

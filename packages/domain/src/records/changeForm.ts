@@ -1,9 +1,9 @@
 import { siteWriters } from '../access/permissions';
 import { defineCommand, refuse } from '../commands/define';
-import { transferredValues } from '../forms/carry';
+import { transferredValues } from '../forms/filling/carry';
 import { aboutItem, itemIn } from '../items/itemIn';
 import { Id, Shape } from '../schema/primitives';
-import { changesFrom, keeping } from './answering';
+import { changesFrom, narrowedTo } from './answering';
 import { firstStage, recordIn, templateIn } from './recordIn';
 import { mayChangeForm } from './rules';
 import { saveRecord } from './saveRecord';
@@ -31,7 +31,7 @@ export const changeForm = defineCommand({
     saveRecord(
       docs,
       item,
-      { ...record, ...keeping(record, values), ...form },
+      { ...record, ...narrowedTo(record, values), ...form },
       {
         action: 'record.changeForm',
         title: `Form changed to ${template.name}`,

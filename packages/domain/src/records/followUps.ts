@@ -1,9 +1,9 @@
 import type { Context, Documents } from '../commands/define';
-import { withoutSignatures } from '../forms/carry';
+import { withoutSignatures } from '../forms/filling/carry';
 import type { Template } from '../forms/model';
 import { shortHash } from '../history/hashing';
 import type { Item } from '../items/model';
-import { keeping } from './answering';
+import { narrowedTo } from './answering';
 import type { ItemRecord } from './model';
 import { currentRecord, templateIn } from './recordIn';
 import { isLocked } from './rules';
@@ -56,6 +56,6 @@ export function correction(docs: Documents, context: Context, item: Item, locked
   const template = templateIn(docs, locked.templateId);
   return {
     ...followUp(docs, context, item, template, 'correction'),
-    ...keeping(locked, withoutSignatures(template, locked.values)),
+    ...narrowedTo(locked, withoutSignatures(template, locked.values)),
   };
 }

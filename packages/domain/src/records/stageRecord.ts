@@ -3,7 +3,7 @@ import { Type, type Static } from '@sinclair/typebox';
 import { siteWriters } from '../access/permissions';
 import { defineCommand, refuse, type Documents } from '../commands/define';
 import type { Happening } from '../history/model';
-import { afterRepairApproved } from '../inspections/fails';
+import { afterRepairApproved } from '../inspections/results/fails';
 import { itemIn } from '../items/itemIn';
 import type { Item } from '../items/model';
 import { statusOf } from '../items/status';

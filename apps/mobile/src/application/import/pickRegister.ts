@@ -1,7 +1,7 @@
 import type { Register } from '@emberseal/reports/register/Register';
 
 import { pause } from '../../db/pause';
-import { pickFiles } from '../../media/pickFiles';
+import { pickFiles } from '../../media/capture/pickFiles';
 
 /** Phones give a CSV file any of several types, so the reader goes by the content instead. */
 const ANY_FILE = ['*/*'];

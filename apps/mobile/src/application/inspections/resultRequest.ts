@@ -1,6 +1,6 @@
 import type { Request } from '@emberseal/domain/commands/registry';
-import { standingFinding } from '@emberseal/domain/inspections/findings';
 import { resultId, type Verdict } from '@emberseal/domain/inspections/model';
+import { standingFinding } from '@emberseal/domain/inspections/results/findings';
 
 import type { Workspace } from '../session';
 

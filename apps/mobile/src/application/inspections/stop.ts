@@ -1,7 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { templateIdInUse } from '@emberseal/domain/forms/model';
-import { isSeenElsewhere, standingFinding } from '@emberseal/domain/inspections/findings';
 import { resultId, type Inspection } from '@emberseal/domain/inspections/model';
+import { isSeenElsewhere, standingFinding } from '@emberseal/domain/inspections/results/findings';
 import type { Stop } from '@emberseal/domain/inspections/walk';
 import type { Item } from '@emberseal/domain/items/model';
 

@@ -10,11 +10,11 @@ import {
 import { COPIES } from '@emberseal/domain/media/pictures';
 import { sizeWithin } from '@emberseal/domain/media/scaling';
 
-import { checkFile } from '../../media/checkFile';
-import { openFootage, openPicture } from '../../media/decoding';
+import { checkFile } from '../../media/capture/checkFile';
 import type { PickedFile } from '../../media/LocalFile';
 import type { Renderer } from '../../media/pdf/Renderer';
-import type { Picture } from '../../media/Picture';
+import { openFootage, openPicture } from '../../media/pictures/decoding';
+import type { Picture } from '../../media/pictures/Picture';
 import type { Workspace } from '../session';
 import { storeCopy } from './storeCopy';
 

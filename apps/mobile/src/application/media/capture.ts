@@ -1,3 +1,3 @@
-export { openCamera, type Shot } from '../../media/camera';
-export { PermissionDenied } from '../../media/PermissionDenied';
-export { Webcam } from '../../media/Webcam';
+export { openCamera, type Shot } from '../../media/capture/camera';
+export { PermissionDenied } from '../../media/capture/PermissionDenied';
+export { Webcam } from '../../media/capture/Webcam';

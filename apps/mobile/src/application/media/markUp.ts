@@ -3,9 +3,9 @@ import { withoutMarkup, type Attachment } from '@emberseal/domain/media/model';
 import { COPIES, type Photo } from '@emberseal/domain/media/pictures';
 import { sizeWithin } from '@emberseal/domain/media/scaling';
 
-import { openPicture } from '../../media/decoding';
-import type { Picture } from '../../media/Picture';
-import type { useFlattener } from '../../media/useFlattener';
+import { openPicture } from '../../media/pictures/decoding';
+import type { Picture } from '../../media/pictures/Picture';
+import type { useFlattener } from '../../media/pictures/useFlattener';
 import { hold, type Destination } from './attach';
 import { storeCopy } from './storeCopy';
 

@@ -1,2 +1,2 @@
 export type { PickedFile } from '../../media/LocalFile';
-export { pickFiles } from '../../media/pickFiles';
+export { pickFiles } from '../../media/capture/pickFiles';

@@ -2,7 +2,7 @@ import type { Copy } from '@emberseal/domain/media/pictures';
 import { sizeWithin } from '@emberseal/domain/media/scaling';
 
 import { NotSaved } from '../../db/errors';
-import type { Picture } from '../../media/Picture';
+import type { Picture } from '../../media/pictures/Picture';
 import type { Workspace } from '../session';
 
 export async function storeCopy(workspace: Workspace, scope: string, picture: Picture, copy: Copy) {

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import type { Attachment, AttachmentKind } from '@emberseal/domain/media/model';
 import { counted } from '@emberseal/domain/text/counting';
 
-import { leftInCamera, openAlbum } from '../../media/camera';
+import { leftInCamera, openAlbum } from '../../media/capture/camera';
+import { pickFiles } from '../../media/capture/pickFiles';
 import type { PickedFile } from '../../media/LocalFile';
-import { pickFiles } from '../../media/pickFiles';
 import { useRenderer } from '../plans/useRenderer';
 import { useWorkspace } from '../session';
 import { useShelf } from '../shelves';

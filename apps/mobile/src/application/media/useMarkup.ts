@@ -5,7 +5,7 @@ import { refuse } from '@emberseal/domain/commands/define';
 import { finishedMark, MARK_LIMITS, type Mark } from '@emberseal/domain/media/marks';
 import type { Photo } from '@emberseal/domain/media/pictures';
 
-import { useFlattener } from '../../media/useFlattener';
+import { useFlattener } from '../../media/pictures/useFlattener';
 import { useWorkspace } from '../session';
 import { markUp } from './markUp';
 

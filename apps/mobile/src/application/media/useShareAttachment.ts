@@ -2,7 +2,7 @@ import { partsOf } from '@emberseal/domain/media/contentHash';
 import { EXTENSIONS } from '@emberseal/domain/media/fileTypes';
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import { shareFile } from '../../media/shareFile';
+import { shareFile } from '../../media/files/shareFile';
 import { useWorkspace } from '../session';
 
 /** Shares or downloads a stored file, with the ending that its content calls for. */

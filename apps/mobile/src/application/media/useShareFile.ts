@@ -1,4 +1,4 @@
-import { shareFile, type SharedFile } from '../../media/shareFile';
+import { shareFile, type SharedFile } from '../../media/files/shareFile';
 
 export type { SharedFile };
 

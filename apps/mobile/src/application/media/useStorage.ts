@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { bytesIn, distinctFiles } from '@emberseal/domain/media/model';
 
-import type { DeviceFiles } from '../../media/DeviceFiles';
+import type { DeviceFiles } from '../../media/files/DeviceFiles';
 import { useWorkspace } from '../session';
 import { useFollowed, useWatched } from '../watching';
 

@@ -1,10 +1,10 @@
 import { detailsFromFileName } from '@emberseal/domain/plans/naming';
 import { useEffect, useState } from 'react';
 
+import { pickFiles } from '../../media/capture/pickFiles';
 import type { PickedFile } from '../../media/LocalFile';
 import type { PageChoice, PagePicture } from '../../media/pdf/jobs';
 import type { Renderer } from '../../media/pdf/Renderer';
-import { pickFiles } from '../../media/pickFiles';
 import { planSource, type PlanSource } from '../../media/plans/planSource';
 import { useCommands } from '../commands';
 

@@ -2,16 +2,16 @@ import { Mutex } from 'async-mutex';
 
 import { localDay } from '@emberseal/domain/calendar/dates';
 import type { Request } from '@emberseal/domain/commands/registry';
+import { fieldsOf } from '@emberseal/domain/forms/fields';
 import {
   carriedValues,
   transferredValues,
   withDefaults,
   withoutSignatures,
-} from '@emberseal/domain/forms/carry';
-import { copiesFor, withoutCopied } from '@emberseal/domain/forms/copying';
-import { fieldsOf } from '@emberseal/domain/forms/fields';
+} from '@emberseal/domain/forms/filling/carry';
+import { copiesFor, withoutCopied } from '@emberseal/domain/forms/filling/copying';
+import { typedEdits, valuesToSave } from '@emberseal/domain/forms/filling/typing';
 import type { Template, Values } from '@emberseal/domain/forms/model';
-import { typedEdits, valuesToSave } from '@emberseal/domain/forms/typing';
 import type { Item } from '@emberseal/domain/items/model';
 import type { Whereabouts } from '@emberseal/domain/items/place';
 import { BLANK, withEdits } from '@emberseal/domain/merge/cells';

@@ -1,5 +1,5 @@
 import { SHARED, type Collection } from '@emberseal/domain/commands/collections';
-import { carriedValues } from '@emberseal/domain/forms/carry';
+import { carriedValues } from '@emberseal/domain/forms/filling/carry';
 import type { Template } from '@emberseal/domain/forms/model';
 import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';

@@ -1,4 +1,4 @@
-import { withoutSignatures } from '@emberseal/domain/forms/carry';
+import { withoutSignatures } from '@emberseal/domain/forms/filling/carry';
 import type { Template, Values } from '@emberseal/domain/forms/model';
 import type { NewItem } from '@emberseal/domain/items/createItem';
 import { BLANK } from '@emberseal/domain/merge/cells';

@@ -5,8 +5,8 @@ import type { ReportRequest } from '@emberseal/reports/request';
 import type { Source } from '@emberseal/reports/source';
 
 import { isDue } from '../../db/Outbox';
+import { shareFile } from '../../media/files/shareFile';
 import { fontBytes } from '../../media/reports/fontBytes';
-import { shareFile } from '../../media/shareFile';
 import { countChanges, type Workspace } from '../../sync/Workspace';
 import { ReportFiles } from './ReportFiles';
 import { siteRows } from './siteRows';

@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { keysIn } from '@emberseal/domain/forms/fields';
+import { sectionProgress, sectionSummary } from '@emberseal/domain/forms/filling/progress';
 import type { Field, Values } from '@emberseal/domain/forms/model';
-import { progressOf, summaryOf } from '@emberseal/domain/forms/progress';
 import { isAnswered } from '@emberseal/domain/forms/values';
 
 import { space } from '../../theme/scale';
@@ -31,7 +31,7 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
   const errors = new Map(
     own.filter(({ missing }) => attempted || !missing).map(({ path, message }) => [path, message]),
   );
-  const { needed, done } = progressOf(showing, own);
+  const { needed, done } = sectionProgress(showing, own);
   const [wantedKey = ''] = keysIn(destination?.path ?? '');
 
   const [open, setOpen] = useState(
@@ -61,7 +61,7 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
     <Card style={styles.card}>
       <SectionHeader
         {...{ title, open, needed, done }}
-        summary={open ? '' : summaryOf(form, showing, values)}
+        summary={open ? '' : sectionSummary(form, showing, values)}
         copied={
           !open &&
           showing.some(({ key }) => copied?.[key] !== undefined && dequal(copied[key], values[key]))

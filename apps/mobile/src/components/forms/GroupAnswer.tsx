@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { withDefaults } from '@emberseal/domain/forms/carry';
+import { withDefaults } from '@emberseal/domain/forms/filling/carry';
 import { rowsOf } from '@emberseal/domain/forms/values';
 import { LIMITS } from '@emberseal/domain/limits';
 

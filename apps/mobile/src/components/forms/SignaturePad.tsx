@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 
-import type { Stroke } from '@emberseal/domain/forms/signatures';
+import type { Stroke } from '@emberseal/domain/forms/filling/signatures';
 
 export type SignaturePadProps = Readonly<{
   ink: string;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { drawingOf, type Stroke } from '@emberseal/domain/forms/filling/signatures';
 import type { Signature } from '@emberseal/domain/forms/model';
-import { drawingOf, type Stroke } from '@emberseal/domain/forms/signatures';
 import { LIMITS } from '@emberseal/domain/limits';
 
 import { radius, space } from '../../theme/scale';

@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
+import { withAnswerAt } from '@emberseal/domain/forms/filling/typing';
 import type { Questions, Values } from '@emberseal/domain/forms/model';
-import { withAnswerAt } from '@emberseal/domain/forms/typing';
 import { problemsIn } from '@emberseal/domain/forms/validation';
 
 import { haptic } from '../haptics';

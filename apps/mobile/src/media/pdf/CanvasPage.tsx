@@ -3,16 +3,16 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Draughtsman } from './Draughtsman';
+import { CanvasJobs } from './CanvasJobs';
 import type { Bridge, Job } from './jobs';
 
 type Props = Bridge & Readonly<{ job: Job; dom?: DOMProps }>;
 
 /** The one home of pdf.js: part of the page in a browser, and an unseen web view on a phone. */
 export default function CanvasPage({ job, dom: _dom, ...bridge }: Props) {
-  const [draughtsman] = useState(() => new Draughtsman());
-  const start = useEffectEvent(() => void draughtsman.take(job, bridge));
+  const [jobs] = useState(() => new CanvasJobs());
+  const start = useEffectEvent(() => void jobs.take(job, bridge));
   useEffect(() => start(), [job.id]);
-  useEffect(() => () => draughtsman.close(), [draughtsman]);
+  useEffect(() => () => jobs.close(), [jobs]);
   return null;
 }

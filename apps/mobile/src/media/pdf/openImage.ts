@@ -1,5 +1,5 @@
 import { LIMITS } from '@emberseal/domain/limits';
-import { isCutShort } from '@emberseal/domain/plans/cutShort';
+import { isCutShort } from '@emberseal/domain/media/cutShort';
 import { storedSize } from '@emberseal/domain/plans/tiles';
 
 import { DAMAGED, type OpenFile, type Page } from './pages';

@@ -55,7 +55,7 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
     if (half) {
       return withCanvas(half, async (smaller) => {
         smaller.drawImage(canvas, 0, 0, half.width, half.height);
-        return topped(await pyramidOf(smaller), layer);
+        return withFinerLayer(await pyramidOf(smaller), layer);
       });
     }
     const small = withLongSide(layer, THUMBNAIL_SIDE);
@@ -86,11 +86,11 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
         tiles.push(...(await tilesOf(strip)));
       });
     }
-    return topped(await pyramidOf(smaller), { width, height, tiles });
+    return withFinerLayer(await pyramidOf(smaller), { width, height, tiles });
   });
 }
 
-const topped = ({ layers, thumbnail }: Pyramid, finer: TileLayer): Pyramid => ({
+const withFinerLayer = ({ layers, thumbnail }: Pyramid, finer: TileLayer): Pyramid => ({
   layers: [...layers, finer],
   thumbnail,
 });

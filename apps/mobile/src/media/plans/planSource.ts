@@ -1,7 +1,7 @@
-import { checkFile } from '../checkFile';
-import { openPicture } from '../decoding';
+import { checkFile } from '../capture/checkFile';
 import type { PickedFile } from '../LocalFile';
 import { DAMAGED } from '../pdf/pages';
+import { openPicture } from '../pictures/decoding';
 
 export type PlanSource = PickedFile & Readonly<{ type: string }>;
 

@@ -2,10 +2,10 @@ import { memo, useEffect, useMemo, useRef, useState, type RefObject } from 'reac
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { withDefaults } from '@emberseal/domain/forms/carry';
 import { excerptAround } from '@emberseal/domain/forms/design/outline';
 import { structureProblem } from '@emberseal/domain/forms/design/problems';
 import { everyFieldOf, fieldsOf } from '@emberseal/domain/forms/fields';
+import { withDefaults } from '@emberseal/domain/forms/filling/carry';
 import type { FormDesign } from '@emberseal/domain/forms/model';
 
 import type { FormLibrary } from '../../application/forms/library';

@@ -1,7 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { MOST_DEADLINE_DAYS } from '@emberseal/domain/issues/defects';
 import { DEADLINE_DAYS, type Defect, type Severity } from '@emberseal/domain/issues/model';
-import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
+import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/text/wholeNumber';
 
 import { useCommands } from '../../application/commands';
 import { Button } from '../../components/Button';

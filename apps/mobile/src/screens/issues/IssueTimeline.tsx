@@ -1,7 +1,7 @@
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { Photos, type Issue } from '@emberseal/domain/issues/model';
-import { cellName, cellText, issueChangeLines } from '@emberseal/domain/issues/wording';
+import { issueCellLabel, issueCellText, issueChangeLines } from '@emberseal/domain/issues/wording';
 import { fits } from '@emberseal/domain/schema/validator';
 
 import { useCan, useCommands } from '../../application/commands';
@@ -87,8 +87,8 @@ function Entry({ siteId, event }: Readonly<{ siteId: string; event: HistoryEvent
         ))}
         {event.clashes?.map((clash, index) => (
           <Text key={index} variant="small" tone="muted">
-            {cellName(clash)} from {clash.lost.by.name} was not kept:{' '}
-            {cellText(clash, clash.lost.value)}
+            {issueCellLabel(clash)} from {clash.lost.by.name} was not kept:{' '}
+            {issueCellText(clash, clash.lost.value)}
           </Text>
         ))}
         {fits(Photos, photos) && photos.length > 0 && (

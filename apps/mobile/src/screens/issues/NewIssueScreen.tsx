@@ -1,5 +1,5 @@
-import { inspectionOwedAnIssue } from '@emberseal/domain/inspections/fails';
 import { resultId } from '@emberseal/domain/inspections/model';
+import { inspectionOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import { suggestedIssue } from '@emberseal/domain/issues/suggested';
 
 import { useCan, useClock } from '../../application/commands';

@@ -1,4 +1,4 @@
-import { countCopied } from '@emberseal/domain/forms/copying';
+import { countCopied } from '@emberseal/domain/forms/filling/copying';
 import type { Values } from '@emberseal/domain/forms/model';
 import { counted } from '@emberseal/domain/text/counting';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
 import { counted } from '@emberseal/domain/text/counting';
+import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/text/wholeNumber';
 import { labelsOn, MOST_BLANKS, STOCK_NAMES, STOCKS } from '@emberseal/reports/labels/stocks';
 import type { ReportRequest } from '@emberseal/reports/request';
 

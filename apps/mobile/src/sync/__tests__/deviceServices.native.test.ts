@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 
 import { memoryBackend } from '../../../../../test/support/memory/memoryBackend';
 import { MemoryServer } from '../../../../../test/support/memory/MemoryServer';
-import { shareFile } from '../../media/shareFile';
+import { shareFile } from '../../media/files/shareFile';
 import { deviceServices } from '../deviceServices';
 
 jest.mock('expo-sharing');

@@ -5,7 +5,7 @@ import { fileKey, type FileRef, type FileType } from '@emberseal/domain/media/mo
 
 import { NotSaved, StoreClosed } from '../../db/errors';
 import { Observable } from '../../db/Observable';
-import type { DeviceFiles } from '../../media/DeviceFiles';
+import type { DeviceFiles } from '../../media/files/DeviceFiles';
 import type { LocalFile } from '../../media/LocalFile';
 import type { Workspace } from '../Workspace';
 import { isOnline, transfer } from './transfer';

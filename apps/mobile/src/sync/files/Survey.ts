@@ -11,7 +11,7 @@ import {
 import { pause } from '../../db/pause';
 import type { Arrival } from '../../db/ScopeCopy';
 import type { Store } from '../../db/Store';
-import type { DeviceFiles } from '../../media/DeviceFiles';
+import type { DeviceFiles } from '../../media/files/DeviceFiles';
 import type { Absence } from './Library';
 
 /** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */

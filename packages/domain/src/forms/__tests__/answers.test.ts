@@ -1,15 +1,15 @@
 import { field, formWith, photoNamed, sealedBundle } from '../../../../../test/support/forms';
 import { fits } from '../../schema/validator';
 import { answersOf, attachmentsIn } from '../answers';
-import { carriedValues, withDefaults, withoutSignatures } from '../carry';
-import { copiesFor, countCopied, withoutCopied } from '../copying';
 import { digestOf } from '../digest';
 import { fieldsOf } from '../fields';
+import { carriedValues, withDefaults, withoutSignatures } from '../filling/carry';
+import { copiesFor, countCopied, withoutCopied } from '../filling/copying';
+import { drawingOf } from '../filling/signatures';
+import { valuesToSave, withAnswerAt } from '../filling/typing';
 import { Signature } from '../model';
 import { issueWording, outcomeOf } from '../outcome';
-import { drawingOf } from '../signatures';
 import { STARTER_FORMS } from '../starters';
-import { valuesToSave, withAnswerAt } from '../typing';
 
 const { 'penetration-seal': seal, 'fire-door': door } = STARTER_FORMS;
 const TODAY = '2027-03-01';

@@ -1,4 +1,4 @@
-import { canCarry } from '../carry';
+import { canCarry } from '../filling/carry';
 import { FIELD_TYPES, type Field, type FieldType, type Mark, type Meaning } from '../model';
 
 export type Setting = Exclude<keyof Field, 'key'>;

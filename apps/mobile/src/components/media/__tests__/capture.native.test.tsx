@@ -12,11 +12,11 @@ import { captureRef } from 'react-native-view-shot';
 
 import { attachmentsIn } from '@emberseal/domain/forms/answers';
 
+import { evidenceForm } from '../../../../../../test/support/evidenceForm';
 import { bytesOf, siteWithStore } from '../../../../../../test/support/media';
 import { memoryServices } from '../../../../../../test/support/memory/memoryServices';
 import { renderApp } from '../../../../../../test/support/renderApp';
-import { evidenceForm } from '../../../../../../test/support/evidenceForm';
-import { openFiles } from '../../../media/openFiles';
+import { openFiles } from '../../../media/files/openFiles';
 import { decoded, inCache, jpegOf, sceneIn } from './imaging';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

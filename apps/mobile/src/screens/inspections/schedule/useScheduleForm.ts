@@ -8,7 +8,7 @@ import {
   type InspectionType,
 } from '@emberseal/domain/inspections/model';
 import { MOST_REPEAT_MONTHS, type Schedule } from '@emberseal/domain/inspections/scheduling';
-import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/inspections/wholeNumber';
+import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/text/wholeNumber';
 
 import { useCommands } from '../../../application/commands';
 import { useManagedSites } from '../../../application/inspections/agenda';

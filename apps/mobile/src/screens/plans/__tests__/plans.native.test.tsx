@@ -9,8 +9,8 @@ import { memoryServices } from '../../../../../../test/support/memory/memoryServ
 import { memorySite } from '../../../../../../test/support/memory/memorySite';
 import { renderApp } from '../../../../../../test/support/renderApp';
 import { newSeal } from '../../../../../../test/support/seals';
+import { pickFiles } from '../../../media/capture/pickFiles';
 import type { Answer, Job } from '../../../media/pdf/jobs';
-import { pickFiles } from '../../../media/pickFiles';
 import { NewRecordScreen } from '../../record/NewRecordScreen';
 
 type Sent = { uid?: string; result?: unknown; error?: Error; props?: { job: Job } };
@@ -18,7 +18,7 @@ type Sent = { uid?: string; result?: unknown; error?: Error; props?: { job: Job 
 /** What Expo's bridge has sent into the web view. */
 const mockSent: Sent[] = [];
 
-jest.mock('../../../media/pickFiles');
+jest.mock('../../../media/capture/pickFiles');
 jest.mock('../../record/RecordPane', () => ({}));
 jest.mock('../../record/NewRecordScreen', () => ({ NewRecordScreen: jest.fn(() => null) }));
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({

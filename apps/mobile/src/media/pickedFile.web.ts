@@ -1,8 +1,0 @@
-import { BlobFile } from './BlobFile';
-import type { PickedFile } from './LocalFile';
-import type { PickerAsset } from './pickedFile';
-
-export const pickedFile = ({ name, uri, file = new Blob() }: PickerAsset): PickedFile => ({
-  name,
-  file: new BlobFile(file, uri),
-});
