@@ -1,7 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { TIERS } from '@emberseal/domain/media/wanted';
 
-import type { Survey } from '../../sync/files/Survey';
+import type { Stocktake } from '../../sync/files/Stocktake';
 import { isOnline } from '../../sync/files/transfer';
 import type { Workspace } from '../../sync/Workspace';
 
@@ -21,13 +21,13 @@ export interface Readiness {
 export const scopesFor = (siteId: string) => [siteId, SHARED];
 
 export function readinessOf(workspace: Workspace, siteId: string): Readiness {
-  const { surveys, downloader, choices } = workspace.transfers;
+  const { stocktakes, downloader, choices } = workspace.transfers;
   const coming = isOnline(workspace) ? 'downloading' : 'noSignal';
   const parts = new Set<Part>();
   const reasons = new Set<Reason>();
   let checked = true;
 
-  function reasonFor({ scope, tier, tried }: Survey, hash: string): Reason {
+  function reasonFor({ scope, tier, tried }: Stocktake, hash: string): Reason {
     if (tried.get(hash) === 'notUploaded' || !workspace.services.mediaStore) return 'notUploaded';
     if (!choices.wants(scope, tier)) return 'notKept';
     return downloader.full.has(tier) ? 'noRoom' : coming;
@@ -39,11 +39,11 @@ export function readinessOf(workspace: Workspace, siteId: string): Readiness {
       reasons.add(coming);
     }
     for (const tier of TIERS) {
-      const survey = surveys.find(scope, tier);
-      checked &&= survey?.finished ?? false;
-      survey?.missing.forEach(({ kind }, hash) => {
+      const stocktake = stocktakes.find(scope, tier);
+      checked &&= stocktake?.finished ?? false;
+      stocktake?.missing.forEach(({ kind }, hash) => {
         parts.add(kind);
-        reasons.add(reasonFor(survey, hash));
+        reasons.add(reasonFor(stocktake, hash));
       });
     }
   }

@@ -9,15 +9,15 @@ import { Subscriptions } from '../Subscriptions';
 import type { Workspace } from '../Workspace';
 import type { FileChoices } from './FileChoices';
 import { FileAbsent, type Library } from './Library';
-import type { Survey } from './Survey';
-import type { Surveys } from './Surveys';
+import type { Stocktake } from './Stocktake';
+import type { Stocktakes } from './Stocktakes';
 import { inLanes, isOnline } from './transfer';
 
 /** Downloads stop while there is still room for a day's own photos. */
 const ROOM_TO_LEAVE: Record<Tier, number> = { basics: 100 * MB, kept: 500 * MB };
 const FILES_AT_ONCE = 3;
 const FILES_A_STEP = 30;
-/** A survey reads no further while this many of its files cannot be had. */
+/** A stocktake reads no further while this many of its files cannot be had. */
 const MOST_MISSING = 2000;
 const AFTER_CALM_MS = 400;
 const TRY_AGAIN_MS = 30_000;
@@ -37,7 +37,7 @@ export class Downloader {
 
   constructor(
     private readonly workspace: Workspace,
-    private readonly surveys: Surveys,
+    private readonly stocktakes: Stocktakes,
     private readonly library: Library,
     private readonly choices: FileChoices,
   ) {}
@@ -64,7 +64,7 @@ export class Downloader {
     await this.running;
   }
 
-  /** A site that is being watched goes first, and is surveyed even with no signal. */
+  /** A site that is being watched goes first, and has its stock taken even with no signal. */
   watch(scope: string, listener: () => void): Unsubscribe {
     this.wake();
     return this.watchers.subscribe(scope, listener);
@@ -73,7 +73,7 @@ export class Downloader {
   /** Files that failed get another turn only once the rest have had theirs. */
   tryAgain(everything = !this.resting): void {
     for (const scope of everything ? this.workspace.store.scopes() : []) {
-      for (const tier of TIERS) this.surveys.find(scope, tier)?.forgiveFailures();
+      for (const tier of TIERS) this.stocktakes.find(scope, tier)?.forgiveFailures();
     }
     this.resting = false;
     this.full.clear();
@@ -110,7 +110,7 @@ export class Downloader {
 
   private nextStep(): Step | undefined {
     const { store, scheduler } = this.workspace;
-    const held = store.scopes().filter((scope) => !this.surveys.withdrawn.has(scope));
+    const held = store.scopes().filter((scope) => !this.stocktakes.withdrawn.has(scope));
     const watched = this.watchers.heard().filter((scope) => held.includes(scope));
     for (const scopes of [watched, scheduler.activity.get() === 'idle' ? held : []]) {
       for (const tier of TIERS) {
@@ -126,32 +126,33 @@ export class Downloader {
   }
 
   private stepFor(scope: string, tier: Tier): Step | undefined {
-    const survey = this.surveys.find(scope, tier);
-    const advance = () => this.surveys.advance(scope, tier, this.life.signal);
-    if (!survey) return advance;
-    const lacking = survey.missing.size;
+    const stocktake = this.stocktakes.find(scope, tier);
+    const advance = () => this.stocktakes.advance(scope, tier, this.life.signal);
+    if (!stocktake) return advance;
+    const lacking = stocktake.missing.size;
     const fetching = lacking > 0 && this.mayFetch(scope, tier);
-    if (fetching && survey.untried().length) return () => this.fetch(survey);
-    if (survey.finished) return survey.noted ? undefined : () => this.surveys.note(scope, tier);
+    if (fetching && stocktake.untried().length) return () => this.fetch(stocktake);
+    if (stocktake.finished)
+      return stocktake.noted ? undefined : () => this.stocktakes.note(scope, tier);
     return lacking === 0 || (fetching && lacking < MOST_MISSING) ? advance : undefined;
   }
 
   private mayFetch(scope: string, tier: Tier): boolean {
     const able = this.workspace.services.mediaStore !== null && isOnline(this.workspace);
-    const stopped = this.resting || this.full.has(tier) || this.surveys.withdrawn.has(scope);
+    const stopped = this.resting || this.full.has(tier) || this.stocktakes.withdrawn.has(scope);
     return able && !stopped && this.choices.wants(scope, tier);
   }
 
-  private async fetch(survey: Survey): Promise<void> {
-    const { scope, tier, tried } = survey;
-    await survey.skipAwaited(() => this.surveys.marksAwaited(scope));
-    const files = survey.untried().slice(0, FILES_A_STEP);
+  private async fetch(stocktake: Stocktake): Promise<void> {
+    const { scope, tier, tried } = stocktake;
+    await stocktake.skipAwaited(() => this.stocktakes.marksAwaited(scope));
+    const files = stocktake.untried().slice(0, FILES_A_STEP);
     const room = (await this.library.files.freeBytes()) - bytesIn(files);
     if (room < ROOM_TO_LEAVE[tier]) this.full.add(tier);
 
     await inLanes(FILES_AT_ONCE, files, async (file) => {
       try {
-        if (await this.library.files.has(scope, file)) survey.downloaded(file.hash);
+        if (await this.library.files.has(scope, file)) stocktake.downloaded(file.hash);
         else if (this.mayFetch(scope, tier)) await this.library.download(scope, file);
       } catch (error) {
         if (!(error instanceof FileAbsent)) throw error;

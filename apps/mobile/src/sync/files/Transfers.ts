@@ -11,7 +11,7 @@ import { FileChoices } from './FileChoices';
 import { Library } from './Library';
 import { ShownFiles } from './ShownFiles';
 import { hashesInWork, isUploadKey } from './storedWork';
-import { Surveys } from './Surveys';
+import { Stocktakes } from './Stocktakes';
 import { Uploader } from './Uploader';
 import { UploadQueue } from './UploadQueue';
 import {
@@ -31,7 +31,7 @@ export class Transfers {
   readonly library: Library;
   readonly queue: UploadQueue;
   readonly uploader: Uploader;
-  readonly surveys: Surveys;
+  readonly stocktakes: Stocktakes;
   readonly downloader: Downloader;
   readonly shown: ShownFiles;
 
@@ -40,8 +40,8 @@ export class Transfers {
     this.library = new Library(workspace);
     this.queue = new UploadQueue(workspace.store);
     this.uploader = new Uploader(workspace, this.queue, this.library, this.choices);
-    this.surveys = new Surveys(workspace.store, this.library);
-    this.downloader = new Downloader(workspace, this.surveys, this.library, this.choices);
+    this.stocktakes = new Stocktakes(workspace.store, this.library);
+    this.downloader = new Downloader(workspace, this.stocktakes, this.library, this.choices);
     this.shown = new ShownFiles(workspace, this.library);
     const count = () => this.pendingCount.set(this.queue.shelf.get().filter(isPending).length);
     this.queue.shelf.subscribe(count);
@@ -119,7 +119,7 @@ export class Transfers {
 
   /** Access to a site has gone: remove its downloaded files, never its unsent ones. */
   async wipeScope(scope: string): Promise<void> {
-    this.surveys.withdrawn.add(scope);
+    this.stocktakes.withdrawn.add(scope);
     await this.library.abandon(scope);
     await this.evict(scope, await this.library.files.list(scope));
   }
@@ -129,7 +129,7 @@ export class Transfers {
     const files = await this.library.files.list(scope);
     if (files.length === 0) return 0;
     const tiers = TIERS.filter((tier) => this.choices.wants(scope, tier));
-    const wanted = await this.surveys.hashesWanted(scope, tiers);
+    const wanted = await this.stocktakes.hashesWanted(scope, tiers);
     const spare = files.filter(({ hash }) => !wanted.has(hash));
     return bytesIn(spare.length ? await this.evict(scope, spare) : []);
   }
@@ -137,7 +137,7 @@ export class Transfers {
   /** Removes those of these files that are not unsent work, and gives the ones that went. */
   private evict(scope: string, files: readonly FileRef[]): Promise<FileRef[]> {
     const unsent = () => hashesHeld(this.queue.shelf.get(), scope);
-    return this.surveys.forgetting(scope, () => this.library.remove(scope, files, unsent));
+    return this.stocktakes.forgetting(scope, () => this.library.remove(scope, files, unsent));
   }
 
   /** An orphan is one that no command claims, no open form can hold and no shelf mentions. */

@@ -22,7 +22,7 @@ const BETWEEN_PAGES_MS = 8;
  * Finds which of a tier's files a site lacks. It reads the stored rows a page at a time, only as
  * far as the next missing file, and after that looks only at rows as they arrive.
  */
-export class Survey {
+export class Stocktake {
   readonly missing = new Map<string, WantedFile>();
   /** Missing files that have been asked for lately, with why they did not come. */
   readonly tried = new Map<string, Absence>();
@@ -33,7 +33,7 @@ export class Survey {
   private reading = false;
   private awaitedChanges = 0;
 
-  /** With `missing`, it carries on from a survey that was finished. */
+  /** With `missing`, it carries on from a stocktake that was finished. */
   constructor(
     private readonly store: Store,
     private readonly files: DeviceFiles,
@@ -91,7 +91,7 @@ export class Survey {
     for (const { collection } of this.heard.splice(0)) this.nextPage.set(collection, 0);
   }
 
-  /** A survey whose `advance` has thrown has skipped rows, and must be thrown away. */
+  /** A stocktake whose `advance` has thrown has skipped rows, and must be thrown away. */
   async advance(signal: AbortSignal): Promise<void> {
     this.reading = true;
     await this.look(this.heard.splice(0).map(({ json }): unknown => JSON.parse(json)));

@@ -12,9 +12,9 @@ import {
 import { readParts, scopePrefix } from '../../db/pages';
 import type { Store } from '../../db/Store';
 import type { Library } from './Library';
-import { Survey } from './Survey';
+import { Stocktake } from './Stocktake';
 
-/** What a finished survey found, true for as long as the site's rows stay at these cursors. */
+/** What a finished stocktake found, true for as long as the site's rows stay at these cursors. */
 interface Note {
   cursors: string;
   missing: WantedFile[];
@@ -22,11 +22,11 @@ interface Note {
 
 const noteKey = (scope: string, tier: Tier) => `${scopePrefix(scope)}files-${tier}`;
 
-/** Each site's surveys. They are noted on disk, so a launch reads no rows that have not changed. */
-export class Surveys {
+/** Each site's stocktakes. They are noted on disk, so a launch reads no rows that have not changed. */
+export class Stocktakes {
   /** Sites whose files are wiped and whose rows are about to be. */
   readonly withdrawn = new Set<string>();
-  private readonly open = new Map<string, Survey>();
+  private readonly open = new Map<string, Stocktake>();
   private readonly turn = new Mutex();
 
   constructor(
@@ -44,11 +44,11 @@ export class Surveys {
     });
   }
 
-  find(scope: string, tier: Tier): Survey | undefined {
+  find(scope: string, tier: Tier): Stocktake | undefined {
     return this.open.get(noteKey(scope, tier));
   }
 
-  /** Starts the survey if need be, and takes it as far as the next missing files. */
+  /** Starts the stocktake if need be, and takes it as far as the next missing files. */
   advance(scope: string, tier: Tier, signal: AbortSignal): Promise<void> {
     return this.turn.runExclusive(async () => {
       try {
@@ -62,10 +62,10 @@ export class Surveys {
 
   note(scope: string, tier: Tier): Promise<void> {
     return this.turn.runExclusive(async () => {
-      const survey = this.find(scope, tier);
-      if (!survey?.finished) return;
-      survey.noted = true;
-      const note: Note = { cursors: this.cursors(scope), missing: [...survey.missing.values()] };
+      const stocktake = this.find(scope, tier);
+      if (!stocktake?.finished) return;
+      stocktake.noted = true;
+      const note: Note = { cursors: this.cursors(scope), missing: [...stocktake.missing.values()] };
       await this.store.copyDisk.write([[noteKey(scope, tier), JSON.stringify(note)]]);
     });
   }
@@ -106,12 +106,12 @@ export class Surveys {
     }
   }
 
-  private async resume(scope: string, tier: Tier): Promise<Survey> {
+  private async resume(scope: string, tier: Tier): Promise<Stocktake> {
     const [note] = await readParts<Note>(this.store.copyDisk, [noteKey(scope, tier)]);
     const missing = note?.value.cursors === this.cursors(scope) ? note.value.missing : undefined;
-    const survey = new Survey(this.store, this.library.files, scope, tier, missing);
-    this.open.set(noteKey(scope, tier), survey);
-    return survey;
+    const stocktake = new Stocktake(this.store, this.library.files, scope, tier, missing);
+    this.open.set(noteKey(scope, tier), stocktake);
+    return stocktake;
   }
 
   private cursors(scope: string): string {
