@@ -2,6 +2,8 @@ import { dateText, dateTimeText, dayIn } from '@emberseal/domain/calendar/dates'
 import type { Place } from '@emberseal/domain/items/place';
 import { safeFileName } from '@emberseal/domain/media/fileTypes';
 import { counted } from '@emberseal/domain/text/counting';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { SiteRows, Source } from './source';
 
@@ -10,12 +12,6 @@ export type Particular = readonly [label: string, text: string];
 type Layout = Pick<SiteRows, 'buildings' | 'plans'>;
 
 const SITE_CHARACTERS = 40;
-
-export const present = <T>(parts: readonly (T | false | '' | null | undefined)[]) =>
-  parts.filter((part): part is T => Boolean(part));
-
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  present(parts).join(' · ');
 
 export const dayOf = ({ organisation }: SiteRows, instant: number) =>
   dayIn(organisation.timeZone, instant);

@@ -10,6 +10,8 @@ import {
   TYPE_NAMES,
 } from '@emberseal/domain/inspections/wording';
 import { isFoundIn } from '@emberseal/domain/issues/progress';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { chooseIssues, isOpen } from '../issues/chooseIssues';
 import { issueTable } from '../issues/issueTable';
@@ -19,7 +21,7 @@ import type { Pages } from '../pdf/Pages';
 import { pdfFile, type Drawing } from '../pdf/pdfFile';
 import type { ReportFile } from '../request';
 import type { Read, Source } from '../source';
-import { dayText, dotted, madeText, present, siteText, type Particular } from '../wording';
+import { dayText, madeText, siteText, type Particular } from '../wording';
 import {
   addendaTable,
   changesTable,

@@ -3,6 +3,7 @@ import { VERDICTS, type Counts, type Verdict } from '@emberseal/domain/inspectio
 import type { Summary, SummaryLine } from '@emberseal/domain/inspections/summary';
 import { RESULT_NAMES, totalsOf } from '@emberseal/domain/inspections/wording';
 import { figure } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { heading } from '../pdf/blocks';
 import { inked, TYPE, type Tone } from '../pdf/look';
@@ -11,7 +12,6 @@ import type { Drawing } from '../pdf/pdfFile';
 import { THUMBNAIL_HEIGHT, thumbnailCell } from '../pdf/photos';
 import { strong, styled, Table, type Column } from '../pdf/Table';
 import { floorsOf } from '../selection/select';
-import { dotted } from '../wording';
 
 export const RESULTS = [...VERDICTS, 'pending'] as const;
 

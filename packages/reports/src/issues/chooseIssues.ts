@@ -9,9 +9,11 @@ import type { Issue } from '@emberseal/domain/issues/model';
 import { isOverdue } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { counted } from '@emberseal/domain/text/counting';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { Source } from '../source';
-import { dayOf, dotted, madeText, present, type Particular } from '../wording';
+import { dayOf, madeText, type Particular } from '../wording';
 
 const NAMES: Partial<Record<string, string>> = {
   ...SEVERITY_NAMES,

@@ -2,12 +2,13 @@ import type { IssueFilters } from '@emberseal/domain/issues/log';
 import { SEVERITIES } from '@emberseal/domain/issues/model';
 import { SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { figure } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { figures, opening } from '../pdf/blocks';
 import { pdfFile } from '../pdf/pdfFile';
 import type { ReportFile } from '../request';
 import type { Source } from '../source';
-import { dotted, siteText } from '../wording';
+import { siteText } from '../wording';
 import { chooseIssues, isLate, isOpen, issueParticulars } from './chooseIssues';
 import { issueTable, SEVERITY_TONES } from './issueTable';
 

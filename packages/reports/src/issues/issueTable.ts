@@ -3,6 +3,7 @@ import type { Issue, Severity } from '@emberseal/domain/issues/model';
 import { progressOf } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { heading, paragraph } from '../pdf/blocks';
 import { inked, TYPE, type Tone } from '../pdf/look';
@@ -11,7 +12,7 @@ import type { Drawing } from '../pdf/pdfFile';
 import { thumbnailCell } from '../pdf/photos';
 import { quiet, strong, styled, Table, TALLEST_START, type Cell, type Inset } from '../pdf/Table';
 import type { Source } from '../source';
-import { dayText, dotted, placeText } from '../wording';
+import { dayText, placeText } from '../wording';
 import { isLate } from './chooseIssues';
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {

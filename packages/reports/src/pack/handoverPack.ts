@@ -2,6 +2,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Item } from '@emberseal/domain/items/model';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { EXTENSIONS, safeFileName } from '@emberseal/domain/media/fileTypes';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { ReportFile } from '../request';
 import { filtersText } from '../selection/describe';
@@ -9,7 +10,7 @@ import { dossiersOf } from '../selection/dossiers';
 import { floorsOf, type Selection } from '../selection/select';
 import { recordSheetsFile, SHEETS_A_FILE } from '../sheets/recordSheets';
 import type { Source } from '../source';
-import { dotted, fileName, partTitle } from '../wording';
+import { fileName, partTitle } from '../wording';
 import { zipStream, type ZipEntry } from '../zip/zipStream';
 import { ITEM_DATA, PACK_FORMAT } from './format';
 import { indexPage, type Volume } from './indexPage';

@@ -1,5 +1,6 @@
 import { systemName } from '@emberseal/domain/systems/model';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { openDefects } from '../issues/chooseIssues';
 import { issueTable } from '../issues/issueTable';
@@ -13,7 +14,7 @@ import type { ReportFile } from '../request';
 import { numbersText, particularsOf } from '../selection/describe';
 import { hasOpenDefect, standingOf } from '../selection/standing';
 import type { Source } from '../source';
-import { dayText, dotted, siteText, type Particular } from '../wording';
+import { dayText, siteText, type Particular } from '../wording';
 import { MAINTENANCE_ADVICE, NO_SITE_DOCUMENTS, STANDING_OF_PACK } from './advice';
 import type { PackPlan } from './volumes';
 

@@ -3,6 +3,8 @@ import { SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import type { Item } from '@emberseal/domain/items/model';
 import { systemName } from '@emberseal/domain/systems/model';
 import { counted, figure } from '@emberseal/domain/text/counting';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { isLate, openDefects } from '../issues/chooseIssues';
 import { SEVERITY_TONES } from '../issues/issueTable';
@@ -11,7 +13,7 @@ import { MARKS, statusCounts } from '../pdf/marks';
 import { floorsOf } from '../selection/select';
 import { standingOf, statusText } from '../selection/standing';
 import type { Source } from '../source';
-import { dotted, placeText, present, syncNotes } from '../wording';
+import { placeText, syncNotes } from '../wording';
 import { MAINTENANCE_ADVICE, NO_SITE_DOCUMENTS, STANDING_OF_PACK } from './advice';
 import { MANIFEST } from './format';
 import { packParticulars } from './handoverSummary';

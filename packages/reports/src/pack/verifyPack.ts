@@ -6,9 +6,9 @@ import { historyBreak } from '@emberseal/domain/history/verify';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
 import { contentHash, readableBytes, type Digest } from '@emberseal/domain/media/contentHash';
 import { fits } from '@emberseal/domain/schema/validator';
+import { present } from '@emberseal/domain/lists/present';
 
 import { unsentIn } from '../selection/dossiers';
-import { present } from '../wording';
 import {
   attachmentsOf,
   ITEM_DATA,

@@ -1,5 +1,7 @@
+import { dotted } from '@emberseal/domain/text/dotted';
+
 import type { Source } from '../source';
-import { dotted, madeText, siteText } from '../wording';
+import { madeText, siteText } from '../wording';
 import { GAP, inked, MARGIN, PAPERS, TYPE, type Paper } from './look';
 import { Pen } from './Pen';
 import { Pictures, type Picture } from './Pictures';

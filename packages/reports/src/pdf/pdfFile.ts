@@ -2,11 +2,12 @@ import PDFDocument from 'pdfkit';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { Chunks } from '../chunks';
 import type { ReportFile } from '../request';
 import type { Source } from '../source';
-import { dotted, fileName } from '../wording';
+import { fileName } from '../wording';
 import { notice } from './blocks';
 import { GAP } from './look';
 import { Pages, type Stationery } from './Pages';

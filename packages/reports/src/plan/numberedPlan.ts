@@ -3,6 +3,8 @@ import type { Plan } from '@emberseal/domain/plans/model';
 import { itemsOn } from '@emberseal/domain/plans/planItems';
 import { inOrder } from '@emberseal/domain/sites/buildings';
 import { counted } from '@emberseal/domain/text/counting';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { opening } from '../pdf/blocks';
 import { statusCell } from '../pdf/marks';
@@ -13,7 +15,7 @@ import type { Filters, ReportFile } from '../request';
 import { particularsOf } from '../selection/describe';
 import { admits, type Selection } from '../selection/select';
 import type { SiteRows, Source } from '../source';
-import { dotted, present, type Particular } from '../wording';
+import { type Particular } from '../wording';
 import { drawPins, tagSizeOf } from './drawPins';
 import { drawingsInUse } from './drawTiles';
 import { gridSquare, planPage, WINDOW, type PlanSubject } from './planPage';

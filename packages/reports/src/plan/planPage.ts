@@ -1,13 +1,14 @@
 import type { Item } from '@emberseal/domain/items/model';
 import type { Area, Drawing, Plan, Point } from '@emberseal/domain/plans/model';
 import { figure } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { GAP, inked, MARGIN, TYPE } from '../pdf/look';
 import { drawMark, statusCounts } from '../pdf/marks';
 import type { Pages } from '../pdf/Pages';
 import { filtersText, leftOutText } from '../selection/describe';
 import type { Selection } from '../selection/select';
-import { dayText, dotted } from '../wording';
+import { dayText } from '../wording';
 import { drawTiles, type PlanView } from './drawTiles';
 
 /** Where the drawing goes on an A3 page. */

@@ -1,10 +1,12 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { STATUS_NAMES, STATUSES } from '@emberseal/domain/items/status';
 import { counted, figure } from '@emberseal/domain/text/counting';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { Filters } from '../request';
 import type { SiteRows, Source } from '../source';
-import { dotted, madeText, present, siteText, type Particular } from '../wording';
+import { madeText, siteText, type Particular } from '../wording';
 import type { Selection } from './select';
 
 const MOST_NAMED = 60;

@@ -4,6 +4,8 @@ import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
 import { SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { isInstallation } from '@emberseal/domain/records/rules';
 import { libraryOf, warningsFor } from '@emberseal/domain/systems/warnings';
+import { present } from '@emberseal/domain/lists/present';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { badge, notice, paragraph } from '../pdf/blocks';
 import { GAP, INKS, TYPE, type Tone } from '../pdf/look';
@@ -13,7 +15,7 @@ import type { Entry } from '../selection/select';
 import { statusText } from '../selection/standing';
 import { approvalOf, stageText } from '../selection/work';
 import type { Source } from '../source';
-import { dayText, dotted, placeText, present } from '../wording';
+import { dayText, placeText } from '../wording';
 
 type Fact = [label: string, text: string, detail?: string | null];
 

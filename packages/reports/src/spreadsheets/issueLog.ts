@@ -3,12 +3,13 @@ import type { Issue } from '@emberseal/domain/issues/model';
 import { progressOf } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import type { Site } from '@emberseal/domain/sites/model';
+import { present } from '@emberseal/domain/lists/present';
 
 import { chooseIssues, isLate, issueParticulars } from '../issues/chooseIssues';
 import type { ReportFile, SheetFormat } from '../request';
 import { admits } from '../selection/select';
 import { among, type Read, type Source } from '../source';
-import { dayOf, fileName, placeText, present, siteText } from '../wording';
+import { dayOf, fileName, placeText, siteText } from '../wording';
 import { aboutSheet, dateCell, sheetFile, type Cell } from './sheetFile';
 
 const TITLE = 'Issue log';

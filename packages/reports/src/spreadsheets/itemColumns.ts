@@ -1,11 +1,12 @@
 import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
 import { libraryOf, warningsFor } from '@emberseal/domain/systems/warnings';
+import { present } from '@emberseal/domain/lists/present';
 
 import type { Entry } from '../selection/select';
 import { statusText } from '../selection/standing';
 import { stageText } from '../selection/work';
 import type { Source } from '../source';
-import { dayOf, placeOf, present } from '../wording';
+import { dayOf, placeOf } from '../wording';
 import { dateCell, type Cell } from './sheetFile';
 
 const dayCell = (source: Source, event?: { at: number } | null) =>
