@@ -61,7 +61,7 @@ test('acceptance 03: a record with a marked-up photo, made offline, reaches a se
   await expect(page.getByText('Waiting for signal').last()).toBeVisible();
   await phone.goOnline();
   await phone.waitForSync();
-  await expect(page.locator('body')).toContainText(/0\s*pending changes\s*0\s*pending uploads/);
+  await expect(page.locator('body')).toContainText(/0\s*pending\schanges\s*0\s*pending\suploads/);
 
   const desk = await openDevice(site.viewer, { url: `/sites/${site.siteId}/items/${itemId}` });
   await expect(desk.page.getByText('Riser 2').first()).toBeVisible();
