@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { Trailed } from './Trailed';
 
 type Props = Readonly<{
   title?: string;
@@ -42,10 +43,11 @@ export function Card({
     <>
       {title ? (
         <Row style={rows && styles.titleAboveRows}>
-          <Text grow variant="strong" heading={onPress ? undefined : 2}>
-            {title}
-          </Text>
-          {trailing}
+          <Trailed by={trailing}>
+            <Text variant="strong" heading={onPress ? undefined : 2}>
+              {title}
+            </Text>
+          </Trailed>
         </Row>
       ) : null}
       {children}

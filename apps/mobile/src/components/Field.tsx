@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { textScale } from '../theme/textScale';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -47,4 +48,6 @@ export function Field({ label, required, help, error, note, grow, children }: Pr
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale() },
+});

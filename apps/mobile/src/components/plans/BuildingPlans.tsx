@@ -1,9 +1,11 @@
 import { inOrder } from '@emberseal/domain/sites/buildings';
 import { CENSUS, type Building } from '@emberseal/domain/sites/model';
+import { StyleSheet, View } from 'react-native';
 
 import { useCan } from '../../application/commands';
 import { useRow, useRows } from '../../application/rows';
 import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { PlanMenu } from './PlanMenu';
@@ -13,6 +15,7 @@ type Props = Readonly<{ siteId: string; building: Building }>;
 
 export function BuildingPlans({ siteId, building }: Props) {
   const go = useGo();
+  const wide = useIsWide();
   const mayManage = useCan('plan.add', siteId);
   const all = useRows(siteId, 'plans');
   const census = useRow(siteId, ...CENSUS);
@@ -21,14 +24,18 @@ export function BuildingPlans({ siteId, building }: Props) {
 
   return (
     <Card rows>
-      {plans.map((plan) => (
-        <PlanRow
-          key={plan.id}
-          {...{ siteId, plan, census }}
-          after={mayManage && <PlanMenu {...{ siteId, plan, plans, census }} />}
-          onPress={() => go.to('Plan', { siteId, planId: plan.id })}
-        />
-      ))}
+      <View style={wide && styles.columns}>
+        {plans.map((plan) => (
+          <View key={plan.id} style={wide && styles.column}>
+            <PlanRow
+              large={wide}
+              {...{ siteId, plan, census }}
+              after={mayManage && <PlanMenu {...{ siteId, plan, plans, census }} />}
+              onPress={() => go.to('Plan', { siteId, planId: plan.id })}
+            />
+          </View>
+        ))}
+      </View>
       {mayManage ? (
         <ListRow
           title="Upload plan"
@@ -50,3 +57,8 @@ export function BuildingPlans({ siteId, building }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  column: { width: '48%' },
+});

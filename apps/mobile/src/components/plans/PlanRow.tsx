@@ -8,16 +8,19 @@ import { ListRow } from '../ListRow';
 import { Thumbnail } from '../media/Thumbnail';
 import { UnsentBadge } from '../SyncBadge';
 
+const LARGE_DRAWING = 96;
+
 type Props = Readonly<{
   siteId: string;
   plan: Plan;
   census: Census | null;
   onPress: () => unknown;
   selected?: boolean;
+  large?: boolean;
   after?: ReactNode;
 }>;
 
-export function PlanRow({ siteId, plan, census, ...row }: Props) {
+export function PlanRow({ siteId, plan, census, large, ...row }: Props) {
   const { id, name, level, drawingIds, thumbnail } = plan;
   const pins = census?.holds[id];
   return (
@@ -29,7 +32,14 @@ export function PlanRow({ siteId, plan, census, ...row }: Props) {
         pins ? counted(pins, 'pin') : 'No pins yet',
         drawingIds.length > 1 && `Revision ${drawingIds.length}`,
       )}
-      leading={<Thumbnail scope={siteId} file={thumbnail} label="Drawing" />}
+      leading={
+        <Thumbnail
+          scope={siteId}
+          file={thumbnail}
+          label="Drawing"
+          size={large ? LARGE_DRAWING : undefined}
+        />
+      }
       trailing={<UnsentBadge scope={siteId} collection="plans" id={id} />}
       chevron={!row.after}
     />

@@ -91,7 +91,7 @@ export function MyWork() {
 const styles = StyleSheet.create({
   section: { paddingBottom: space.small },
   alone: { flexBasis: '100%' },
-  atDesk: { flexGrow: 0, flexBasis: 'auto', minWidth: 176, gap: space.large },
+  atDesk: { flexBasis: 176, maxWidth: 280, gap: space.large },
   job: {
     flexGrow: 1,
     flexBasis: 136,

@@ -32,4 +32,4 @@ export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: 
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

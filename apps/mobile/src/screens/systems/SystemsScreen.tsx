@@ -14,6 +14,7 @@ import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
+import { useOpenFirst } from '../../components/useOpenFirst';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -33,6 +34,10 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
   const entry = opened && <SystemEntry key={opened.id} system={opened} />;
   const open = (systemId: string) =>
     wide ? navigation.setParams({ systemId }) : go.push('Systems', { systemId });
+  const found = systemsMatching(systems ?? [], query).sort((a, b) =>
+    compareText(systemName(a), systemName(b)),
+  );
+  useOpenFirst(route.params?.systemId, found[0]?.id, open);
   if (entry && !wide) return entry;
 
   const list = (
@@ -48,9 +53,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
     >
       {systems ? (
         <List
-          data={systemsMatching(systems, query).sort((a, b) =>
-            compareText(systemName(a), systemName(b)),
-          )}
+          data={found}
           keyExtractor={({ id }) => id}
           separator="line"
           renderItem={({ item: system }) => (
