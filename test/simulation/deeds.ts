@@ -1,8 +1,8 @@
 import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
 import type { Values } from '@emberseal/domain/forms/model';
 import { filesOf } from '@emberseal/domain/forms/values';
-import { standingFinding } from '@emberseal/domain/inspections/findings';
 import { VERDICTS } from '@emberseal/domain/inspections/model';
+import { standingFinding } from '@emberseal/domain/inspections/results/findings';
 import { isStanding } from '@emberseal/domain/items/status';
 import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 import type { Stamped } from '@emberseal/domain/merge/model';
@@ -179,6 +179,7 @@ export const EVERYDAY: DeedName[] = [
   'record.edit',
   'record.stage',
   'record.followUp',
+  'record.changeForm',
   'result.give',
   'inspection.start',
   'issue.raise',

@@ -19,7 +19,7 @@ const BETWEEN_SERVICES = /[+;&\n]|,(?!\d)|\sand\s/i;
 const QUANTITY = /^(\d+)\s*(?:no\b\.?|nr\b\.?|off\b|[x×](?=\s*[a-z]))|^(\d)\s*[x×]|\s[x×]\s*(\d)$/i;
 const SIZE = /(?:^|\s)([ø⌀]\s*)?(\d+(?:[.,]\d+)?)(\s*mm)?(\s*(?:dia\b\.?|[ø⌀]))?(?=\s|$)/i;
 
-export interface Service {
+interface Service {
   kind: string;
   quantity?: number;
   size?: number;

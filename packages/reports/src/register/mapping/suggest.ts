@@ -57,7 +57,7 @@ function pairings(table: Table, targets: readonly Target[], chosen: Choices['tar
     .sort((a, b) => a.doubt - b.doubt);
 }
 
-export const takesMany = ({ kind }: Target) => kind === 'notes' || kind === 'skip';
+const takesMany = ({ kind }: Target) => kind === 'notes' || kind === 'skip';
 
 /** A column that fits nowhere is kept in the notes, unless it is our own export's bookkeeping. */
 export function matchColumns(table: Table, targets: readonly Target[], chosen: Choices['targets']) {
