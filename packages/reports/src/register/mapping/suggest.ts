@@ -78,7 +78,9 @@ export function likeliestForm(table: Table, templates: readonly Template[]): Tem
   const named = names && templates.find(({ name }) => name === cellAt(names, 0));
   const scored = templates.map((template) => {
     const matches = matchColumns(table, targetsFor(template, table.columns), new Map());
-    return { template, fit: matches.filter(({ target }) => !takesMany(target)).length };
+    // Most registers are of penetration seals, so that form wins a tie.
+    const edge = template.formId === 'penetration-seal' ? 0.5 : 0;
+    return { template, fit: matches.filter(({ target }) => !takesMany(target)).length + edge };
   });
   return named ?? scored.sort((a, b) => b.fit - a.fit)[0]?.template;
 }
