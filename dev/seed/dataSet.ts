@@ -10,7 +10,7 @@ import type { Ledger } from './Ledger';
 import { copyWork } from './work/copying';
 import { carryOut, close, schedule } from './work/inspecting';
 import { installAndApprove, record } from './work/recording';
-import { openSite, spotsOn, type Works } from './work/sites';
+import { openSite, spotsOn, type Spot, type Works } from './work/sites';
 
 /** For each site, largest first, the number of items on each of its plans. */
 export type Size = readonly (readonly number[])[];
@@ -59,10 +59,14 @@ function openFlats(company: Company, floor: DrawnFloor, seed: number, size: Size
   return works;
 }
 
-function doWork(works: Works, plans: Size[number], waiting: number): void {
+const asSeal = (spot: Spot): Spot =>
+  spot.kind === 'door' || spot.kind === 'damper' ? { ...spot, kind: 'bundle' } : spot;
+
+function doWork(works: Works, plans: Size[number], waiting: number, sealsOnly = false): void {
   const { company, ledger } = works;
   const { whole } = ledger.dice;
-  const spots = plans.flatMap((count, storey) => spotsOn(works, nth(works.storeys, storey), count));
+  const found = plans.flatMap((count, storey) => spotsOn(works, nth(works.storeys, storey), count));
+  const spots = sealsOnly ? found.map(asSeal) : found;
   const newest = spots.splice(spots.length - waiting);
   installAndApprove(works, company.installer, spots, whole(400, 880));
 
@@ -91,9 +95,9 @@ export async function seedDataSet(backend: Backend, seed: number, founding: Foun
   );
   await company.shared.store();
 
-  function largestSite(size: Size): Works {
+  function largestSite(size: Size, { sealsOnly = false } = {}): Works {
     const works = openFlats(company, floor, seed, size, 0);
-    doWork(works, nth(size, 0), WAITING);
+    doWork(works, nth(size, 0), WAITING, sealsOnly);
     return works;
   }
 
