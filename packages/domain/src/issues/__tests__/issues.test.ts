@@ -1,6 +1,7 @@
 import { ann, AuditedSite, bob, manager } from '../../../../../test/support/AuditedSite';
 import { photoNamed } from '../../../../../test/support/forms';
 import { person, TEAM } from '../../../../../test/support/World';
+import { inspectionOwedAnIssue } from '../../inspections/fails';
 import { editsBetween } from '../../merge/cells';
 import { CENSUS } from '../../sites/model';
 import type { IssueValues } from '../model';
@@ -221,4 +222,14 @@ test('evidence from before a reopening cannot close the issue again, however lat
 
 test('an issue that is given the id of an item cannot write over that item’s history', () => {
   expect(() => new AuditedSite('a').raise('a')).toThrow('already has a history');
+});
+
+test('the first issue raised after a fail puts it right when closed, and a second is its own', () => {
+  const site = new AuditedSite('a').schedule('audit').start();
+  const owed = () => inspectionOwedAnIssue(site.get('items', 'a'));
+  site.give(ann, 'a', 'fail');
+  site.raise(issueId, { itemId: 'a', inspectionId: owed() });
+  expect(owed()).toBeUndefined();
+  site.close(issueId);
+  expect(site.status('a')).toBe('inProgress');
 });
