@@ -1,7 +1,7 @@
 import { ann, AuditedSite, bob, manager } from '../../../../../test/support/AuditedSite';
 import { photoNamed } from '../../../../../test/support/forms';
 import { person, TEAM } from '../../../../../test/support/World';
-import { inspectionOwedAnIssue } from '../../inspections/fails';
+import { inspectionOwedAnIssue } from '../../inspections/results/fails';
 import { editsBetween } from '../../merge/cells';
 import { CENSUS } from '../../sites/model';
 import type { IssueValues } from '../model';
