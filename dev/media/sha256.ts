@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { Digest } from '@emberseal/domain/media/contentHash';
+import type { Hasher } from '@emberseal/domain/media/contentHash';
 
-export const sha256: Digest = async (bytes) =>
+export const sha256: Hasher = async (bytes) =>
   new Uint8Array(createHash('sha256').update(bytes).digest());

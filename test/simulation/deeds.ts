@@ -1,6 +1,6 @@
 import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
 import type { Values } from '@emberseal/domain/forms/model';
-import { filesOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf } from '@emberseal/domain/forms/values';
 import { VERDICTS } from '@emberseal/domain/inspections/model';
 import { standingFinding } from '@emberseal/domain/inspections/results/findings';
 import { isStanding } from '@emberseal/domain/items/status';
@@ -15,7 +15,7 @@ function answers(turn: Turn, templateId: string, showing: Stamped<Values> = BLAN
   const { values } = showing;
   const field = values.room ? turn.pick([...(TEXT_FIELDS[templateId] ?? []), 'photos']) : 'room';
   const value =
-    field === 'photos' ? [...filesOf(values.photos), turn.photo()] : turn.type(values[field]);
+    field === 'photos' ? [...attachmentsOf(values.photos), turn.photo()] : turn.type(values[field]);
   const edits = editsBetween<Values>(showing, { ...values, [field]: value });
   return { templateId, edits, submit: turn.pick([true, true, false]) };
 }

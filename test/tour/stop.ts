@@ -36,8 +36,7 @@ function urlOf(route: RouteName, params: object): string {
 }
 
 /** The sheet on top, or else the page. */
-export const foreground = (page: Page) =>
-  page.getByRole('main').or(page.getByRole('dialog')).last();
+const foreground = (page: Page) => page.getByRole('main').or(page.getByRole('dialog')).last();
 
 export function control(page: Page, words: string | RegExp) {
   const name = typeof words === 'string' ? new RegExp(`^${words}`) : words;

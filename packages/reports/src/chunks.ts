@@ -1,3 +1,5 @@
+import { MB } from '@emberseal/domain/limits';
+
 /** Gathers small pieces of a file into larger ones. */
 export class Chunks {
   private pieces: Uint8Array[] = [];
@@ -21,7 +23,7 @@ export class Chunks {
   }
 }
 
-const WRITE_BYTES = 1024 * 1024;
+const WRITE_BYTES = MB;
 
 /** Each chunk costs a write on a phone and a Blob in a browser, so few and large is quickest. */
 export async function* inLargeChunks(pieces: AsyncIterable<Uint8Array>) {

@@ -2,7 +2,7 @@ import type { Collection, Rows } from '@emberseal/domain/commands/collections';
 import type { Template } from '@emberseal/domain/forms/model';
 import type { Issue } from '@emberseal/domain/issues/model';
 import type { Item } from '@emberseal/domain/items/model';
-import type { Digest, Readable } from '@emberseal/domain/media/contentHash';
+import type { Hasher, Readable } from '@emberseal/domain/media/contentHash';
 import type { FileRef } from '@emberseal/domain/media/model';
 import type { Organisation } from '@emberseal/domain/organisation/model';
 import type { Plan } from '@emberseal/domain/plans/model';
@@ -55,7 +55,7 @@ export interface Source extends RowSource {
   fonts(): Promise<Fonts>;
   /** Null where the file is not on the device and cannot be fetched. */
   open(scope: string, file: FileRef): Promise<Readable | null>;
-  sha256: Digest;
+  sha256: Hasher;
 }
 
 export function among(ids: Iterable<string | null>) {

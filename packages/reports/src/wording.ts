@@ -1,6 +1,6 @@
 import { dateText, dateTimeText, dayIn } from '@emberseal/domain/calendar/dates';
 import type { Place } from '@emberseal/domain/items/place';
-import { safeFileName } from '@emberseal/domain/media/fileTypes';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 import { counted } from '@emberseal/domain/text/counting';
 import { present } from '@emberseal/domain/lists/present';
 import { dotted } from '@emberseal/domain/text/dotted';

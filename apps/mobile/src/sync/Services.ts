@@ -1,4 +1,4 @@
-import type { Digest } from '@emberseal/domain/media/contentHash';
+import type { Hasher } from '@emberseal/domain/media/contentHash';
 
 import type { ClaimStore } from '../db/claimStore';
 import type { OpenStorage } from '../db/KeyValues';
@@ -20,7 +20,7 @@ export interface Services {
   reportError(error: unknown): void;
   openStorage: OpenStorage;
   openFiles: OpenFiles;
-  sha256: Digest;
+  sha256: Hasher;
   claimStore: ClaimStore;
   connection: Watchable<Connection>;
   onForeground(listener: () => void): Unsubscribe;

@@ -5,7 +5,7 @@ import { counted } from '../text/counting';
 import { fieldsOf, isAmong, isFileType, visibleValues } from './fields';
 import type { Field, Questions, Value, Values } from './model';
 import { amountText } from './numbers';
-import { filesOf, isAnswered, optionsOf, rowsOf } from './values';
+import { attachmentsOf, isAnswered, optionsOf, rowsOf } from './values';
 
 export interface Answer {
   label: string;
@@ -80,7 +80,7 @@ export function failingAnswers(form: Questions, values: Values): Answer[] {
 
 export function attachmentsIn(values: Values): Attachment[] {
   return Object.values(values).flatMap((value) => [
-    ...filesOf(value),
+    ...attachmentsOf(value),
     ...rowsOf(value).flatMap((row) => attachmentsIn(row.values)),
   ]);
 }

@@ -3,7 +3,7 @@ import type { Attachment, FileRef } from '../media/model';
 import { briefText, everyAnswerOf, type Answer } from './answers';
 import { everyFieldOf } from './fields';
 import type { FieldType, Mark, Questions, Values } from './model';
-import { filesOf } from './values';
+import { attachmentsOf } from './values';
 
 export interface Digest {
   location: string;
@@ -29,7 +29,7 @@ const marked = (answers: readonly Answer[], mark: Mark) =>
   answers.filter(({ field }) => field.mark === mark);
 
 const photosIn = (answers: readonly Answer[]) =>
-  answers.flatMap(({ field, value }) => (field.type === 'photo' ? filesOf(value) : []));
+  answers.flatMap(({ field, value }) => (field.type === 'photo' ? attachmentsOf(value) : []));
 
 /** The pair that lists, Review and reports show. An unmarked form uses its first two photos. */
 export function beforeAndAfter(

@@ -18,7 +18,7 @@ export const optionsOf = (value: Given): string[] =>
 export const rowsOf = (value: Given) =>
   membersOf(value).filter((one): one is GroupRow => typeof one === 'object' && 'values' in one);
 
-export const filesOf = (value: Given) =>
+export const attachmentsOf = (value: Given) =>
   membersOf(value).filter((one): one is Attachment => typeof one === 'object' && 'original' in one);
 
 export const signatureOf = (value: Given): Signature | undefined =>

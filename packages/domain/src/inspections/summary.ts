@@ -5,7 +5,7 @@ import { distinctBy, keyBy } from '../lists/keyBy';
 import { markAt } from './checklist';
 import { NO_COUNTS, type Addendum, type Counts, type Inspection, type Result } from './model';
 import { latestOfEachDevice } from './results/findings';
-import { countsOn, finalMarksOf, walkOf, type WalkSources } from './walk';
+import { countsOn, finalMarksOf, walkOf, type WalkSources } from './walk/walk';
 import { totalsOf } from './wording';
 
 export interface SummaryLine {

@@ -11,7 +11,7 @@ export interface Readable {
   read(start?: number, end?: number): Promise<Uint8Array>;
 }
 
-export type Digest = (bytes: Uint8Array) => Promise<Uint8Array>;
+export type Hasher = (bytes: Uint8Array) => Promise<Uint8Array>;
 
 export const readableBytes = (bytes: Uint8Array): Readable => ({
   size: bytes.length,
@@ -22,7 +22,7 @@ export const readableBytes = (bytes: Uint8Array): Readable => ({
  * A file's SHA-256. A video of more than one part, which a phone could not hold in memory, gets the
  * SHA-256 of its parts' digests laid end to end.
  */
-export async function contentHash(file: Readable, type: string, sha256: Digest): Promise<string> {
+export async function contentHash(file: Readable, type: string, sha256: Hasher): Promise<string> {
   if (!isVideo(type) || file.size <= HASH_PART_BYTES) {
     return bytesToHex(await sha256(await file.read()));
   }

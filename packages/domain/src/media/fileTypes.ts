@@ -1,4 +1,3 @@
-import { MB } from '../limits';
 import type { FileType } from './model';
 
 export const EXTENSIONS: Record<FileType, string> = {
@@ -33,30 +32,4 @@ const SIGNATURES: [RegExp, FileType][] = [
 export function typeOfContent(head: Uint8Array): FileType | null {
   const text = String.fromCharCode(...head.subarray(0, HEAD_BYTES));
   return SIGNATURES.find(([signature]) => signature.test(text))?.[1] ?? null;
-}
-
-/** "640 kB", "4.1 MB", "1.2 GB". */
-export function sizeText(bytes: number): string {
-  const megabytes = bytes / MB;
-  if (megabytes >= 1000) return `${(megabytes / 1024).toFixed(1)} GB`;
-  if (megabytes < 0.95) return `${Math.ceil(bytes / 1024)} kB`;
-  return `${Number(megabytes.toFixed(megabytes < 100 ? 1 : 0))} MB`;
-}
-
-/** "0:03", "5:00". */
-export function lengthText(seconds: number): string {
-  const whole = seconds > 0 ? Math.max(1, Math.round(seconds)) : 0;
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
-}
-
-const NAME_CHARACTERS = 100;
-
-/** A name that no file system takes for a path, a device or a hidden file. */
-export function safeFileName(name: string): string {
-  // Android reads a file's place as a URI, and throws at brackets and carets too.
-  const plain = name.replace(/[\p{Cc}\p{Cf}\\/:*?"<>|%#[\]^\s]+/gu, ' ').trim();
-  const [, stem = '', extension = ''] = /^(.*?)(\.\w{1,5})?$/.exec(plain) ?? [];
-  const short = [...stem].slice(0, NAME_CHARACTERS).join('');
-  const trimmed = short.replace(/^[. ]+|[. ]+$/g, '') || 'File';
-  return trimmed.replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1 file') + extension;
 }

@@ -2,15 +2,16 @@ import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import { VERDICTS, type Counts, type Verdict } from '@emberseal/domain/inspections/model';
 import type { Summary, SummaryLine } from '@emberseal/domain/inspections/summary';
 import { RESULT_NAMES, totalsOf } from '@emberseal/domain/inspections/wording';
+import { keyBy } from '@emberseal/domain/lists/keyBy';
 import { figure } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { heading } from '../pdf/blocks';
-import { inked, TYPE, type Tone } from '../pdf/look';
+import type { Tone } from '../pdf/look';
 import type { Pages } from '../pdf/Pages';
 import type { Drawing } from '../pdf/pdfFile';
 import { THUMBNAIL_HEIGHT, thumbnailCell } from '../pdf/photos';
-import { strong, styled, Table, type Column } from '../pdf/Table';
+import { strong, Table, toned, type Column } from '../pdf/Table';
 import { floorsOf } from '../selection/select';
 
 export const RESULTS = [...VERDICTS, 'pending'] as const;
@@ -24,8 +25,7 @@ export const RESULT_TONES: Record<keyof Counts, Tone> = {
 
 const countColumn = (title: string): Column => ({ title, share: 13, align: 'right' });
 
-const verdictCell = (verdict: Verdict) =>
-  styled(inked(TYPE.strong, RESULT_TONES[verdict]))(RESULT_NAMES[verdict]);
+const verdictCell = (verdict: Verdict) => toned(RESULT_TONES[verdict], RESULT_NAMES[verdict]);
 
 export function floorsTable(pages: Pages, { floors, counts }: Summary): void {
   const cells = (of: Counts) =>
@@ -77,7 +77,7 @@ export function addendaTable(pages: Pages, { addenda }: Summary): void {
 
 /** A reader looks an item up by floor and number, not in the order that it was walked. */
 function byNumber({ source }: Pages, lines: readonly SummaryLine[]): SummaryLine[] {
-  const byItem = new Map(lines.map((line) => [line.item, line]));
+  const byItem = keyBy(lines, ({ item }) => item);
   const items = floorsOf(source, [...byItem.keys()]).flatMap((floor) => floor.items);
   return items.flatMap((item) => byItem.get(item) ?? []);
 }

@@ -8,6 +8,7 @@ import {
 import type { Issue } from '@emberseal/domain/issues/model';
 import { isOverdue } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { counted } from '@emberseal/domain/text/counting';
 import { present } from '@emberseal/domain/lists/present';
 import { dotted } from '@emberseal/domain/text/dotted';
@@ -33,13 +34,13 @@ export function chooseIssues<One extends Issue>(
   issues: readonly One[],
   filters: IssueFilters = {},
 ) {
-  const byId = new Map(issues.map((issue) => [issue.id, issue]));
+  const issuesById = byId(issues);
   const entries = issues.flatMap((issue) => {
     const entry = issueIndexes.issues.of(issue);
     return entry ? { ...entry, id: issue.id, siteId: source.site.id } : [];
   });
   const chosen = filteredIssues(entries, filters, dayOf(source, source.now));
-  return chosen.flatMap(({ id }) => byId.get(id) ?? []);
+  return chosen.flatMap(({ id }) => issuesById.get(id) ?? []);
 }
 
 export const openDefects = (source: Source) => chooseIssues(source, source.issues.filter(isOpen));

@@ -2,15 +2,16 @@ import { dateText } from '@emberseal/domain/calendar/dates';
 import type { Issue, Severity } from '@emberseal/domain/issues/model';
 import { progressOf } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { counted } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { heading, paragraph } from '../pdf/blocks';
-import { inked, TYPE, type Tone } from '../pdf/look';
+import { TYPE, type Tone } from '../pdf/look';
 import type { Pages } from '../pdf/Pages';
 import type { Drawing } from '../pdf/pdfFile';
 import { thumbnailCell } from '../pdf/photos';
-import { quiet, strong, styled, Table, TALLEST_START, type Cell, type Inset } from '../pdf/Table';
+import { quiet, strong, Table, TALLEST_START, toned, type Cell, type Inset } from '../pdf/Table';
 import type { Source } from '../source';
 import { dayText, placeText } from '../wording';
 import { isLate } from './chooseIssues';
@@ -29,8 +30,6 @@ const COLUMNS = [
   { title: 'Severity', share: 50 },
   { title: 'Status', share: 96 },
 ];
-
-const toned = (tone: Tone, text: string) => styled(inked(TYPE.strong, tone))(text);
 
 /** As found, with the latest photo of it put right beneath. */
 async function photosCell(pages: Pages, { values, evidence }: Issue): Promise<Inset | null> {
@@ -77,7 +76,7 @@ export async function* issueTable(pages: Pages, title: string, issues: readonly 
   const { source } = pages;
   heading(pages, title, issues.length ? TALLEST_START : undefined);
   if (issues.length === 0) paragraph(pages, 'None.', TYPE.quiet);
-  const items = new Map(source.items.map((item) => [item.id, item]));
+  const items = byId(source.items);
   const table = new Table(pages, COLUMNS, { padding: 6 });
   for (const [done, issue] of issues.entries()) {
     await source.progress({ message: 'Issues', done, total: issues.length });

@@ -1,8 +1,10 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { chunksOf, type Content } from '@emberseal/domain/media/chunks';
 import { partsOf } from '@emberseal/domain/media/contentHash';
-import { EXTENSIONS, safeFileName } from '@emberseal/domain/media/fileTypes';
+import { EXTENSIONS } from '@emberseal/domain/media/fileTypes';
 import type { Attachment, FileRef } from '@emberseal/domain/media/model';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 
 import { Chunks } from '../chunks';
 import type { Source } from '../source';
@@ -30,7 +32,7 @@ export class Packer {
     return this.distinct(folder + stem, `.${ending}`);
   }
 
-  entry(path: string, content: ZipEntry['content'], original?: FileRef): ZipEntry {
+  entry(path: string, content: Content, original?: FileRef): ZipEntry {
     const listed: Manifest['files'][number] = { path, bytes: 0, sha256: [], original };
     this.files.push(listed);
     return { path, content: this.hashing(listed, content) };
@@ -74,9 +76,9 @@ export class Packer {
     return bytesToHex(await this.source.sha256(bytes));
   }
 
-  private async *hashing(listed: Manifest['files'][number], content: ZipEntry['content']) {
+  private async *hashing(listed: Manifest['files'][number], content: Content) {
     const part = new Chunks();
-    for await (const chunk of 'length' in content ? [content] : content) {
+    for await (const chunk of chunksOf(content)) {
       for (let rest = chunk; rest.length > 0;) {
         const piece = rest.subarray(0, PART_BYTES - part.size);
         part.add(piece);

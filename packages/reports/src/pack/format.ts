@@ -2,6 +2,7 @@ import { Type, type Static } from '@sinclair/typebox';
 
 import { attachmentsIn } from '@emberseal/domain/forms/answers';
 import type { Issue } from '@emberseal/domain/issues/model';
+import { MB } from '@emberseal/domain/limits';
 import { FileRef, type Attachment } from '@emberseal/domain/media/model';
 import { Sha256 } from '@emberseal/domain/schema/primitives';
 
@@ -16,7 +17,7 @@ export const SITE_DATA = 'data/site.json';
 export const ITEM_DATA = 'data/items/';
 
 /** A file is hashed in parts of this size, since a phone can hash only what it holds whole. */
-export const PART_BYTES = 16 * 1024 * 1024;
+export const PART_BYTES = 16 * MB;
 
 const Count = Type.Integer({ minimum: 0 });
 
@@ -54,7 +55,7 @@ export const photosOfIssue = ({ values, evidence }: Issue): Attachment[] => [
 ];
 
 /** What a pack holds for an item. Drafts and withdrawn records count only with `everything`. */
-export function attachmentsOf({ records, results, issues }: ItemData, everything: boolean) {
+export function attachmentsOfItem({ records, results, issues }: ItemData, everything: boolean) {
   const counting = records.filter(
     ({ status, final, deleted }) =>
       everything || !(status === 'draft' || final === 'void' || deleted),

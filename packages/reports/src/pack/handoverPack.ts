@@ -1,7 +1,8 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Item } from '@emberseal/domain/items/model';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
-import { EXTENSIONS, safeFileName } from '@emberseal/domain/media/fileTypes';
+import { EXTENSIONS } from '@emberseal/domain/media/fileTypes';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { ReportFile } from '../request';

@@ -3,14 +3,15 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { refuse } from '@emberseal/domain/commands/define';
 import { chainBreak } from '@emberseal/domain/history/chain';
 import { historyBreak } from '@emberseal/domain/history/verify';
+import { MB } from '@emberseal/domain/limits';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
-import { contentHash, readableBytes, type Digest } from '@emberseal/domain/media/contentHash';
+import { contentHash, readableBytes, type Hasher } from '@emberseal/domain/media/contentHash';
 import { fits } from '@emberseal/domain/schema/validator';
 import { present } from '@emberseal/domain/lists/present';
 
 import { unsentIn } from '../selection/dossiers';
 import {
-  attachmentsOf,
+  attachmentsOfItem,
   ITEM_DATA,
   MANIFEST,
   Manifest,
@@ -41,7 +42,7 @@ export interface Findings {
 
 type Listed = Manifest['files'][number];
 
-const MOST_MANIFEST_BYTES = 64 * 1024 * 1024;
+const MOST_MANIFEST_BYTES = 64 * MB;
 
 const textOf = (bytes?: Uint8Array) => new TextDecoder().decode(bytes);
 
@@ -57,7 +58,7 @@ function manifestIn(bytes: Uint8Array): Manifest {
   return value;
 }
 
-async function hasChanged(listed: Listed, bytes: Uint8Array, sha256: Digest): Promise<boolean> {
+async function hasChanged(listed: Listed, bytes: Uint8Array, sha256: Hasher): Promise<boolean> {
   const hashes: string[] = [];
   for (let start = 0; start < bytes.length; start += PART_BYTES) {
     hashes.push(bytesToHex(await sha256(bytes.subarray(start, start + PART_BYTES))));
@@ -70,7 +71,7 @@ async function hasChanged(listed: Listed, bytes: Uint8Array, sha256: Digest): Pr
 
 function itemFaults(data: ItemData, originals: ReadonlySet<string | undefined>): string[] {
   const broken = historyBreak({ ...data, templates: new Map(), unsentIds: unsentIn(data.events) });
-  const dropped = attachmentsOf(data, false).filter(
+  const dropped = attachmentsOfItem(data, false).filter(
     ({ original }) => !originals.has(original.hash),
   );
   return present([
@@ -116,7 +117,7 @@ function checkHistory(
 }
 
 /** Checks one volume. What is no pack at all is refused with a sentence. */
-export async function verifyPack(packed: readonly PackedFile[], sha256: Digest): Promise<Findings> {
+export async function verifyPack(packed: readonly PackedFile[], sha256: Hasher): Promise<Findings> {
   const found = groupBy(packed, ({ path }) => path);
   const small = (path: string) => found.get(path)?.find(({ bytes }) => bytes < MOST_MANIFEST_BYTES);
   const listing = await small(MANIFEST)?.read();

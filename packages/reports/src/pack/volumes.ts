@@ -8,7 +8,7 @@ import { dossiersOf } from '../selection/dossiers';
 import type { Selection } from '../selection/select';
 import { hasOpenDefect, standingOf } from '../selection/standing';
 import type { Source } from '../source';
-import { attachmentsOf, type ItemData } from './format';
+import { attachmentsOfItem, type ItemData } from './format';
 
 /** Well inside what a plain ZIP, a memory stick and a phone's share sheet can each take. */
 export const VOLUME_LIMITS = { bytes: 1024 ** 3, files: 20_000, items: 1000 };
@@ -27,7 +27,7 @@ export interface PackPlan {
 
 /** A defect's evidence goes in even where it is on a draft. */
 export const packedWith = (data: ItemData, { filters }: Selection) =>
-  attachmentsOf(data, filters.everything || hasOpenDefect(standingOf(data.item)));
+  attachmentsOfItem(data, filters.everything || hasOpenDefect(standingOf(data.item)));
 
 export const documentsOf = ({ evidence, drawings }: TestedSystem) => [...evidence, ...drawings];
 

@@ -1,4 +1,6 @@
-import { INKS, TYPE, type Style } from './look';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
+
+import { inked, INKS, TYPE, type Style, type Tone } from './look';
 import type { Pages } from './Pages';
 
 export interface Column {
@@ -22,9 +24,10 @@ export interface Inset {
 type Paragraph = string | Run | false | null | undefined;
 export type Cell = Paragraph | Paragraph[] | Inset;
 
-export const styled = (style: Style) => (text: string) => ({ text, style });
+const styled = (style: Style) => (text: string) => ({ text, style });
 export const strong = styled(TYPE.strong);
 export const quiet = styled(TYPE.quiet);
+export const toned = (tone: Tone, text: string) => styled(inked(TYPE.strong, tone))(text);
 
 const { leading: LEADING } = TYPE.body;
 const SIDE = 5;
@@ -52,7 +55,7 @@ export class Table {
   ) {
     this.width = width;
     this.padding = padding;
-    const unit = width / columns.reduce((sum, { share }) => sum + share, 0);
+    const unit = width / sumOf(columns, ({ share }) => share);
     let offset = columns.some(({ title }) => title) ? SIDE : 0;
     for (const column of columns) {
       this.columns.push({ ...column, offset, width: column.share * unit - 2 * SIDE });

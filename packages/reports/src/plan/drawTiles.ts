@@ -1,3 +1,5 @@
+import { keyBy } from '@emberseal/domain/lists/keyBy';
+import { clamp } from '@emberseal/domain/plans/camera';
 import type { Area, Drawing, Plan, Point } from '@emberseal/domain/plans/model';
 import { layersUpTo, tilesIn } from '@emberseal/domain/plans/tiles';
 
@@ -24,9 +26,7 @@ export const onPage = ({ whole }: PlanView, { x, y }: Point): Point => ({
 export function viewOf(plan: Plan, window: Area, width: number, centre: Point): PlanView {
   const height = (width * plan.height) / plan.width;
   const start = (span: number, length: number, fraction: number) =>
-    length <= span
-      ? (span - length) / 2
-      : Math.min(0, Math.max(span - length, span / 2 - fraction * length));
+    length <= span ? (span - length) / 2 : clamp(span / 2 - fraction * length, span - length, 0);
   const left = window.left + start(window.width, width, centre.x);
   const top = window.top + start(window.height, height, centre.y);
   return { window, whole: { left, top, width, height } };
@@ -36,7 +36,7 @@ export function viewOf(plan: Plan, window: Area, width: number, centre: Point): 
 export async function drawingsInUse(source: Source): Promise<ReadonlyMap<string, Drawing>> {
   const inUse = among(source.plans.flatMap(({ drawingIds }) => drawingIds.slice(-1)));
   const drawings = await source.atOnce(source.site.id, (read) => read('drawings', inUse));
-  return new Map(drawings.map((drawing) => [drawing.planId, drawing]));
+  return keyBy(drawings, ({ planId }) => planId);
 }
 
 async function tilesShowing(pages: Pages, drawing: Drawing, { whole, window }: PlanView) {

@@ -1,3 +1,4 @@
+import { clamp } from '@emberseal/domain/plans/camera';
 import type { Area, Point, Size } from '@emberseal/domain/plans/model';
 
 export const MARK_RADIUS = 4.6;
@@ -18,9 +19,6 @@ const around = ({ x, y }: Point, reach: number): Area => ({
   width: 2 * reach,
   height: 2 * reach,
 });
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(most, value));
 
 /** Where the line from a pin meets its tag. */
 export const nearestOn = ({ left, top, width, height }: Area, { x, y }: Point): Point => ({

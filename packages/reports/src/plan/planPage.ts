@@ -1,4 +1,5 @@
 import type { Item } from '@emberseal/domain/items/model';
+import { clamp } from '@emberseal/domain/plans/camera';
 import type { Area, Drawing, Plan, Point } from '@emberseal/domain/plans/model';
 import { figure } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
@@ -28,7 +29,7 @@ export interface PlanSubject {
 /** "C4": the square of the page in which to look for a pin. */
 export function gridSquare({ x, y }: Point): string {
   const place = (offset: number, size: number, count: number) =>
-    Math.max(0, Math.min(count - 1, Math.floor(offset / size)));
+    clamp(Math.floor(offset / size), 0, count - 1);
   const letter = LETTERS[place(x - WINDOW.left, SQUARE.width, LETTERS.length)];
   return `${letter}${place(y - WINDOW.top, SQUARE.height, ROWS) + 1}`;
 }

@@ -17,8 +17,10 @@ const THREE_PARTS = /^(\d{1,4}|[a-z]{3,9})[-/.,\s]+(\d{1,2}|[a-z]{3,9})[-/.,\s']
 /** Excel's day numbers from 1950 to 2099. A smaller number is more likely a year or a slip. */
 const SERIALS = { first: 18_264, last: 73_050, of1970: 25_569 };
 
+const centuryOf = (shortYear: string) => (shortYear < '50' ? '20' : '19');
+
 function dayFrom(year: string, month: string, day: string): string | null {
-  const century = year.length === 2 ? (year < '50' ? '20' : '19') : '';
+  const century = year.length === 2 ? centuryOf(year) : '';
   const place = Number(month) || MONTHS.findIndex((name) => name.startsWith(month)) + 1;
   const date = `${century}${year}-${String(place).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return /^(1[89]|2[01])/.test(date) && isCalendarDate(date) ? date : null;

@@ -1,7 +1,7 @@
 import { refuse } from '@emberseal/domain/commands/define';
 import { LIMITS } from '@emberseal/domain/limits';
 import type { Readable } from '@emberseal/domain/media/contentHash';
-import { sizeText } from '@emberseal/domain/media/fileTypes';
+import { sizeText } from '@emberseal/domain/media/wording';
 
 import { csvSheet } from './csvSheet';
 import { laidOut, type LaidOut } from './layout';

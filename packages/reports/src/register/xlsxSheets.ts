@@ -2,13 +2,14 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
 import { Refusal, refuse } from '@emberseal/domain/commands/define';
-import { sizeText } from '@emberseal/domain/media/fileTypes';
+import { MB } from '@emberseal/domain/limits';
+import { sizeText } from '@emberseal/domain/media/wording';
 
 import { isFilled, MERGED, type Cell, type Sheet } from './model';
 import { attribute, looksOf, stylesIn, tagsIn, type Looks } from './xlsxLooks';
 
 /** Room for 50,000 rows of sixty columns. */
-const MOST_UNPACKED_BYTES = 150 * 1024 * 1024;
+const MOST_UNPACKED_BYTES = 150 * MB;
 const DAMAGED =
   'This file is damaged or is not an .xlsx workbook, so save it again as .xlsx or CSV.';
 

@@ -5,6 +5,7 @@ import type { Issue } from '@emberseal/domain/issues/model';
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { figure } from '@emberseal/domain/text/counting';
 
 import { among, type Read, type RowSource } from '../source';
@@ -43,7 +44,7 @@ async function readBatch(read: Read, itemIds: string[], reading: Reading) {
     ? await read('results', (id) => isItem(id.slice(id.indexOf('_') + 1)))
     : [];
   return {
-    items: new Map(items.map((item) => [item.id, item])),
+    items: byId(items),
     records: groupBy(records, ({ itemId }) => itemId),
     events: groupBy(events, ({ subjectId }) => subjectId),
     results: groupBy(results, ({ itemId }) => itemId),

@@ -1,4 +1,4 @@
-import { walkingOrder, type Floor } from '@emberseal/domain/inspections/walkingOrder';
+import { walkingOrder, type Floor } from '@emberseal/domain/inspections/walk/walkingOrder';
 import { sortItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';

@@ -1,6 +1,6 @@
 import { answersOf, everyAnswerOf } from '@emberseal/domain/forms/answers';
 import { beforeAndAfter } from '@emberseal/domain/forms/digest';
-import { filesOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf } from '@emberseal/domain/forms/values';
 import type { Area, Drawing as PlanDrawing } from '@emberseal/domain/plans/model';
 
 import { heading, paragraph } from '../pdf/blocks';
@@ -52,7 +52,7 @@ function photosOf({ template, record }: Work) {
   const pair = Object.values(beforeAndAfter(template, record.values, answers));
   return answers
     .filter(({ field }) => field.type === 'photo')
-    .flatMap(({ label, value }) => filesOf(value).map((photo) => ({ label, photo })))
+    .flatMap(({ label, value }) => attachmentsOf(value).map((photo) => ({ label, photo })))
     .sort((a, b) => Number(pair.includes(b.photo)) - Number(pair.includes(a.photo)));
 }
 

@@ -1,19 +1,17 @@
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import { briefText, type Answer, type AnsweredSection } from '@emberseal/domain/forms/answers';
 import type { Signature } from '@emberseal/domain/forms/model';
-import { filesOf, signatureOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf, signatureOf } from '@emberseal/domain/forms/values';
 
 import { heading, paragraph } from '../pdf/blocks';
 import { inked, INKS, TYPE } from '../pdf/look';
 import type { Pages } from '../pdf/Pages';
-import { quiet, styled, Table, type Cell, type Inset } from '../pdf/Table';
+import { quiet, Table, toned, type Cell, type Inset } from '../pdf/Table';
 
 const SIGNATURE_HEIGHT = 33;
 const LONG_CHARACTERS = 240;
 const SECTION_GAP = 6;
 const SECTION_LEAST = 40;
-
-const failed = styled(inked(TYPE.strong, 'bad'));
 
 const isWritten = ({ field }: Answer) => field.type !== 'photo';
 const isLong = ({ field, text }: Answer) => field.type === 'text' && text.length > LONG_CHARACTERS;
@@ -34,9 +32,9 @@ function signatureCell({ doc }: Pages, { path, width, height }: Signature): Inse
 }
 
 function textOf({ text, value, failing }: Answer): Cell {
-  const files = filesOf(value);
+  const files = attachmentsOf(value);
   if (files.length > 0) return files.map(({ name }) => name);
-  return failing ? failed(text) : text;
+  return failing ? toned('bad', text) : text;
 }
 
 function addAnswer(pages: Pages, table: Table, answer: Answer): void {

@@ -3,11 +3,11 @@ import { fingerprintText } from '@emberseal/domain/history/hashing';
 import { historyBreak, type Dossier } from '@emberseal/domain/history/verify';
 
 import { heading, notice } from '../pdf/blocks';
-import { GAP, inked, TYPE } from '../pdf/look';
+import { GAP, TYPE } from '../pdf/look';
 import type { Pages } from '../pdf/Pages';
-import { quiet, strong, styled, Table } from '../pdf/Table';
+import { quiet, strong, Table, toned } from '../pdf/Table';
 
-const NOT_SYNCED = styled(inked(TYPE.strong, 'waiting'))('Not synced');
+const NOT_SYNCED = toned('waiting', 'Not synced');
 
 export function drawHistory(pages: Pages, dossier: Dossier): void {
   heading(pages, 'History', 30);

@@ -2,6 +2,7 @@ import type { IssueFilters } from '@emberseal/domain/issues/log';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { progressOf } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import type { Site } from '@emberseal/domain/sites/model';
 import { present } from '@emberseal/domain/lists/present';
 
@@ -45,7 +46,7 @@ const COLUMNS: Record<string, (issue: Located, source: Source) => Cell> = {
 async function issuesOn(site: Site, read: Read): Promise<Located[]> {
   const issues = await read('issues');
   const named = await read('items', among(issues.map(({ itemId }) => itemId)));
-  const items = new Map(named.map((item) => [item.id, item]));
+  const items = byId(named);
   const layout = { buildings: await read('buildings'), plans: await read('plans') };
   return issues.map((issue) => {
     const item = items.get(issue.itemId ?? '');

@@ -1,8 +1,10 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
+import { chunksOf, type Content } from '@emberseal/domain/media/chunks';
+
 export interface ZipEntry {
   path: string;
-  content: Uint8Array | AsyncIterable<Uint8Array>;
+  content: Content;
 }
 
 /** A ZIP, a chunk at a time. Entries are stored as they are: most are compressed already. */
@@ -18,7 +20,7 @@ export async function* zipStream(
   for await (const { path, content } of entries) {
     const file = new ZipPassThrough(path);
     zip.add(file);
-    for await (const chunk of 'length' in content ? [content] : content) {
+    for await (const chunk of chunksOf(content)) {
       file.push(chunk);
       yield* ready.splice(0);
     }

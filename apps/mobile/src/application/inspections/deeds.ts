@@ -3,7 +3,7 @@ import type { Request } from '@emberseal/domain/commands/registry';
 import { markAt, PAGE_ITEMS, type Listed } from '@emberseal/domain/inspections/checklist';
 import { MOST_ITEMS_READ } from '@emberseal/domain/inspections/listing';
 import { resultId, type Inspection, type Verdict } from '@emberseal/domain/inspections/model';
-import type { Walk } from '@emberseal/domain/inspections/walk';
+import type { Walk } from '@emberseal/domain/inspections/walk/walk';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { CENSUS } from '@emberseal/domain/sites/model';

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { markAt } from '@emberseal/domain/inspections/checklist';
 import type { Inspection } from '@emberseal/domain/inspections/model';
-import { pendingAfter, type Stop, type Walk } from '@emberseal/domain/inspections/walk';
+import { pendingAfter, type Stop, type Walk } from '@emberseal/domain/inspections/walk/walk';
 
 import { useShelf } from '../shelves';
 

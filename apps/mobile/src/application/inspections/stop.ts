@@ -2,7 +2,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { templateIdInUse } from '@emberseal/domain/forms/model';
 import { resultId, type Inspection } from '@emberseal/domain/inspections/model';
 import { isSeenElsewhere, standingFinding } from '@emberseal/domain/inspections/results/findings';
-import type { Stop } from '@emberseal/domain/inspections/walk';
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 import type { Item } from '@emberseal/domain/items/model';
 
 import { useRow } from '../rows';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import type { Inspection } from '@emberseal/domain/inspections/model';
 import { summaryOf } from '@emberseal/domain/inspections/summary';
-import { finalMarksOf, walkOf, type WalkSources } from '@emberseal/domain/inspections/walk';
+import { finalMarksOf, walkOf, type WalkSources } from '@emberseal/domain/inspections/walk/walk';
 import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';
 

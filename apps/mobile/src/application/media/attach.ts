@@ -1,6 +1,6 @@
 import { refuse } from '@emberseal/domain/commands/define';
 import { LIMITS } from '@emberseal/domain/limits';
-import { isImage, isVideo, lengthText } from '@emberseal/domain/media/fileTypes';
+import { isImage, isVideo } from '@emberseal/domain/media/fileTypes';
 import {
   filesOf,
   type Attachment,
@@ -9,6 +9,7 @@ import {
 } from '@emberseal/domain/media/model';
 import { COPIES } from '@emberseal/domain/media/pictures';
 import { sizeWithin } from '@emberseal/domain/media/scaling';
+import { lengthText } from '@emberseal/domain/media/wording';
 
 import { checkFile } from '../../media/capture/checkFile';
 import type { PickedFile } from '../../media/LocalFile';

@@ -3,7 +3,8 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { contentLines, idNamedBy, type ContentLine } from '@emberseal/domain/commands/content';
 import type { Template } from '@emberseal/domain/forms/model';
 import { partsOf } from '@emberseal/domain/media/contentHash';
-import { EXTENSIONS, safeFileName } from '@emberseal/domain/media/fileTypes';
+import { EXTENSIONS } from '@emberseal/domain/media/fileTypes';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 import type { ZipEntry } from '@emberseal/reports/zip/zipStream';
 
 import type { Upload } from '../../sync/files/uploads';

@@ -3,7 +3,7 @@ import { Fragment, useMemo } from 'react';
 import { answersOf, type Answer } from '@emberseal/domain/forms/answers';
 import { isFileType } from '@emberseal/domain/forms/fields';
 import type { Questions, Values } from '@emberseal/domain/forms/model';
-import { filesOf, signatureOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf, signatureOf } from '@emberseal/domain/forms/values';
 
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -67,7 +67,7 @@ function AnswerLine({ siteId, answer }: Readonly<{ siteId: string; answer: Answe
         <Text variant="small" tone="muted">
           {label}
         </Text>
-        <AttachmentsField scope={siteId} kind={type} label={label} value={filesOf(value)} />
+        <AttachmentsField scope={siteId} kind={type} label={label} value={attachmentsOf(value)} />
       </Stack>
     );
   }

@@ -1,6 +1,6 @@
 import { answerText } from '@emberseal/domain/forms/answers';
 import type { Field, Value } from '@emberseal/domain/forms/model';
-import { filesOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf } from '@emberseal/domain/forms/values';
 
 import { AttachmentsField } from '../media/AttachmentsField';
 import { Text } from '../Text';
@@ -21,7 +21,7 @@ export function EarlierAnswer({ field, value }: Props) {
           scope={scope}
           kind="photo"
           label={`Last time’s ${field.label}`}
-          value={filesOf(value)}
+          value={attachmentsOf(value)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { isFileType } from '@emberseal/domain/forms/fields';
-import { filesOf, textOf } from '@emberseal/domain/forms/values';
+import { attachmentsOf, textOf } from '@emberseal/domain/forms/values';
 
 import { DateField } from '../DateField';
 import { Field } from '../Field';
@@ -38,7 +38,7 @@ export function FilesAnswer({
         {...{ scope, label, onChange }}
         kind={type}
         slot={slot && `${slot}/${path}`}
-        value={filesOf(value)}
+        value={attachmentsOf(value)}
       />
     </Field>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { lengthText, sizeText } from '@emberseal/domain/media/fileTypes';
 import { filesOf, type Attachment } from '@emberseal/domain/media/model';
+import { lengthText, sizeText } from '@emberseal/domain/media/wording';
 
 import { useFilesToCome } from '../../application/media/useFilesToCome';
 import { useFileUri } from '../../application/media/useFileUri';

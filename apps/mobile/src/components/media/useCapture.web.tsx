@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { LIMITS } from '@emberseal/domain/limits';
-import { lengthText } from '@emberseal/domain/media/fileTypes';
+import { lengthText } from '@emberseal/domain/media/wording';
 
 import { openCamera, Webcam } from '../../application/media/capture';
 import type { PickedFile } from '../../application/media/pickFiles';

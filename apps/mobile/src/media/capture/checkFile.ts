@@ -1,13 +1,8 @@
 import { refuse } from '@emberseal/domain/commands/define';
 import { LIMITS } from '@emberseal/domain/limits';
-import {
-  HEAD_BYTES,
-  isImage,
-  isVideo,
-  sizeText,
-  typeOfContent,
-} from '@emberseal/domain/media/fileTypes';
+import { HEAD_BYTES, isImage, isVideo, typeOfContent } from '@emberseal/domain/media/fileTypes';
 import type { FileType } from '@emberseal/domain/media/model';
+import { sizeText } from '@emberseal/domain/media/wording';
 
 import type { PickedFile } from '../LocalFile';
 

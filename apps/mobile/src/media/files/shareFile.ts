@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { MINUTE } from '@emberseal/domain/calendar/dates';
 import { chunksOf, type Content } from '@emberseal/domain/media/chunks';
-import { safeFileName } from '@emberseal/domain/media/fileTypes';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 
 import { sharedCopies } from './caches';
 import { erase } from './diskFile';

@@ -1,5 +1,5 @@
 import { chunksOf } from '@emberseal/domain/media/chunks';
-import { safeFileName } from '@emberseal/domain/media/fileTypes';
+import { safeFileName } from '@emberseal/domain/media/safeFileName';
 
 import { BlobFile, blobOf } from './BlobFile';
 import type { SharedFile } from './shareFile';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@emberseal/domain/limits';
-import { sizeText } from '@emberseal/domain/media/fileTypes';
+import { sizeText } from '@emberseal/domain/media/wording';
 import { figure } from '@emberseal/domain/text/counting';
 
 import { Banner } from '../../components/Banner';

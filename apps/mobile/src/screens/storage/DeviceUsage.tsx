@@ -1,4 +1,4 @@
-import { sizeText } from '@emberseal/domain/media/fileTypes';
+import { sizeText } from '@emberseal/domain/media/wording';
 
 import type { Usage } from '../../application/media/useStorage';
 import { Badge } from '../../components/Badge';

@@ -1,4 +1,4 @@
-import { sizeText } from '@emberseal/domain/media/fileTypes';
+import { sizeText } from '@emberseal/domain/media/wording';
 import type { Site } from '@emberseal/domain/sites/model';
 
 import { useKeepOffline, useReadiness } from '../../application/media/useReadiness';

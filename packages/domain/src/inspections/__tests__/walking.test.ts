@@ -4,8 +4,8 @@ import { hashOf } from '../../history/hashing';
 import type { Item } from '../../items/model';
 import { itemsToInspect } from '../extent';
 import { WHOLE_SITE } from '../model';
-import { pendingAfter, walkOf } from '../walk';
-import { walkingOrder } from '../walkingOrder';
+import { pendingAfter, walkOf } from '../walk/walk';
+import { walkingOrder } from '../walk/walkingOrder';
 
 const seal = new AuditedSite('seal').get('items', 'seal');
 const item = (id: string, given: Partial<Item> = {}): Item => ({

@@ -2,8 +2,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
 import { contentHash, HASH_PART_BYTES, readableBytes } from '../contentHash';
-import { lengthText, safeFileName, sizeText, typeOfContent } from '../fileTypes';
+import { typeOfContent } from '../fileTypes';
+import { safeFileName } from '../safeFileName';
 import { filesWanted } from '../wanted';
+import { lengthText, sizeText } from '../wording';
 
 const digest = async (bytes: Uint8Array) => sha256(bytes);
 

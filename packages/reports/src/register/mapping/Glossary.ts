@@ -71,7 +71,8 @@ export class Glossary {
     const known = this.terms.get(key);
     if (known) return known;
     const suggested = suggest(written);
-    const otherwise = isUnknown(written) ? LEAVE_BLANK : open ? written : undefined;
+    const asWritten = open ? written : undefined;
+    const otherwise = isUnknown(written) ? LEAVE_BLANK : asWritten;
     const term = {
       key,
       written,

@@ -1,4 +1,4 @@
-import { hashOf } from '@emberseal/domain/history/hashing';
+import { shortHash } from '@emberseal/domain/history/hashing';
 import type { ImportedItem } from '@emberseal/domain/items/importItems';
 
 import { readAmount } from '../amounts';
@@ -29,7 +29,7 @@ export interface Identified {
   repeat: number;
 }
 
-const idFrom = (...parts: unknown[]) => hashOf(parts).slice(0, 32);
+const idFrom = (...parts: unknown[]) => shortHash(parts);
 
 /** The same for a value however a spreadsheet has saved it. */
 const essence = (cell: Filled) =>

@@ -13,7 +13,7 @@ function soloOf(field: Field): Questions {
   return solo;
 }
 
-export function answer(field: Field, value: Value): Reading {
+export function checkedAnswer(field: Field, value: Value): Reading {
   const values = { [field.key]: value };
   const problem = problemsIn(soloOf(field), values).find(({ missing }) => !missing);
   return problem ? { fault: problem.message } : { values };

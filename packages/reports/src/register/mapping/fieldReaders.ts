@@ -7,7 +7,7 @@ import { readRating } from '@emberseal/domain/systems/ratings';
 import { unitIn } from '../headings';
 import { isUnknown, type Column, type Filled, type Table } from '../model';
 import { amountNotation, dateNotation, type Notation } from '../notation';
-import { answer } from './answers';
+import { checkedAnswer } from './answers';
 import { Glossary, spelling, type Vocabulary } from './Glossary';
 import type { Choices, Destination, Reading } from './model';
 import { optionVocabulary, systemVocabulary, yesNoVocabulary } from './vocabularies';
@@ -39,14 +39,16 @@ export function glossaryFor(vocabulary: Vocabulary, { choices, ownRegister }: Se
 }
 
 /** A length from a column headed in one unit, for a field that is in another. */
-export function measure(field: Field, amount: number, { name }: Column): Reading {
+export function lengthAnswer(field: Field, amount: number, { name }: Column): Reading {
   const [from, to] = [MILLIMETRES[unitIn(name) ?? ''], MILLIMETRES[field.unit ?? '']];
-  return answer(field, from && to ? +((amount * from) / to).toPrecision(15) : amount);
+  return checkedAnswer(field, from && to ? +((amount * from) / to).toPrecision(15) : amount);
 }
 
 /** Text has only its length to check, and a register may hold 50,000 different texts. */
 const textAnswer = (field: Field, text: string): Reading =>
-  text.length > LIMITS.textCharacters ? answer(field, text) : { values: { [field.key]: text } };
+  text.length > LIMITS.textCharacters
+    ? checkedAnswer(field, text)
+    : { values: { [field.key]: text } };
 
 function notationReader<T extends Filled>(
   notation: Notation<T>,
@@ -101,10 +103,10 @@ function systemReader(field: Field, setting: Setting): Reader {
   const glossary = glossaryFor(systemVocabulary(systems), setting);
   function read(cell: Filled): Reading {
     const exported = setting.ownRegister && exportedSystem(`${cell}`, systems);
-    if (exported) return answer(field, exported);
+    if (exported) return checkedAnswer(field, exported);
     const { text } = glossary.read(`${cell}`);
     const system = systems.find((one) => systemName(one) === text);
-    return system ? answer(field, choiceOf(system)) : NOT_KNOWN;
+    return system ? checkedAnswer(field, choiceOf(system)) : NOT_KNOWN;
   }
   return { read, glossary };
 }
@@ -118,7 +120,7 @@ export function fieldReader(field: Field, setting: Setting): Reader {
       const unit = unitIn(column.name) ?? field.unit;
       return notationReader(
         amountNotation(table, column, { unit, answer: way }),
-        (amount) => measure(field, amount, column),
+        (amount) => lengthAnswer(field, amount, column),
         `Write one number${unit ? ` in ${unit}` : ''}, such as 12 or 1.5.`,
       );
     }

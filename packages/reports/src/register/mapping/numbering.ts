@@ -1,6 +1,7 @@
 import { plainCode } from '@emberseal/domain/items/labels';
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { byId } from '@emberseal/domain/lists/keyBy';
 
 import { levelKey } from './levels';
 import type { Identified, Rows } from './Rows';
@@ -55,9 +56,9 @@ function settle(rows: Rows, namesakes: readonly [Numbered, ...Numbered[]], numbe
   for (const alike of groupBy(namesakes, ({ index }) => rows.placeKey(index)).values()) {
     alike.forEach((row, repeat) => (row.repeat = repeat));
   }
-  const byId = new Map([...unclaimed].map((item) => [item.id, item]));
-  for (const row of byId.size ? namesakes : []) {
-    row.present = byId.get(rows.itemId(row));
+  const unclaimedById = byId(unclaimed);
+  for (const row of unclaimedById.size ? namesakes : []) {
+    row.present = unclaimedById.get(rows.itemId(row));
     if (row.present) unclaimed.delete(row.present);
   }
   for (const row of namesakes) {

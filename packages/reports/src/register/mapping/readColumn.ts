@@ -4,13 +4,13 @@ import { LIMITS } from '@emberseal/domain/limits';
 
 import { isUnknown, type Column, type Filled } from '../model';
 import { referenceWarnings } from '../references';
-import { answer, groupRow, together } from './answers';
-import { fieldReader, glossaryFor, measure, NOT_KNOWN } from './fieldReaders';
+import { checkedAnswer, groupRow, together } from './answers';
+import { fieldReader, glossaryFor, lengthAnswer, NOT_KNOWN } from './fieldReaders';
 import type { Reader, Setting } from './fieldReaders';
 import { NAME_TOO_LONG, type Vocabulary } from './Glossary';
 import type { Reading } from './model';
 import { splitServices, splitSize } from './splits';
-import { meaning, type Target } from './targets';
+import { fieldMeaning, type Target } from './targets';
 import { buildingVocabulary, levelVocabulary } from './vocabularies';
 
 export interface ReadColumn extends Omit<Reader, 'read'> {
@@ -40,9 +40,9 @@ function readSize(cell: Filled, { destination, column }: Setting): Reading {
   const size = splitSize(`${cell}`);
   if (!size) return isUnknown(cell) ? NOT_KNOWN : { fault: 'Write a size as 300x200 or 110 dia.' };
   const parts = (['width', 'height', 'diameter'] as const).map((side) => {
-    const [field, amount] = [meaning(fieldsOf(destination.template), side), size[side]];
+    const [field, amount] = [fieldMeaning(fieldsOf(destination.template), side), size[side]];
     if (amount === undefined) return NOTHING;
-    return field ? measure(field, amount, column) : KEPT;
+    return field ? lengthAnswer(field, amount, column) : KEPT;
   });
   return together(parts);
 }
@@ -50,24 +50,29 @@ function readSize(cell: Filled, { destination, column }: Setting): Reading {
 /** A split is only a proposal, so the words that it came from are always kept. */
 function servicesReader(group: Field, setting: Setting): Reader {
   const { fields } = group;
-  const kinds = fieldReader(meaning(fields, 'service') ?? group, setting);
+  const kinds = fieldReader(fieldMeaning(fields, 'service') ?? group, setting);
   const quantityField = fields?.find(
     ({ type, whole, unit }) => type === 'number' && whole && !unit,
   );
   const given = (field?: Field, amount?: number) =>
-    field && amount !== undefined ? answer(field, amount) : NOTHING;
+    field && amount !== undefined ? checkedAnswer(field, amount) : NOTHING;
 
   function read(cell: Filled): Reading {
     if (isUnknown(cell) || /^(none|nil|blank|no services?)$/i.test(`${cell}`)) return KEPT;
     const rows = splitServices(`${cell}`).map(({ kind, size, quantity }) =>
       together([
         kinds.read(kind),
-        given(meaning(fields, 'serviceSize'), size),
+        given(fieldMeaning(fields, 'serviceSize'), size),
         given(quantityField, quantity),
       ]),
     );
     const answered = rows.map(({ values = {} }) => values).filter((row) => Object.keys(row).length);
-    return rows.find(({ fault }) => fault) ?? { ...answer(group, answered.map(groupRow)), ...KEPT };
+    return (
+      rows.find(({ fault }) => fault) ?? {
+        ...checkedAnswer(group, answered.map(groupRow)),
+        ...KEPT,
+      }
+    );
   }
   return { read, glossary: kinds.glossary };
 }

@@ -1,5 +1,6 @@
 import { shapeProblem } from '@emberseal/domain/forms/validation';
 import { LIMITS } from '@emberseal/domain/limits';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 import { figure } from '@emberseal/domain/text/counting';
 
 import { cellAt, spotOf, type Problem } from '../model';
@@ -29,7 +30,7 @@ export function cellProblems({ table, columns }: Rows, kind: 'fault' | 'warning'
 /** Gives what is wrong with a row as a whole. Only a very long one is built to find out. */
 export function rowFaults(rows: Rows) {
   const { table, destination } = rows;
-  const headings = table.columns.reduce((sum, { name }) => sum + name.length + MARGIN.cell, 0);
+  const headings = sumOf(table.columns, ({ name }) => name.length + MARGIN.cell);
   const room = LIMITS.textCharacters - MARGIN.row;
   return ({ index, number }: Numbered): string | undefined => {
     const line = table.lines[index];

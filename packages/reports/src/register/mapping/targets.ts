@@ -13,7 +13,7 @@ export type Target = { id: string; label: string } & (
   | { kind: 'field'; field: Field; within?: { group: Field; index: number } }
 );
 
-export const meaning = (fields: readonly Field[] | undefined, wanted: Meaning) =>
+export const fieldMeaning = (fields: readonly Field[] | undefined, wanted: Meaning) =>
   fields?.find((field) => field.meaning === wanted);
 
 export const notesFieldOf = perForm((form) => {
@@ -40,14 +40,14 @@ function fieldTargets(form: Questions, columns: readonly Column[]): Target[] {
     );
     const label = `${header}, split into quantity, size and type`;
     const split: Target = { id, label, kind: 'services', group: outer };
-    return meaning(outer.fields, 'service') ? [split, ...rows.flat()] : rows.flat();
+    return fieldMeaning(outer.fields, 'service') ? [split, ...rows.flat()] : rows.flat();
   });
 }
 
 export const SKIP: Target = { id: 'skip', kind: 'skip', label: 'Do not import' };
 
 export function targetsFor(form: Questions, columns: readonly Column[]): Target[] {
-  const sized = meaning(fieldsOf(form), 'width') && meaning(fieldsOf(form), 'height');
+  const sized = fieldMeaning(fieldsOf(form), 'width') && fieldMeaning(fieldsOf(form), 'height');
   const size: Target = { id: 'size', kind: 'size', label: 'Size, split into width and height' };
   return [
     { id: 'notes', kind: 'notes', label: `Keep in ${notesFieldOf(form)?.label ?? 'history'}` },

@@ -1,4 +1,4 @@
-import { pendingAfter } from '@emberseal/domain/inspections/walk';
+import { pendingAfter } from '@emberseal/domain/inspections/walk/walk';
 import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 
 import { useRow } from '../../../application/rows';

@@ -1,5 +1,5 @@
 import { VERDICTS } from '@emberseal/domain/inspections/model';
-import type { Stop } from '@emberseal/domain/inspections/walk';
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 import { RESULT_NAMES, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 import { figure } from '@emberseal/domain/text/counting';
 

@@ -2,7 +2,7 @@ import { counted } from '@emberseal/domain/text/counting';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
-import type { Stop } from '@emberseal/domain/inspections/walk';
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';

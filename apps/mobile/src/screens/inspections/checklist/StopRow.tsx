@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import type { Counts } from '@emberseal/domain/inspections/model';
-import type { Stop } from '@emberseal/domain/inspections/walk';
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 
 import { useRow } from '../../../application/rows';
 import { Checkbox } from '../../../components/Checkbox';

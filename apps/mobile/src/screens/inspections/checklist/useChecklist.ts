@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Inspection, Verdict } from '@emberseal/domain/inspections/model';
-import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/walk';
+import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/walk/walk';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { counted } from '@emberseal/domain/text/counting';
 

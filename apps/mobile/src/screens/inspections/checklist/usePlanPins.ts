@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
-import type { Stop } from '@emberseal/domain/inspections/walk';
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
 
 import { RESULT_LOOKS } from '../../../components/inspections/resultLooks';

@@ -1,8 +1,8 @@
-import type { Item } from '../items/model';
-import { isStanding } from '../items/status';
-import { keyBy } from '../lists/keyBy';
-import { listedIn, markAt, type Listed } from './checklist';
-import { pageId, type ChecklistPage, type Counts, type Inspection } from './model';
+import type { Item } from '../../items/model';
+import { isStanding } from '../../items/status';
+import { keyBy } from '../../lists/keyBy';
+import { listedIn, markAt, type Listed } from '../checklist';
+import { pageId, type ChecklistPage, type Counts, type Inspection } from '../model';
 import { walkingOrder, type Floor, type Layout } from './walkingOrder';
 
 /** An item's turn on the checklist. */

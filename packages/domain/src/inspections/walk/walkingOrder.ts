@@ -1,11 +1,11 @@
-import type { Item } from '../items/model';
-import { levelsOn } from '../items/place';
-import { byId } from '../lists/keyBy';
-import { ascending, sortedBy } from '../lists/sortedBy';
-import type { Plan } from '../plans/model';
-import type { Building } from '../sites/model';
-import { dotted } from '../text/dotted';
-import { naturalKey } from '../text/naturalKey';
+import type { Item } from '../../items/model';
+import { levelsOn } from '../../items/place';
+import { byId } from '../../lists/keyBy';
+import { ascending, sortedBy } from '../../lists/sortedBy';
+import type { Plan } from '../../plans/model';
+import type { Building } from '../../sites/model';
+import { dotted } from '../../text/dotted';
+import { naturalKey } from '../../text/naturalKey';
 import { shortRoute } from './shortRoute';
 
 /** One level of one building, with its items in the order in which to walk them. */

@@ -1,5 +1,5 @@
-import { sortedBy } from '../lists/sortedBy';
-import type { Point } from '../plans/model';
+import { sortedBy } from '../../lists/sortedBy';
+import type { Point } from '../../plans/model';
 
 const GRID = 1024;
 
