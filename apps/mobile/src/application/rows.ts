@@ -13,6 +13,8 @@ import { useFollowed } from './watching';
 export type { SiteSummary };
 
 const NO_ROW = new Observable(null);
+const NOT_READ = new Observable(undefined);
+const NOT_LOADED = new Observable(undefined);
 
 // Each of these gives undefined while it loads from the device. Unsent changes are included.
 
@@ -39,9 +41,24 @@ export function useRows<C extends Collection>(
   return useFollowed(useMemo(() => view.rows(scope, collection), [view, scope, collection]));
 }
 
-export function useIndex<N extends IndexName>(name: N): readonly IndexEntry<N>[] | undefined {
+/** Of every site, unless one is named. */
+export function useIndex<N extends IndexName>(
+  name: N,
+  siteId?: string,
+): readonly IndexEntry<N>[] | undefined {
   const { view } = useWorkspace().store;
-  return useFollowed(useMemo(() => view.index(name), [view, name]));
+  return useFollowed(useMemo(() => view.index(name, siteId), [view, name, siteId]));
+}
+
+/** The text of records is large, so it is read only once someone searches. */
+export function useRecordText(searching: boolean, siteId?: string) {
+  const { view } = useWorkspace().store;
+  return useFollowed(
+    useMemo<Watchable<readonly IndexEntry<'recordText'>[] | undefined>>(
+      () => (searching ? view.index('recordText', siteId) : NOT_READ),
+      [view, searching, siteId],
+    ),
+  );
 }
 
 export function useHistory(scope: string, subjectId: string): readonly HistoryEvent[] | undefined {

@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { Chip } from './Chip';
-import { ChoiceSheet, type Option } from './ChoiceSheet';
+import { ChoiceSheet } from './ChoiceSheet';
 import { Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
+import { textOption, type Option } from './options';
 import { Row } from './Row';
 
 type Shared<Value extends string> = FieldProps &
@@ -117,7 +118,5 @@ function withTypedAnswers<Value extends string>(
   const typed = selected.filter(
     (value) => value !== '' && !options.some((option) => option.value === value),
   );
-  return typed.length > 0
-    ? [...typed.map((value) => ({ value, label: value })), ...options]
-    : options;
+  return typed.length > 0 ? [...typed.map(textOption), ...options] : options;
 }

@@ -7,14 +7,9 @@ import { askText } from './dialogs';
 import { EmptyState } from './EmptyState';
 import { List } from './List';
 import { OptionRow } from './OptionRow';
+import type { Option } from './options';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
-
-export type Option<Value extends string = string> = Readonly<{
-  value: Value;
-  label: string;
-  description?: string;
-}>;
 
 type Props<Value extends string> = Readonly<{
   title: string;

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { Chip } from './Chip';
-import { ChoiceSheet, type Option } from './ChoiceSheet';
+import { ChoiceSheet } from './ChoiceSheet';
+import type { Option } from './options';
 
 type Props<Value extends string> = Readonly<{
   /** What is filtered, such as "Severity". */

@@ -1,5 +1,5 @@
 import { DialogHost } from './DialogHost';
-import { confirm } from './dialogs';
+import { confirmDiscard } from './dialogs';
 import { NoticeHost } from './NoticeHost';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
@@ -12,14 +12,7 @@ type Props = SheetFrameProps &
 /** A bottom sheet on a phone and a centred dialog at a desk. */
 export function Sheet({ dirty, onClose, ...frame }: Props) {
   async function askThenClose() {
-    const discard = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    });
-    if (discard) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   return (

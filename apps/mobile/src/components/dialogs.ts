@@ -67,3 +67,13 @@ export function askText(question: Wording & TextWanted): Promise<string | undefi
 export function askReason(question: Wording & Partial<TextWanted>): Promise<string | undefined> {
   return askText({ label: 'Reason', multiline: true, missing: 'Give a reason.', ...question });
 }
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    danger: true,
+  });
+}

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Preview } from '@emberseal/reports/register/mapping/preview';
 import type { Register } from '@emberseal/reports/register/Register';
 
 import { useWorkspace } from '../session';
+import { useLongJob } from '../useLongJob';
 import { importRows } from './importRows';
 import { pickRegister } from './pickRegister';
 
@@ -20,8 +21,8 @@ type Step =
 export function useImport(siteId: string) {
   const workspace = useWorkspace();
   const [step, setStep] = useState<Step>({ name: 'choose' });
-  const running = useRef<AbortController>(undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  const { run: runJob, stop } = useLongJob();
+  useEffect(() => stop, [stop]);
 
   async function pick() {
     let fileName = '';
@@ -38,7 +39,6 @@ export function useImport(siteId: string) {
   }
 
   async function start(register: Register, preview: Preview, done = 0) {
-    running.current = new AbortController();
     const run = { register, preview, imported: done };
     function onProgress(imported: number) {
       run.imported = done + imported;
@@ -47,13 +47,13 @@ export function useImport(siteId: string) {
     onProgress(0);
     try {
       const payloads = register.payloads({ ...preview, fresh: preview.fresh.slice(done) });
-      await importRows(workspace, siteId, payloads, { onProgress, signal: running.current.signal });
+      await runJob(({ signal }) => importRows(workspace, siteId, payloads, { onProgress, signal }));
     } finally {
       setStep({ name: 'ended', ...run });
     }
   }
 
-  return { step, pick, start, cancel: () => running.current?.abort() };
+  return { step, pick, start, cancel: stop };
 }
 
 export type Importing = ReturnType<typeof useImport>;

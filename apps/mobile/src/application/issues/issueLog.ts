@@ -1,26 +1,9 @@
 import { useMemo } from 'react';
 
-import type { IndexEntry } from '@emberseal/domain/indexes/registry';
 import { filteredIssues, issueSearch, type IssueFilters } from '@emberseal/domain/issues/log';
 
-import { Observable, type Watchable } from '../../db/Observable';
 import { useClock } from '../commands';
-import { useIndex, useSiteSummaries } from '../rows';
-import { useWorkspace } from '../session';
-import { useFollowed } from '../watching';
-
-const NOT_LOADED = new Observable(undefined);
-
-/** The text of every record is large, so it is read only once someone searches. */
-function useRecordText(wanted: boolean) {
-  const { view } = useWorkspace().store;
-  return useFollowed(
-    useMemo<Watchable<readonly IndexEntry<'recordText'>[] | undefined>>(
-      () => (wanted ? view.index('recordText') : NOT_LOADED),
-      [view, wanted],
-    ),
-  );
-}
+import { useIndex, useRecordText, useSiteSummaries } from '../rows';
 
 /** An archived site's issues show only when that site is asked for. */
 export function useIssueLog(filters: IssueFilters, query: string) {

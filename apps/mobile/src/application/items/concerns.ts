@@ -5,13 +5,12 @@ import { evidenceOf, stillToCome } from '@emberseal/domain/records/evidence';
 import type { Evidence, ItemRecord } from '@emberseal/domain/records/model';
 import { libraryOf, warningsFor } from '@emberseal/domain/systems/warnings';
 
+import { useIsAwaited } from '../media/useFilesToCome';
 import { useRow, useRows } from '../rows';
 
 /** How many of these attachments are still on their author's device. */
 export function useStillToCome(siteId: string, evidence: Evidence | undefined): number {
-  const rows = useRows(siteId, 'awaited');
-  const awaited = (mark: string) => rows?.some(({ marks }) => marks.includes(mark)) ?? false;
-  return stillToCome(evidence ?? [], awaited).length;
+  return stillToCome(evidence ?? [], useIsAwaited(siteId)).length;
 }
 
 /** What would need a reason if the record were approved now. */

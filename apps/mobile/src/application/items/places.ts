@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useMemo } from 'react';
 
 import { optionsAmong } from '@emberseal/domain/items/listing';
@@ -10,7 +11,7 @@ import { useRow, useRows } from '../rows';
 export function usePlaceText(siteId: string, place: Place | null | undefined): string {
   const building = useRow(siteId, 'buildings', place?.buildingId);
   const plan = useRow(siteId, 'plans', place?.pin?.planId);
-  return [building?.name, plan?.level ?? place?.level].filter(Boolean).join(' · ');
+  return dotted(building?.name, plan?.level ?? place?.level);
 }
 
 /** The plan to open in order to pin an item: its own, else the likeliest. None on a site without. */

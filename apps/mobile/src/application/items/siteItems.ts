@@ -16,10 +16,7 @@ import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
 import { fold, searcher } from '@emberseal/domain/search/matching';
 import { stageOf } from '@emberseal/domain/workflows/stages';
 
-import { Observable } from '../../db/Observable';
-import { useRows } from '../rows';
-import { useWorkspace } from '../session';
-import { useFollowed } from '../watching';
+import { useRecordText, useRows } from '../rows';
 
 const byId = <Row extends { id: string }>(rows: readonly Row[] = []) =>
   new Map<unknown, Row>(rows.map((row) => [row.id, row]));
@@ -45,15 +42,10 @@ function useFacets(siteId: string): Facets {
   }, [buildingRows, planRows, workflowRows]);
 }
 
-const NOT_SEARCHING = new Observable(undefined);
-
-/** The text of records is read only once someone searches. Until it has loaded, digests serve. */
+/** Until the text of records has loaded, their digests serve. */
 function useSearch(siteId: string, items: readonly Item[] | undefined, query: string) {
-  const { view } = useWorkspace().store;
   const searching = query.trim() !== '';
-  const records = useFollowed(
-    useMemo(() => (searching ? view.index('recordText') : NOT_SEARCHING), [view, searching]),
-  );
+  const records = useRecordText(searching);
   const search = useMemo(() => {
     if (!searching || !items) return undefined;
     const texts = new Map(

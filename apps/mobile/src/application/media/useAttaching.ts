@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { Attachment, AttachmentKind } from '@emberseal/domain/media/model';
@@ -10,6 +10,7 @@ import type { PickedFile } from '../../media/LocalFile';
 import { useRenderer } from '../plans/useRenderer';
 import { useWorkspace } from '../session';
 import { useShelf } from '../shelves';
+import { useLongJob } from '../useLongJob';
 import { attach } from './attach';
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/*'];
@@ -31,8 +32,7 @@ export function useAttaching({ slot, room, onAdded, onRefused, ...field }: Optio
   const workspace = useWorkspace();
   const notes = useShelf<{ id: string; slot: string }>('capture');
   const { renderer, host } = useRenderer();
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-  const cancelled = useRef(false);
+  const { progress, run, stop } = useLongJob();
 
   async function add(picked: PickedFile[]) {
     const added: Attachment[] = [];
@@ -40,18 +40,19 @@ export function useAttaching({ slot, room, onAdded, onRefused, ...field }: Optio
     const fitting = picked.slice(0, room);
     if (picked.length > room)
       problems.push(`There was room for only ${counted(room, field.kind)}.`);
-    cancelled.current = false;
-    for (const [done, one] of fitting.entries()) {
-      if (cancelled.current) break;
-      setProgress({ done, total: fitting.length });
-      await attach({ workspace, ...field }, one, renderer).then(
-        (attachment) => added.push(attachment),
-        (problem) => problems.push(problem),
-      );
-    }
-    setProgress(null);
+    const cancelled = await run(async ({ signal, onProgress }) => {
+      for (const [done, one] of fitting.entries()) {
+        if (signal.aborted) break;
+        onProgress({ done, total: fitting.length });
+        await attach({ workspace, ...field }, one, renderer).then(
+          (attachment) => added.push(attachment),
+          (problem) => problems.push(problem),
+        );
+      }
+      return signal.aborted;
+    });
     for (const { file } of picked) file.release();
-    if (cancelled.current) return;
+    if (cancelled) return;
     if (problems.length) onRefused(problems);
     if (added.length) await onAdded(added);
   }
@@ -82,8 +83,6 @@ export function useAttaching({ slot, room, onAdded, onRefused, ...field }: Optio
           ? pickFiles({ types: DOCUMENT_TYPES, multiple })
           : openAlbum(kind, multiple),
       ),
-    cancel() {
-      cancelled.current = true;
-    },
+    cancel: stop,
   };
 }

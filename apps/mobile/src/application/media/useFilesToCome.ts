@@ -3,10 +3,13 @@ import { distinctFiles, type FileRef } from '@emberseal/domain/media/model';
 
 import { useRows } from '../rows';
 
+export function useIsAwaited(scope: string) {
+  const rows = useRows(scope, 'awaited') ?? [];
+  return (mark: string) => rows.some(({ marks }) => marks.includes(mark));
+}
+
 /** How many of these files are still on the device that captured them, be it this one or another. */
 export function useFilesToCome(scope: string, files: readonly FileRef[]): number {
-  const rows = useRows(scope, 'awaited') ?? [];
-  const isToCome = ({ hash }: FileRef) =>
-    rows.some(({ marks }) => marks.includes(awaitedMark(hash)));
-  return distinctFiles(files).filter(isToCome).length;
+  const isAwaited = useIsAwaited(scope);
+  return distinctFiles(files).filter(({ hash }) => isAwaited(awaitedMark(hash))).length;
 }

@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { bytesIn, distinctFiles } from '@emberseal/domain/media/model';
 
 import type { DeviceFiles } from '../../media/files/DeviceFiles';
 import { useWorkspace } from '../session';
+import { useLongJob } from '../useLongJob';
 import { useFollowed, useWatched } from '../watching';
 
 export interface Usage {
@@ -28,8 +29,7 @@ export function useStorage() {
   const { choices, queue, downloader } = transfers;
   const { files, lastDownloaded } = transfers.library;
   const [usage, setUsage] = useState<Usage | null>();
-  const [clearing, setClearing] = useState<{ done: number; total: number } | null>(null);
-  const cancelled = useRef(false);
+  const clearing = useLongJob();
   const held = useFollowed(queue.shelf).flatMap((upload) => upload.files.map(({ file }) => file));
 
   const refresh = useCallback(() => measure(files).then(setUsage, () => setUsage(null)), [files]);
@@ -45,23 +45,22 @@ export function useStorage() {
     }, [refresh, lastDownloaded]),
   );
 
-  async function freeUp(): Promise<number> {
-    const scopes = await files.scopes();
-    let freed = 0;
-    cancelled.current = false;
-    try {
-      for (const [done, scope] of scopes.entries()) {
-        if (cancelled.current) break;
-        setClearing({ done, total: scopes.length });
-        freed += await transfers.freeUp(scope);
+  const freeUp = () =>
+    clearing.run(async ({ signal, onProgress }) => {
+      const scopes = await files.scopes();
+      let freed = 0;
+      try {
+        for (const [done, scope] of scopes.entries()) {
+          if (signal.aborted) break;
+          onProgress({ done, total: scopes.length });
+          freed += await transfers.freeUp(scope);
+        }
+        return freed;
+      } finally {
+        downloader.tryAgain();
+        await refresh();
       }
-      return freed;
-    } finally {
-      downloader.tryAgain();
-      await refresh();
-      setClearing(null);
-    }
-  }
+    });
 
   const { subscribe } = choices.shelf;
   return {
@@ -69,10 +68,8 @@ export function useStorage() {
     unsentBytes: bytesIn(distinctFiles(held)),
     refresh,
     freeUp,
-    clearing,
-    stopClearing() {
-      cancelled.current = true;
-    },
+    clearing: clearing.progress,
+    stopClearing: clearing.stop,
     videosWaitForWifi: useWatched({ subscribe, get: () => choices.videosWaitForWifi() }),
     setVideosWaitForWifi: (on: boolean) => choices.setVideosWaitForWifi(on),
   };

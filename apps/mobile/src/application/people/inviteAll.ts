@@ -1,6 +1,8 @@
 import type { InviteRequest } from '@emberseal/domain/access/calls';
 import { Refusal } from '@emberseal/domain/commands/define';
 
+import type { JobWatcher } from '../useLongJob';
+
 const MAIL_FAILURES_IN_A_ROW = 3;
 
 export interface InvitationReport {
@@ -14,7 +16,7 @@ export interface InvitationReport {
 export async function inviteAll(
   requests: readonly InviteRequest[],
   invite: (request: InviteRequest) => Promise<{ mailed: boolean }>,
-  { signal, onProgress }: { signal: AbortSignal; onProgress: (done: number) => void },
+  { signal, onProgress }: JobWatcher<number>,
 ): Promise<InvitationReport> {
   const remaining = new Set(requests);
   const problems: InvitationReport['problems'] = [];

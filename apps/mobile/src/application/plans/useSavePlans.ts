@@ -1,10 +1,10 @@
 import type { NewDrawing } from '@emberseal/domain/plans/drawings';
 import { layerSizes, tilesIn } from '@emberseal/domain/plans/tiles';
-import { useRef, useState } from 'react';
 
 import type { Renderer } from '../../media/pdf/Renderer';
 import { useCommands } from '../commands';
 import { useWorkspace } from '../session';
+import { useLongJob } from '../useLongJob';
 import { storeDrawing } from './storeDrawing';
 import type { PlanFile } from './usePlanFiles';
 
@@ -20,37 +20,31 @@ const tileCount = ({ preview }: PlanFile) =>
 export function useSavePlans(renderer: Renderer, siteId: string) {
   const { transfers, store } = useWorkspace();
   const { run, newId } = useCommands();
-  const [progress, setProgress] = useState<SaveProgress>();
-  const cancelling = useRef<AbortController>(undefined);
+  const job = useLongJob<SaveProgress>();
 
-  async function saveEach(files: readonly PlanFile[], save: Save): Promise<boolean> {
-    const { signal } = (cancelling.current = new AbortController());
-    try {
-      for (const [index, file] of files.entries()) {
-        const onTile = (stored: number) => {
-          if (signal.aborted) throw new Error('Cancelled.');
-          const done = index + stored / tileCount(file);
-          setProgress({ name: file.source.name, done, total: files.length });
-        };
-        onTile(0);
-        const request = { ...file, id: newId(), siteId, onTile };
-        await save(file, await storeDrawing(renderer, transfers, request));
+  const saveEach = (files: readonly PlanFile[], save: Save) =>
+    job.run(async ({ signal, onProgress }) => {
+      try {
+        for (const [index, file] of files.entries()) {
+          const onTile = (stored: number) => {
+            if (signal.aborted) throw new Error('Cancelled.');
+            const done = index + stored / tileCount(file);
+            onProgress({ name: file.source.name, done, total: files.length });
+          };
+          onTile(0);
+          const request = { ...file, id: newId(), siteId, onTile };
+          await save(file, await storeDrawing(renderer, transfers, request));
+        }
+        return true;
+      } catch (error) {
+        if (signal.aborted) return false;
+        throw error;
       }
-      return true;
-    } catch (error) {
-      if (signal.aborted) return false;
-      throw error;
-    } finally {
-      setProgress(undefined);
-    }
-  }
+    });
 
   return {
-    progress,
-    cancel() {
-      cancelling.current?.abort();
-      setProgress(undefined);
-    },
+    progress: job.progress,
+    cancel: job.stopAndHide,
     add: (buildingId: string, files: readonly PlanFile[], onAdded: (id: string) => void) =>
       saveEach(files, async ({ id: planId, name, level }, drawing) => {
         const plans = await store.view.rows(siteId, 'plans').load();

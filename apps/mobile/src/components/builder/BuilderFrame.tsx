@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -102,7 +103,7 @@ export function BuilderFrame<K extends DraftKind>(props: Props<K>) {
   return (
     <Screen
       title={design.name.trim() || 'Untitled'}
-      subtitle={standing.filter(Boolean).join(' · ')}
+      subtitle={dotted(...standing)}
       scroll={false}
       width="full"
       trailing={wide && controls}

@@ -5,15 +5,13 @@ import { optionsOf, textOf } from '@emberseal/domain/forms/values';
 import { fold } from '@emberseal/domain/search/matching';
 
 import { Choice, MultiChoice } from '../Choice';
+import { textOption } from '../options';
 import { useSurroundings, type ControlProps } from './controls';
 
 function useOptions({ listId, options: own }: Field) {
   const { listOptions } = useSurroundings().library;
   const texts = listId ? listOptions(listId) : own;
-  const options = useMemo(
-    () => [...new Set(texts)].map((text) => ({ value: text, label: text })),
-    [texts],
-  );
+  const options = useMemo(() => [...new Set(texts)].map(textOption), [texts]);
   /** A typed answer that is on the list after all counts as that option. */
   const asListed = (typed: string) => texts?.find((text) => fold(text) === fold(typed)) ?? typed;
   return { options, asListed };

@@ -1,9 +1,9 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import type { ReactNode } from 'react';
 
 import { dateText } from '@emberseal/domain/calendar/dates';
 import type { IssueEntry } from '@emberseal/domain/issues/log';
 
-import { dotted } from '../items/wording';
 import { ListRow } from '../ListRow';
 import { Thumbnail } from '../media/Thumbnail';
 import { IssueBadges } from './IssueBadges';

@@ -4,6 +4,7 @@ import { SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 
 import type { Tone } from '../../theme/palette';
 import type { IconName } from '../Icon';
+import { labelledOptions } from '../options';
 
 type Look = Readonly<{ tone: Tone; icon: IconName }>;
 
@@ -21,7 +22,4 @@ export const PROGRESS_LOOKS: Record<Progress, Look> = {
   closed: { tone: 'good', icon: 'check' },
 };
 
-export const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({
-  value,
-  label: SEVERITY_NAMES[value],
-}));
+export const SEVERITY_OPTIONS = labelledOptions(SEVERITIES, SEVERITY_NAMES);

@@ -8,7 +8,7 @@ import { Thumbnail } from '../media/Thumbnail';
 import { UnsentBadge } from '../SyncBadge';
 import { EvidenceBadge } from './EvidenceBadge';
 import { StatusBadge } from './StatusBadge';
-import { digestLine } from './wording';
+import { digestLine } from './digestLine';
 
 export const THUMBNAIL_SIZE = 48;
 

@@ -4,9 +4,9 @@ import { inOrder } from '@emberseal/domain/sites/buildings';
 
 import { useLevels } from '../../application/items/places';
 import { useRows } from '../../application/rows';
-import { Button } from '../Button';
 import { Choice } from '../Choice';
-import { Sheet } from '../Sheet';
+import { FormSheet } from '../FormSheet';
+import { namedOption } from '../options';
 import { useForm } from '../useForm';
 
 type Props = Readonly<{
@@ -31,16 +31,11 @@ export function WhereaboutsSheet({ siteId, start, onSave, onClose }: Props) {
   const building = form.field('buildingId');
   const level = form.field('level');
   return (
-    <Sheet
-      title="Building and level"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" {...form.submit} />}
-    >
+    <FormSheet title="Building and level" form={form} onClose={onClose} submitLabel="Save">
       {buildings.length > 0 && (
         <Choice
           label="Building"
-          options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildings.map(namedOption)}
           value={building.value ?? undefined}
           onChange={building.onChange}
           onClear={() => building.onChange(null)}
@@ -54,6 +49,6 @@ export function WhereaboutsSheet({ siteId, start, onSave, onClose }: Props) {
         onOther={level.onChange}
         onClear={() => level.onChange('')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

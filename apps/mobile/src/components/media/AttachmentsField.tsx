@@ -1,6 +1,7 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { Attachment, AttachmentKind } from '@emberseal/domain/media/model';
+import useLatestCallback from 'use-latest-callback';
 
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -30,12 +31,9 @@ export function AttachmentsField({ scope, kind, label, value = [], onChange, ...
   const [openId, setOpenId] = useState<string>();
 
   // A colleague's photo may arrive while the camera is open.
-  const latest = useRef({ value, onChange });
-  useLayoutEffect(() => {
-    latest.current = { value, onChange };
-  });
-  const change = (next: (now: readonly Attachment[]) => Attachment[]) =>
-    latest.current.onChange?.(next(latest.current.value));
+  const change = useLatestCallback((next: (now: readonly Attachment[]) => Attachment[]) =>
+    onChange?.(next(value)),
+  );
   const add = (added: Attachment[]) => change((now) => [...now, ...added]);
   const remove = (gone: Attachment) => change((now) => now.filter(({ id }) => id !== gone.id));
   const replace = (next: Attachment) =>

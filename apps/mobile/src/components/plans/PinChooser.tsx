@@ -1,4 +1,5 @@
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { List } from '../List';
 import { ListRow } from '../ListRow';
@@ -20,7 +21,7 @@ export function PinChooser({ pins, onChoose, onClose }: Props) {
     <ListRow
       key={id}
       title={number}
-      subtitle={[state, detail].filter(Boolean).join(' · ')}
+      subtitle={dotted(state, detail)}
       leading={<PinMark look={look} />}
       onPress={() => {
         onClose();

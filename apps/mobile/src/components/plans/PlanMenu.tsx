@@ -6,10 +6,9 @@ import { useState } from 'react';
 
 import { useCommands } from '../../application/commands';
 import { useGo } from '../../navigation/useGo';
-import { Button } from '../Button';
 import { confirm } from '../dialogs';
+import { FormSheet } from '../FormSheet';
 import { Menu } from '../Menu';
-import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { useForm } from '../useForm';
 
@@ -89,14 +88,9 @@ function RenameSheet({ siteId, plan, onClose }: RenameProps) {
     },
   });
   return (
-    <Sheet
-      title="Rename plan"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" {...form.submit} />}
-    >
+    <FormSheet title="Rename plan" form={form} onClose={onClose} submitLabel="Save">
       <TextField autoFocus required label="Plan name" {...form.text('name')} />
       <TextField label="Level" {...form.text('level')} />
-    </Sheet>
+    </FormSheet>
   );
 }

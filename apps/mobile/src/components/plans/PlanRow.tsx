@@ -1,9 +1,9 @@
 import type { Plan } from '@emberseal/domain/plans/model';
 import type { Census } from '@emberseal/domain/sites/model';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 import type { ReactNode } from 'react';
 
-import { dotted } from '../items/wording';
 import { ListRow } from '../ListRow';
 import { Thumbnail } from '../media/Thumbnail';
 import { UnsentBadge } from '../SyncBadge';

@@ -5,10 +5,9 @@ import type { TestedSystem } from '@emberseal/domain/systems/model';
 
 import { useCommands } from '../../application/commands';
 import { NameField } from '../../components/builder/NameField';
-import { OptionsField } from '../../components/builder/TypedField';
-import { Button } from '../../components/Button';
+import { OptionsField } from '../../components/TypedField';
+import { FormSheet } from '../../components/FormSheet';
 import { notify } from '../../components/notices';
-import { Sheet } from '../../components/Sheet';
 import { useForm } from '../../components/useForm';
 
 type Props = Readonly<{
@@ -37,15 +36,15 @@ export function ListSheet({ list, forms, systems, onClose }: Props) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={seen ? list.name : 'New list'}
       subtitle="Forms offer your changes at once. Answers already given stay as they are."
-      dirty={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={<Button label="Save list" {...form.submit} />}
+      submitLabel="Save list"
     >
       <NameField label="Name" {...form.text('name')} />
       <OptionsField required label="Options" tallest={12} {...form.field('options')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import type { Preview } from '@emberseal/reports/register/mapping/preview';
 
 import { Card } from '../../components/Card';
-import { dotted } from '../../components/items/wording';
 import { KeyValue } from '../../components/KeyValue';
 import { SomeOf } from '../../components/SomeOf';
 import { Text } from '../../components/Text';

@@ -1,8 +1,8 @@
 import { useCan } from '../../application/commands';
 import { useImport } from '../../application/import/useImport';
 import { useRow } from '../../application/rows';
-import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
+import { NoWriteAccess } from '../../components/NoWriteAccess';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChooseRegister } from './ChooseRegister';
@@ -16,15 +16,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const importing = useImport(siteId);
   const { step } = importing;
   if (!useCan('item.import', siteId)) {
-    return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon="lock-outline"
-          title="You cannot import into this site"
-          message="Ask an administrator to give your team write access to it."
-        />
-      </Screen>
-    );
+    return <NoWriteAccess title={TITLE} refusal="You cannot import into this site" />;
   }
   if (step.name === 'match') return <Matching {...{ siteId, importing }} opened={step.register} />;
   return (

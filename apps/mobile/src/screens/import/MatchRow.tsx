@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceSheet, type Option } from '../../components/ChoiceSheet';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { FieldButton } from '../../components/FieldButton';
+import type { Option } from '../../components/options';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 

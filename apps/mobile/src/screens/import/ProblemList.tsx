@@ -1,6 +1,6 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import type { Problem } from '@emberseal/reports/register/model';
 
-import { dotted } from '../../components/items/wording';
 import { SomeOf } from '../../components/SomeOf';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';

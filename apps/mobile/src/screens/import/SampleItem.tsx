@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState } from 'react';
 
 import { answersOf } from '@emberseal/domain/forms/answers';
@@ -6,7 +7,6 @@ import type { Preview } from '@emberseal/reports/register/mapping/preview';
 
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { dotted } from '../../components/items/wording';
 import { KeyValue } from '../../components/KeyValue';
 import { Row } from '../../components/Row';
 

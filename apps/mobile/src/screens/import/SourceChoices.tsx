@@ -3,6 +3,7 @@ import { counted } from '@emberseal/domain/text/counting';
 import type { Previewing } from '../../application/import/usePreview';
 import { Card } from '../../components/Card';
 import { Choice, MultiChoice } from '../../components/Choice';
+import { namedOption } from '../../components/options';
 import { SwitchRow } from '../../components/SwitchRow';
 
 export function SourceChoices({ previewing }: Readonly<{ previewing: Previewing }>) {
@@ -34,7 +35,7 @@ export function SourceChoices({ previewing }: Readonly<{ previewing: Previewing 
       {lacksBuilding && buildings.length > 0 && (
         <Choice
           label="Building for rows that name none"
-          options={buildings.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildings.map(namedOption)}
           value={choices.buildingId}
           onChange={(buildingId) => choose({ buildingId })}
           onClear={() => choose({ buildingId: undefined })}

@@ -3,8 +3,8 @@ import { LEAVE_BLANK } from '@emberseal/reports/register/mapping/model';
 
 import type { Previewing } from '../../application/import/usePreview';
 import { Card } from '../../components/Card';
-import type { Option } from '../../components/ChoiceSheet';
 import { EmptyState } from '../../components/EmptyState';
+import type { Option } from '../../components/options';
 import { SomeOf } from '../../components/SomeOf';
 import { Text } from '../../components/Text';
 import { MatchRow } from './MatchRow';

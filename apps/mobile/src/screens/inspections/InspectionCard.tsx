@@ -1,5 +1,6 @@
 import { isOutstanding } from '@emberseal/domain/inspections/indexes';
 import { repeatText, totalsOf, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { InspectionEntry } from '../../application/inspections/agenda';
 import { useReadiness } from '../../application/media/useReadiness';
@@ -9,7 +10,6 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DueBadge } from '../../components/inspections/DueBadge';
 import { ResultsBar } from '../../components/inspections/ResultsBar';
-import { dotted } from '../../components/items/wording';
 import { readinessLook } from '../../components/media/readinessLook';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';

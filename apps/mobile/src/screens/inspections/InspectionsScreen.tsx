@@ -1,8 +1,8 @@
 import { figure } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useManagedSites } from '../../application/inspections/agenda';
 import { useInspectionWork } from '../../application/inspections/myWork';
-import { dotted } from '../../components/items/wording';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import type { ScreenProps } from '../../navigation/routes';

@@ -2,8 +2,7 @@ import type { Issue } from '@emberseal/domain/issues/model';
 import { editsBetween } from '@emberseal/domain/merge/cells';
 
 import { useCommands } from '../../application/commands';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { IssueFields } from './IssueFields';
 import { sheetKeeping } from './issueSheets';
 import { useIssueForm } from './useIssueForm';
@@ -19,13 +18,8 @@ export function EditIssueSheet({ siteId, issue, onClose }: Props) {
     if (edits.length > 0) await run('issue.edit', siteId, { issueId: issue.id, edits });
   });
   return (
-    <Sheet
-      title="Edit issue"
-      dirty={form.dirty}
-      onClose={form.end}
-      footer={<Button label="Save" {...form.submit} />}
-    >
+    <FormSheet title="Edit issue" form={form} onClose={form.end} submitLabel="Save">
       <IssueFields siteId={siteId} form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

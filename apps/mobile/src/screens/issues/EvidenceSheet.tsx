@@ -3,10 +3,9 @@ import type { Evidence, Issue } from '@emberseal/domain/issues/model';
 import { EVIDENCE_NEEDED, isEvidence } from '@emberseal/domain/issues/resolving';
 
 import { useCommands } from '../../application/commands';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { PhotosField } from '../../components/issues/PhotosField';
 import { notify } from '../../components/notices';
-import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useKeptForm } from '../../components/useKeptForm';
 import { sheetKeeping } from './issueSheets';
@@ -42,12 +41,12 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle={issue.values.title}
-      dirty={form.dirty}
+      form={form}
       onClose={form.end}
-      footer={<Button label={button} {...form.submit} />}
+      submitLabel={button}
     >
       <TextField
         multiline
@@ -63,6 +62,6 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
         slot={form.slot}
         {...form.field('photos')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

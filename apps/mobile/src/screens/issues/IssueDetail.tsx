@@ -1,4 +1,5 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useCan } from '../../application/commands';
 import { useRow, useSiteSummary } from '../../application/rows';
@@ -32,7 +33,7 @@ export function IssueDetail({ siteId, issueId }: Props) {
   return (
     <Screen
       title="Issue"
-      subtitle={[site?.name, issue.itemNumber].filter(Boolean).join(' · ')}
+      subtitle={dotted(site?.name, issue.itemNumber)}
 
       actions={
         workable && (

@@ -1,6 +1,7 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 import type { Issue } from '@emberseal/domain/issues/model';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useRow } from '../../application/rows';
 import { Card } from '../../components/Card';
@@ -26,9 +27,10 @@ export function IssueLinks({ siteId, issue }: Readonly<{ siteId: string; issue: 
           <ListRow
             icon="file-document-outline"
             title={item.number}
-            subtitle={[item.current?.formName ?? 'No work recorded yet', item.current?.location]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={dotted(
+              item.current?.formName ?? 'No work recorded yet',
+              item.current?.location,
+            )}
             onPress={() => go.to('Record', { siteId, itemId: item.id })}
           />
         )}

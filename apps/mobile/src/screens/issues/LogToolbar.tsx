@@ -5,6 +5,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
 import { IssueChips } from '../../components/issues/IssueChips';
+import { namedOption } from '../../components/options';
 import { Row } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
 import { Stack } from '../../components/Stack';
@@ -42,7 +43,7 @@ export function LogToolbar({ view, acrossSites, onFilter }: Props) {
             icon="checkbox-multiple-marked-outline"
             label="Select issues"
             selected={ticks.ticked !== null}
-            onPress={() => (ticks.ticked ? ticks.stop() : ticks.tick([]))}
+            onPress={ticks.startOrStop}
           />
         )}
       </Row>
@@ -50,10 +51,7 @@ export function LogToolbar({ view, acrossSites, onFilter }: Props) {
         {acrossSites && (
           <FilterChip
             label="Site"
-            options={[...active, ...archived].map(({ site }) => ({
-              value: site.id,
-              label: site.name,
-            }))}
+            options={[...active, ...archived].map(({ site }) => namedOption(site))}
             value={filters.siteId}
             onChange={(siteId) => onFilter({ siteId })}
           />

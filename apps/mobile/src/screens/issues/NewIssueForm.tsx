@@ -15,7 +15,7 @@ import { Choice } from '../../components/Choice';
 import { notify } from '../../components/notices';
 import { PlanExtract } from '../../components/plans/PlanExtract';
 import { Screen } from '../../components/Screen';
-import { useGuardedExit } from '../../components/inspections/useGuardedExit';
+import { useGuardedExit } from '../../components/useGuardedExit';
 import type { Keeping } from '../../components/useKeptForm';
 import { IssueFields } from './IssueFields';
 import { useIssueForm } from './useIssueForm';

@@ -1,11 +1,11 @@
 import { resultId } from '@emberseal/domain/inspections/model';
 import { inspectionOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import { suggestedIssue } from '@emberseal/domain/issues/suggested';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useCan, useClock } from '../../application/commands';
 import { useRow, useSiteSummary } from '../../application/rows';
-import { Loading } from '../../components/Loading';
-import { Screen } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { NotForYouScreen } from '../../navigation/NotForYouScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewIssueForm } from './NewIssueForm';
@@ -24,11 +24,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
   );
   if (!canRaise) return <NotForYouScreen />;
   if (item === undefined || result === undefined) {
-    return (
-      <Screen title="New issue">
-        <Loading />
-      </Screen>
-    );
+    return <LoadingScreen title="New issue" />;
   }
 
   const pin = planId && x !== undefined && y !== undefined ? { planId, x, y } : null;
@@ -36,7 +32,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
   return (
     <NewIssueForm
       origin={{ siteId, itemId, inspectionId, pin }}
-      subtitle={[site?.name, item?.number].filter(Boolean).join(' · ')}
+      subtitle={dotted(site?.name, item?.number)}
       keeping={{
         id: ['issue', siteId, itemId, planId, x, y].join('/'),
         siteId,

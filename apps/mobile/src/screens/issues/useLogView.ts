@@ -5,7 +5,7 @@ import type { IssueEntry, IssueFilters } from '@emberseal/domain/issues/log';
 
 import { useIssueLog } from '../../application/issues/issueLog';
 import { useMe } from '../../application/session';
-import { useTicks } from '../../components/inspections/useTicks';
+import { useTicks } from '../../components/useTicks';
 
 /** What the portfolio's log and a site's tab share: the search, and ticking issues to assign. */
 export function useLogView(filters: IssueFilters) {

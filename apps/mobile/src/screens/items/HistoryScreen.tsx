@@ -1,12 +1,12 @@
 import { dateText, isCalendarDate } from '@emberseal/domain/calendar/dates';
 import { currentIn } from '@emberseal/domain/history/asAt';
 import type { TimelineEntry } from '@emberseal/domain/history/timeline';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useItemHistory } from '../../application/items/history';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { dotted } from '../../components/items/wording';
 import { NotOnDevice } from '../../components/NotOnDevice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

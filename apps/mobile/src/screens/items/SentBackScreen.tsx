@@ -1,5 +1,6 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 import { StyleSheet } from 'react-native';
 
 import { useSentBack } from '../../application/items/myWork';
@@ -7,7 +8,6 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
-import { dotted } from '../../components/items/wording';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';

@@ -5,7 +5,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { counted } from '@emberseal/domain/text/counting';
 
-import { useSearched } from '../../application/people/useSearched';
+import { useSearched } from '../../application/useSearched';
 import { useRows } from '../../application/rows';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { passwordProblem } from '@emberseal/domain/access/passwords';
 
 import { useSession } from '../../application/session';
-import { useIsOffline } from '../../application/syncState';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { messageOf, notify } from '../../components/notices';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -15,7 +15,6 @@ import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordSheet({ onClose }: Readonly<{ onClose: () => void }>) {
   const session = useSession();
-  const offline = useIsOffline();
   const [refusal, setRefusal] = useState<string>();
   const form = useForm({
     initial: { current: '', next: '' },
@@ -40,13 +39,7 @@ export function ChangePasswordSheet({ onClose }: Readonly<{ onClose: () => void 
       onClose={onClose}
       footer={<Button label="Change password" {...form.submit} />}
     >
-      {offline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message="You are offline. This needs a connection."
-        />
-      )}
+      <OfflineBanner message="This needs a connection." />
       <Text tone="muted">Your other devices will be signed out, and keep any unsent work.</Text>
       <TextField
         autoFocus

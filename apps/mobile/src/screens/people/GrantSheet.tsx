@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { LEVELS, type Level } from '@emberseal/domain/access/model';
 
-import { Button } from '../../components/Button';
 import { Choice, MultiChoice } from '../../components/Choice';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
+import { namedOption } from '../../components/options';
 import { useForm } from '../../components/useForm';
-import { LEVEL_LOOKS, namedOption } from './looks';
+import { LEVEL_LOOKS } from './looks';
 
 const MEANINGS: Record<Level, string> = {
   read: 'Members see everything on the site, and change nothing.',
@@ -40,12 +40,7 @@ export function GrantSheet<Named extends { id: string; name: string }>(props: Pr
   });
   const { value: ids, ...chosen } = form.field('ids');
   return (
-    <Sheet
-      title="Give access"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Give access" {...form.submit} />}
-    >
+    <FormSheet title="Give access" form={form} onClose={onClose} submitLabel="Give access">
       <MultiChoice
         required
         label={label}
@@ -59,6 +54,6 @@ export function GrantSheet<Named extends { id: string; name: string }>(props: Pr
         help={MEANINGS[form.values.level]}
         {...form.field('level')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,25 +2,25 @@ import type { Team } from '@emberseal/domain/access/model';
 import { counted, figure } from '@emberseal/domain/text/counting';
 
 import type { InvitationReport } from '../../application/people/inviteAll';
-import { useIsOffline } from '../../application/syncState';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choice, MultiChoice } from '../../components/Choice';
 import { ListRow } from '../../components/ListRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { namedOption } from '../../components/options';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { SomeOf } from '../../components/SomeOf';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { namedOption, ROLE_DUTIES, ROLE_OPTIONS } from './looks';
+import { ROLE_DUTIES, ROLE_OPTIONS } from './looks';
 import { useInviteForm } from './useInviteForm';
 
 type Props = Readonly<{ teams: readonly Team[]; onClose: () => void }>;
 
 export function InviteSheet({ teams, onClose }: Props) {
   const { form, count, progress, report } = useInviteForm(onClose);
-  const offline = useIsOffline();
   const { onChange: onChangeText, ...list } = form.field('list');
   const { value: teamIds, onChange: setTeamIds } = form.field('teamIds');
 
@@ -50,13 +50,7 @@ export function InviteSheet({ teams, onClose }: Props) {
         />
       }
     >
-      {offline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message="You are offline. Invitations need a connection."
-        />
-      )}
+      <OfflineBanner message="Invitations need a connection." />
       {report && <Report {...report} />}
       <TextField
         autoFocus={!report}

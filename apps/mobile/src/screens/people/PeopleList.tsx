@@ -4,7 +4,7 @@ import { ROLE_NAMES, type Role, type User } from '@emberseal/domain/access/model
 import { personStatus, type PersonStatus } from '@emberseal/domain/access/people';
 
 import { useClock } from '../../application/commands';
-import { useSearched } from '../../application/people/useSearched';
+import { useSearched } from '../../application/useSearched';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';

@@ -10,9 +10,10 @@ import { Card } from '../../components/Card';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { namedOption } from '../../components/options';
 import { SomeOf } from '../../components/SomeOf';
 import { useGo } from '../../navigation/useGo';
-import { LEVEL_LOOKS, namedOption } from './looks';
+import { LEVEL_LOOKS } from './looks';
 import { Remark } from './Remark';
 import { useTeamActions } from './useTeamActions';
 

@@ -9,7 +9,6 @@ import type { Directory } from '../../application/people/directory';
 import { useMe } from '../../application/session';
 import { useIsOffline } from '../../application/syncState';
 import { Badge } from '../../components/Badge';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
@@ -17,6 +16,7 @@ import { confirm } from '../../components/dialogs';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyValue } from '../../components/KeyValue';
 import { notify } from '../../components/notices';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { DeactivateSheet } from './DeactivateSheet';
@@ -49,13 +49,7 @@ export function PersonDetail({ directory, userId, onClose }: Props) {
       onBack={onClose}
       trailing={<Badge {...STATUS_LOOKS[status]} />}
     >
-      {offline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message="You are offline. Teams can be changed now; roles, invitations and deactivation need a connection."
-        />
-      )}
+      <OfflineBanner message="Teams can be changed now; roles, invitations and deactivation need a connection." />
       {invitation && (
         <InvitationCard
           {...{ person, status, editable }}

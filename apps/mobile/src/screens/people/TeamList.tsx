@@ -2,7 +2,7 @@ import type { Team } from '@emberseal/domain/access/model';
 import { counted } from '@emberseal/domain/text/counting';
 
 import type { Directory } from '../../application/people/directory';
-import { useSearched } from '../../application/people/useSearched';
+import { useSearched } from '../../application/useSearched';
 import { EmptyState } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
 import { List } from '../../components/List';

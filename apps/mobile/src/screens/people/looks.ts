@@ -2,6 +2,7 @@ import { ROLE_NAMES, ROLES, type Level, type Role } from '@emberseal/domain/acce
 import type { PersonStatus } from '@emberseal/domain/access/people';
 
 import type { BadgeLook } from '../../components/Badge';
+import { labelledOptions } from '../../components/options';
 
 export const STATUS_LOOKS: Record<PersonStatus, BadgeLook> = {
   active: { label: 'Active', tone: 'good', icon: 'check' },
@@ -23,9 +24,4 @@ export const ROLE_DUTIES: Record<Role, string> = {
   viewer: 'Reads records, issues and reports, and changes nothing.',
 };
 
-export const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_NAMES[role] }));
-
-export const namedOption = ({ id, name }: { id: string; name: string }) => ({
-  value: id,
-  label: name,
-});
+export const ROLE_OPTIONS = labelledOptions(ROLES, ROLE_NAMES);

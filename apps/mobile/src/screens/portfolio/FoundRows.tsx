@@ -1,5 +1,6 @@
 import type { IndexEntry } from '@emberseal/domain/indexes/registry';
 import type { Site } from '@emberseal/domain/sites/model';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useSiteSummary } from '../../application/rows';
 import { Badge } from '../../components/Badge';
@@ -29,7 +30,7 @@ export function FoundItem({ item }: Readonly<{ item: IndexEntry<'items'> }>) {
     <ListRow
       leading={<IconDisc icon="map-marker-outline" />}
       title={item.number}
-      subtitle={[site?.name, item.location].filter(Boolean).join(' · ')}
+      subtitle={dotted(site?.name, item.location)}
       trailing={<StatusBadge status={item.status} />}
       onPress={() => go.to('Record', { siteId: item.siteId, itemId: item.id })}
     />

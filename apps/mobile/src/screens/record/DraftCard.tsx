@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { memo, useState } from 'react';
 
 import { dateText } from '@emberseal/domain/calendar/dates';
@@ -45,10 +46,8 @@ export const DraftCard = memo(function DraftCard({ draft }: Readonly<{ draft: Dr
   return (
     <Card rows>
       <ListRow
-        title={[number, content?.template.name].filter(Boolean).join(' · ')}
-        subtitle={[content?.location, site?.name, touchedAt && dateText(touchedAt)]
-          .filter(Boolean)
-          .join(' · ')}
+        title={dotted(number, content?.template.name)}
+        subtitle={dotted(content?.location, site?.name, touchedAt ? dateText(touchedAt) : null)}
         leading={
           <Thumbnail
             scope={siteId}

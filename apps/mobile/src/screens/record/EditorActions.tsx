@@ -13,6 +13,7 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { confirm } from '../../components/dialogs';
 import { ItemActions } from '../../components/items/ItemActions';
 import { Menu, type MenuAction } from '../../components/Menu';
+import { namedOption } from '../../components/options';
 import { UnsentBadge } from '../../components/SyncBadge';
 import type { EditorSubject } from './EditorHeading';
 
@@ -73,7 +74,7 @@ function ChangeFormSheet({
   return (
     <ChoiceSheet
       title="Change form"
-      options={forms.map(({ id, name }) => ({ value: id, label: name }))}
+      options={forms.map(namedOption)}
       selected={[from.formId]}
       onPick={change}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import { useKeptForms, type KeptForm } from '../../application/keptForms';
@@ -23,7 +24,7 @@ export function KeptFormCard({ form: { id, siteId, title, place } }: Readonly<{ 
       <ListRow
         icon="note-edit-outline"
         title={title}
-        subtitle={[site?.name, 'Only on this device'].filter(Boolean).join(' · ')}
+        subtitle={dotted(site?.name, 'Only on this device')}
         after={
           <IconButton
             icon="trash-can-outline"

@@ -1,7 +1,6 @@
 import type { RecordRequest } from '../../application/record/openRecord';
 import { useOpening } from '../../application/record/useOpening';
-import { Loading } from '../../components/Loading';
-import { Screen } from '../../components/Screen';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { FormChooser } from './FormChooser';
 import { RecordDocument } from './RecordDocument';
 import { RecordEditor } from './RecordEditor';
@@ -26,11 +25,7 @@ function OpenedRecord({ field, onClose, onSaved, ...request }: Props) {
   const { opening, reopen, read } = useOpening(request);
 
   if (opening === undefined) {
-    return (
-      <Screen title={intent === 'new' ? 'New record' : 'Record'} onBack={onClose}>
-        <Loading />
-      </Screen>
-    );
+    return <LoadingScreen title={intent === 'new' ? 'New record' : 'Record'} onBack={onClose} />;
   }
   if (opening === 'chooseForm') {
     return (

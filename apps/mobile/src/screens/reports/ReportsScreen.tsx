@@ -4,6 +4,7 @@ import { Choice } from '../../components/Choice';
 import { EmptyState } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
+import { namedOption } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import type { ScreenProps } from '../../navigation/routes';
@@ -54,7 +55,7 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
       {sites.length > 0 && (
         <Choice
           label="Site"
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          options={sites.map(namedOption)}
           value={site?.id}
           onChange={(siteId) => navigation.replaceParams({ siteId, kind: named })}
         />

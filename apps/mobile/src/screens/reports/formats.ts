@@ -1,3 +1,5 @@
+import { labelledOptions } from '../../components/options';
+
 export const FORMAT_NAMES = { pdf: 'PDF', xlsx: 'Excel file', csv: 'CSV file', zip: 'ZIP file' };
 
 type Format = keyof typeof FORMAT_NAMES;
@@ -10,7 +12,7 @@ export function formatChoice<Offered extends Format>(
   const value = offered.find((format) => format === chosen) ?? offered[0];
   return {
     label: 'Format',
-    options: offered.map((format) => ({ value: format, label: FORMAT_NAMES[format] })),
+    options: labelledOptions(offered, FORMAT_NAMES),
     value,
     help: value === 'csv' ? 'Holds the rows alone, with no totals or notes.' : undefined,
   };

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState, type ReactNode } from 'react';
 
 import { dateText } from '@emberseal/domain/calendar/dates';
@@ -25,7 +26,6 @@ import { Screen } from '../../components/Screen';
 import { ItemActions } from '../../components/items/ItemActions';
 import { StageBadge } from '../../components/items/StageBadge';
 import { StageSteps } from '../../components/items/StageSteps';
-import { dotted } from '../../components/items/wording';
 import { Text } from '../../components/Text';
 import { FollowUpNote } from './FollowUpNote';
 import { PhotoPair } from './PhotoPair';

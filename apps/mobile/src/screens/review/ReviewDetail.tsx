@@ -13,7 +13,7 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { TransitionButtons } from '../../components/items/TransitionButtons';
 import { useTakeStep } from '../../components/items/useTakeStep';
-import { Loading } from '../../components/Loading';
+import { LoadingScreen } from '../../components/LoadingScreen';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../components/useAction';
 import { RecordGlance } from './RecordGlance';
@@ -27,21 +27,18 @@ export function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
   const me = useMe();
   const item = useRow(siteId, 'items', entry.id);
   const record = useRow(siteId, 'records', entry.recordId);
-  if (!item || !record) {
+  if (record === null) {
     return (
       <Screen title={entry.number}>
-        {record === null ? (
-          <EmptyState
-            icon="cloud-download-outline"
-            title="This record is still to download"
-            message="It opens here as soon as it reaches this device."
-          />
-        ) : (
-          <Loading />
-        )}
+        <EmptyState
+          icon="cloud-download-outline"
+          title="This record is still to download"
+          message="It opens here as soon as it reaches this device."
+        />
       </Screen>
     );
   }
+  if (!item || !record) return <LoadingScreen title={entry.number} />;
   const subject = { siteId, item, record };
   return (
     <RecordGlance

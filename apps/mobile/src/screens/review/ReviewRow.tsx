@@ -11,7 +11,7 @@ import { useRow } from '../../application/rows';
 import { Badge } from '../../components/Badge';
 import { Checkbox } from '../../components/Checkbox';
 import { THUMBNAIL_SIZE } from '../../components/items/ItemRow';
-import { digestLine } from '../../components/items/wording';
+import { digestLine } from '../../components/items/digestLine';
 import { ListRow } from '../../components/ListRow';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { Row } from '../../components/Row';

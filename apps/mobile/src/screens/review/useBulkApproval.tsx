@@ -4,35 +4,30 @@ import { figure } from '@emberseal/domain/text/counting';
 
 import { useCommands } from '../../application/commands';
 import { bulkDeed, moveAllOn } from '../../application/review/bulk';
+import { useLongJob } from '../../application/useLongJob';
 import { Banner } from '../../components/Banner';
 import type { Action } from '../../components/Button';
 import { notify } from '../../components/notices';
 import { ProgressSheet } from '../../components/ProgressSheet';
 import type { Selection } from './useSelection';
 
-type Progress = Readonly<{ done: number; total: number; onCancel: () => void }>;
-
 /** The button for a selection, and what to show while and after it works. */
 export function useBulkApproval({ entries, only }: Selection) {
   const { runAll } = useCommands();
-  const [progress, setProgress] = useState<Progress>();
+  const { progress, run, stop } = useLongJob();
   const [outcome, setOutcome] = useState<{ done: string; skipped: string }>();
   const deed = bulkDeed(entries);
 
-  async function approve() {
-    const stop = new AbortController();
-    try {
+  const approve = () =>
+    run(async ({ signal, onProgress }) => {
       const result = await moveAllOn(runAll, entries, {
-        signal: stop.signal,
-        onProgress: (done, total) => setProgress({ done, total, onCancel: () => stop.abort() }),
+        signal,
+        onProgress: (done, total) => onProgress({ done, total }),
       });
       only([]);
       setOutcome(result);
       if (!result.skipped) notify(result.done);
-    } finally {
-      setProgress(undefined);
-    }
-  }
+    });
 
   const label = `${deed} ${figure(entries.length)} selected`;
   const action: Action | false = deed !== undefined && {
@@ -40,13 +35,7 @@ export function useBulkApproval({ entries, only }: Selection) {
     icon: 'check-all',
     onPress: approve,
   };
-  const report = progress ? (
-    <ProgressSheet
-      {...progress}
-      title="Saving your decisions"
-      message={`${figure(progress.done)} of ${figure(progress.total)} records`}
-    />
-  ) : outcome?.skipped ? (
+  const skipped = outcome?.skipped ? (
     <Banner
       tone="waiting"
       title={outcome.done}
@@ -54,5 +43,15 @@ export function useBulkApproval({ entries, only }: Selection) {
       action={{ label: 'Dismiss', onPress: () => setOutcome(undefined) }}
     />
   ) : null;
+  const report = progress ? (
+    <ProgressSheet
+      {...progress}
+      onCancel={stop}
+      title="Saving your decisions"
+      message={`${figure(progress.done)} of ${figure(progress.total)} records`}
+    />
+  ) : (
+    skipped
+  );
   return { action, report };
 }

@@ -2,8 +2,7 @@ import { fits, schemaProblem } from '@emberseal/domain/schema/validator';
 import { BuildingDetails, MOST_FLOORS } from '@emberseal/domain/sites/buildings';
 import type { Building } from '@emberseal/domain/sites/model';
 
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 
@@ -30,11 +29,11 @@ export function BuildingSheet({ building, onSave, onClose }: Props) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={building ? 'Edit building' : 'New building'}
-      dirty={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={<Button label={building ? 'Save' : 'Add building'} {...form.submit} />}
+      submitLabel={building ? 'Save' : 'Add building'}
     >
       <TextField
         autoFocus
@@ -44,6 +43,6 @@ export function BuildingSheet({ building, onSave, onClose }: Props) {
         {...form.text('name')}
       />
       <TextField label="Floors" inputMode="numeric" {...form.text('floors')} />
-    </Sheet>
+    </FormSheet>
   );
 }

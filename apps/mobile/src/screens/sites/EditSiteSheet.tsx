@@ -2,8 +2,7 @@ import type { Site } from '@emberseal/domain/sites/model';
 import { useState } from 'react';
 
 import { useCommands } from '../../application/commands';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { siteProblems } from './siteProblems';
@@ -26,14 +25,9 @@ export function EditSiteSheet({ site, onClose }: Props) {
     },
   });
   return (
-    <Sheet
-      title="Edit site"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Save" {...form.submit} />}
-    >
+    <FormSheet title="Edit site" form={form} onClose={onClose} submitLabel="Save">
       <TextField required label="Site name" autoCapitalize="words" {...form.text('name')} />
       <TextField label="Reference" autoCapitalize="characters" {...form.text('reference')} />
-    </Sheet>
+    </FormSheet>
   );
 }

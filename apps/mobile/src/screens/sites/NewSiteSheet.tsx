@@ -2,8 +2,9 @@ import { useCommands } from '../../application/commands';
 import { useMe } from '../../application/session';
 import { useTeamsForNewSite } from '../../application/sites/siteLists';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Choice } from '../../components/Choice';
+import { FormSheet } from '../../components/FormSheet';
+import { namedOption } from '../../components/options';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
@@ -42,12 +43,7 @@ export function NewSiteSheet({ onClose }: Readonly<{ onClose: () => void }>) {
     );
   }
   return (
-    <Sheet
-      title="New site"
-      dirty={form.dirty}
-      onClose={onClose}
-      footer={<Button label="Create site" {...form.submit} />}
-    >
+    <FormSheet title="New site" form={form} onClose={onClose} submitLabel="Create site">
       <TextField
         autoFocus
         required
@@ -66,12 +62,12 @@ export function NewSiteSheet({ onClose }: Readonly<{ onClose: () => void }>) {
           label="Team"
           required={needsTeam}
           help="This team can work on the site. Admins can add others later."
-          options={teams.map(({ id, name }) => ({ value: id, label: name }))}
+          options={teams.map(namedOption)}
           {...team}
           value={onlyTeam ?? (team.value || undefined)}
           onClear={needsTeam ? undefined : () => team.onChange('')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,13 +10,13 @@ import { SCOPE_AMOUNTS, SCOPE_NAMES } from '@emberseal/domain/systems/wording';
 import { useNewestTemplates } from '../../application/builder/forms';
 import { useFormLibrary } from '../../application/forms/library';
 import { Banner } from '../../components/Banner';
-import { AmountField } from '../../components/builder/TypedField';
+import { AmountField } from '../../components/TypedField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MultiChoice } from '../../components/Choice';
-import type { Option } from '../../components/ChoiceSheet';
 import { confirm } from '../../components/dialogs';
 import { IconButton } from '../../components/IconButton';
+import { textOption, type Option } from '../../components/options';
 import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -38,7 +38,7 @@ function useAnswersOffered() {
       const answers = fields
         .filter((field) => field.meaning === meaning)
         .flatMap(({ listId, options }) => (listId ? listOptions(listId) : options) ?? []);
-      return [...new Set(answers)].map((answer) => ({ value: answer, label: answer }));
+      return [...new Set(answers)].map(textOption);
     };
   }, [forms, listOptions]);
 }

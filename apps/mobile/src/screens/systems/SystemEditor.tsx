@@ -1,15 +1,14 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { LIMITS } from '@emberseal/domain/limits';
 
-import { AmountField } from '../../components/builder/TypedField';
-import { Button } from '../../components/Button';
+import { AmountField } from '../../components/TypedField';
 import { Choice } from '../../components/Choice';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field';
+import { FormSheet } from '../../components/FormSheet';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
 import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { ScopeRows } from './ScopeRows';
 import { useSystemForm, type EditorProps } from './useSystemForm';
@@ -55,13 +54,13 @@ export function SystemEditor(props: EditorProps) {
     return { value, error, onChangeText: onChange, maxLength: LIMITS.nameCharacters };
   };
   return (
-    <Sheet
+    <FormSheet
       {...headingOf(props)}
       width="readable"
       gap="medium"
-      dirty={form.dirty}
+      form={form}
       onClose={props.onClose}
-      footer={<Button label="Save system" {...form.submit} />}
+      submitLabel="Save system"
     >
       <Row wrap gap="medium" align="flex-start">
         <TextField grow required label="Maker" {...text('maker')} />
@@ -118,6 +117,6 @@ export function SystemEditor(props: EditorProps) {
         help="Work done after this day gets a warning."
         {...form.field('withdrawnOn')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

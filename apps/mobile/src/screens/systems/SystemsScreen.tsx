@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
@@ -60,7 +61,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
             <ListRow
               chevron
               title={system.reference}
-              subtitle={[system.maker, system.description].filter(Boolean).join(' · ')}
+              subtitle={dotted(system.maker, system.description)}
               leading={<IconDisc icon="book-check-outline" />}
               trailing={<SystemBadges system={system} />}
               selected={system === opened}

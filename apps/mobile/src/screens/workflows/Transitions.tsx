@@ -12,16 +12,17 @@ import { Card } from '../../components/Card';
 import { MultiChoice } from '../../components/Choice';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
+import { labelledOptions } from '../../components/options';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { stageName } from './stageLooks';
 import type { WorkflowBuilder } from './useWorkflowBuilder';
 
-const TAKERS = ROLES.filter((role) => role !== 'viewer').map((value) => ({
-  value,
-  label: ROLE_NAMES[value],
-}));
+const TAKERS = labelledOptions(
+  ROLES.filter((role) => role !== 'viewer'),
+  ROLE_NAMES,
+);
 
 type Props = Readonly<{ builder: WorkflowBuilder; stage: Stage }>;
 

@@ -4,6 +4,7 @@ import type { FormDesign } from '@emberseal/domain/forms/model';
 
 import { NameField } from '../../../components/builder/NameField';
 import { Choice } from '../../../components/Choice';
+import { namedOption } from '../../../components/options';
 import { Stack } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { space } from '../../../theme/scale';
@@ -23,7 +24,7 @@ export function FormDetails({ builder }: Readonly<{ builder: FormBuilder }>) {
       <Choice
         required
         label="Workflow"
-        options={workflows.map(({ id, name }) => ({ value: id, label: name }))}
+        options={workflows.map(namedOption)}
         value={workflows.find(({ id }) => id === design.workflowId)?.id}
         onChange={(workflowId) => set({ workflowId })}
       />

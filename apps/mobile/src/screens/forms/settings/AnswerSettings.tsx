@@ -5,7 +5,7 @@ import { readLeast, readSizes } from '@emberseal/domain/forms/design/typed';
 import { DEFECTS_LIST } from '@emberseal/domain/forms/model';
 import { compareText } from '@emberseal/domain/text/compareText';
 
-import { AmountField, OptionsField, TypedField } from '../../../components/builder/TypedField';
+import { AmountField, OptionsField, TypedField } from '../../../components/TypedField';
 import { Choice } from '../../../components/Choice';
 import { keypadFor } from '../../../components/forms/NumberAnswer';
 import { Row } from '../../../components/Row';

@@ -3,6 +3,7 @@ import type { Condition, Field } from '@emberseal/domain/forms/model';
 
 import { MultiChoice } from '../../../components/Choice';
 import type { FieldProps } from '../../../components/Field';
+import { textOption } from '../../../components/options';
 
 type Choices = Condition['values'];
 
@@ -14,7 +15,7 @@ export const choiceFrom = ({ type }: Field, text: string) =>
 
 export function optionsFor({ type, listId, options }: Field, listOptions: ListOptions) {
   const texts = type === 'yesNo' ? ['Yes', 'No'] : listId ? listOptions(listId) : options;
-  return (texts ?? []).map((text) => ({ value: text, label: text }));
+  return (texts ?? []).map(textOption);
 }
 
 type Props = FieldProps &

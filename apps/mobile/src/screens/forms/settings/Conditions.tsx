@@ -6,7 +6,7 @@ import { FIELD_TYPE_NAMES, SETTINGS } from '@emberseal/domain/forms/design/setti
 import { fieldsByKey } from '@emberseal/domain/forms/fields';
 import type { Condition, Field } from '@emberseal/domain/forms/model';
 
-import { OptionsField } from '../../../components/builder/TypedField';
+import { OptionsField } from '../../../components/TypedField';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Choice } from '../../../components/Choice';

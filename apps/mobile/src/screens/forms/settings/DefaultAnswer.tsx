@@ -2,7 +2,7 @@ import { TODAY } from '@emberseal/domain/forms/model';
 import { numberOf, textOf } from '@emberseal/domain/forms/values';
 import { LIMITS } from '@emberseal/domain/limits';
 
-import { AmountField } from '../../../components/builder/TypedField';
+import { AmountField } from '../../../components/TypedField';
 import { Choice } from '../../../components/Choice';
 import { DateField } from '../../../components/DateField';
 import { SwitchRow } from '../../../components/SwitchRow';

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState } from 'react';
 
 import { dateText } from '@emberseal/domain/calendar/dates';
@@ -9,7 +10,6 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { IssueBadges } from '../../../components/issues/IssueBadges';
-import { dotted } from '../../../components/items/wording';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useGo } from '../../../navigation/useGo';

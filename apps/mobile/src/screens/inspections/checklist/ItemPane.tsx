@@ -1,10 +1,10 @@
 import { pendingAfter } from '@emberseal/domain/inspections/walk/walk';
 import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useRow } from '../../../application/rows';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { dotted } from '../../../components/items/wording';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';

@@ -4,12 +4,12 @@ import { RESULT_NAMES, TYPE_NAMES } from '@emberseal/domain/inspections/wording'
 import { figure } from '@emberseal/domain/text/counting';
 
 import { useRow } from '../../../application/rows';
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { FilterChip } from '../../../components/FilterChip';
-import { useTicks, type Ticks } from '../../../components/inspections/useTicks';
+import { TickedButtons } from '../../../components/TickedButtons';
+import { useTicks, type Ticks } from '../../../components/useTicks';
+import { labelledOptions } from '../../../components/options';
 import { Screen } from '../../../components/Screen';
 import { SearchBox } from '../../../components/SearchBox';
 import { Stack } from '../../../components/Stack';
@@ -21,10 +21,7 @@ import { StopList } from './StopList';
 import type { PartProps } from './useChecklist';
 import { useListFilters } from './useListFilters';
 
-const RESULT_OPTIONS = (['pending', ...VERDICTS] as const).map((value) => ({
-  value,
-  label: RESULT_NAMES[value],
-}));
+const RESULT_OPTIONS = labelledOptions(['pending', ...VERDICTS] as const, RESULT_NAMES);
 
 export function ListPane({
   checklist,
@@ -62,7 +59,7 @@ export function ListPane({
               <Chip
                 label="Select many"
                 selected={ticks.ticked !== null}
-                onPress={() => (ticks.ticked ? ticks.stop() : ticks.tick([]))}
+                onPress={ticks.startOrStop}
               />
             )}
           </ChipRow>
@@ -89,19 +86,10 @@ function BulkButtons({ checklist, stops, ticks }: BulkProps) {
   const chosen = stops.filter(({ itemId }) => ticks.ticked?.has(itemId));
   const mark = () => checklist.askWhyUnreached({ stops: chosen, onMarked: ticks.stop });
   return (
-    <ButtonRow>
-      {chosen.length < stops.length ? (
-        <Button
-          variant="outlined"
-          label="Select all"
-          onPress={() => ticks.tick(stops.map(({ itemId }) => itemId))}
-        />
-      ) : (
-        <Button variant="outlined" label="Cancel" onPress={ticks.stop} />
-      )}
-      {chosen.length > 0 && (
-        <Button label={`${figure(chosen.length)} not accessible`} onPress={mark} />
-      )}
-    </ButtonRow>
+    <TickedButtons
+      ticks={ticks}
+      ids={stops.map(({ itemId }) => itemId)}
+      action={{ label: `${figure(chosen.length)} not accessible`, onPress: mark }}
+    />
   );
 }

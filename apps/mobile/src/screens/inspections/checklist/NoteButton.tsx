@@ -7,10 +7,9 @@ import type { Stamped } from '@emberseal/domain/merge/model';
 
 import { useCommands } from '../../../application/commands';
 import { useKeptForms } from '../../../application/keptForms';
-import { Button } from '../../../components/Button';
+import { FormSheet } from '../../../components/FormSheet';
 import { IconButton } from '../../../components/IconButton';
 import { PhotosField } from '../../../components/issues/PhotosField';
-import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useKeptForm, type Keeping } from '../../../components/useKeptForm';
 import { space } from '../../../theme/scale';
@@ -77,16 +76,16 @@ function NoteSheet({
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title="Note and photos"
       subtitle={stop.item.number}
-      dirty={form.dirty}
+      form={form}
       onClose={form.end}
-      footer={<Button label="Save" {...form.submit} />}
+      submitLabel="Save"
     >
       <PhotosField siteId={siteId} label="Photos" slot={form.slot} {...form.field('photos')} />
       <TextField multiline label="Note" {...form.text('note')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
@@ -10,7 +11,6 @@ import { useRows } from '../../../application/rows';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { dotted } from '../../../components/items/wording';
 import { MenuSheet } from '../../../components/Menu';
 import { PlanCanvas } from '../../../components/plans/PlanCanvas';
 import { Screen } from '../../../components/Screen';

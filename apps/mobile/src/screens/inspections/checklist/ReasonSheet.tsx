@@ -2,6 +2,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 
 import { useRow } from '../../../application/rows';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { textOption } from '../../../components/options';
 import { nameOf, type PartProps, type Unreached } from './useChecklist';
 
 const NO_ACCESS_LIST = 'no-access';
@@ -17,9 +18,7 @@ export function ReasonSheet({ checklist, stops, onMarked }: PartProps & Unreache
   return (
     <ChoiceSheet
       title={`Why can’t ${nameOf(stops)} be reached?`}
-      options={reasons
-        .filter((reason) => reason !== 'Other')
-        .map((reason) => ({ value: reason, label: reason }))}
+      options={reasons.filter((reason) => reason !== 'Other').map(textOption)}
       selected={[]}
       onPick={mark}
       onOther={mark}

@@ -1,10 +1,10 @@
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useStop } from '../../../application/inspections/stop';
 import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Divider';
 import { ResultBadge } from '../../../components/inspections/ResultBadge';
-import { dotted } from '../../../components/items/wording';
 import { AttachmentsField } from '../../../components/media/AttachmentsField';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';

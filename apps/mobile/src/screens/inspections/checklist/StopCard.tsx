@@ -2,12 +2,13 @@ import { dateText } from '@emberseal/domain/calendar/dates';
 import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useStop } from '../../../application/inspections/stop';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { digestLine, dotted } from '../../../components/items/wording';
+import { digestLine } from '../../../components/items/digestLine';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Trailed } from '../../../components/Trailed';

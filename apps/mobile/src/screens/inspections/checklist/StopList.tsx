@@ -6,7 +6,7 @@ import type { Stop } from '@emberseal/domain/inspections/walk/walk';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import type { Ticks } from '../../../components/inspections/useTicks';
+import type { Ticks } from '../../../components/useTicks';
 import { List } from '../../../components/List';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Stack } from '../../../components/Stack';

@@ -7,7 +7,7 @@ import { useRow } from '../../../application/rows';
 import { Checkbox } from '../../../components/Checkbox';
 import { ResultBadge } from '../../../components/inspections/ResultBadge';
 import { THUMBNAIL_SIZE } from '../../../components/items/ItemRow';
-import { digestLine } from '../../../components/items/wording';
+import { digestLine } from '../../../components/items/digestLine';
 import { ListRow } from '../../../components/ListRow';
 import { Thumbnail } from '../../../components/media/Thumbnail';
 

@@ -1,11 +1,17 @@
+import type { Stop } from '@emberseal/domain/inspections/walk/walk';
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useMemo, useState } from 'react';
 
 import { resultAt } from '@emberseal/domain/inspections/checklist';
 import type { Counts } from '@emberseal/domain/inspections/model';
-import { fold, searcher } from '@emberseal/domain/search/matching';
 
-import { dotted } from '../../../components/items/wording';
+import { useSearched } from '../../../application/useSearched';
 import type { ChecklistState } from './useChecklist';
+
+const NO_STOPS: readonly Stop[] = [];
+
+const textOf = ({ item: { number, labelCode, current } }: Stop) =>
+  dotted(number, labelCode, current?.location, current?.summary, current?.formName);
 
 /** Only pending items can be chosen together, so only they show while `choosing`. */
 export function useListFilters({ walk, inspection }: ChecklistState, choosing: boolean) {
@@ -17,29 +23,16 @@ export function useListFilters({ walk, inspection }: ChecklistState, choosing: b
   // Only a filter by result has to look through the list again after each tap.
   const marks = result && inspection.marks;
 
-  const search = useMemo(() => {
-    const rows = (searching ? walk.stops : []).map((stop) => {
-      const { number, labelCode, current } = stop.item;
-      const text = dotted(
-        number,
-        labelCode,
-        current?.location,
-        current?.summary,
-        current?.formName,
-      );
-      return { stop, text: fold(text) };
-    });
-    return searcher(rows, ({ text }) => text);
-  }, [walk, searching]);
+  const found = useSearched(searching ? walk.stops : NO_STOPS, textOf, query);
 
   const stops = useMemo(
     () =>
-      (searching ? search(query).map(({ stop }) => stop) : walk.stops).filter(
+      (searching ? found : walk.stops).filter(
         (stop) =>
           (!floorKey || stop.floor.key === floorKey) &&
           (!marks || resultAt(marks, stop) === result),
       ),
-    [walk, search, searching, query, floorKey, marks, result],
+    [walk, found, searching, floorKey, marks, result],
   );
 
   return {

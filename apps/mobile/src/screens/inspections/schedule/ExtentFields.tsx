@@ -10,13 +10,11 @@ import { compareText } from '@emberseal/domain/text/compareText';
 import { useLevels } from '../../../application/items/places';
 import { useRows } from '../../../application/rows';
 import { MultiChoice } from '../../../components/Choice';
+import { namedOption } from '../../../components/options';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import type { ScheduleFormState } from './useScheduleForm';
-
-export const optionsOf = (rows: readonly { id: string; name: string }[]) =>
-  rows.map(({ id, name }) => ({ value: id, label: name }));
 
 export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
   const { siteId, buildingIds, levels, formIds } = form.values;
@@ -31,9 +29,9 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
   }, [items, plans, buildingIds, levels, formIds]);
 
   const choices = [
-    ['buildingIds', 'Buildings', optionsOf(inOrder(buildings))],
+    ['buildingIds', 'Buildings', inOrder(buildings).map(namedOption)],
     ['levels', 'Levels', siteLevels],
-    ['formIds', 'Forms', optionsOf([...forms].sort((a, b) => compareText(a.name, b.name)))],
+    ['formIds', 'Forms', [...forms].sort((a, b) => compareText(a.name, b.name)).map(namedOption)],
   ] as const;
 
   return (

@@ -5,12 +5,13 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Choice } from '../../../components/Choice';
 import { DateField } from '../../../components/DateField';
+import { labelledOptions, namedOption } from '../../../components/options';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
-import { ExtentFields, optionsOf } from './ExtentFields';
+import { ExtentFields } from './ExtentFields';
 import { useScheduleForm, type ScheduleStart } from './useScheduleForm';
 
-const TYPE_OPTIONS = INSPECTION_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }));
+const TYPE_OPTIONS = labelledOptions(INSPECTION_TYPES, TYPE_NAMES);
 
 export function ScheduleForm(start: ScheduleStart) {
   const form = useScheduleForm(start);
@@ -35,7 +36,7 @@ export function ScheduleForm(start: ScheduleStart) {
         <Choice
           required
           label="Site"
-          options={optionsOf(form.sites)}
+          options={form.sites.map(namedOption)}
           {...form.field('siteId')}
           onChange={chooseSite}
         />
@@ -64,7 +65,7 @@ export function ScheduleForm(start: ScheduleStart) {
         <Choice
           required
           label="Team"
-          options={optionsOf(form.teams)}
+          options={form.teams.map(namedOption)}
           {...form.field('teamId')}
           value={form.teamId}
         />

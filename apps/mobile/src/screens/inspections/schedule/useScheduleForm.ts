@@ -13,7 +13,7 @@ import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/text/wholeNum
 import { useCommands } from '../../../application/commands';
 import { useManagedSites } from '../../../application/inspections/agenda';
 import { useRows } from '../../../application/rows';
-import { useGuardedExit } from '../../../components/inspections/useGuardedExit';
+import { useGuardedExit } from '../../../components/useGuardedExit';
 import { notify } from '../../../components/notices';
 import { useForm } from '../../../components/useForm';
 

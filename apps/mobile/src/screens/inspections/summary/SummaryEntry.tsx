@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { StyleSheet } from 'react-native';
 
 import { dateText, dateTimeText } from '@emberseal/domain/calendar/dates';
@@ -6,7 +7,6 @@ import { countsText, coverageText, totalsOf } from '@emberseal/domain/inspection
 import { Badge } from '../../../components/Badge';
 import { ResultBadge } from '../../../components/inspections/ResultBadge';
 import { ResultsBar } from '../../../components/inspections/ResultsBar';
-import { dotted } from '../../../components/items/wording';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { SectionHeading } from '../../../components/SectionHeading';

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import type { ReactNode } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
@@ -8,7 +9,6 @@ import { usePlaceText } from '../../../application/items/places';
 import { useRow } from '../../../application/rows';
 import { Card } from '../../../components/Card';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { dotted } from '../../../components/items/wording';
 import { KeyValue } from '../../../components/KeyValue';
 
 type Props = Readonly<{

@@ -1,8 +1,9 @@
 import type { Item } from '@emberseal/domain/items/model';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { Button } from '../../../components/Button';
 import { useItemDeeds } from '../../../components/items/useItemDeeds';
-import { digestLine, dotted } from '../../../components/items/wording';
+import { digestLine } from '../../../components/items/digestLine';
 import { ListRow } from '../../../components/ListRow';
 
 /** A deleted item comes back by its first record. Otherwise it is the follow-up deleted last. */

@@ -3,8 +3,8 @@ import { figure } from '@emberseal/domain/text/counting';
 
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import type { Option } from '../../../components/ChoiceSheet';
 import { FilterChip } from '../../../components/FilterChip';
+import type { Option } from '../../../components/options';
 import { DatesChip } from './DatesChip';
 
 const FACET_NAMES: Record<Facet, string> = {

@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import type { Order } from '@emberseal/domain/items/listing';
 
-import { ChoiceSheet, type Option } from '../../../components/ChoiceSheet';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { IconButton } from '../../../components/IconButton';
+import type { Option } from '../../../components/options';
 
 const ORDERS: Option<Order>[] = [
   { value: 'newest', label: 'Newest first' },

@@ -1,3 +1,4 @@
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useCallback, useEffect } from 'react';
 
 import type { IndexEntry } from '@emberseal/domain/indexes/registry';
@@ -7,7 +8,6 @@ import { useItemsWithCode } from '../../../application/items/labels';
 import { useSiteSummary } from '../../../application/rows';
 import { Card } from '../../../components/Card';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { dotted } from '../../../components/items/wording';
 import { ListRow } from '../../../components/ListRow';
 import { Loading } from '../../../components/Loading';
 import { useGo } from '../../../navigation/useGo';

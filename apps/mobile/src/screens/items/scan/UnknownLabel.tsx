@@ -15,6 +15,7 @@ import { Choice } from '../../../components/Choice';
 import { confirm } from '../../../components/dialogs';
 import { EmptyState } from '../../../components/EmptyState';
 import { notify } from '../../../components/notices';
+import { namedOption } from '../../../components/options';
 import { useGo } from '../../../navigation/useGo';
 import { ItemChooser } from './ItemChooser';
 
@@ -73,7 +74,7 @@ function BlankLabel({ code, siteId: here, inspectionId }: Props) {
       {sites.length > 1 && (
         <Choice
           label="Use it on"
-          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          options={sites.map(namedOption)}
           value={chosenId}
           onChange={setChosenId}
         />

@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { notify, notifyError } from '../../../components/notices';
 import { Screen } from '../../../components/Screen';
-import { useGuardedExit } from '../../../components/inspections/useGuardedExit';
+import { useGuardedExit } from '../../../components/useGuardedExit';
 import { ChooseFiles, Refusals } from './ChooseFiles';
 import { PlanFileCard } from './PlanFileCard';
 import { Preparing } from './Preparing';

@@ -3,13 +3,13 @@ import type { Item } from '@emberseal/domain/items/model';
 import { STATUS_NAMES } from '@emberseal/domain/items/status';
 import { fold, searcher } from '@emberseal/domain/search/matching';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 import { useMemo, useState } from 'react';
 
 import { useRows } from '../../../application/rows';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ItemRow } from '../../../components/items/ItemRow';
-import { dotted } from '../../../components/items/wording';
 import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
 import { SearchBox } from '../../../components/SearchBox';

@@ -1,12 +1,13 @@
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
 import { counted, figure } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { IconDisc } from '../../../components/IconDisc';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { digestLine, dotted } from '../../../components/items/wording';
+import { digestLine } from '../../../components/items/digestLine';
 import { Thumbnail } from '../../../components/media/Thumbnail';
 import { Bar } from './Bar';
 import type { Aim } from './usePinning';

@@ -1,5 +1,6 @@
+import { dotted } from '@emberseal/domain/text/dotted';
+
 import { useRow } from '../../../application/rows';
-import { dotted } from '../../../components/items/wording';
 import { PlanCanvas } from '../../../components/plans/PlanCanvas';
 import { Screen } from '../../../components/Screen';
 import { SplitView } from '../../../components/SplitView';

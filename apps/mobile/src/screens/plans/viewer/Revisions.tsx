@@ -1,9 +1,9 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useRow } from '../../../application/rows';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
-import { dotted } from '../../../components/items/wording';
 import { ListRow } from '../../../components/ListRow';
 import { Thumbnail } from '../../../components/media/Thumbnail';
 import { Sheet } from '../../../components/Sheet';

@@ -4,8 +4,8 @@ import { useState, type ComponentProps } from 'react';
 import { readAmount, readOptions, type Reading } from '@emberseal/domain/forms/design/typed';
 import { counted } from '@emberseal/domain/text/counting';
 
-import { Text } from '../Text';
-import { TextField } from '../TextField';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 type Props<T> = Omit<ComponentProps<typeof TextField>, 'value' | 'onChange' | 'onChangeText'> &
   Readonly<{ value: T; onChange: (value: T) => void }>;

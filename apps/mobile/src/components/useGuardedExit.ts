@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useGo } from '../../navigation/useGo';
-import { confirm } from '../dialogs';
+import { useGo } from '../navigation/useGo';
+import { confirmDiscard } from './dialogs';
 
 type Exit = Readonly<{ dirty: boolean; saved: boolean; onDiscard?: () => Promise<void> }>;
 
@@ -12,14 +12,7 @@ export function useGuardedExit({ dirty, saved, onDiscard }: Exit) {
   const go = useGo();
 
   usePreventRemove(dirty && !saved, async ({ data }) => {
-    const discard = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    });
-    if (!discard) return;
+    if (!(await confirmDiscard())) return;
     await onDiscard?.();
     navigation.dispatch(data.action);
   });

@@ -10,12 +10,10 @@ export function useTicks() {
       return next;
     });
   }, []);
-  return {
-    ticked,
-    toggle,
-    tick: (ids: readonly string[]) => setTicked(new Set(ids)),
-    stop: () => setTicked(null),
-  };
+  const tick = useCallback((ids: readonly string[]) => setTicked(new Set(ids)), []);
+  const stop = () => setTicked(null);
+
+  return { ticked, toggle, tick, stop, startOrStop: () => (ticked ? stop() : tick([])) };
 }
 
 export type Ticks = ReturnType<typeof useTicks>;

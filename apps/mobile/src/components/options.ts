@@ -1,0 +1,19 @@
+export type Option<Value extends string = string> = Readonly<{
+  value: Value;
+  label: string;
+  description?: string;
+}>;
+
+export const namedOption = ({ id, name }: { id: string; name: string }) => ({
+  value: id,
+  label: name,
+});
+
+export const textOption = <Text extends string>(text: Text) => ({ value: text, label: text });
+
+export function labelledOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<NoInfer<Value>, string>,
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
