@@ -77,3 +77,7 @@ export function confirmDiscard(): Promise<boolean> {
     danger: true,
   });
 }
+
+export function confirmRemoval(thing: string, message?: string): Promise<boolean> {
+  return confirm({ title: `Remove ${thing}?`, message, confirmLabel: 'Remove', danger: true });
+}

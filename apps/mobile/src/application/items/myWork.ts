@@ -66,3 +66,5 @@ export function useSentBack() {
       .sort((a, b) => b.sentBack.at - a.sentBack.at);
   }, [unfinished, sites, id]);
 }
+
+export type SentBack = NonNullable<ReturnType<typeof useSentBack>>[number];

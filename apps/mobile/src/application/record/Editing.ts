@@ -21,6 +21,7 @@ import type { ItemRecord } from '@emberseal/domain/records/model';
 import { Observable } from '../../db/Observable';
 import type { Workspace } from '../../sync/Workspace';
 import { lastAnswers, loadAnswers, loadRow } from './sameAsLast';
+import { NOWHERE, saveRequest } from './saveRequest';
 import { copyOf, draftInspections, groundOf, typingShelf, type Copy, type Typing } from './typing';
 
 /** What the screen shows around the form. A keystroke leaves it alone. */
@@ -36,8 +37,6 @@ interface Look extends Pick<Typing, 'number' | 'copied' | 'place'> {
   /** Why the latest typing could not be stored. */
   failure?: unknown;
 }
-
-const NOWHERE = { buildingId: null, level: '', pin: null, labelCode: null };
 
 /** Where one item's form is open on two screens of the stack, only the later may write. */
 const writers = new Map<string, Editing>();
@@ -168,7 +167,9 @@ export class Editing {
       const edits = this.editsFor(valuesToSave(this.look.get().template, shown.values, submit));
       const was = await loadRow(this.workspace, siteId, 'records', recordId);
       if (kind !== 'edit' || edits.length > 0 || (submit && was?.status === 'draft')) {
-        await this.workspace.runAll([this.requestFor(number, edits, submit), ...alongside]);
+        const { newId } = this.workspace.services;
+        const request = saveRequest({ ...this.typing, number, edits }, submit, newId);
+        await this.workspace.runAll([request, ...alongside]);
       }
 
       const item = await loadRow(this.workspace, siteId, 'items', id);
@@ -194,17 +195,6 @@ export class Editing {
     if (!id || !inspectionId) return;
     const shelf = draftInspections(this.workspace);
     await (submitted ? shelf.remove(id) : shelf.put({ id, inspectionId }));
-  }
-
-  private requestFor(number: string, edits: Edit[], submit: boolean): Request {
-    const { id: itemId, siteId: scope, kind, recordId, templateId, place = NOWHERE } = this.typing;
-    const answers = { itemId, templateId, edits, submit };
-    if (kind === 'correction' || kind === 'work') {
-      return { type: 'record.followUp', scope, payload: { ...answers, recordId, kind } };
-    }
-    if (recordId) return { type: 'record.edit', scope, payload: { ...answers, recordId } };
-    const payload = { ...answers, ...place, number, recordId: this.workspace.services.newId() };
-    return { type: 'record.create', scope, payload };
   }
 
   private async loadFor(template: Template, sameAs?: Item | null): Promise<Partial<Look>> {

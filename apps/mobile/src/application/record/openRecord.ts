@@ -86,8 +86,8 @@ async function startOn(workspace: Workspace, request: RecordRequest, item: Item)
   const inspectionId =
     request.inspectionId ?? draftInspections(workspace).find(recordId ?? '')?.inspectionId;
   const record = await loadRow(workspace, siteId, 'records', recordId);
-  const editable = record !== null && isEditable(record);
-  const kind = intent === 'work' ? intent : editable ? 'edit' : 'correction';
+  const change = record && isEditable(record) ? 'edit' : 'correction';
+  const kind = intent === 'work' ? intent : change;
   const wanted = kind === intent || (kind === 'edit' && record?.status === 'draft');
   if (!wanted || item.deleted) return 'read';
 

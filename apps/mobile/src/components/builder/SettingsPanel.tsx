@@ -5,6 +5,7 @@ import { space } from '../../theme/scale';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { Divider } from '../Divider';
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Column } from './Column';
@@ -16,17 +17,22 @@ const DOCKED_WIDTH = 1280;
 type Props = Readonly<{
   title: string;
   tools: ReactNode;
+  onMove: (by: 1 | -1) => void;
   onClose: () => void;
   children: ReactNode;
 }>;
 
 /** The settings of the part being edited: a column where there is room, and otherwise a sheet. */
-export function SettingsPanel({ title, tools, onClose, children }: Props) {
+export function SettingsPanel({ title, tools, onMove, onClose, children }: Props) {
   const { colours } = useTheme();
   const docked = useWindowDimensions().width >= DOCKED_WIDTH;
   const footer = (
     <Row wrap justify="space-between">
-      <Row gap="none">{tools}</Row>
+      <Row gap="none">
+        <IconButton icon="arrow-up" label="Move up" onPress={() => onMove(-1)} />
+        <IconButton icon="arrow-down" label="Move down" onPress={() => onMove(1)} />
+        {tools}
+      </Row>
       <Button variant={docked ? 'outlined' : 'filled'} label="Done" onPress={onClose} />
     </Row>
   );

@@ -8,7 +8,7 @@ import { LIMITS } from '@emberseal/domain/limits';
 import { space } from '../../theme/scale';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { confirm } from '../dialogs';
+import { confirmRemoval } from '../dialogs';
 import { notifyError } from '../notices';
 import { Text } from '../Text';
 import { useSurroundings } from './controls';
@@ -44,17 +44,11 @@ export function GroupAnswer({
   }
 
   async function remove(rowId: string, title: string) {
-    const wording = {
-      title: `Remove ${title}?`,
-      message: 'Its answers go with it.',
-      confirmLabel: 'Remove',
-      danger: true,
-    };
-    if (await confirm(wording))
-      onAnswer(
-        key,
-        rows.filter(({ id }) => id !== rowId),
-      );
+    if (!(await confirmRemoval(title, 'Its answers go with it.'))) return;
+    onAnswer(
+      key,
+      rows.filter(({ id }) => id !== rowId),
+    );
   }
 
   return (

@@ -4,9 +4,9 @@ import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
 
 import { ListRow } from '../ListRow';
-import { Thumbnail } from '../media/Thumbnail';
 import { UnsentBadge } from '../SyncBadge';
 import { EvidenceBadge } from './EvidenceBadge';
+import { RecordThumbnail } from './RecordThumbnail';
 import { StatusBadge } from './StatusBadge';
 import { digestLine } from './digestLine';
 
@@ -28,14 +28,7 @@ export const ItemRow = memo(function ItemRow({ siteId, item, onPress, ...row }: 
       title={item.number}
       subtitle={current ? digestLine(current) : 'No work recorded yet'}
       onPress={() => onPress(item)}
-      leading={
-        <Thumbnail
-          scope={siteId}
-          file={current?.after ?? current?.before ?? null}
-          size={THUMBNAIL_SIZE}
-          label="Photo"
-        />
-      }
+      leading={<RecordThumbnail siteId={siteId} digest={current} size={THUMBNAIL_SIZE} />}
       trailing={
         <>
           <UnsentBadge scope={siteId} collection="items" id={item.id} />

@@ -5,7 +5,7 @@ import { isPhoto } from '@emberseal/domain/media/pictures';
 
 import { useShareAttachment } from '../../application/media/useShareAttachment';
 import { Chip } from '../Chip';
-import { confirm } from '../dialogs';
+import { confirmRemoval } from '../dialogs';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -43,8 +43,7 @@ export function Gallery({ scope, label, attachments, startId, ...props }: Props)
     setShowing({ id: attachments.at((place + by) % attachments.length)?.id, plain: false });
 
   const remove = async () => {
-    const question = { title: `Remove this ${kind}?`, confirmLabel: 'Remove', danger: true };
-    if (!(await confirm(question))) return;
+    if (!(await confirmRemoval(`this ${kind}`))) return;
     await onRemove?.(attachment);
     onClose();
   };

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { figure } from '@emberseal/domain/text/counting';
 
 import { useUploads, type ListedUpload } from '../../application/media/useUploads';
@@ -8,12 +6,11 @@ import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { ProgressBar } from '../ProgressBar';
 import { SectionHeading } from '../SectionHeading';
+import { SomeOf } from '../SomeOf';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { StrandedUploads } from './StrandedUploads';
 import { Thumbnail } from './Thumbnail';
-
-const ROWS_AT_A_TIME = 20;
 
 const WORDS = {
   queued: 'Waiting its turn',
@@ -36,7 +33,6 @@ const ICONS = {
 /** The upload queue under its own heading. With nothing pending it shows nothing. */
 export function UploadList() {
   const { uploads, retry, discard } = useUploads();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   if (uploads.length === 0) return null;
   const failed = uploads.flatMap(({ id, state }) => (state === 'failed' ? id : []));
   const stranded = uploads.flatMap(({ id, state }) => (state === 'noAccess' ? id : []));
@@ -60,16 +56,11 @@ export function UploadList() {
           action={{ label: 'Retry all', onPress: () => retry(failed) }}
         />
       )}
-      {uploads.slice(0, shown).map((upload) => (
-        <UploadRow key={upload.id} upload={upload} onRetry={() => retry([upload.id])} />
-      ))}
-      {uploads.length > shown && (
-        <Button
-          variant="text"
-          label={`Show more of ${figure(uploads.length)}`}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
-        />
-      )}
+      <SomeOf list={uploads}>
+        {(upload) => (
+          <UploadRow key={upload.id} upload={upload} onRetry={() => retry([upload.id])} />
+        )}
+      </SomeOf>
     </Stack>
   );
 }

@@ -23,6 +23,13 @@ export function PdfPages({ scope, file }: Props) {
   const [page, setPage] = useState(1);
   const { picture, pages, failure, retry, host } = usePdfPage(scope, file, page);
   const { frame, onLayout } = useFrame();
+  const drawn =
+    picture && frame ? (
+      <Page key={page} picture={picture} frame={frame} label={`Page ${page}`} />
+    ) : (
+      <Loading label={`Drawing page ${page}`} />
+    );
+
   return (
     <View style={[styles.fill, { backgroundColor: colours.page }]}>
       {host}
@@ -34,10 +41,8 @@ export function PdfPages({ scope, file }: Props) {
             message={messageOf(failure)}
             action={{ label: 'Try again', onPress: retry }}
           />
-        ) : picture && frame ? (
-          <Page key={page} picture={picture} frame={frame} label={`Page ${page}`} />
         ) : (
-          <Loading label={`Drawing page ${page}`} />
+          drawn
         )}
       </View>
       <PageStepper page={page} pages={pages} onChange={setPage} />

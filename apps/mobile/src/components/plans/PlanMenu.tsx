@@ -6,9 +6,10 @@ import { useState } from 'react';
 
 import { useCommands } from '../../application/commands';
 import { useGo } from '../../navigation/useGo';
-import { confirm } from '../dialogs';
+import { confirmRemoval } from '../dialogs';
 import { FormSheet } from '../FormSheet';
 import { Menu } from '../Menu';
+import { reorderActions } from '../reorderActions';
 import { TextField } from '../TextField';
 import { useForm } from '../useForm';
 
@@ -25,21 +26,9 @@ export function PlanMenu({ siteId, plan, plans, census }: Props) {
   const { run } = useCommands();
   const [renaming, setRenaming] = useState(false);
   const { id: planId, buildingId, name } = plan;
-  const place = plans.indexOf(plan);
-
-  function move(by: number) {
-    const planIds = plans.map(({ id }) => id).filter((id) => id !== planId);
-    planIds.splice(place + by, 0, planId);
-    return run('plan.order', siteId, { planIds });
-  }
 
   async function remove() {
-    const sure = await confirm({
-      title: `Remove ${name}?`,
-      message: 'It has no pins, so no record is affected.',
-      confirmLabel: 'Remove',
-      danger: true,
-    });
+    const sure = await confirmRemoval(name, 'It has no pins, so no record is affected.');
     if (sure) await run('plan.remove', siteId, { planId });
   }
 
@@ -56,12 +45,7 @@ export function PlanMenu({ siteId, plan, plans, census }: Props) {
             icon: 'file-replace-outline',
             onPress: () => go.to('UploadPlan', { siteId, buildingId, replacePlanId: planId }),
           },
-          place > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => move(-1) },
-          place < plans.length - 1 && {
-            label: 'Move down',
-            icon: 'arrow-down',
-            onPress: () => move(1),
-          },
+          ...reorderActions(plans, plan, (planIds) => run('plan.order', siteId, { planIds })),
           holdsNothing(census, planId) && {
             label: 'Remove plan',
             icon: 'trash-can-outline',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAttaching } from '../../application/media/useAttaching';
 import { Button } from '../../components/Button';
-import { confirm } from '../../components/dialogs';
+import { confirmRemoval } from '../../components/dialogs';
 import { Field } from '../../components/Field';
 import { StoredImage } from '../../components/media/StoredImage';
 import { notifyError } from '../../components/notices';
@@ -28,8 +28,7 @@ export function LogoField({ logo, onChange }: Props) {
   });
 
   async function remove() {
-    if (await confirm({ title: 'Remove the logo?', confirmLabel: 'Remove', danger: true }))
-      await onChange(null);
+    if (await confirmRemoval('the logo')) await onChange(null);
   }
 
   return (

@@ -7,6 +7,7 @@ import { figure } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
 import { useInspectionDeeds } from '../../application/inspections/deeds';
+import { useItemsToDownload } from '../../application/items/downloads';
 import { useRows, useSiteSummary } from '../../application/rows';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -35,7 +36,7 @@ export function BeforeStart({ siteId, inspection }: Props) {
     () => siteItems && plans && itemsToInspect(inspection, siteItems, plans),
     [inspection, siteItems, plans],
   );
-  const downloading = summary?.gaps.some(({ collection }) => collection === 'items');
+  const downloading = useItemsToDownload(siteId);
   const title = TYPE_NAMES[inspection.type];
 
   async function start(itemIds: string[]) {

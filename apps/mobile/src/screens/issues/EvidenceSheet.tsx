@@ -1,8 +1,8 @@
-import type { Request } from '@emberseal/domain/commands/registry';
-import type { Evidence, Issue } from '@emberseal/domain/issues/model';
+import type { Issue } from '@emberseal/domain/issues/model';
 import { EVIDENCE_NEEDED, isEvidence } from '@emberseal/domain/issues/resolving';
 
 import { useCommands } from '../../application/commands';
+import { evidenceRequests, type Proof, type Purpose } from '../../application/issues/evidence';
 import { FormSheet } from '../../components/FormSheet';
 import { PhotosField } from '../../components/issues/PhotosField';
 import { notify } from '../../components/notices';
@@ -16,8 +16,6 @@ const WORDING = {
   close: { title: 'Close this issue', button: 'Close issue', done: 'Issue closed' },
 };
 
-type Purpose = keyof typeof WORDING;
-
 type Props = Readonly<{ purpose: Purpose; siteId: string; issue: Issue; onClose: () => void }>;
 
 export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props) {
@@ -25,18 +23,11 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
   const { title, button, done } = WORDING[purpose];
   const optional = purpose !== 'evidence' && issue.evidence.length > 0;
   const keeping = { ...sheetKeeping(purpose, scope, issue), onEnd: onClose };
-  const form = useKeptForm<Pick<Evidence, 'note' | 'photos'>>(keeping, {
+  const form = useKeptForm<Proof>(keeping, {
     initial: { note: '', photos: [] },
     problems: (proof) => ({ note: !optional && !isEvidence(proof) && EVIDENCE_NEEDED }),
     async onSubmit(proof) {
-      const payload = { issueId: issue.id, ...proof };
-      const requests: Request[] = [];
-      if (purpose === 'close') requests.push({ type: 'issue.close', scope, payload });
-      else if (isEvidence(proof)) requests.push({ type: 'issue.evidence', scope, payload });
-      if (purpose === 'ready') {
-        requests.push({ type: 'issue.ready', scope, payload: { issueId: issue.id, ready: true } });
-      }
-      await runAll(requests);
+      await runAll(evidenceRequests(purpose, scope, issue.id, proof));
       notify(done);
     },
   });

@@ -2,10 +2,8 @@ import { useState } from 'react';
 
 import type { IssueEntry } from '@emberseal/domain/issues/log';
 import { counted, figure } from '@emberseal/domain/text/counting';
-import { compareText } from '@emberseal/domain/text/compareText';
 
 import { useCan } from '../../application/commands';
-import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
@@ -17,6 +15,7 @@ import { AssignBar } from './AssignBar';
 import { IssueDetail } from './IssueDetail';
 import { LogList } from './LogList';
 import { LogToolbar } from './LogToolbar';
+import { SiteChooser } from './SiteChooser';
 import { useLogView, type LogView } from './useLogView';
 
 function countText({ all, found }: LogView) {
@@ -80,19 +79,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
             onClearFilters={() => navigation.replaceParams({})}
           />
           {choosingSite && (
-            <ChoiceSheet
-              title="Which site?"
-              options={sites
-                .map(({ id, name, reference }) => ({
-                  value: id,
-                  label: name,
-                  description: reference,
-                }))
-                .sort((a, b) => compareText(a.label, b.label))}
-              selected={[]}
-              onPick={raiseOn}
-              onClose={() => setChoosingSite(false)}
-            />
+            <SiteChooser sites={sites} onPick={raiseOn} onClose={() => setChoosingSite(false)} />
           )}
         </Screen>
       }

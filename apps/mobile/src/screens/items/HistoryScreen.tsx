@@ -1,11 +1,8 @@
-import { dateText, isCalendarDate } from '@emberseal/domain/calendar/dates';
-import { currentIn } from '@emberseal/domain/history/asAt';
+import { isCalendarDate } from '@emberseal/domain/calendar/dates';
 import type { TimelineEntry } from '@emberseal/domain/history/timeline';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useItemHistory } from '../../application/items/history';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { NotOnDevice } from '../../components/NotOnDevice';
 import { Row } from '../../components/Row';
@@ -16,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { AsAtChip } from './history/AsAtChip';
-import { Standing } from './history/Standing';
+import { AsItStood } from './history/AsItStood';
 import { Timeline } from './history/Timeline';
 import { VerdictBadge, VerdictBanner } from './history/Verdict';
 import { Version } from './history/Version';
@@ -89,38 +86,5 @@ export function HistoryScreen({ route: { params }, navigation }: ScreenProps<'Hi
         </Screen>
       }
     />
-  );
-}
-
-type AsItStoodProps = Readonly<{
-  siteId: string;
-  asAt: string;
-  latest: TimelineEntry | undefined;
-  onOpen?: (entry: TimelineEntry) => void;
-}>;
-
-function AsItStood({ siteId, asAt, latest, onOpen }: AsItStoodProps) {
-  if (!latest) {
-    return (
-      <EmptyState
-        icon="calendar-blank-outline"
-        tone="neutral"
-        title="Not on record yet"
-        message={`Nothing about this item had reached the server by ${dateText(asAt)}.`}
-      />
-    );
-  }
-  if (!latest.state) return null;
-  return (
-    <Standing
-      siteId={siteId}
-      title={`On ${dateText(asAt)}`}
-      state={latest.state}
-      record={currentIn(latest.state)}
-    >
-      {onOpen && (
-        <Button variant="outlined" label="Open it as it stood" onPress={() => onOpen(latest)} />
-      )}
-    </Standing>
   );
 }

@@ -1,65 +1,31 @@
 import { useState } from 'react';
 
-import { codeIn } from '@emberseal/domain/items/labels';
-
-import { useBindLabel } from '../../application/items/labels';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { haptic } from '../../components/haptics';
 import { Loading } from '../../components/Loading';
-import { messageOf, notify } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { useAction } from '../../components/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { useGo } from '../../navigation/useGo';
 import { LabelResult } from './scan/LabelResult';
+import { useLabelReading } from './scan/useLabelReading';
 import { Viewfinder } from './scan/Viewfinder';
-
-type Reading = Readonly<{ code: string; typed: boolean; refusal?: string }>;
 
 export function ScanScreen({ route }: ScreenProps<'Scan'>) {
   const { siteId, bindItemId, inspectionId } = route.params ?? {};
-  const go = useGo();
-  const bindLabel = useBindLabel();
+  const { reading, read, clear } = useLabelReading(siteId, bindItemId);
   const [typing, setTyping] = useState('');
-  const [reading, setReading] = useState<Reading>();
-
-  // A camera reports the same code many times a second.
-  const { run: read } = useAction(async (text: string, typed: boolean) => {
-    const code = codeIn(text);
-    setReading({ code, typed });
-    if (!typed) haptic('tap');
-    if (!code || !siteId || !bindItemId) return;
-    try {
-      await bindLabel(siteId, bindItemId, code);
-      notify('Label bound');
-      go.back();
-    } catch (error) {
-      setReading({ code, typed, refusal: messageOf(error) });
-    }
-  });
 
   const title = bindItemId ? 'Bind a sticker' : 'Scan label';
   if (reading?.code) {
     return (
       <Screen
         title={title}
-        footer={
-          <Button
-            variant="outlined"
-            icon="qrcode-scan"
-            label="Scan again"
-            onPress={() => setReading(undefined)}
-          />
-        }
+        footer={<Button variant="outlined" icon="qrcode-scan" label="Scan again" onPress={clear} />}
       >
-        {!bindItemId ? (
-          <LabelResult {...reading} siteId={siteId} inspectionId={inspectionId} />
-        ) : reading.refusal ? (
-          <Banner tone="bad" title="The sticker was not bound" message={reading.refusal} />
+        {bindItemId ? (
+          <Binding refusal={reading.refusal} />
         ) : (
-          <Loading label="Binding the sticker" />
+          <LabelResult {...reading} siteId={siteId} inspectionId={inspectionId} />
         )}
       </Screen>
     );
@@ -85,4 +51,9 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>) {
       />
     </Screen>
   );
+}
+
+function Binding({ refusal }: Readonly<{ refusal?: string }>) {
+  if (!refusal) return <Loading label="Binding the sticker" />;
+  return <Banner tone="bad" title="The sticker was not bound" message={refusal} />;
 }

@@ -1,10 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { PERSON_STATUSES } from '@emberseal/domain/access/people';
-
 import type { Directory } from '../../application/people/directory';
-import { ChipRow } from '../../components/ChipRow';
-import { FilterChip } from '../../components/FilterChip';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
@@ -14,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { InviteSheet } from './InviteSheet';
-import { ROLE_OPTIONS, STATUS_LOOKS } from './looks';
+import { PeopleChips } from './PeopleChips';
 import { PeopleList, type PeopleFilter } from './PeopleList';
 import { PersonDetail } from './PersonDetail';
 import { TeamDetail } from './TeamDetail';
@@ -23,10 +19,6 @@ import { useTeamActions } from './useTeamActions';
 import { WithDirectory } from './WithDirectory';
 
 const EVERYONE: PeopleFilter = { query: '' };
-const STATUS_OPTIONS = PERSON_STATUSES.map((value) => ({
-  value,
-  label: STATUS_LOOKS[value].label,
-}));
 
 export function PeopleScreen(props: ScreenProps<'People'>) {
   return (
@@ -77,22 +69,7 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
         value={filter.query}
         onChangeText={(query) => narrow({ query })}
       />
-      {!onTeams && (
-        <ChipRow>
-          <FilterChip
-            label="Role"
-            options={ROLE_OPTIONS}
-            value={filter.role}
-            onChange={(role) => narrow({ role })}
-          />
-          <FilterChip
-            label="Status"
-            options={STATUS_OPTIONS}
-            value={filter.status}
-            onChange={(status) => narrow({ status })}
-          />
-        </ChipRow>
-      )}
+      {!onTeams && <PeopleChips filter={filter} onChange={narrow} />}
     </Stack>
   );
 

@@ -23,7 +23,8 @@ import { DeactivateSheet } from './DeactivateSheet';
 import { Devices } from './Devices';
 import { InvitationCard } from './InvitationCard';
 import { ROLE_DUTIES, ROLE_OPTIONS, STATUS_LOOKS } from './looks';
-import { PersonSites, PersonTeams } from './PersonAccess';
+import { PersonTeams } from './PersonTeams';
+import { PersonSites } from './PersonSites';
 
 type Props = Readonly<{ directory: Directory; userId: string; onClose: () => void }>;
 

@@ -1,22 +1,13 @@
-import { useMemo, useState } from 'react';
-
-import { ROLE_NAMES, type Team } from '@emberseal/domain/access/model';
 import { SHARED } from '@emberseal/domain/commands/collections';
 
 import type { Directory } from '../../application/people/directory';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { Menu } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
-import { SomeOf } from '../../components/SomeOf';
 import { UnsentBadge } from '../../components/SyncBadge';
 import { Grants } from './Grants';
-import { Remark } from './Remark';
 import { teamSummary } from './TeamList';
+import { TeamMembers } from './TeamMembers';
 import { useTeamActions } from './useTeamActions';
 
 type Props = Readonly<{ directory: Directory; teamId: string; onClose: () => void }>;
@@ -58,60 +49,7 @@ export function TeamDetail({ directory, teamId, onClose }: Props) {
       }
     >
       <Grants title="Sites" pairings={pairings} empty="This team reaches no sites yet." />
-      <Members directory={directory} team={team} />
+      <TeamMembers directory={directory} team={team} />
     </Screen>
-  );
-}
-
-function Members({ directory, team }: Readonly<{ directory: Directory; team: Team }>) {
-  const { people, membersOf } = directory;
-  const { setMember, takeOut } = useTeamActions(directory);
-  const [choosing, setChoosing] = useState(false);
-  const members = membersOf(team.id);
-  const memberIds = members.map(({ id }) => id);
-  const options = useMemo(
-    () =>
-      people
-        .filter(({ active }) => active)
-        .map(({ id, name, email }) => ({ value: id, label: name, description: email })),
-    [people],
-  );
-  return (
-    <Card
-      rows
-      title="Members"
-      trailing={
-        <Button variant="text" icon="plus" label="Add members" onPress={() => setChoosing(true)} />
-      }
-    >
-      {members.length === 0 && <Remark>Nobody is in this team yet.</Remark>}
-      <SomeOf list={members}>
-        {(person) => (
-          <ListRow
-            key={person.id}
-            icon="account-outline"
-            title={person.name}
-            subtitle={`${person.active ? ROLE_NAMES[person.role] : 'Deactivated'} · ${person.email}`}
-            after={
-              <IconButton
-                icon="close"
-                label={`Remove ${person.name}`}
-                onPress={() => takeOut(team, person)}
-              />
-            }
-          />
-        )}
-      </SomeOf>
-      {choosing && (
-        <ChoiceSheet
-          multiple
-          title="Members"
-          options={options}
-          selected={memberIds}
-          onPick={(userId) => setMember(team.id, userId, !memberIds.includes(userId))}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </Card>
   );
 }

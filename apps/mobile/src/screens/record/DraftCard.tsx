@@ -13,8 +13,8 @@ import { ChipRow } from '../../components/ChipRow';
 import { confirm } from '../../components/dialogs';
 import { AnswersView } from '../../components/forms/AnswersView';
 import { IconButton } from '../../components/IconButton';
+import { RecordThumbnail } from '../../components/items/RecordThumbnail';
 import { ListRow } from '../../components/ListRow';
-import { Thumbnail } from '../../components/media/Thumbnail';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useGo } from '../../navigation/useGo';
@@ -48,13 +48,7 @@ export const DraftCard = memo(function DraftCard({ draft }: Readonly<{ draft: Dr
       <ListRow
         title={dotted(number, content?.template.name)}
         subtitle={dotted(content?.location, site?.name, touchedAt ? dateText(touchedAt) : null)}
-        leading={
-          <Thumbnail
-            scope={siteId}
-            file={content?.after ?? content?.before}
-            label={`Photo of ${number}`}
-          />
-        }
+        leading={<RecordThumbnail siteId={siteId} digest={content} label={`Photo of ${number}`} />}
         after={
           unsaved && (
             <IconButton

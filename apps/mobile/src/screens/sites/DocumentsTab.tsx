@@ -1,9 +1,8 @@
-import type { Request } from '@emberseal/domain/commands/registry';
-import type { Attachment } from '@emberseal/domain/media/model';
 import type { Site } from '@emberseal/domain/sites/model';
 import { ScrollView } from 'react-native';
 
 import { useCan, useCommands } from '../../application/commands';
+import { documentRequests } from '../../application/sites/documents';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
@@ -11,29 +10,12 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/scale';
 import { useGutter } from '../../theme/useIsWide';
 
-const missingFrom = (others: readonly Attachment[]) => (document: Attachment) =>
-  !others.some(({ id }) => id === document.id);
-
 export function DocumentsTab({ site }: Readonly<{ site: Site }>) {
   const { id: scope, documents } = site;
   const { runAll } = useCommands();
   const gutter = useGutter();
   const mayAdd = useCan('site.addDocument', scope);
   const mayRemove = useCan('site.removeDocument', scope);
-
-  const change = (next: Attachment[]) =>
-    runAll([
-      ...next
-        .filter(missingFrom(documents))
-        .map((document): Request => ({ type: 'site.addDocument', scope, payload: { document } })),
-      ...documents
-        .filter(missingFrom(next))
-        .map(({ id }): Request => ({
-          type: 'site.removeDocument',
-          scope,
-          payload: { documentId: id },
-        })),
-    ]);
 
   return (
     <ScrollView contentContainerStyle={{ padding: gutter, paddingTop: space.small }}>
@@ -47,7 +29,7 @@ export function DocumentsTab({ site }: Readonly<{ site: Site }>) {
             kind="document"
             label="Reference documents"
             value={documents}
-            onChange={mayAdd ? change : undefined}
+            onChange={mayAdd ? (next) => runAll(documentRequests(site, next)) : undefined}
             removable={mayRemove}
           />
         </Card>

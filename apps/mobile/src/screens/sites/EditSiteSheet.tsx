@@ -5,7 +5,7 @@ import { useCommands } from '../../application/commands';
 import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
-import { siteProblems } from './siteProblems';
+import { siteProblems } from '../../application/sites/siteProblems';
 
 type Props = Readonly<{ site: Site; onClose: () => void }>;
 

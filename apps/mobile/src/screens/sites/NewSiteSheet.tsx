@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/useGo';
-import { siteProblems } from './siteProblems';
+import { siteProblems } from '../../application/sites/siteProblems';
 
 export function NewSiteSheet({ onClose }: Readonly<{ onClose: () => void }>) {
   const go = useGo();

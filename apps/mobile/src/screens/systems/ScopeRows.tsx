@@ -1,47 +1,31 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { everyFieldOf } from '@emberseal/domain/forms/fields';
 import type { Meaning } from '@emberseal/domain/forms/model';
 import type { ScopeRow } from '@emberseal/domain/systems/model';
 import { SCOPE_AMOUNTS, SCOPE_NAMES } from '@emberseal/domain/systems/wording';
 
-import { useNewestTemplates } from '../../application/builder/forms';
 import { useFormLibrary } from '../../application/forms/library';
+import type { KeyedRow } from '../../application/systems/systemProblems';
 import { Banner } from '../../components/Banner';
 import { AmountField } from '../../components/TypedField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MultiChoice } from '../../components/Choice';
-import { confirm } from '../../components/dialogs';
+import { confirmRemoval } from '../../components/dialogs';
 import { IconButton } from '../../components/IconButton';
-import { textOption, type Option } from '../../components/options';
+import type { Option } from '../../components/options';
 import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import type { KeyedRow } from './useSystemForm';
+import { useAnswersOffered } from './useAnswersOffered';
 
 const BLANK: ScopeRow = { substrates: [], orientations: [], services: [], insulations: [] };
 const NO_SERVICE = { services: [], insulations: [], minSize: undefined, maxSize: undefined };
 
 type Props = Readonly<{ value: KeyedRow[]; error?: string; onChange: (rows: KeyedRow[]) => void }>;
-
-/** A scope is matched by text, so it offers the very answers that the organisation's forms do. */
-function useAnswersOffered() {
-  const { listOptions } = useFormLibrary();
-  const forms = useNewestTemplates();
-  return useMemo(() => {
-    const fields = forms?.flatMap((form) => everyFieldOf(form)) ?? [];
-    return (meaning: Meaning): Option[] => {
-      const answers = fields
-        .filter((field) => field.meaning === meaning)
-        .flatMap(({ listId, options }) => (listId ? listOptions(listId) : options) ?? []);
-      return [...new Set(answers)].map(textOption);
-    };
-  }, [forms, listOptions]);
-}
 
 export function ScopeRows({ value: rows, error, onChange }: Props) {
   const { newId } = useFormLibrary();
@@ -87,14 +71,7 @@ const RowCard = memo(function RowCard({ row, index, offered, replace }: CardProp
   const applies = (limit: object) => !(row.noServices && 'ofService' in limit);
 
   async function remove() {
-    if (
-      await confirm({
-        title: `Remove ${title.toLowerCase()}?`,
-        confirmLabel: 'Remove',
-        danger: true,
-      })
-    )
-      replace(index);
+    if (await confirmRemoval(title.toLowerCase())) replace(index);
   }
 
   const tools = (

@@ -1,15 +1,10 @@
 import { useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import {
-  detailsOf,
-  type ScopeRow,
-  type SystemDetails,
-  type TestedSystem,
-} from '@emberseal/domain/systems/model';
-import { SCOPE_AMOUNTS, scopeLines } from '@emberseal/domain/systems/wording';
+import { detailsOf, type SystemDetails, type TestedSystem } from '@emberseal/domain/systems/model';
 
 import { useCommands } from '../../application/commands';
+import { systemProblems, type TypedSystem } from '../../application/systems/systemProblems';
 import { notify, notifyError } from '../../components/notices';
 import { useForm } from '../../components/useForm';
 
@@ -22,11 +17,6 @@ export type EditorProps = Readonly<{
   onClose: () => void;
 }>;
 
-/** The key keeps a row's typing with it when the row above is removed. */
-export type KeyedRow = Readonly<{ key: string; row: ScopeRow }>;
-
-type Typed = Omit<SystemDetails, 'scope'> & { rows: KeyedRow[] };
-
 const BLANK: SystemDetails = {
   maker: '',
   reference: '',
@@ -36,20 +26,9 @@ const BLANK: SystemDetails = {
   scope: [],
 };
 
-const isWrong = (amount: number | undefined) => amount !== undefined && !(amount >= 0);
-
-function rowProblem({ row }: KeyedRow, index: number) {
-  const wrong = SCOPE_AMOUNTS.find(({ key }) => isWrong(row[key]));
-  if (wrong) return `In scope row ${index + 1}, “${wrong.label}” must be a number, 0 or more.`;
-  return (
-    scopeLines(row).length === 0 &&
-    `Scope row ${index + 1} is empty, so anything would fit it. Fill it in or remove it.`
-  );
-}
-
 export function useSystemForm({ systemId, system, revising, onSaved, onClose }: EditorProps) {
   const { run, newId } = useCommands();
-  const [initial] = useState((): Typed => {
+  const [initial] = useState((): TypedSystem => {
     const { scope, ...details } = system ? detailsOf(system) : BLANK;
     return {
       ...details,
@@ -57,19 +36,8 @@ export function useSystemForm({ systemId, system, revising, onSaved, onClose }: 
       rows: scope.map((row) => ({ key: newId(), row })),
     };
   });
-  const taken = [...(system?.earlier ?? []), ...(revising && system ? [system] : [])];
 
-  const problems = ({ maker, reference, revision, depth, rows }: Typed) => ({
-    maker: !maker.trim() && 'Type the maker.',
-    reference: !reference.trim() && 'Type the reference.',
-    revision:
-      revising && !revision.trim()
-        ? 'Name the new revision.'
-        : taken.some((one) => one.revision === revision.trim()) && 'That revision exists already.',
-    depth: isWrong(depth) && 'The depth must be a number, 0 or more.',
-    rows: rows.map(rowProblem).find(Boolean),
-  });
-
+  const problems = (typed: TypedSystem) => systemProblems(typed, system, revising);
   const form = useForm({
     initial,
     problems,

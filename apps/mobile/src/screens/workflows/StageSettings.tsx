@@ -44,14 +44,9 @@ export function StageSettings({ builder }: Readonly<{ builder: WorkflowBuilder }
       key={stage.key}
       title={`Stage ${index + 1} of ${design.stages.length}`}
       onClose={() => select(undefined)}
+      onMove={move}
       tools={
-        <>
-          <IconButton icon="arrow-up" label="Move up" onPress={() => move(-1)} />
-          <IconButton icon="arrow-down" label="Move down" onPress={() => move(1)} />
-          {!inUse && (
-            <IconButton icon="delete-outline" label="Remove" tone="bad" onPress={remove} />
-          )}
-        </>
+        !inUse && <IconButton icon="delete-outline" label="Remove" tone="bad" onPress={remove} />
       }
     >
       <NameField

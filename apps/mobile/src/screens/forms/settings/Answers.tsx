@@ -7,14 +7,17 @@ import { textOption } from '../../../components/options';
 
 type Choices = Condition['values'];
 
-export const choiceText = (choice: Field['default']) =>
-  typeof choice === 'boolean' ? (choice ? 'Yes' : 'No') : String(choice);
+export function choiceText(choice: Field['default']): string {
+  if (typeof choice !== 'boolean') return String(choice);
+  return choice ? 'Yes' : 'No';
+}
 
 export const choiceFrom = ({ type }: Field, text: string) =>
   type === 'yesNo' ? text === 'Yes' : text;
 
 export function optionsFor({ type, listId, options }: Field, listOptions: ListOptions) {
-  const texts = type === 'yesNo' ? ['Yes', 'No'] : listId ? listOptions(listId) : options;
+  if (type === 'yesNo') return ['Yes', 'No'].map(textOption);
+  const texts = listId ? listOptions(listId) : options;
   return (texts ?? []).map(textOption);
 }
 

@@ -1,30 +1,16 @@
 import { useState } from 'react';
 
-import type { ListOptions } from '@emberseal/domain/forms/design/fieldProblems';
 import { possibleCauses } from '@emberseal/domain/forms/design/outline';
-import { FIELD_TYPE_NAMES, SETTINGS } from '@emberseal/domain/forms/design/settings';
+import { FIELD_TYPE_NAMES } from '@emberseal/domain/forms/design/settings';
 import { fieldsByKey } from '@emberseal/domain/forms/fields';
-import type { Condition, Field } from '@emberseal/domain/forms/model';
 
-import { OptionsField } from '../../../components/TypedField';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Choice } from '../../../components/Choice';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { IconButton } from '../../../components/IconButton';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { partName } from '../outline/lineWords';
-import { Answers, choiceText } from './Answers';
+import { ConditionCard, isComparable } from './ConditionCard';
 import type { SettingProps } from './settingProps';
-
-const TESTS = [
-  { value: 'is', label: 'Is' },
-  { value: 'isNot', label: 'Is not' },
-  { value: 'answered', label: 'Has any answer' },
-] as const;
-
-const isComparable = ({ type }: Field) => type === 'text' || SETTINGS.failing.types.includes(type);
 
 export function Conditions({ builder: { design, library }, field, set, type }: SettingProps) {
   const [adding, setAdding] = useState(false);
@@ -78,55 +64,5 @@ export function Conditions({ builder: { design, library }, field, set, type }: S
         />
       )}
     </>
-  );
-}
-
-type CardProps = Readonly<{
-  condition: Condition;
-  cause: Field | undefined;
-  listOptions: ListOptions;
-  onChange: (condition: Condition) => void;
-  onRemove: () => void;
-}>;
-
-function ConditionCard({ condition, cause, listOptions, onChange, onRemove }: CardProps) {
-  const { test, values } = condition;
-  const title = cause ? partName(cause) : 'A field that was removed';
-  const answers = {
-    label: 'Any of these',
-    onChange: (next: Condition['values']) => onChange({ ...condition, values: next }),
-  };
-  return (
-    <Card
-      title={title}
-      gap="small"
-      trailing={
-        <IconButton icon="close" label={`Remove the condition on ${title}`} onPress={onRemove} />
-      }
-    >
-      {cause && (
-        <Choice
-          label="Its answer"
-          options={TESTS.filter(
-            ({ value }) => isComparable(cause) || value === 'answered' || value === test,
-          )}
-          value={test}
-          onChange={(next) =>
-            onChange({ ...condition, test: next, values: next === 'answered' ? [] : values })
-          }
-        />
-      )}
-      {cause &&
-        test !== 'answered' &&
-        (cause.type === 'text' ? (
-          <OptionsField
-            {...answers}
-            help="One to a line, exactly as typed."
-            value={values.map(choiceText)}
-          />
-        ) : (
-          <Answers {...answers} {...{ listOptions, values }} field={cause} />
-        ))}
-    </Card>
   );
 }

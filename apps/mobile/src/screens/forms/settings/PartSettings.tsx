@@ -18,7 +18,6 @@ export function PartSettings({ builder }: Readonly<{ builder: FormBuilder }>) {
   const { key, field, group, section } = line;
   const part = field ?? section;
   const siblings: readonly object[] = (field && (group ?? section).fields) ?? design.sections;
-  const nudge = (by: 1 | -1) => edit((form) => withPartNudged(form, key, by));
 
   function duplicate() {
     edit((form) => withDuplicate(form, key, library.newId));
@@ -36,10 +35,9 @@ export function PartSettings({ builder }: Readonly<{ builder: FormBuilder }>) {
       key={key}
       title={`${field ? 'Field' : 'Section'} ${siblings.indexOf(part) + 1} of ${siblings.length}${field ? ` in ${partName(group ?? section)}` : ''}`}
       onClose={() => select(undefined)}
+      onMove={(by) => edit((form) => withPartNudged(form, key, by))}
       tools={
         <>
-          <IconButton icon="arrow-up" label="Move up" onPress={() => nudge(-1)} />
-          <IconButton icon="arrow-down" label="Move down" onPress={() => nudge(1)} />
           <IconButton icon="content-copy" label="Duplicate" onPress={duplicate} />
           <IconButton icon="delete-outline" label="Remove" tone="bad" onPress={remove} />
         </>

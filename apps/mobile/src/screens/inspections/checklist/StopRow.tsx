@@ -8,8 +8,8 @@ import { Checkbox } from '../../../components/Checkbox';
 import { ResultBadge } from '../../../components/inspections/ResultBadge';
 import { THUMBNAIL_SIZE } from '../../../components/items/ItemRow';
 import { digestLine } from '../../../components/items/digestLine';
+import { RecordThumbnail } from '../../../components/items/RecordThumbnail';
 import { ListRow } from '../../../components/ListRow';
-import { Thumbnail } from '../../../components/media/Thumbnail';
 
 type Props = Readonly<{
   siteId: string;
@@ -44,14 +44,7 @@ export const StopRow = memo(function StopRow({
           <Checkbox bare label={`Select ${number}`} checked={ticked} onChange={press} />
         )
       }
-      leading={
-        <Thumbnail
-          scope={siteId}
-          file={current?.after ?? current?.before}
-          size={THUMBNAIL_SIZE}
-          label="Photo"
-        />
-      }
+      leading={<RecordThumbnail siteId={siteId} digest={current} size={THUMBNAIL_SIZE} />}
       trailing={result !== 'pending' && <ResultBadge result={result} />}
     />
   );

@@ -5,9 +5,9 @@ import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/wa
 import type { Issue } from '@emberseal/domain/issues/model';
 import { counted } from '@emberseal/domain/text/counting';
 
-import { useCan } from '../../../application/commands';
 import { useInspectionDeeds } from '../../../application/inspections/deeds';
 import { usePosition } from '../../../application/inspections/position';
+import { useMayGiveResults } from '../../../application/inspections/useMayGiveResults';
 import { confirm } from '../../../components/dialogs';
 import { haptic } from '../../../components/haptics';
 import { notify } from '../../../components/notices';
@@ -34,7 +34,7 @@ export function useChecklist(source: ChecklistSource) {
   const { siteId, inspection, walk } = source;
   const position = usePosition(inspection, walk);
   const deeds = useInspectionDeeds(siteId, inspection);
-  const working = useCan('result.give', siteId) && inspection.status === 'in_progress';
+  const working = useMayGiveResults(siteId, inspection);
   const [unreached, askWhyUnreached] = useState<Unreached>();
   const [failedId, offerIssueFor] = useState<string>();
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Inspection } from '@emberseal/domain/inspections/model';
 import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 
-import { useCan } from '../../../application/commands';
+import { useMayGiveResults } from '../../../application/inspections/useMayGiveResults';
 import { useSummary } from '../../../application/inspections/walk';
 import { useSiteSummary } from '../../../application/rows';
 import { Button } from '../../../components/Button';
@@ -24,7 +24,7 @@ export function Summary({ siteId, inspection }: Props) {
   const go = useGo();
   const site = useSiteSummary(siteId)?.site;
   const actions = useManagerActions(siteId, inspection);
-  const working = useCan('result.give', siteId) && inspection.status === 'in_progress';
+  const working = useMayGiveResults(siteId, inspection);
   const summary = useSummary(siteId, inspection);
   const rows = useMemo(() => (summary ? summaryRows(summary) : []), [summary]);
   const place = { siteId, inspectionId: inspection.id };

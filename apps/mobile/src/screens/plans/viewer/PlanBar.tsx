@@ -6,9 +6,9 @@ import { dotted } from '@emberseal/domain/text/dotted';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { IconDisc } from '../../../components/IconDisc';
+import { RecordThumbnail } from '../../../components/items/RecordThumbnail';
 import { StatusBadge } from '../../../components/items/StatusBadge';
 import { digestLine } from '../../../components/items/digestLine';
-import { Thumbnail } from '../../../components/media/Thumbnail';
 import { Bar } from './Bar';
 import type { Aim } from './usePinning';
 import type { PlacingQueue } from './usePlacingQueue';
@@ -19,7 +19,7 @@ type Props = Readonly<{ viewer: Viewer }>;
 const lineOf = ({ current }: Item) => (current ? digestLine(current) : 'No work recorded yet');
 
 const photoOf = (siteId: string, { current }: Item) => (
-  <Thumbnail scope={siteId} file={current?.after ?? current?.before} label="Photo" />
+  <RecordThumbnail siteId={siteId} digest={current} />
 );
 
 export function PlanBar({ viewer }: Props) {
@@ -62,9 +62,10 @@ export function PlanBar({ viewer }: Props) {
 
 function AimBar({ aim, onCancel }: Readonly<{ aim: Aim; onCancel: () => void }>) {
   const sameAs = aim.at === 'record' && aim.sameAs;
+  const record = sameAs ? 'next one' : 'item';
   return (
     <Bar
-      title={`Tap where the ${aim.at === 'defect' ? 'defect' : sameAs ? 'next one' : 'item'} is`}
+      title={`Tap where the ${aim.at === 'defect' ? 'defect' : record} is`}
       message={
         sameAs ? `It starts with answers from ${sameAs.number}.` : 'Zoom in first to be exact.'
       }

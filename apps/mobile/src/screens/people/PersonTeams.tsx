@@ -1,10 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { User } from '@emberseal/domain/access/model';
-import { sitesReached } from '@emberseal/domain/access/reach';
 
 import type { Directory } from '../../application/people/directory';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
@@ -13,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { namedOption } from '../../components/options';
 import { SomeOf } from '../../components/SomeOf';
 import { useGo } from '../../navigation/useGo';
-import { LEVEL_LOOKS } from './looks';
 import { Remark } from './Remark';
 import { useTeamActions } from './useTeamActions';
 
@@ -66,33 +63,6 @@ export function PersonTeams({ directory, person }: Props) {
           onPick={(teamId) => setMember(teamId, person.id, !person.teamIds.includes(teamId))}
           onClose={() => setChoosing(false)}
         />
-      )}
-    </Card>
-  );
-}
-
-export function PersonSites({ directory: { teams, sites }, person }: Props) {
-  const reached = useMemo(() => sitesReached(person, teams, sites), [person, teams, sites]);
-  const remark =
-    (!person.active && 'None while deactivated.') ||
-    (person.role === 'admin' && 'Admins reach every site, whatever their teams.') ||
-    (reached.length === 0 && 'None yet. Add them to a team that has access to a site.');
-  return (
-    <Card rows title="Sites">
-      {remark ? (
-        <Remark>{remark}</Remark>
-      ) : (
-        <SomeOf list={reached}>
-          {({ site, level, through }) => (
-            <ListRow
-              key={site.id}
-              icon="domain"
-              title={site.name}
-              subtitle={`Through ${through.map(({ id, name }) => `${name} (${site.teams[id]})`).join(', ')}`}
-              trailing={<Badge {...LEVEL_LOOKS[level]} />}
-            />
-          )}
-        </SomeOf>
       )}
     </Card>
   );
