@@ -1,3 +1,4 @@
+import type { Absent } from '@emberseal/domain/lists/present';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/scale';
@@ -17,6 +18,13 @@ export function KeyValue({ label, value, tone }: Props) {
         {value}
       </Text>
     </Row>
+  );
+}
+
+/** A line for each fact that has a value, by its label. */
+export function KeyValues({ facts }: Readonly<{ facts: Record<string, string | Absent> }>) {
+  return Object.entries(facts).map(([label, value]) =>
+    value ? <KeyValue key={label} label={label} value={value} /> : null,
   );
 }
 

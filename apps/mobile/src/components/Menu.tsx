@@ -11,13 +11,13 @@ import { useAction } from './useAction';
 export type MenuAction = Action & Readonly<{ description?: string; danger?: boolean }>;
 
 /** Falsy entries are left out, so that an action can be written `mayEdit && { … }`. */
-type Actions = readonly (MenuAction | false | undefined)[];
+export type MenuActions = readonly (MenuAction | false | undefined)[];
 
-const offered = (actions: Actions) => actions.filter((action) => typeof action === 'object');
+const offered = (actions: MenuActions) => actions.filter((action) => typeof action === 'object');
 
 type SheetProps = Readonly<{
   title: string;
-  actions: Actions;
+  actions: MenuActions;
   visible: boolean;
   onClose: () => void;
 }>;
@@ -55,7 +55,7 @@ export function MenuSheet({ title, actions, visible, onClose }: SheetProps) {
   );
 }
 
-type Props = Readonly<{ title: string; actions: Actions; label?: string; icon?: IconName }>;
+type Props = Readonly<{ title: string; actions: MenuActions; label?: string; icon?: IconName }>;
 
 /** An overflow button with its sheet of actions. With no action on offer it shows nothing. */
 export function Menu({ title, actions, label = 'More actions', icon = 'dots-vertical' }: Props) {

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import type { FormDesign } from '@emberseal/domain/forms/model';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 import type { WorkflowDesign } from '@emberseal/domain/workflows/model';
 
 import { openDrafts, type DraftKind } from '../../sync/BuilderDrafts';
@@ -59,6 +59,6 @@ export function useListed<K extends DraftKind, Published extends { id: string; n
       const draft = readDraft<K>(json).design;
       listed.set(id, { id, name: draft.name.trim() || 'Untitled', ...listed.get(id), draft });
     }
-    return [...listed.values()].sort((a, b) => compareText(a.name, b.name));
+    return [...listed.values()].sort(byName);
   }, [rows, drafts]);
 }

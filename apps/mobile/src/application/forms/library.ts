@@ -4,7 +4,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import type { ListOptions } from '@emberseal/domain/forms/design/fieldProblems';
 import { DEFECTS_LIST, type Form } from '@emberseal/domain/forms/model';
 import type { TestedSystem } from '@emberseal/domain/systems/model';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 
 import { useClock, useCommands } from '../commands';
 import { useRows } from '../rows';
@@ -38,8 +38,5 @@ export function useFormLibrary(): FormLibrary {
 /** The forms that a new record may use, by name. */
 export function useFormsOnOffer(): readonly Form[] | undefined {
   const forms = useRows(SHARED, 'forms');
-  return useMemo(
-    () => forms?.filter(({ retired }) => !retired).sort((a, b) => compareText(a.name, b.name)),
-    [forms],
-  );
+  return useMemo(() => forms?.filter(({ retired }) => !retired).sort(byName), [forms]);
 }

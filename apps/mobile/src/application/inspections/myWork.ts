@@ -5,7 +5,7 @@ import { dueInspectionsTally } from '@emberseal/domain/inspections/indexes';
 import { useClock } from '../commands';
 import { useSiteSummaries } from '../rows';
 import { useMe } from '../session';
-import { countDueBy } from './countDueBy';
+import { countDueBy } from '../sites/tallies';
 
 /** My teams' unfinished inspections, from the start-up tallies. `due` includes the overdue. */
 export function useInspectionWork(): { due: number; overdue: number } {

@@ -3,9 +3,9 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Request } from '@emberseal/domain/commands/registry';
 import { canBeAssigned } from '@emberseal/domain/issues/assignees';
 import { editsBetween } from '@emberseal/domain/merge/cells';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 
-import { runInBatches } from '../inspections/runInBatches';
+import { runInBatches } from '../runInBatches';
 import { useRows, useSiteSummaries } from '../rows';
 import { useWorkspace } from '../session';
 
@@ -21,7 +21,7 @@ export function useAssigning(issues: readonly IssuePlace[]) {
   const summaries = useSiteSummaries().filter(({ site }) => siteIds.has(site.id));
   const people = (useRows(SHARED, 'users') ?? [])
     .filter((user) => summaries.every(({ site }) => canBeAssigned(user, site)))
-    .sort((a, b) => compareText(a.name, b.name));
+    .sort(byName);
 
   async function assign(person: Author | undefined) {
     const assignee = person && { id: person.id, name: person.name };

@@ -10,16 +10,15 @@ import { UNRESOLVED } from '@emberseal/domain/issues/log';
 import { SEVERITIES } from '@emberseal/domain/issues/model';
 
 import { useClock } from '../commands';
-import { countDueBy } from '../inspections/countDueBy';
 import { useSiteSummaries } from '../rows';
 import { useMe } from '../session';
+import { countDueBy, totalOf } from '../sites/tallies';
 
 /** Counts from the start-up tallies, each with the filters that open its list in the issue log. */
 export function useIssueWork() {
   const me = useMe();
   const summaries = useSiteSummaries().filter(({ site }) => !site.archived);
-  const total = (key: string) =>
-    summaries.reduce((sum, { tallies }) => sum + (tallies[key] ?? 0), 0);
+  const total = (key: string) => totalOf(summaries, [key]);
   return {
     open: { count: total(OPEN_ISSUES), params: { status: UNRESOLVED } },
     mine: { count: total(assignedTally(me.id)), params: { assigneeId: me.id, status: UNRESOLVED } },

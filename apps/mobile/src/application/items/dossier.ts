@@ -2,6 +2,7 @@ import { SHARED, type Collection } from '@emberseal/domain/commands/collections'
 import type { Break } from '@emberseal/domain/history/chain';
 import { detailOf } from '@emberseal/domain/history/facts';
 import { historyBreak, type Dossier } from '@emberseal/domain/history/verify';
+import { byId } from '@emberseal/domain/lists/keyBy';
 
 import type { Store } from '../../db/Store';
 import type { Query } from '../../db/View';
@@ -50,7 +51,7 @@ export function dossierQuery(
       item,
       events: eventsQuery.get() ?? [],
       records: recordQueries().flatMap((query) => query.get() ?? []),
-      templates: new Map(templates.map((template) => [template.id, template])),
+      templates: byId(templates),
       unsentIds: new Set(store.outbox.get().map(({ id }) => id)),
       behind:
         store.hasGlimpsedAhead(siteId) ||

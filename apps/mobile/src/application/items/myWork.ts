@@ -7,6 +7,7 @@ import { isOnward, stepsFor, type Step } from '@emberseal/domain/workflows/stage
 
 import { useIndex, useRows, useSiteSummaries } from '../rows';
 import { useMe } from '../session';
+import { totalOf } from '../sites/tallies';
 
 /** The sites on which this user can do something about a record. */
 export function useWorkSites() {
@@ -39,10 +40,7 @@ export function useMyRecordWork() {
   const sites = useWorkSites();
   const stages = useMyStages();
   return useMemo(() => {
-    const total = (keys: string[]) =>
-      sites
-        .flatMap(({ tallies }) => keys.map((key) => tallies[key] ?? 0))
-        .reduce((sum, count) => sum + count, 0);
+    const total = (keys: string[]) => totalOf(sites, keys);
     return {
       drafts: total([draftsTally(id)]),
       sentBack: total([sentBackTally(id)]),

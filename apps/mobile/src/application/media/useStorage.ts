@@ -1,3 +1,4 @@
+import { sum } from '@emberseal/domain/lists/sumOf';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
@@ -19,7 +20,7 @@ const MEASURE_EVERY_MS = 3000;
 async function measure(files: DeviceFiles): Promise<Usage> {
   const byScope = new Map<string, number>();
   for (const scope of await files.scopes()) byScope.set(scope, bytesIn(await files.list(scope)));
-  const used = [...byScope.values()].reduce((sum, bytes) => sum + bytes, 0);
+  const used = sum([...byScope.values()]);
   return { byScope, used, free: await files.freeBytes() };
 }
 

@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 
 import type { User } from '@emberseal/domain/access/model';
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 
 import { useRows, useSiteSummaries } from '../rows';
 
-const sorted = <T extends { name: string }>(rows: readonly T[]) =>
-  [...rows].sort((a, b) => compareText(a.name, b.name));
+const sorted = <T extends { name: string }>(rows: readonly T[]) => [...rows].sort(byName);
 
 export type Directory = NonNullable<ReturnType<typeof useDirectory>>;
 

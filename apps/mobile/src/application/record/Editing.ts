@@ -20,9 +20,17 @@ import type { ItemRecord } from '@emberseal/domain/records/model';
 
 import { Observable } from '../../db/Observable';
 import type { Workspace } from '../../sync/Workspace';
-import { lastAnswers, loadAnswers, loadRow } from './sameAsLast';
+import { loadAnswers, loadRow } from './loadRow';
+import { lastAnswers } from './sameAsLast';
 import { NOWHERE, saveRequest } from './saveRequest';
-import { copyOf, draftInspections, groundOf, typingShelf, type Copy, type Typing } from './typing';
+import {
+  copyOf,
+  draftInspections,
+  baseAnswers,
+  typingShelf,
+  type Copy,
+  type Typing,
+} from './typing';
 
 /** What the screen shows around the form. A keystroke leaves it alone. */
 interface Look extends Pick<Typing, 'number' | 'copied' | 'place'> {
@@ -47,7 +55,7 @@ export class Editing {
   readonly key: string;
   readonly look: Observable<Look>;
   private typing: Typing;
-  private ground: Stamped<Values> = BLANK;
+  private base: Stamped<Values> = BLANK;
   private discarded = false;
   private numbering: Promise<string> | undefined;
   private readonly turn = new Mutex();
@@ -81,7 +89,7 @@ export class Editing {
   }
 
   get values(): Values {
-    return withEdits(this.ground.values, this.typing.edits);
+    return withEdits(this.base.values, this.typing.edits);
   }
 
   get superseded(): boolean {
@@ -108,7 +116,7 @@ export class Editing {
 
   /** Takes in a sync, and gives the answers to show: theirs, with the typing on top. */
   follow(record: ItemRecord): Values {
-    if (this.typing.kind === 'edit' && record.id === this.typing.recordId) this.ground = record;
+    if (this.typing.kind === 'edit' && record.id === this.typing.recordId) this.base = record;
     return this.values;
   }
 
@@ -177,7 +185,7 @@ export class Editing {
       const saved = (await loadRow(this.workspace, siteId, 'records', savedId)) ?? BLANK;
       // What was answered meanwhile, such as a photo that was still being stored, stays as typing.
       const since = typedEdits({ ...shown, stamps: saved.stamps }, this.values, []);
-      this.ground = saved;
+      this.base = saved;
       await this.keep({ kind: 'edit', recordId: savedId, edits: since, copied: undefined });
       // The record is saved by now, so a failure here must not say otherwise.
       await this.noteInspection(submit).catch(this.workspace.services.reportError);
@@ -200,7 +208,7 @@ export class Editing {
   private async loadFor(template: Template, sameAs?: Item | null): Promise<Partial<Look>> {
     const { workspace, typing } = this;
     const { siteId, kind, recordId } = typing;
-    this.ground = groundOf(kind, template, await loadRow(workspace, siteId, 'records', recordId));
+    this.base = baseAnswers(kind, template, await loadRow(workspace, siteId, 'records', recordId));
     if (kind === 'new')
       return { template, offer: await lastAnswers(workspace, typing, template, sameAs) };
     const last = kind === 'work' && (await loadAnswers(workspace, siteId, recordId));
@@ -220,7 +228,7 @@ export class Editing {
   }
 
   private editsFor(values: Values): Edit[] {
-    return typedEdits(this.ground, values, this.typing.edits);
+    return typedEdits(this.base, values, this.typing.edits);
   }
 
   private show(changes: Partial<Look>): void {

@@ -10,7 +10,7 @@ import { useUnfinishedForms } from '../keptForms';
 import { useIndex, useRow } from '../rows';
 import { useMe, useWorkspace } from '../session';
 import { useFollowed } from '../watching';
-import { groundOf, typingShelf, type Typing } from './typing';
+import { baseAnswers, typingShelf, type Typing } from './typing';
 
 /** A saved draft counts as typing with no edits. */
 export type Draft = Omit<Typing, 'templateId'> & { templateId?: string; unsaved: boolean };
@@ -60,7 +60,7 @@ export function useDraftContent({ siteId, kind, recordId, templateId, edits }: D
   const template = useRow(SHARED, 'templates', templateId ?? record?.templateId);
   return useMemo(() => {
     if (!template || record === undefined) return undefined;
-    const values = withEdits(groundOf(kind, template, record).values, edits);
+    const values = withEdits(baseAnswers(kind, template, record).values, edits);
     return {
       template,
       values,

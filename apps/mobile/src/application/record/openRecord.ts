@@ -10,7 +10,8 @@ import { isLocked } from '@emberseal/domain/records/rules';
 
 import type { Workspace } from '../../sync/Workspace';
 import { Editing } from './Editing';
-import { isMine, lastFormId, loadRow } from './sameAsLast';
+import { loadRow } from './loadRow';
+import { isMine, lastFormId } from './sameAsLast';
 import { draftInspections, typingShelf, type NewPlace, type Typing } from './typing';
 
 export type RecordRequest = Readonly<{

@@ -1,29 +1,13 @@
-import { SHARED, type Collection } from '@emberseal/domain/commands/collections';
 import { carriedValues } from '@emberseal/domain/forms/filling/carry';
 import type { Template } from '@emberseal/domain/forms/model';
 import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';
 
 import type { Workspace } from '../../sync/Workspace';
+import { loadAnswers } from './loadRow';
 import { copyOf, type Copy, type Typing } from './typing';
 
 type Where = Pick<Typing, 'siteId' | 'place'>;
-
-export async function loadRow<C extends Collection>(
-  workspace: Workspace,
-  scope: string,
-  collection: C,
-  id?: string | null,
-) {
-  return id ? workspace.store.view.row(scope, collection, id).load() : null;
-}
-
-/** A record's answers with the form that they were given on. */
-export async function loadAnswers(workspace: Workspace, siteId: string, recordId?: string | null) {
-  const record = await loadRow(workspace, siteId, 'records', recordId);
-  const template = await loadRow(workspace, SHARED, 'templates', record?.templateId);
-  return record && template && { template, values: record.values };
-}
 
 /** The newest of the items that rank highest. A rank of 0 rules an item out. */
 async function newestItem(workspace: Workspace, siteId: string, rankOf: (item: Item) => number) {

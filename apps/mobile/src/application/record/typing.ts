@@ -53,7 +53,7 @@ export const draftInspections = ({ store }: Workspace) =>
   store.work.shelf<{ id: string; inspectionId: string }>('draftInspections');
 
 /** The answers that typing of each kind is laid over. */
-export function groundOf(
+export function baseAnswers(
   kind: Typing['kind'],
   template: Template,
   record: ItemRecord | null,

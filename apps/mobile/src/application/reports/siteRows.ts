@@ -1,5 +1,6 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { refuse } from '@emberseal/domain/commands/define';
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { ORGANISATION } from '@emberseal/domain/organisation/model';
 import type { SiteRows } from '@emberseal/reports/source';
 
@@ -18,7 +19,7 @@ export async function siteRows(view: View, siteId: string): Promise<SiteRows> {
     plans: await view.rows(siteId, 'plans').load(),
     items: await view.rows(siteId, 'items').load(),
     issues: await view.rows(siteId, 'issues').load(),
-    templates: new Map(templates.map((template) => [template.id, template])),
+    templates: byId(templates),
     workflows: await view.rows(SHARED, 'workflows').load(),
     systems: await view.rows(SHARED, 'systems').load(),
     atOnce: (scope, work) => view.borrowing(scope, work),

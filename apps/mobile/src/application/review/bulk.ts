@@ -8,18 +8,18 @@ const RECORDS_A_WRITE = 250;
 
 const isApproval = ({ step }: Waiting) => step.direction === 'approve';
 
-const deedOf = (entry: Waiting) => (isApproval(entry) ? 'Approve' : entry.step.label);
+const labelOf = (entry: Waiting) => (isApproval(entry) ? 'Approve' : entry.step.label);
 
 /** What one press does to a selection: approve it or, where nothing in it can be, its next step. */
-export function bulkDeed(selection: readonly Waiting[]): string | undefined {
+export function bulkLabel(selection: readonly Waiting[]): string | undefined {
   const leader = selection.find(isApproval) ?? selection[0];
-  return leader && deedOf(leader);
+  return leader && labelOf(leader);
 }
 
-function whySkipped(entry: Waiting, deed?: string): string | null {
+function whySkipped(entry: Waiting, label?: string): string | null {
   if (entry.warnings > 0) return 'with warnings';
   if (entry.filesToCome > 0) return 'with files still to come';
-  if (deedOf(entry) !== deed) return 'at another stage';
+  if (labelOf(entry) !== label) return 'at another stage';
   return entry.step.needsReason ? 'needing a reason' : null;
 }
 
@@ -38,7 +38,7 @@ async function saveAll(runAll: RunAll, entries: readonly Waiting[]): Promise<num
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (entries.length === 1) return 0;
-    const half = entries.length >> 1;
+    const half = Math.floor(entries.length / 2);
     return (
       (await saveAll(runAll, entries.slice(0, half))) + (await saveAll(runAll, entries.slice(half)))
     );
@@ -52,12 +52,12 @@ interface Watcher {
 
 /** Moves each record on with a command, and so an event, of its own. Says what it did and skipped. */
 export async function moveAllOn(runAll: RunAll, selection: readonly Waiting[], watcher: Watcher) {
-  const deed = bulkDeed(selection);
+  const label = bulkLabel(selection);
   const skipped = new Map<string, number>();
   const skip = (why: string, count: number) => skipped.set(why, (skipped.get(why) ?? 0) + count);
   const ready: Waiting[] = [];
   for (const entry of selection) {
-    const why = whySkipped(entry, deed);
+    const why = whySkipped(entry, label);
     if (why) skip(why, 1);
     else ready.push(entry);
   }

@@ -1,5 +1,5 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName, compareText } from '@emberseal/domain/text/compareText';
 import { useMemo } from 'react';
 
 import { useRows, useSiteSummaries } from '../rows';
@@ -21,5 +21,5 @@ export function useTeamsForNewSite() {
   const { role, teamIds } = useMe();
   return useRows(SHARED, 'teams')
     ?.filter(({ id }) => role === 'admin' || teamIds.includes(id))
-    .sort((a, b) => compareText(a.name, b.name));
+    .sort(byName);
 }

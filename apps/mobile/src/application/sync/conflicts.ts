@@ -15,12 +15,15 @@ export function canUseLost({ cause, subject, lost }: Conflict): boolean {
   return cause === 'bothChanged' && !(subject[0] === 'results' && lost.value === 'not_accessible');
 }
 
-export function dismissal({ siteId, id }: ListedConflict): Request {
+export function dismissRequest({ siteId, id }: ListedConflict): Request {
   return { type: 'conflict.dismiss', scope: siteId, payload: { conflictId: id } };
 }
 
 /** An ordinary edit that puts the losing value back, made by someone who has now seen both. */
-export async function restoral(workspace: Workspace, conflict: ListedConflict): Promise<Request> {
+export async function restoreRequest(
+  workspace: Workspace,
+  conflict: ListedConflict,
+): Promise<Request> {
   const { siteId: scope, subject, field, member, lost } = conflict;
   const load = async <C extends 'records' | 'issues' | 'results'>(collection: C) =>
     (await workspace.store.view.row(scope, collection, subject[1]).load()) ?? refuse(NOT_HERE);

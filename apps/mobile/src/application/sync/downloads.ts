@@ -1,3 +1,4 @@
+import { sum } from '@emberseal/domain/lists/sumOf';
 import { useMemo } from 'react';
 
 import type { Collection } from '@emberseal/domain/commands/collections';
@@ -14,7 +15,7 @@ function downloadOf({ site, gaps }: SiteSummary) {
   });
   return {
     site,
-    progress: shares.reduce((sum, share) => sum + share) / BULK.length,
+    progress: sum(shares) / BULK.length,
     usable: gaps.every(({ collection }) => collection === 'events'),
   };
 }

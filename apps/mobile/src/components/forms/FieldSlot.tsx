@@ -17,7 +17,7 @@ import { DateAnswer, FilesAnswer, TextAnswer } from './PlainAnswers';
 import { SignatureAnswer } from './SignatureAnswer';
 import { SystemAnswer } from './SystemAnswer';
 import type { Destination } from './useAnswers';
-import { useArrival } from './useArrival';
+import { useScrollToField } from './useScrollToField';
 
 const CONTROLS: Partial<Record<FieldType, ComponentType<ControlProps>>> = {
   text: TextAnswer,
@@ -47,7 +47,7 @@ type Props = SlotProps & Readonly<{ path: string; error?: string }>;
 /** One field. None of its props changes when another is answered, so a keystroke redraws one. */
 export const FieldSlot = memo(function FieldSlot(props: Props) {
   const { field, path, value, error, copied, earlier, destination, onAnswer } = props;
-  const { viewRef, inputRef } = useArrival(destination);
+  const { viewRef, inputRef } = useScrollToField(destination);
   const { type, label, required, help } = field;
   const Control = CONTROLS[type];
   const note = isAnswered(value) && dequal(value, copied) && <CopiedMark />;

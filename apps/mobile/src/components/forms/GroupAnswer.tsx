@@ -14,7 +14,7 @@ import { Text } from '../Text';
 import { useSurroundings } from './controls';
 import type { SlotProps } from './FieldSlot';
 import { GroupRowView } from './GroupRowView';
-import { useArrival } from './useArrival';
+import { useScrollToField } from './useScrollToField';
 
 type Props = SlotProps & Readonly<{ errors: ReadonlyMap<string, string> }>;
 
@@ -29,7 +29,7 @@ export function GroupAnswer({
 }: Props) {
   const { key, label, required, help, fields } = field;
   const { newId, today } = useSurroundings().library;
-  const { viewRef } = useArrival(destination?.path === key ? destination : undefined);
+  const { viewRef } = useScrollToField(destination?.path === key ? destination : undefined);
   const blank = useMemo(() => withDefaults(fields ?? [], {}, today()), [fields, today]);
   const [firstId] = useState(newId);
   // A required group offers its first row unasked. It joins the answers once something is typed.

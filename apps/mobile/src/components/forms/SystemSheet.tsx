@@ -4,7 +4,7 @@ import { amountText } from '@emberseal/domain/forms/numbers';
 import { systemName, type TestedSystem } from '@emberseal/domain/systems/model';
 
 import { Field } from '../Field';
-import { KeyValue } from '../KeyValue';
+import { KeyValues } from '../KeyValue';
 import { AttachmentsField } from '../media/AttachmentsField';
 import { Sheet } from '../Sheet';
 
@@ -34,9 +34,7 @@ export function SystemSpecification({ system }: Pick<Props, 'system'>) {
   const files = { Drawing: system.drawings, Evidence: system.evidence };
   return (
     <>
-      {Object.entries(details).map(([label, value]) =>
-        value ? <KeyValue key={label} {...{ label, value }} /> : null,
-      )}
+      <KeyValues facts={details} />
       {Object.entries(files).map(
         ([label, value]) =>
           value.length > 0 && (

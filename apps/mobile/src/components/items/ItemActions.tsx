@@ -9,26 +9,24 @@ import { usePlanToPinOn } from '../../application/items/places';
 import { useTransitions } from '../../application/items/stages';
 import { useGo } from '../../navigation/useGo';
 import { IconButton } from '../IconButton';
-import { Menu, type MenuAction } from '../Menu';
+import { Menu, type MenuAction, type MenuActions } from '../Menu';
 import { LabelSheet } from './LabelSheet';
 import { useFollowUps } from './useFollowUps';
-import { useItemDeeds } from './useItemDeeds';
+import { useItemCommands } from './useItemCommands';
 import { useTakeStep } from './useTakeStep';
 import { WhereaboutsSheet } from './WhereaboutsSheet';
-
-type Offers = readonly (MenuAction | false | undefined)[];
 
 type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord | null }>;
 
 /** A header's buttons for an item. `more` puts the host screen's own actions in the same menu. */
-export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more?: Offers }>) {
+export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more?: MenuActions }>) {
   const { siteId, item, record } = subject;
   const go = useGo();
   const [showingLabel, setShowingLabel] = useState(false);
   const [locating, setLocating] = useState(false);
   const { run } = useCommands();
   const mayLocate = useCan('item.locate', siteId) && !item.pin && !item.deleted;
-  const actions: Offers = [
+  const actions: MenuActions = [
     ...more,
     ...useFollowUps(siteId, item, record),
     ...usePinActions(subject),
@@ -47,7 +45,7 @@ export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more
       icon: 'export-variant',
       onPress: () => go.to('Reports', { siteId, itemId: item.id, kind: 'sheets' }),
     },
-    ...useEndings(subject),
+    ...useRemovalActions(subject),
   ];
   return (
     <>
@@ -72,7 +70,7 @@ export function ItemActions({ more = [], ...subject }: Subject & Readonly<{ more
   );
 }
 
-function usePinActions({ siteId, item }: Subject): Offers {
+function usePinActions({ siteId, item }: Subject): MenuActions {
   const go = useGo();
   const planId = usePlanToPinOn(siteId, item);
   const mayPlace = useCan('item.place', siteId);
@@ -91,8 +89,8 @@ function usePinActions({ siteId, item }: Subject): Offers {
   ];
 }
 
-function useEndings({ siteId, item, record }: Subject): Offers {
-  const deeds = useItemDeeds(siteId, item);
+function useRemovalActions({ siteId, item, record }: Subject): MenuActions {
+  const commands = useItemCommands(siteId, item);
   const take = useTakeStep(siteId, item, record);
   const voiding = useTransitions(siteId, record).filter(({ direction }) => direction === 'void');
   const mayRemove = useCan('item.remove', siteId) && !item.deleted;
@@ -106,19 +104,19 @@ function useEndings({ siteId, item, record }: Subject): Offers {
     })),
     mayRemove &&
       (item.removed
-        ? { label: 'Reinstate item', icon: 'restore', onPress: deeds.reinstate }
+        ? { label: 'Reinstate item', icon: 'restore', onPress: commands.reinstate }
         : {
             label: 'Mark as removed',
             description: 'Its wall or service is gone',
             icon: 'minus-circle-outline',
-            onPress: deeds.markRemoved,
+            onPress: commands.markRemoved,
           }),
     mayDelete &&
       record !== null && {
         label: 'Delete record',
         icon: 'delete-outline',
         danger: true,
-        onPress: () => deeds.deleteRecord(record),
+        onPress: () => commands.deleteRecord(record),
       },
   ];
 }

@@ -13,7 +13,7 @@ import { MenuSheet } from '../Menu';
 import { Stack } from '../Stack';
 import { StageSteps } from './StageSteps';
 import { useFollowUps } from './useFollowUps';
-import { useItemDeeds } from './useItemDeeds';
+import { useItemCommands } from './useItemCommands';
 
 type Props = Readonly<{ siteId: string; item: Item; record: ItemRecord }>;
 
@@ -33,7 +33,7 @@ export function StageHeader({ siteId, item, record }: Props) {
       ) : (
         <StageSteps workflowId={record.workflowId} stage={record.stage} />
       )}
-      <Standing siteId={siteId} item={item} record={record} />
+      <OutOfUseBanner siteId={siteId} item={item} record={record} />
       {record.moved && !record.deleted && (
         <LastMove {...{ siteId, item, record }} move={record.moved} />
       )}
@@ -49,9 +49,9 @@ export function StageHeader({ siteId, item, record }: Props) {
   );
 }
 
-function Standing({ siteId, item, record }: Props) {
+function OutOfUseBanner({ siteId, item, record }: Props) {
   const go = useGo();
-  const { restore } = useItemDeeds(siteId, item);
+  const { restore } = useItemCommands(siteId, item);
   const mayRestore = useCan('record.restore', siteId);
   if (record.deleted) {
     return (

@@ -14,7 +14,7 @@ import { useCamera } from '../plans/useCamera';
 import { browsingGesture } from './browsingGesture';
 import { PhotoLayers } from './PhotoLayers';
 import { StoredImage } from './StoredImage';
-import { WhenHere } from './WhenHere';
+import { WithFile } from './WithFile';
 
 type Props = Readonly<{
   scope: string;
@@ -28,21 +28,21 @@ export function AttachmentView({ scope, attachment, label, onStep }: Props) {
   const file = attachment.original;
   if (isPhoto(attachment)) {
     return (
-      <WhenHere scope={scope} file={attachment.view}>
+      <WithFile scope={scope} file={attachment.view}>
         {(viewUri, frame) => (
           <Zoomable {...{ scope, label, viewUri, frame, onStep }} photo={attachment} />
         )}
-      </WhenHere>
+      </WithFile>
     );
   }
   return (
-    <WhenHere scope={scope} file={file}>
+    <WithFile scope={scope} file={file}>
       {(uri) => {
         if (isVideo(file.type)) return <Player uri={uri} />;
         if (file.type === 'application/pdf') return <PdfPages scope={scope} file={file} />;
         return <StoredImage {...{ scope, file, label }} fit="contain" style={styles.fill} />;
       }}
-    </WhenHere>
+    </WithFile>
   );
 }
 

@@ -15,7 +15,7 @@ import { FullScreen } from './FullScreen';
 import { MarksLayer } from './MarksLayer';
 import { MarkupCanvas } from './MarkupCanvas';
 import { MarkupTools, TOOLS, type Brush } from './MarkupTools';
-import { WhenHere } from './WhenHere';
+import { WithFile } from './WithFile';
 
 type Props = Readonly<{
   scope: string;
@@ -92,13 +92,13 @@ export function Markup({ scope, label, photo, onChange, onAnother, onClose }: Pr
         </>
       }
     >
-      <WhenHere key={photo.id} scope={scope} file={photo.markup?.plain.view ?? photo.view}>
+      <WithFile key={photo.id} scope={scope} file={photo.markup?.plain.view ?? photo.view}>
         {(viewUri, frame) => (
           <MarkupCanvas {...{ scope, photo, viewUri, frame, brush }} onMark={adding.run}>
             {markup.layer}
           </MarkupCanvas>
         )}
-      </WhenHere>
+      </WithFile>
       {markup.stage}
     </FullScreen>
   );

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePlanItems } from '../../application/plans/usePlanItems';
 import { useSiteSummary } from '../../application/rows';
+import { totalOf } from '../../application/sites/tallies';
 import { PinMark } from './PinMark';
 import { statusPins, type PlanPin } from './planPins';
 
@@ -17,8 +18,8 @@ type Props = Sight & Readonly<{ siteId: string; pin: Pin }>;
 
 /** The other pins in a plan extract. */
 export function Neighbours(props: Props) {
-  const tallies = useSiteSummary(props.siteId)?.tallies;
-  const items = STATUSES.reduce((sum, status) => sum + (tallies?.[statusTally(status)] ?? 0), 0);
+  const summary = useSiteSummary(props.siteId);
+  const items = summary ? totalOf([summary], STATUSES.map(statusTally)) : 0;
   return items <= MOST_ITEMS_TO_READ && <PinsAround {...props} />;
 }
 

@@ -14,6 +14,7 @@ import { Tappable } from '../Tappable';
 import { Neighbours } from './Neighbours';
 import { paper } from './paper';
 import { Halo, PinMark } from './PinMark';
+import { NEW_PIN } from './planPins';
 import { sharpPixels, Tiles } from './Tiles';
 import { useFrame } from './useFrame';
 
@@ -27,8 +28,6 @@ type Props = Readonly<{
   onPress?: () => unknown;
 }>;
 
-const NEW_PIN: StatusLook = { tone: 'accent', glyph: 'plus', hollow: false };
-
 /** The part of a plan around one pin. */
 export function PlanExtract({ siteId, pin, itemId, height, withNeighbours, onPress }: Props) {
   const { colours } = useTheme();
@@ -40,7 +39,7 @@ export function PlanExtract({ siteId, pin, itemId, height, withNeighbours, onPre
   const content = (
     <View aria-hidden onLayout={onLayout} style={styles.inside}>
       {drawing && frame && (
-        <Surroundings {...{ siteId, drawing, frame, pin, look, withNeighbours }} />
+        <AreaAroundPin {...{ siteId, drawing, frame, pin, look, withNeighbours }} />
       )}
     </View>
   );
@@ -55,10 +54,10 @@ export function PlanExtract({ siteId, pin, itemId, height, withNeighbours, onPre
   );
 }
 
-type SurroundingsProps = Pick<Props, 'siteId' | 'pin' | 'withNeighbours'> &
+type AreaProps = Pick<Props, 'siteId' | 'pin' | 'withNeighbours'> &
   Readonly<{ drawing: Drawing; frame: Size; look: StatusLook }>;
 
-function Surroundings({ siteId, drawing, frame, pin, look, withNeighbours }: SurroundingsProps) {
+function AreaAroundPin({ siteId, drawing, frame, pin, look, withNeighbours }: AreaProps) {
   const { shown, area } = extractAround({ picture: sizeOf(drawing), frame }, pin);
   const layer = layersUpTo(drawing.layers, sharpPixels(shown.width)).at(-1);
   const sheet = { ...shown, left: -area.left * shown.width, top: -area.top * shown.height };

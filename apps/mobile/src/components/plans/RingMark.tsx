@@ -1,3 +1,4 @@
+import { sum } from '@emberseal/domain/lists/sumOf';
 import { RING_SIZE, ringShares } from '@emberseal/domain/plans/markers';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -22,7 +23,7 @@ export function RingMark({ pins }: Readonly<{ pins: readonly PlanPin[] }>) {
   const arcs = CLOCKWISE.map((tone, index) => ({
     tone,
     share: shares[index] ?? 0,
-    start: shares.slice(0, index).reduce((sum, share) => sum + share, 0),
+    start: sum(shares.slice(0, index)),
   })).filter(({ share }) => share > 0);
 
   return (

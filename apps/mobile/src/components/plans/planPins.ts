@@ -15,6 +15,8 @@ export type PlanPin = Point &
     detail?: string;
   }>;
 
+export const NEW_PIN: StatusLook = { tone: 'accent', glyph: 'plus', hollow: false };
+
 // Unchanged items keep their pins' identity, so a save redraws one pin.
 const known = new WeakMap<Item, PlanPin>();
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormFiles, usePublishedForm } from '../../application/builder/forms';
 import { useDrafting, type Drafting } from '../../application/builder/useDrafting';
 import { BuilderFrame } from '../../components/builder/BuilderFrame';
-import { NothingToBuild } from '../../components/builder/NothingToBuild';
+import { DesignNotOnDevice } from '../../components/builder/DesignNotOnDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormPreview } from './FormPreview';
 import { Outline } from './outline/Outline';
@@ -20,7 +20,7 @@ function OpenedForm({ formId }: Readonly<{ formId: string }>) {
   const published = usePublishedForm(formId);
   const drafting = useDrafting('form', formId, published);
   const loading = published === undefined;
-  if (loading || !drafting) return <NothingToBuild kind="form" loading={loading} />;
+  if (loading || !drafting) return <DesignNotOnDevice kind="form" loading={loading} />;
   return <Builder drafting={drafting} />;
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { formsUsing } from '@emberseal/domain/forms/design/listUsers';
 import type { OptionList } from '@emberseal/domain/forms/model';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { useNewestTemplates } from '../../application/builder/forms';
@@ -35,7 +35,7 @@ export function ListsScreen() {
       {lists && forms && systems ? (
         <>
           <List
-            data={[...lists].sort((a, b) => compareText(a.name, b.name))}
+            data={[...lists].sort(byName)}
             keyExtractor={({ id }) => id}
             separator="line"
             renderItem={({ item: list }) => (

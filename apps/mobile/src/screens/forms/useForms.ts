@@ -2,6 +2,7 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { blankForm, copyName } from '@emberseal/domain/forms/design/editing';
 import { designOf } from '@emberseal/domain/forms/design/file';
 import type { Form, FormDesign } from '@emberseal/domain/forms/model';
+import { sortedBy } from '@emberseal/domain/lists/sortedBy';
 
 import { useListed, useStartDraft, type Listed } from '../../application/builder/drafts';
 import { useFormFiles, useNewestTemplates } from '../../application/builder/forms';
@@ -17,7 +18,7 @@ export type ListedForm = Listed<'form', Form> & { design: FormDesign };
 
 const USUAL_WORKFLOW = 'installation';
 
-const lateness = ({ published }: ListedForm) => (published?.retired ? 1 : 0);
+const retiredLast = ({ published }: ListedForm) => (published?.retired ? 1 : 0);
 
 export function useForms() {
   const go = useGo();
@@ -73,7 +74,7 @@ export function useForms() {
   ];
 
   return {
-    forms: templates && forms?.sort((a, b) => lateness(a) - lateness(b)),
+    forms: templates && forms && sortedBy(forms, retiredLast),
     create: () => buildFrom(blankForm(USUAL_WORKFLOW, newId())),
     importForm: () => pickForm().then(build),
     actionsOn,

@@ -6,7 +6,7 @@ import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 import { figure } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
-import { useInspectionDeeds } from '../../application/inspections/deeds';
+import { useInspectionCommands } from '../../application/inspections/useInspectionCommands';
 import { useItemsToDownload } from '../../application/items/downloads';
 import { useRows, useSiteSummary } from '../../application/rows';
 import { Banner } from '../../components/Banner';
@@ -28,7 +28,7 @@ export function BeforeStart({ siteId, inspection }: Props) {
   const go = useGo();
   const summary = useSiteSummary(siteId);
   const actions = useManagerActions(siteId, inspection);
-  const deeds = useInspectionDeeds(siteId, inspection);
+  const commands = useInspectionCommands(siteId, inspection);
   const canStart = useCan('inspection.start', siteId) && inspection.status === 'scheduled';
   const siteItems = useRows(siteId, 'items');
   const plans = useRows(siteId, 'plans');
@@ -40,7 +40,7 @@ export function BeforeStart({ siteId, inspection }: Props) {
   const title = TYPE_NAMES[inspection.type];
 
   async function start(itemIds: string[]) {
-    await deeds.start(itemIds);
+    await commands.start(itemIds);
     go.to('Inspection', { siteId, inspectionId: inspection.id });
   }
 

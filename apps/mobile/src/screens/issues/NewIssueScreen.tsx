@@ -7,6 +7,7 @@ import { useCan, useClock } from '../../application/commands';
 import { useRow, useSiteSummary } from '../../application/rows';
 import { LoadingScreen } from '../../components/LoadingScreen';
 import { NotForYouScreen } from '../../navigation/NotForYouScreen';
+import { pinIn } from '../../navigation/pinIn';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewIssueForm } from './NewIssueForm';
 
@@ -27,7 +28,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
     return <LoadingScreen title="New issue" />;
   }
 
-  const pin = planId && x !== undefined && y !== undefined ? { planId, x, y } : null;
+  const pin = pinIn({ planId, x, y });
   const suggested = suggestedIssue(item, result, today);
   return (
     <NewIssueForm

@@ -15,7 +15,7 @@ import { useIsWide } from '../../theme/useIsWide';
 import { AsAtChip } from './history/AsAtChip';
 import { AsItStood } from './history/AsItStood';
 import { Timeline } from './history/Timeline';
-import { VerdictBadge, VerdictBanner } from './history/Verdict';
+import { VerificationBadge, VerificationBanner } from './history/Verification';
 import { Version } from './history/Version';
 
 export function HistoryScreen({ route: { params }, navigation }: ScreenProps<'History'>) {
@@ -62,7 +62,7 @@ export function HistoryScreen({ route: { params }, navigation }: ScreenProps<'Hi
           }
           toolbar={
             <Row wrap justify="space-between">
-              <VerdictBadge verification={verification} />
+              <VerificationBadge verification={verification} />
               <AsAtChip
                 day={asAt}
                 onChange={(day) => navigation.setParams({ asAt: day, version: undefined })}
@@ -76,7 +76,7 @@ export function HistoryScreen({ route: { params }, navigation }: ScreenProps<'Hi
             onOpen={open}
             header={
               <Stack>
-                <VerdictBanner verification={verification} />
+                <VerificationBanner verification={verification} />
                 {asAt ? (
                   <AsItStood {...{ siteId, asAt, latest }} onOpen={wide ? undefined : open} />
                 ) : null}

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { SomeOf } from '../../components/SomeOf';
-import { Remark } from './Remark';
+import { NoRows } from './NoRows';
 
 const KINDS: Record<string, string> = { ios: 'iPhone or iPad', android: 'Android', web: 'Browser' };
 
@@ -26,7 +26,7 @@ export function Devices({ userId }: Readonly<{ userId: string }>) {
   }
   return (
     <Card rows title="Devices">
-      {!devices?.length && <Remark>{devices ? 'No device has synced yet.' : 'Checking…'}</Remark>}
+      {!devices?.length && <NoRows>{devices ? 'No device has synced yet.' : 'Checking…'}</NoRows>}
       <SomeOf list={devices ?? []}>
         {({ code, platform, lastSyncAt, ...unsent }) => (
           <ListRow

@@ -12,7 +12,7 @@ import { notify } from '../../components/notices';
 import { SomeOf } from '../../components/SomeOf';
 import { GrantSheet, LEVEL_OPTIONS } from './GrantSheet';
 import { LEVEL_LOOKS } from './looks';
-import { Remark } from './Remark';
+import { NoRows } from './NoRows';
 
 /** A team and a site, named after whichever of the two the list is of. */
 interface Pairing {
@@ -53,7 +53,7 @@ export function Grants({ title, pairings, empty }: Props) {
         )
       }
     >
-      {granted.length === 0 && <Remark>{empty}</Remark>}
+      {granted.length === 0 && <NoRows>{empty}</NoRows>}
       <SomeOf list={granted}>
         {(pairing) => (
           <ListRow

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SomeOf } from '../../components/SomeOf';
 import { LEVEL_LOOKS } from './looks';
-import { Remark } from './Remark';
+import { NoRows } from './NoRows';
 
 type Props = Readonly<{ directory: Directory; person: User }>;
 
@@ -22,7 +22,7 @@ export function PersonSites({ directory: { teams, sites }, person }: Props) {
   return (
     <Card rows title="Sites">
       {remark ? (
-        <Remark>{remark}</Remark>
+        <NoRows>{remark}</NoRows>
       ) : (
         <SomeOf list={reached}>
           {({ site, level, through }) => (

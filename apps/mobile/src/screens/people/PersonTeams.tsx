@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { namedOption } from '../../components/options';
 import { SomeOf } from '../../components/SomeOf';
 import { useGo } from '../../navigation/useGo';
-import { Remark } from './Remark';
+import { NoRows } from './NoRows';
 import { useTeamActions } from './useTeamActions';
 
 type Props = Readonly<{ directory: Directory; person: User }>;
@@ -36,7 +36,7 @@ export function PersonTeams({ directory, person }: Props) {
         )
       }
     >
-      {teams.length === 0 && <Remark>Not in a team yet.</Remark>}
+      {teams.length === 0 && <NoRows>Not in a team yet.</NoRows>}
       <SomeOf list={teams}>
         {(team) => (
           <ListRow

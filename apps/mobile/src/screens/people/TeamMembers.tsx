@@ -9,7 +9,7 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { SomeOf } from '../../components/SomeOf';
-import { Remark } from './Remark';
+import { NoRows } from './NoRows';
 import { useTeamActions } from './useTeamActions';
 
 export function TeamMembers({ directory, team }: Readonly<{ directory: Directory; team: Team }>) {
@@ -33,7 +33,7 @@ export function TeamMembers({ directory, team }: Readonly<{ directory: Directory
         <Button variant="text" icon="plus" label="Add members" onPress={() => setChoosing(true)} />
       }
     >
-      {members.length === 0 && <Remark>Nobody is in this team yet.</Remark>}
+      {members.length === 0 && <NoRows>Nobody is in this team yet.</NoRows>}
       <SomeOf list={members}>
         {(person) => (
           <ListRow

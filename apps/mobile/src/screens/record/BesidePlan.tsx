@@ -5,7 +5,7 @@ import type { Pin } from '@emberseal/domain/plans/model';
 import { usePlanItems } from '../../application/plans/usePlanItems';
 import { useRow, useSiteSummary } from '../../application/rows';
 import { PlanCanvas } from '../../components/plans/PlanCanvas';
-import { statusPins, type PlanPin } from '../../components/plans/planPins';
+import { NEW_PIN, statusPins, type PlanPin } from '../../components/plans/planPins';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useGo } from '../../navigation/useGo';
@@ -16,7 +16,7 @@ type Props = Readonly<{ siteId: string; itemId: string; pin: Pin | null; childre
 const UNSAVED: Omit<PlanPin, 'id' | 'x' | 'y'> = {
   number: 'New',
   state: 'Not saved yet',
-  look: { tone: 'accent', glyph: 'plus', hollow: false },
+  look: NEW_PIN,
 };
 
 /** At a desk, a pinned record has its plan beside it. */

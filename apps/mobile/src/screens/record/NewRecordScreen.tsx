@@ -1,3 +1,4 @@
+import { pinIn } from '../../navigation/pinIn';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { BesidePlan } from './BesidePlan';
@@ -7,7 +8,7 @@ export function NewRecordScreen({ route }: ScreenProps<'NewRecord'>) {
   const { planId, x, y, buildingId = null, labelCode = null, ...request } = route.params;
   const { siteId, itemId, inspectionId } = request;
   const go = useGo();
-  const pin = planId && x !== undefined && y !== undefined ? { planId, x, y } : null;
+  const pin = pinIn({ planId, x, y });
 
   function leave() {
     if (inspectionId) go.backTo('Inspection', { siteId, inspectionId, itemId, recorded: true });

@@ -79,7 +79,7 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
       }
     >
       {record && template ? (
-        <Chapter {...{ siteId, item, record, template }} />
+        <RecordBody {...{ siteId, item, record, template }} />
       ) : (
         <NoRecord {...{ siteId, item }} />
       )}
@@ -88,14 +88,14 @@ export function RecordDocument({ siteId, itemId, recordId: wanted, onEdit, onClo
   );
 }
 
-type ChapterProps = Readonly<{
+type BodyProps = Readonly<{
   siteId: string;
   item: Item;
   record: ItemRecord;
   template: Template;
 }>;
 
-function Chapter({ siteId, item, record, template }: ChapterProps) {
+function RecordBody({ siteId, item, record, template }: BodyProps) {
   const go = useGo();
   const place = usePlaceText(siteId, item);
   const { warnings } = useConcerns(siteId, record);
@@ -138,7 +138,7 @@ function Chapter({ siteId, item, record, template }: ChapterProps) {
   );
 }
 
-function NoRecord({ siteId, item }: Pick<ChapterProps, 'siteId' | 'item'>) {
+function NoRecord({ siteId, item }: Pick<BodyProps, 'siteId' | 'item'>) {
   const go = useGo();
   const start = () => go.to('Record', { siteId, itemId: item.id, followUp: 'work' });
   return (

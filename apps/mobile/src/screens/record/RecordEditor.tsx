@@ -18,10 +18,10 @@ import { CopyBanner } from './CopyBanner';
 import { EditorActions } from './EditorActions';
 import { EditorHeading } from './EditorHeading';
 import { ItemDetails } from './ItemDetails';
-import { useEndings, type EndingProps } from './useEndings';
+import { useSaveOrDiscard, type SaveOrDiscardProps } from './useSaveOrDiscard';
 import { WhereaboutsField } from './WhereaboutsField';
 
-type Props = EndingProps &
+type Props = SaveOrDiscardProps &
   Readonly<{ field?: string; onClose: () => void; onSuperseded: () => void }>;
 
 function useOnScreen(editing: Editing, onSuperseded: () => void) {
@@ -41,7 +41,7 @@ export function RecordEditor({ field, onClose, onSuperseded, ...props }: Props) 
   const record = useRow(siteId, 'records', kind === 'edit' ? recordId : null);
   const library = useFormLibrary();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const { save, discard } = useEndings(props);
+  const { save, discard } = useSaveOrDiscard(props);
   const [initialValues] = useState(() => editing.values);
   const answers = useAnswers({
     form: template,

@@ -10,6 +10,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { Choice } from '../../components/Choice';
 import { DateField } from '../../components/DateField';
 import { FilterChip } from '../../components/FilterChip';
+import { periodProblem } from '../../components/periodProblem';
 import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
 import { KINDS, type FormProps } from './kinds';
@@ -113,7 +114,7 @@ function Period({ filters: { from, until, byApproval }, choose }: Props) {
           grow
           label="Work until"
           value={until}
-          error={from && until && until < from ? 'This is before the first day.' : undefined}
+          error={periodProblem(from, until)}
           onChange={(day) => choose({ until: day })}
         />
       </Row>

@@ -6,7 +6,7 @@ import { labelsOn, MOST_BLANKS, STOCK_NAMES, STOCKS } from '@emberseal/reports/l
 import type { ReportRequest } from '@emberseal/reports/request';
 
 import { useCommands } from '../../application/commands';
-import { useLabelHabits } from '../../application/reports/useLabelHabits';
+import { useLabelSettings } from '../../application/reports/useLabelSettings';
 import { Choice } from '../../components/Choice';
 import { TextField } from '../../components/TextField';
 import { Coverage, coverageOf } from './Coverage';
@@ -29,7 +29,7 @@ const STOCK_OPTIONS = STOCK_NAMES.map((value) => ({ value, label: `${labelsOn(va
 export function LabelsForm(props: FormProps) {
   const { filters, selection } = useItemChoices(props);
   const { newId } = useCommands();
-  const { last, remember } = useLabelHabits();
+  const { last, remember } = useLabelSettings();
   const [subject, setSubject] = useState<'items' | 'blanks'>('items');
   const [stock, setStock] = useState(last.stock);
   const [contact, setContact] = useState(last.contact);

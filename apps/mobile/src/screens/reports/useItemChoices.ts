@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { isCalendarDate } from '@emberseal/domain/calendar/dates';
 import type { Filters } from '@emberseal/reports/request';
 
-import { useSelection } from '../../application/reports/useSelection';
+import { useReportSelection } from '../../application/reports/useReportSelection';
 import { KINDS, type FormProps } from './kinds';
 
 const DAYS = ['from', 'until', 'asAt'];
@@ -18,5 +18,5 @@ export function useItemChoices({ kind, site, choices }: FormProps) {
     );
     return Object.fromEntries(obeyed);
   }, [kind, choices]);
-  return { filters, selection: useSelection(site.id, filters) };
+  return { filters, selection: useReportSelection(site.id, filters) };
 }

@@ -4,12 +4,12 @@ import type { ReviewFilters, ReviewQueue } from '../../application/review/queue'
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { FilterChip } from '../../components/FilterChip';
-import type { Selection } from './useSelection';
+import type { TickedRecords } from './useTickedRecords';
 
 type Props = Readonly<{
   queue: ReviewQueue;
   filters: ReviewFilters;
-  selection: Selection;
+  selection: TickedRecords;
   onChange: (filters: ReviewFilters) => void;
 }>;
 

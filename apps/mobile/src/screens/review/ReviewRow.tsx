@@ -29,7 +29,7 @@ type Props = Readonly<{
 export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, onTick }: Props) {
   const wide = useIsWide();
   const photo = { scope: entry.siteId, size: THUMBNAIL_SIZE };
-  const standing = <Standing entry={entry} />;
+  const badges = <ReviewBadges entry={entry} />;
   return (
     <ListRow
       title={entry.number}
@@ -50,12 +50,12 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
           <Thumbnail {...photo} file={entry.after} label="After" />
         </Row>
       }
-      trailing={wide && standing}
+      trailing={wide && badges}
     >
       <Text variant="small" tone="muted" numberOfLines={1}>
         {digestLine(entry)}
       </Text>
-      {!wide && <Row wrap>{standing}</Row>}
+      {!wide && <Row wrap>{badges}</Row>}
     </ListRow>
   );
 }, dequal);
@@ -68,7 +68,7 @@ function Warnings({ entry: { siteId, recordId, warnings: count } }: Pick<Props, 
   return <Badge tone="waiting" icon="alert-outline" label={label} />;
 }
 
-function Standing({ entry }: Pick<Props, 'entry'>) {
+function ReviewBadges({ entry }: Pick<Props, 'entry'>) {
   const { warnings, filesToCome, failing, at } = entry;
   return (
     <>

@@ -3,20 +3,20 @@ import { useState } from 'react';
 import { figure } from '@emberseal/domain/text/counting';
 
 import { useCommands } from '../../application/commands';
-import { bulkDeed, moveAllOn } from '../../application/review/bulk';
+import { bulkLabel, moveAllOn } from '../../application/review/bulk';
 import { useLongJob } from '../../application/useLongJob';
 import { Banner } from '../../components/Banner';
 import type { Action } from '../../components/Button';
 import { notify } from '../../components/notices';
 import { ProgressSheet } from '../../components/ProgressSheet';
-import type { Selection } from './useSelection';
+import type { TickedRecords } from './useTickedRecords';
 
 /** The button for a selection, and what to show while and after it works. */
-export function useBulkApproval({ entries, only }: Selection) {
+export function useBulkApproval({ entries, only }: TickedRecords) {
   const { runAll } = useCommands();
   const { progress, run, stop } = useLongJob();
   const [outcome, setOutcome] = useState<{ done: string; skipped: string }>();
-  const deed = bulkDeed(entries);
+  const step = bulkLabel(entries);
 
   const approve = () =>
     run(async ({ signal, onProgress }) => {
@@ -29,8 +29,8 @@ export function useBulkApproval({ entries, only }: Selection) {
       if (!result.skipped) notify(result.done);
     });
 
-  const label = `${deed} ${figure(entries.length)} selected`;
-  const action: Action | false = deed !== undefined && {
+  const label = `${step} ${figure(entries.length)} selected`;
+  const action: Action | false = step !== undefined && {
     label,
     icon: 'check-all',
     onPress: approve,

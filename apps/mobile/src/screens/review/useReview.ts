@@ -7,7 +7,7 @@ import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { useBulkApproval } from './useBulkApproval';
 import { useKeys } from './useKeys';
-import { useSelection } from './useSelection';
+import { useTickedRecords } from './useTickedRecords';
 
 const NONE: readonly Waiting[] = [];
 const NO_FILTERS = { site: undefined, level: undefined, installer: undefined, warnings: undefined };
@@ -28,7 +28,7 @@ export function useReview({ route, navigation }: ScreenProps<'Review'>) {
   const listRef = useRef<ListHandle>(null);
   const queue = useReviewQueue(filters);
   const shown = queue?.shown ?? NONE;
-  const selection = useSelection(shown);
+  const selection = useTickedRecords(shown);
   const bulk = useBulkApproval(selection);
   const place = usePlaceInQueue(shown, openId);
   const current = wide || openId ? shown[place] : undefined;

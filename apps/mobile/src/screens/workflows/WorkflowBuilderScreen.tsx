@@ -6,7 +6,7 @@ import { workflowChanges } from '@emberseal/domain/workflows/changes';
 import { useDrafting, type Drafting } from '../../application/builder/useDrafting';
 import { useRow } from '../../application/rows';
 import { BuilderFrame } from '../../components/builder/BuilderFrame';
-import { NothingToBuild } from '../../components/builder/NothingToBuild';
+import { DesignNotOnDevice } from '../../components/builder/DesignNotOnDevice';
 import { PublishSheet } from '../../components/builder/PublishSheet';
 import type { ScreenProps } from '../../navigation/routes';
 import { Diagram } from './Diagram';
@@ -27,7 +27,7 @@ function OpenedWorkflow({ id }: Readonly<{ id: string }>) {
   }, [workflow]);
   const drafting = useDrafting('workflow', id, published);
   const loading = published === undefined;
-  if (loading || !drafting) return <NothingToBuild kind="workflow" loading={loading} />;
+  if (loading || !drafting) return <DesignNotOnDevice kind="workflow" loading={loading} />;
   return <Builder drafting={drafting} />;
 }
 

@@ -2,6 +2,7 @@ import type { Line } from '@emberseal/domain/forms/design/outline';
 import { FIELD_TYPE_NAMES } from '@emberseal/domain/forms/design/settings';
 import type { Field, Section } from '@emberseal/domain/forms/model';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { IconName } from '../../../components/Icon';
 import { FIELD_LOOKS } from '../fieldLooks';
@@ -15,10 +16,10 @@ export function lineWords({ field, group, section }: Line): LineWords {
   if (!field)
     return { title: partName(group ?? section), detail: counted(section.fields.length, 'field') };
   const { type, required, showIf } = field;
-  const notes = [FIELD_TYPE_NAMES[type], required && 'Required', showIf && 'Conditional'];
+
   return {
     title: partName(field),
-    detail: notes.filter(Boolean).join(' · '),
+    detail: dotted(FIELD_TYPE_NAMES[type], required && 'Required', showIf && 'Conditional'),
     icon: FIELD_LOOKS[type].icon,
   };
 }

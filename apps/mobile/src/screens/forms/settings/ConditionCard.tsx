@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { Choice } from '../../../components/Choice';
 import { IconButton } from '../../../components/IconButton';
 import { partName } from '../outline/lineWords';
-import { Answers, choiceText } from './Answers';
+import { AnswerPicker, choiceText } from './AnswerPicker';
 
 const TESTS = [
   { value: 'is', label: 'Is' },
@@ -62,7 +62,7 @@ export function ConditionCard({ condition, cause, listOptions, onChange, onRemov
             value={values.map(choiceText)}
           />
         ) : (
-          <Answers {...answers} {...{ listOptions, values }} field={cause} />
+          <AnswerPicker {...answers} {...{ listOptions, values }} field={cause} />
         ))}
     </Card>
   );

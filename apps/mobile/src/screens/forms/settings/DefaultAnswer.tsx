@@ -7,7 +7,7 @@ import { Choice } from '../../../components/Choice';
 import { DateField } from '../../../components/DateField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
-import { choiceFrom, choiceText, optionsFor } from './Answers';
+import { choiceFrom, choiceText, optionsFor } from './AnswerPicker';
 import type { SettingProps } from './settingProps';
 
 const FRAME = { label: 'Default answer', help: 'Filled in for each new record.' };

@@ -20,7 +20,7 @@ import { AnswerSettings } from './AnswerSettings';
 import { Conditions } from './Conditions';
 import { DefaultAnswer } from './DefaultAnswer';
 import type { SettingProps } from './settingProps';
-import { UseSettings } from './UseSettings';
+import { UsageSettings } from './UsageSettings';
 
 const TYPES = FIELD_TYPES.filter((type) => type !== 'group').map((value) => ({
   value,
@@ -70,7 +70,7 @@ export function FieldSettings({ builder, field, parentKey }: Props) {
       />
       <Placement {...{ builder, field, parentKey }} />
       <Conditions {...props} />
-      <UseSettings {...props} />
+      <UsageSettings {...props} />
     </>
   );
 }

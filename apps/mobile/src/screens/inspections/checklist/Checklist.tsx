@@ -8,7 +8,7 @@ import { ListPane } from './ListPane';
 import type { Mode } from './PaneActions';
 import { PlanPane } from './PlanPane';
 import { ReasonSheet } from './ReasonSheet';
-import { useArrivals } from './useArrivals';
+import { useRequestedItem } from './useRequestedItem';
 import { useChecklist, type ChecklistSource } from './useChecklist';
 
 /** A phone shows one pane at a time. A desk shows the item beside the list or the plan. */
@@ -18,7 +18,7 @@ export function Checklist(source: ChecklistSource) {
   const [chosen, setMode] = useState<Mode>(checklist.working ? 'item' : 'list');
   const mode = wide && chosen === 'item' ? 'list' : chosen;
   const leaveList = useCallback(() => setMode((was) => (was === 'list' ? 'item' : was)), []);
-  useArrivals(checklist, leaveList);
+  useRequestedItem(checklist, leaveList);
 
   const pane = { checklist, onMode: setMode };
   const panes = {

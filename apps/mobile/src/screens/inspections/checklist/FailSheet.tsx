@@ -71,14 +71,14 @@ export function FailSheet({ checklist, stop }: StopProps) {
 }
 
 function KnownIssue({ checklist, stop, issueId, others }: OpenIssueProps) {
-  const { siteId, inspection, deeds, give } = checklist;
+  const { siteId, inspection, commands, give } = checklist;
   const issue = useRow(siteId, 'issues', issueId);
   const [editing, setEditing] = useState(false);
   if (!issue) return null;
   const noted = isFoundIn(issue, inspection.id);
 
   const edit = async () => {
-    if (!noted) await deeds.fail(stop, issue);
+    if (!noted) await commands.fail(stop, issue);
     setEditing(true);
   };
 

@@ -6,7 +6,7 @@ import { useGo } from '../../../navigation/useGo';
 import type { PartProps } from './useChecklist';
 
 export function FinishButton({ checklist }: PartProps) {
-  const { siteId, inspection, walk, counts, deeds } = checklist;
+  const { siteId, inspection, walk, counts, commands } = checklist;
   const go = useGo();
 
   async function finish() {
@@ -16,7 +16,7 @@ export function FinishButton({ checklist }: PartProps) {
       confirmLabel: 'Finish',
     });
     if (!sure) return;
-    await deeds.finish(walk);
+    await commands.finish(walk);
     go.replace('InspectionSummary', { siteId, inspectionId: inspection.id });
   }
 

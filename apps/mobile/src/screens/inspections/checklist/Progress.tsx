@@ -7,7 +7,7 @@ import type { PartProps } from './useChecklist';
 
 /** How far the inspection has got, and anything that concerns it as a whole. */
 export function Progress({ checklist }: PartProps) {
-  const { inspection, counts, working, deeds } = checklist;
+  const { inspection, counts, working, commands } = checklist;
   const { unlisted } = checklist.walk;
   return (
     <>
@@ -28,7 +28,7 @@ export function Progress({ checklist }: PartProps) {
       {working && inspection.type === 'annual_audit' && unlisted.length > 0 && (
         <Banner
           message={`The site has ${counted(unlisted.length, 'item')} that this checklist lacks.`}
-          action={{ label: 'Add', onPress: () => deeds.add(unlisted.map(({ id }) => id)) }}
+          action={{ label: 'Add', onPress: () => commands.add(unlisted.map(({ id }) => id)) }}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { countsOn, type Stop, type Walk } from '@emberseal/domain/inspections/wa
 import type { Issue } from '@emberseal/domain/issues/model';
 import { counted } from '@emberseal/domain/text/counting';
 
-import { useInspectionDeeds } from '../../../application/inspections/deeds';
+import { useInspectionCommands } from '../../../application/inspections/useInspectionCommands';
 import { usePosition } from '../../../application/inspections/position';
 import { useMayGiveResults } from '../../../application/inspections/useMayGiveResults';
 import { confirm } from '../../../components/dialogs';
@@ -33,7 +33,7 @@ export function askFixed(issues: readonly Issue[]): Promise<boolean> {
 export function useChecklist(source: ChecklistSource) {
   const { siteId, inspection, walk } = source;
   const position = usePosition(inspection, walk);
-  const deeds = useInspectionDeeds(siteId, inspection);
+  const commands = useInspectionCommands(siteId, inspection);
   const working = useMayGiveResults(siteId, inspection);
   const [unreached, askWhyUnreached] = useState<Unreached>();
   const [failedId, offerIssueFor] = useState<string>();
@@ -44,20 +44,20 @@ export function useChecklist(source: ChecklistSource) {
   }
 
   async function pass(stop: Stop) {
-    const issues = (await deeds.lookUp(stop.itemId))?.issues ?? [];
+    const issues = (await commands.lookUp(stop.itemId))?.issues ?? [];
     if (issues.length > 0 && !(await askFixed(issues))) return;
-    moveOn(stop, `${stop.item.number} passed`, await deeds.pass(stop, issues));
+    moveOn(stop, `${stop.item.number} passed`, await commands.pass(stop, issues));
     haptic('success');
   }
 
   async function fail(stop: Stop) {
-    await deeds.fail(stop);
+    await commands.fail(stop);
     haptic('warning');
     offerIssueFor(stop.itemId);
   }
 
   async function stillPresent(stop: Stop, issue: Issue, others: number) {
-    const undo = await deeds.fail(stop, issue);
+    const undo = await commands.fail(stop, issue);
     haptic('warning');
     if (others > 0) return offerIssueFor(stop.itemId);
     offerIssueFor(undefined);
@@ -65,7 +65,7 @@ export function useChecklist(source: ChecklistSource) {
   }
 
   async function notAccessible(stops: readonly Stop[], reason: string) {
-    const undo = await deeds.notAccessible(stops, reason);
+    const undo = await commands.notAccessible(stops, reason);
     haptic('tap');
     const showing = stops.find(({ itemId }) => itemId === position.stop?.itemId);
     if (showing) position.moveOn(showing.itemId, stops);
@@ -75,14 +75,14 @@ export function useChecklist(source: ChecklistSource) {
   }
 
   async function undo(stop: Stop, verdict: Verdict) {
-    await deeds.undo(stop, verdict);
+    await commands.undo(stop, verdict);
     offerIssueFor(undefined);
   }
 
   return {
     ...source,
     ...position,
-    deeds,
+    commands,
     working,
     counts: countsOn(walk, inspection),
     failed: walk.byItem.get(failedId ?? ''),

@@ -5,7 +5,7 @@ import { itemsWithin } from '@emberseal/domain/inspections/extent';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
 import { counted } from '@emberseal/domain/text/counting';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName } from '@emberseal/domain/text/compareText';
 
 import { useLevels } from '../../../application/items/places';
 import { useRows } from '../../../application/rows';
@@ -31,7 +31,7 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
   const choices = [
     ['buildingIds', 'Buildings', inOrder(buildings).map(namedOption)],
     ['levels', 'Levels', siteLevels],
-    ['formIds', 'Forms', [...forms].sort((a, b) => compareText(a.name, b.name)).map(namedOption)],
+    ['formIds', 'Forms', [...forms].sort(byName).map(namedOption)],
   ] as const;
 
   return (

@@ -4,7 +4,7 @@ import type { TimelineEntry } from '@emberseal/domain/history/timeline';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Standing } from './Standing';
+import { ItemStateCard } from './ItemStateCard';
 
 type Props = Readonly<{
   siteId: string;
@@ -26,7 +26,7 @@ export function AsItStood({ siteId, asAt, latest, onOpen }: Props) {
   }
   if (!latest.state) return null;
   return (
-    <Standing
+    <ItemStateCard
       siteId={siteId}
       title={`On ${dateText(asAt)}`}
       state={latest.state}
@@ -35,6 +35,6 @@ export function AsItStood({ siteId, asAt, latest, onOpen }: Props) {
       {onOpen && (
         <Button variant="outlined" label="Open it as it stood" onPress={() => onOpen(latest)} />
       )}
-    </Standing>
+    </ItemStateCard>
   );
 }

@@ -1,3 +1,4 @@
+import { present } from '@emberseal/domain/lists/present';
 import { StyleSheet } from 'react-native';
 
 import { dateText, localDay, shortDateText, timeText } from '@emberseal/domain/calendar/dates';
@@ -16,7 +17,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/scale';
 import { eventLook } from './eventLook';
-import { Particulars } from './Particulars';
+import { EventChanges } from './EventChanges';
 
 type Props = Readonly<{
   siteId: string;
@@ -57,7 +58,7 @@ export function EventRow({ siteId, entry, selected, broken, onPress }: Props) {
             </Row>
           )}
           {/* A phone's list reuses this row for other events, which must not open in full too. */}
-          <Particulars key={event.id} siteId={siteId} entry={entry} />
+          <EventChanges key={event.id} siteId={siteId} entry={entry} />
         </Stack>
       ) : null}
     </>
@@ -86,7 +87,7 @@ function useRemarks({ event, state }: TimelineEntry, broken: boolean): BadgeLook
           label: `Received ${dateText(arrivedAt)}`,
         },
   ];
-  return remarks.flatMap((remark) => remark || []);
+  return present(remarks);
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Fingerprint } from './Fingerprint';
-import { Standing } from './Standing';
+import { ItemStateCard } from './ItemStateCard';
 
 const EXTRACT_HEIGHT = 200;
 
@@ -32,7 +32,7 @@ export function Version({ siteId, event, state, asAt }: Props) {
       subtitle={`${event.title} · ${dateTimeText(event.editedAt)}`}
     >
       <Stack role="region" aria-label="The item as it was">
-        <Standing
+        <ItemStateCard
           siteId={siteId}
           title={`After event ${event.position}`}
           state={state}

@@ -9,6 +9,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { DateField } from '../../../components/DateField';
+import { periodProblem } from '../../../components/periodProblem';
 import { Sheet } from '../../../components/Sheet';
 
 type Span = Pick<ItemFilters, 'from' | 'until'>;
@@ -68,7 +69,7 @@ export function DatesChip({
           <DateField
             label="Until"
             value={until}
-            error={from && until && until < from ? 'This is before the first day.' : undefined}
+            error={periodProblem(from, until)}
             onChange={(day) => onChange({ until: day })}
           />
         </Sheet>

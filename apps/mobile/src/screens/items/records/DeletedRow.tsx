@@ -2,7 +2,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { Button } from '../../../components/Button';
-import { useItemDeeds } from '../../../components/items/useItemDeeds';
+import { useItemCommands } from '../../../components/items/useItemCommands';
 import { digestLine } from '../../../components/items/digestLine';
 import { ListRow } from '../../../components/ListRow';
 
@@ -18,7 +18,7 @@ type Props = Readonly<{
 }>;
 
 export function DeletedRow({ siteId, item, selected, onPress }: Props) {
-  const { restore } = useItemDeeds(siteId, item);
+  const { restore } = useItemCommands(siteId, item);
   const recordId = deletedRecordId(item);
   return (
     <ListRow

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { usePlanItems } from '../../../application/plans/usePlanItems';
 import type { PlansParams } from '../routes';
 import { usePinning } from './usePinning';
-import { useSelection } from './useSelection';
+import { useSelectedItem } from './useSelectedItem';
 import { useStatusFilter } from './useStatusFilter';
 
 export type ViewerProps = Readonly<{
@@ -17,7 +17,7 @@ export function usePlanViewer(props: ViewerProps) {
   const { plan, params, setParams } = props;
   const items = usePlanItems(params.siteId, plan.id);
   const [earlierId, setEarlierId] = useState<string>();
-  const selection = useSelection(props, items);
+  const selection = useSelectedItem(props, items);
   return {
     siteId: params.siteId,
     plan,

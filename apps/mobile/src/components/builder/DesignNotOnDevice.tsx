@@ -5,7 +5,10 @@ import { EmptyState } from '../EmptyState';
 import { Loading } from '../Loading';
 import { Screen } from '../Screen';
 
-export function NothingToBuild({ kind, loading }: Readonly<{ kind: DraftKind; loading: boolean }>) {
+export function DesignNotOnDevice({
+  kind,
+  loading,
+}: Readonly<{ kind: DraftKind; loading: boolean }>) {
   return (
     <Screen title={`${capitalised(kind)} builder`}>
       {loading ? (

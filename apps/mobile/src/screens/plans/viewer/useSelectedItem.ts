@@ -6,7 +6,7 @@ import { useIsWide } from '../../../theme/useIsWide';
 import type { ViewerProps } from './usePlanViewer';
 
 /** The item that the address names: in a bar under the plan, or at a desk beside it. */
-export function useSelection({ params, setParams }: ViewerProps, items?: readonly Item[]) {
+export function useSelectedItem({ params, setParams }: ViewerProps, items?: readonly Item[]) {
   const go = useGo();
   const wide = useIsWide();
   const { siteId, itemId, savedItemId, placeItemId } = params;

@@ -30,7 +30,7 @@ type Props = FieldProps &
   }>;
 
 /** Picks some of the answers that a select or a yes/no field offers. */
-export function Answers({ field, listOptions, values, onChange, ...frame }: Props) {
+export function AnswerPicker({ field, listOptions, values, onChange, ...frame }: Props) {
   return (
     <MultiChoice
       {...frame}

@@ -10,12 +10,12 @@ import { CENSUS } from '@emberseal/domain/sites/model';
 
 import { useWorkspace } from '../session';
 import { resultRequest } from './resultRequest';
-import { runInBatches } from './runInBatches';
+import { runInBatches } from '../runInBatches';
 
 export type Target = Pick<Listed, 'itemId' | 'page'>;
 
 /** What an inspector does. Each way of giving a result resolves to its Undo. */
-export function useInspectionDeeds(scope: string, { id: inspectionId, marks }: Inspection) {
+export function useInspectionCommands(scope: string, { id: inspectionId, marks }: Inspection) {
   const workspace = useWorkspace();
   const { view } = workspace.store;
 

@@ -18,7 +18,7 @@ const LINES_AT_FIRST = 3;
 type Props = Readonly<{ siteId: string; entry: TimelineEntry }>;
 
 /** An event's photos, its old and new values, and the values that lost to another device's. */
-export function Particulars({ siteId, entry: { lines, photos, losers } }: Props) {
+export function EventChanges({ siteId, entry: { lines, photos, losers } }: Props) {
   const [inFull, setInFull] = useState(false);
   const shown = inFull ? lines : lines.slice(0, LINES_AT_FIRST);
   const strip = photos.length > 0 && <PhotoStrip siteId={siteId} photos={photos} />;

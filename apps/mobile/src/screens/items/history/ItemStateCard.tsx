@@ -9,7 +9,7 @@ import { usePlaceText } from '../../../application/items/places';
 import { useRow } from '../../../application/rows';
 import { Card } from '../../../components/Card';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { KeyValue } from '../../../components/KeyValue';
+import { KeyValues } from '../../../components/KeyValue';
 
 type Props = Readonly<{
   siteId: string;
@@ -23,7 +23,7 @@ const KINDS = { correction: 'Correction', work: 'New work' };
 const STATUSES = { draft: 'Draft', imported: 'Imported', submitted: undefined };
 
 /** How an item and one of its records stood at some moment. */
-export function Standing({ siteId, title, state, record, children }: Props) {
+export function ItemStateCard({ siteId, title, state, record, children }: Props) {
   const place = usePlaceText(siteId, state);
   const template = useRow(SHARED, 'templates', record?.templateId);
   const workflow = useRow(SHARED, 'workflows', record?.workflowId);
@@ -47,9 +47,7 @@ export function Standing({ siteId, title, state, record, children }: Props) {
       gap="small"
       trailing={<StatusBadge status={state.status} deleted={state.deleted} />}
     >
-      {Object.entries(facts).map(([label, value]) =>
-        value ? <KeyValue key={label} label={label} value={value} /> : null,
-      )}
+      <KeyValues facts={facts} />
       {children}
     </Card>
   );

@@ -10,7 +10,7 @@ import { pacing } from './pacing';
 import { siteRows } from './siteRows';
 
 /** What a report with these filters would hold. Undefined while that is being worked out. */
-export function useSelection(siteId: string, filters: Filters): Selection | undefined {
+export function useReportSelection(siteId: string, filters: Filters): Selection | undefined {
   const { store, services } = useWorkspace();
   const items = useRows(siteId, 'items');
   const [selection, setSelection] = useState<Selection>();

@@ -6,7 +6,7 @@ import { useTicks } from '../../components/useTicks';
 /** A tick is for the record as it was then, and lapses if its answers or its stage change. */
 const tickOf = ({ recordId, stage, content }: Waiting) => `${recordId}/${stage}/${content}`;
 
-export function useSelection(shown: readonly Waiting[]) {
+export function useTickedRecords(shown: readonly Waiting[]) {
   const { ticked, tick, toggle: toggleTick } = useTicks();
   const toggle = useCallback((entry: Waiting) => toggleTick(tickOf(entry)), [toggleTick]);
   return useMemo(
@@ -20,4 +20,4 @@ export function useSelection(shown: readonly Waiting[]) {
   );
 }
 
-export type Selection = ReturnType<typeof useSelection>;
+export type TickedRecords = ReturnType<typeof useTickedRecords>;

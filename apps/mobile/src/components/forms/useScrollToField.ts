@@ -8,7 +8,7 @@ import type { Destination } from './useAnswers';
 const ROOM_ABOVE = 2 * touchTarget;
 
 /** Brings a field into view when it becomes the destination, with the cursor in it if it has one. */
-export function useArrival(destination: Destination | undefined) {
+export function useScrollToField(destination: Destination | undefined) {
   const { scrollRef } = useSurroundings();
   const viewRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);

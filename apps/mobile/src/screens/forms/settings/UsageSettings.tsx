@@ -5,7 +5,7 @@ import { MARKS, MEANINGS, type FieldType } from '@emberseal/domain/forms/model';
 import { Choice } from '../../../components/Choice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { partName } from '../outline/lineWords';
-import { Answers } from './Answers';
+import { AnswerPicker } from './AnswerPicker';
 import type { SettingProps } from './settingProps';
 
 const CARRYING = [
@@ -14,7 +14,7 @@ const CARRYING = [
   { value: 'samePlan', label: 'On the same plan' },
 ] as const;
 
-function suiting<Value extends string>(
+function optionsForType<Value extends string>(
   type: FieldType,
   values: readonly Value[],
   uses: Record<Value, { name: string; types: readonly FieldType[] }>,
@@ -25,9 +25,9 @@ function suiting<Value extends string>(
 }
 
 /** What the rest of the app does with a field's answer. */
-export function UseSettings({ builder: { design, library }, field, set }: SettingProps) {
-  const marks = suiting(field.type, MARKS, MARK_USES);
-  const meanings = suiting(field.type, MEANINGS, MEANING_USES);
+export function UsageSettings({ builder: { design, library }, field, set }: SettingProps) {
+  const marks = optionsForType(field.type, MARKS, MARK_USES);
+  const meanings = optionsForType(field.type, MEANINGS, MEANING_USES);
   const carries = SETTINGS.carry.types.includes(field.type);
   const group = groupsByKey(design).get(field.key);
   if (!carries && marks.length === 0) return null;
@@ -35,7 +35,7 @@ export function UseSettings({ builder: { design, library }, field, set }: Settin
     <>
       <SectionHeading title="How the answer is used" />
       {SETTINGS.failing.types.includes(field.type) && (
-        <Answers
+        <AnswerPicker
           label="Failing answers"
           help="These mark the item Defective, and offer to raise an issue."
           field={field}

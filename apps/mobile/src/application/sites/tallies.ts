@@ -1,4 +1,10 @@
+import { sumOf } from '@emberseal/domain/lists/sumOf';
+
 import type { SiteSummary } from '../rows';
+
+export function totalOf(summaries: readonly SiteSummary[], keys: readonly string[]): number {
+  return sumOf(summaries, ({ tallies }) => sumOf(keys, (key) => tallies[key] ?? 0));
+}
 
 /** Adds up, across the sites in use, the tallies named by `prefix` and a day up to `lastDay`. */
 export function countDueBy(summaries: readonly SiteSummary[], prefix: string, lastDay: string) {

@@ -12,11 +12,11 @@ const LOOKS: Record<Verification['outcome'], BadgeLook> = {
   broken: { label: 'History broken', tone: 'bad', icon: 'shield-alert-outline' },
 };
 
-export function VerdictBadge({ verification }: Props) {
+export function VerificationBadge({ verification }: Props) {
   return <Badge {...LOOKS[verification.outcome]} />;
 }
 
-export function VerdictBanner({ verification }: Props) {
+export function VerificationBanner({ verification }: Props) {
   const offline = useIsOffline();
   if (verification.outcome === 'broken') {
     return (

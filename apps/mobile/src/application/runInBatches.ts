@@ -1,7 +1,7 @@
 import type { Request } from '@emberseal/domain/commands/registry';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 
-import type { Workspace } from '../session';
+import type { Workspace } from './session';
 
 const COMMANDS_A_BATCH = 200;
 

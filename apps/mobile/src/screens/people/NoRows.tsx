@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/scale';
 
 /** Takes the place of the rows in a card that has none. */
-export function Remark({ children }: Readonly<{ children: string }>) {
+export function NoRows({ children }: Readonly<{ children: string }>) {
   return (
     <View style={styles.remark}>
       <Text tone="muted">{children}</Text>

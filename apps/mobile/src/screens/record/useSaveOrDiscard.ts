@@ -2,14 +2,14 @@ import { useRef } from 'react';
 
 import { issueWording, outcomeOf } from '@emberseal/domain/forms/outcome';
 
-import { useInspectionRequests } from '../../application/inspections/handBack';
+import { useInspectionRequests } from '../../application/inspections/useInspectionRequests';
 import type { Editing } from '../../application/record/Editing';
 import { confirm } from '../../components/dialogs';
 import { haptic } from '../../components/haptics';
 import { notify } from '../../components/notices';
 import { useGo } from '../../navigation/useGo';
 
-export type EndingProps = Readonly<{
+export type SaveOrDiscardProps = Readonly<{
   editing: Editing;
   inspectionId?: string;
   onSaved: (wasSubmitted: boolean) => void;
@@ -17,7 +17,12 @@ export type EndingProps = Readonly<{
 }>;
 
 /** The two ways that filling in a form ends. Leaving the screen is neither: the typing is kept. */
-export function useEndings({ editing, inspectionId, onSaved, onDiscarded }: EndingProps) {
+export function useSaveOrDiscard({
+  editing,
+  inspectionId,
+  onSaved,
+  onDiscarded,
+}: SaveOrDiscardProps) {
   const { id: itemId, siteId, kind, place } = editing.began;
   const go = useGo();
   const inspectionRequests = useInspectionRequests(

@@ -6,7 +6,7 @@ import { askReason } from '../dialogs';
 import { notify } from '../notices';
 
 /** What a manager can do to an item as a whole, each with its question and its notice. */
-export function useItemDeeds(siteId: string, { id: itemId, number }: Item) {
+export function useItemCommands(siteId: string, { id: itemId, number }: Item) {
   const { run } = useCommands();
 
   async function restore(recordId: string) {

@@ -12,13 +12,13 @@ import { askFixed, type ChecklistState } from './useChecklist';
 type Props = ScreenProps<'Inspection'>;
 
 /** Takes the checklist to an item that a scan, a link or a saved record has handed to it. */
-export function useArrivals(checklist: ChecklistState, onShown: () => void) {
+export function useRequestedItem(checklist: ChecklistState, onShown: () => void) {
   const navigation = useNavigation<Props['navigation']>();
   const { itemId, recorded } = useRoute<Props['route']>().params;
 
   const arrive = useEffectEvent(async (id: string) => {
-    const { deeds, walk, working } = checklist;
-    const found = await deeds.lookUp(id);
+    const { commands, walk, working } = checklist;
+    const found = await commands.lookUp(id);
     if (!found) return notifyError('That item is not on this site.');
     const { item, verdict, issues } = found;
 
@@ -26,14 +26,14 @@ export function useArrivals(checklist: ChecklistState, onShown: () => void) {
       const absent = `${item.number} is not on this checklist`;
       if (!working || !isStanding(item)) return notifyError(`${absent}.`);
       if (!(await confirm({ title: absent, confirmLabel: 'Add it' }))) return;
-      await deeds.add([id]);
+      await commands.add([id]);
     }
     onShown();
     await checklist.jumpTo(id);
     if (!recorded || !verdict) return;
     if (verdict === 'fail') return checklist.offerIssueFor(id);
     if (verdict === 'pass' && issues.length > 0 && (await askFixed(issues))) {
-      await deeds.markFixed(issues);
+      await commands.markFixed(issues);
     }
     notify(`${item.number} ${RESULT_NAMES[verdict].toLowerCase()}`);
     checklist.moveOn(id);

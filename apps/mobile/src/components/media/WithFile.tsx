@@ -17,7 +17,7 @@ type Props = Readonly<{
 }>;
 
 /** Fills its parent with a view of a file once that is on the device, or says why it is not. */
-export function WhenHere({ scope, file, children }: Props) {
+export function WithFile({ scope, file, children }: Props) {
   const { state, uri } = useFileUri(scope, file);
   const { frame, onLayout } = useFrame();
   return (
