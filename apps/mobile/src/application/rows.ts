@@ -14,7 +14,6 @@ export type { SiteSummary };
 
 const NO_ROW = new Observable(null);
 const NOT_READ = new Observable(undefined);
-const NOT_LOADED = new Observable(undefined);
 
 // Each of these gives undefined while it loads from the device. Unsent changes are included.
 

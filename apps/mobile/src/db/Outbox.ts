@@ -33,6 +33,17 @@ export class Outbox {
     this.shelf = work.shelf<Queued>('outbox', (a, b) => a.position - b.position);
   }
 
+  scopes(): Set<string> {
+    return new Set(this.shelf.get().map(({ command }) => command.scope));
+  }
+
+  dueOn(scope: string): Command[] {
+    const due = this.shelf
+      .get()
+      .filter((queued) => queued.command.scope === scope && isDue(queued));
+    return due.map(({ command }) => command);
+  }
+
   add(entries: readonly Omit<Queued, 'id' | 'position'>[]): Promise<void> {
     const last = this.shelf.get().at(-1)?.position ?? 0;
     return this.shelf.put(

@@ -9,6 +9,7 @@ import type { Command } from '@emberseal/domain/sync/wire';
 import type { Copy } from './Copy';
 import { pause } from './pause';
 import { recount, type Tallies } from './projections';
+import { stretchesOf } from './stretchesOf';
 
 /** One run of a command, with what it read. While that stays the same, so does its result. */
 export interface Run {
@@ -19,9 +20,11 @@ export interface Run {
 }
 
 /** How many rows are written before the screen is given a turn. */
-const WRITES_A_TURN = 400;
+const WRITES_A_TURN = 200;
 /** Reusing a result is cheap, but a large import reuses thousands at once. */
 const REUSE_COST = 0.05;
+
+const writesOf = ({ result }: Run) => (result.status === 'applied' ? result.writes.length : 0);
 
 /** The rows of one scope that unsent commands have changed. */
 export class Overlay {
@@ -41,10 +44,16 @@ export class Overlay {
     return row === undefined ? this.beneath(address) : row;
   };
 
-  addresses(): Address[] {
-    return [...this.rows].flatMap(([collection, rows]) =>
-      [...rows.keys()].map((id) => ({ scope: this.scope, collection, id })),
-    );
+  /** Its rows, but for those that another overlay holds as the very same object. */
+  addresses(except?: Overlay): Address[] {
+    const addresses: Address[] = [];
+    for (const [collection, rows] of this.rows) {
+      const others = except?.rows.get(collection);
+      rows.forEach((row, id) => {
+        if (others?.get(id) !== row) addresses.push({ scope: this.scope, collection, id });
+      });
+    }
+    return addresses;
   }
 
   take(run: Run): void {
@@ -66,18 +75,26 @@ export class Overlay {
     earlier?: Overlay,
   ): Promise<void> {
     await copy.fetch(addressesIn(commands.filter(({ id }) => !earlier?.runs.has(id))));
-    let written = 0;
+    const endsStretch = stretchesOf(WRITES_A_TURN);
     for (const command of commands) {
       const known = earlier?.runs.get(command.id);
       const run =
         known && this.holds(known, sender) ? known : await this.run(command, sender, copy);
       this.take(run);
-      const writes = run.result.status === 'applied' ? run.result.writes.length : 0;
-      written += run === known ? writes * REUSE_COST : writes;
-      if (written < WRITES_A_TURN) continue;
-      written = 0;
-      await pause();
+      if (endsStretch(writesOf(run) * (run === known ? REUSE_COST : 1))) await pause();
     }
+  }
+
+  /** Runs one turn's worth of the commands that it has not run yet. Gives whether any are left. */
+  async replayStretch(commands: readonly Command[], sender: Sender, copy: Copy): Promise<boolean> {
+    const endsStretch = stretchesOf(WRITES_A_TURN);
+    for (const command of commands.filter(({ id }) => !this.runs.has(id))) {
+      await copy.fetch(addressesIn([command]));
+      const run = await this.run(command, sender, copy);
+      this.take(run);
+      if (endsStretch(writesOf(run))) return command !== commands.at(-1);
+    }
+    return false;
   }
 
   private holds(run: Run, sender: Sender): boolean {

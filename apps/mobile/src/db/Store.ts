@@ -8,7 +8,7 @@ import {
 } from '@emberseal/domain/commands/collections';
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Sender } from '@emberseal/domain/commands/execute';
-import type { Cursor, Head, SyncReply } from '@emberseal/domain/sync/wire';
+import type { Command, Cursor, Head, SyncReply } from '@emberseal/domain/sync/wire';
 
 import { arrivalsOf } from './arrivalsOf';
 import { Copy } from './Copy';
@@ -61,15 +61,16 @@ export class Store {
     const copyDisk = disk('copy');
     const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(copyDisk)]);
     const store = new Store(work, copy, copyDisk, sender);
-    await store.inTurn(URGENT, () => store.replayAll());
+    for (const scope of store.queue.scopes()) await store.resume(scope);
     return store;
   }
 
   /** Applies commands and stores them, all or none. They are saved once this resolves. */
   enqueue(entries: readonly Pick<Queued, 'command' | 'clock'>[]): Promise<void> {
-    return this.inTurn(URGENT, async () => {
+    const scopes = [...new Set(entries.map(({ command }) => command.scope))];
+    return this.onceReplayed(scopes, URGENT, async () => {
       const trials = new Map<string, Overlay>();
-      for (const scope of new Set(entries.map(({ command }) => command.scope))) {
+      for (const scope of scopes) {
         const commands = entries.flatMap(({ command }) => (command.scope === scope ? command : []));
         const trial = new Overlay(scope, this.view.peek);
         await trial.replay(commands, this.sender(), this.copy);
@@ -87,9 +88,7 @@ export class Store {
       );
 
       for (const [scope, trial] of trials) {
-        const overlay = this.view.overlays.get(scope) ?? this.blankOverlay(scope);
-        for (const run of trial.runs.values()) overlay.take(run);
-        this.view.overlays.set(scope, overlay);
+        for (const run of trial.runs.values()) this.overlayOf(scope).take(run);
         this.view.announce(scope, trial.addresses());
       }
     });
@@ -98,7 +97,7 @@ export class Store {
   /** Takes the server's answer: each result is stored before its command leaves the outbox. */
   settle({ outcomes, deliveries }: SyncReply): Promise<void> {
     const scopeOf = (id: string) => this.queue.shelf.find(id)?.command.scope;
-    return this.inTurn(BACKGROUND, async () => {
+    return this.onceReplayed(undefined, BACKGROUND, async () => {
       const changed = new Map<string, Address[]>();
       for (const { scope } of deliveries) changed.set(scope, []);
       for (const { id } of outcomes) changed.set(scopeOf(id) ?? SHARED, []);
@@ -120,7 +119,7 @@ export class Store {
 
   /** Stores a downloaded page of rows, unless its cursor was moved while it was on its way. */
   receive(scope: string, gap: Gap, arrival: Arrival): Promise<void> {
-    return this.inTurn(BACKGROUND, async () => {
+    return this.onceReplayed([scope], BACKGROUND, async () => {
       const held = this.copy.scopes.get(scope);
       if (held?.contents(gap.collection).cursor !== gap.cursor) return;
       await this.replay(scope, await this.take(held, [arrival]));
@@ -203,6 +202,7 @@ export class Store {
   /** Lets work that has begun finish, and then refuses every write. */
   close(): Promise<void> {
     return this.turn.runExclusive(async () => {
+      this.view.backlog.close();
       this.copy.close();
       await this.work.close();
     }, URGENT);
@@ -218,19 +218,33 @@ export class Store {
     return new Overlay(scope, (address) => this.copy.peek(address));
   }
 
+  private overlayOf(scope: string): Overlay {
+    const overlay = this.view.overlays.get(scope) ?? this.blankOverlay(scope);
+    this.view.overlays.set(scope, overlay);
+    return overlay;
+  }
+
+  /** At launch. Every screen needs the organisation's rows, so only a site is left for later. */
+  private async resume(scope: string): Promise<void> {
+    if (scope === SHARED) return this.inTurn(URGENT, () => this.replay(scope));
+    const stretch = () =>
+      this.inTurn(BACKGROUND, () =>
+        this.overlayOf(scope).replayStretch(this.unapplied(scope), this.sender(), this.copy),
+      );
+    if (await stretch()) this.view.backlog.add(scope, stretch);
+  }
+
   private async replayAll(): Promise<void> {
-    const scopes = new Set(this.outbox.get().map(({ command }) => command.scope));
-    for (const scope of scopes) await this.replay(scope);
+    for (const scope of this.queue.scopes()) await this.replay(scope);
+  }
+
+  private unapplied(scope: string): Command[] {
+    const settled = new Set(this.copy.scopes.get(scope)?.cover.settled);
+    return this.queue.dueOn(scope).filter(({ id }) => !settled.has(id));
   }
 
   private async replay(scope: string, changed: readonly Address[] = []): Promise<void> {
-    const settled = new Set(this.copy.scopes.get(scope)?.cover.settled);
-    const commands = this.outbox
-      .get()
-      .filter(
-        (queued) => queued.command.scope === scope && isDue(queued) && !settled.has(queued.id),
-      )
-      .map(({ command }) => command);
+    const commands = this.unapplied(scope);
     const earlier = this.view.overlays.get(scope);
     const overlay = this.blankOverlay(scope);
     await this.mending(async () => {
@@ -241,13 +255,17 @@ export class Store {
     else this.view.overlays.delete(scope);
     this.view.announce(scope, [
       ...changed,
-      ...(earlier?.addresses() ?? []),
-      ...overlay.addresses(),
+      ...(earlier?.addresses(overlay) ?? []),
+      ...overlay.addresses(earlier),
     ]);
   }
 
   private inTurn<T>(priority: number, task: () => Promise<T>): Promise<T> {
     return this.turn.runExclusive(() => this.mending(task), priority);
+  }
+
+  private onceReplayed(scopes: string[] | undefined, priority: number, task: () => Promise<void>) {
+    return this.view.backlog.after(scopes, () => this.inTurn(priority, task));
   }
 
   /** Work that meets a damaged page has written nothing yet, so it can run again once mended. */

@@ -15,9 +15,12 @@ import {
   type Part,
   type Slot,
 } from './pages';
+import { pause } from './pause';
 import { entriesOf, indexesOn, recount, type Indexed } from './projections';
+import { stretchesOf } from './stretchesOf';
 
-const PAGES_BORROWED_AT_ONCE = 16;
+/** How many pages are parsed or written out before the screen is given a turn. */
+const PAGES_A_TURN = 12;
 
 export class Damaged extends Error {
   constructor(readonly table: Table) {
@@ -94,7 +97,7 @@ export class Table {
     const numbers = new Set<number>();
     for (const [id, number] of await this.fetchDirectory()) if (wanted(id)) numbers.add(number);
     const rows: Row[] = [];
-    for (const some of inBatches([...numbers], PAGES_BORROWED_AT_ONCE)) {
+    for (const some of inBatches([...numbers], PAGES_A_TURN)) {
       const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
       const missing = some.filter((number) => !this.pages.has(number));
       const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
@@ -134,12 +137,14 @@ export class Table {
       return draft;
     };
 
+    const endsStretch = stretchesOf(PAGES_A_TURN * PAGE_SIZE);
     for (const { id, seq, json } of incoming) {
+      const size = id.length + (json?.length ?? 0);
+      if (endsStretch(size)) await pause();
       const home = moved.get(id) ?? directory.get(id) ?? -1;
       const old = pageAt(home)?.slots.find((slot) => slot[0] === id);
       if (old && old[1] >= seq) continue;
       const slot: Slot = [id, seq, json === null ? null : JSON.parse(json)];
-      const size = id.length + (json?.length ?? 0);
       recount(contents.tallies, this.collection, old?.[2] ?? null, slot[2]);
       changed.push(slot);
 
@@ -160,7 +165,7 @@ export class Table {
       last.size += size;
       moved.set(id, contents.pages - 1);
     }
-    return { ...this.staged(drafts, contents), changed };
+    return { ...(await this.staged(drafts, contents)), changed };
   }
 
   /** Remakes all that is derived from the rows. A page that cannot be read is downloaded again. */
@@ -175,15 +180,17 @@ export class Table {
     }
     this.forget();
     this.indexes.clear();
-    return { ...this.staged(new Map(pages.entries()), contents), changed: [] };
+    return { ...(await this.staged(new Map(pages.entries()), contents)), changed: [] };
   }
 
-  private staged(drafts: Map<number, Page>, contents: Contents): Omit<Staged, 'changed'> {
+  private async staged(drafts: Map<number, Page>, contents: Contents) {
     const entries: Entry[] = [];
     const afterwards: (() => void)[] = [];
     const indexed = { ...contents.indexed };
+    const endsStretch = stretchesOf(PAGES_A_TURN);
 
     for (const [number, { slots }] of drafts) {
+      if (endsStretch(1)) await pause();
       const text = JSON.stringify(slots);
       const ids = slots.map((slot) => slot[0]);
       entries.push(
@@ -196,23 +203,15 @@ export class Table {
         const passing = !this.wanted && !this.pages.has(number) && drafts.size > 2;
         if (!passing) this.pages.set(number, { slots, size: text.length });
       });
-    }
 
-    for (const name of indexesOn(this.collection)) {
-      const filled = new Set(indexed[name]);
-      for (const [number, { slots }] of drafts) {
-        const found = entriesOf(
-          name,
-          this.scope,
-          slots.map((slot) => slot[2]),
-        );
+      const rows = slots.map((slot) => slot[2]);
+      for (const name of indexesOn(this.collection)) {
+        const found = entriesOf(name, this.scope, rows);
         afterwards.push(() => this.indexes.get(name)?.set(number, found));
-        filled.delete(number);
-        if (found.length === 0) continue;
-        filled.add(number);
-        entries.push([this.key(`index-${name}`, number), JSON.stringify(found)]);
+        const others = indexed[name]?.filter((other) => other !== number) ?? [];
+        indexed[name] = found.length ? [...others, number] : others;
+        if (found.length) entries.push([this.key(`index-${name}`, number), JSON.stringify(found)]);
       }
-      indexed[name] = [...filled];
     }
 
     const adopt = () => afterwards.forEach((step) => step());
@@ -237,10 +236,9 @@ export class Table {
   }
 
   private async read<T>(part: Part, numbers: number[]): Promise<[number, Parsed<T>][]> {
-    const parts = await readParts<T>(
-      this.disk,
-      numbers.map((number) => this.key(part, number)),
-    );
+    const keys = numbers.map((number) => this.key(part, number));
+    const batches = inBatches(keys, PAGES_A_TURN).map((some) => readParts<T>(this.disk, some));
+    const parts = (await Promise.all(batches)).flat();
     return numbers.map((number, index) => {
       const parsed = parts[index];
       if (!parsed) throw new Damaged(this);

@@ -12,6 +12,7 @@ import type { Lookup } from '@emberseal/domain/commands/transaction';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { INDEXES, type IndexEntry, type IndexName } from '@emberseal/domain/indexes/registry';
 
+import { Backlog } from './Backlog';
 import type { Copy } from './Copy';
 import type { Watchable } from './Observable';
 import type { Overlay } from './Overlay';
@@ -43,6 +44,7 @@ const SITES_KEPT_WARM = 2;
 /** What screens show: the server's copy, with the outbox replayed on top. */
 export class View {
   readonly overlays = new Map<string, Overlay>();
+  readonly backlog = new Backlog((scope) => this.announceAll(scope));
   private readonly topics = new Topics();
   private readonly loaded = new Set<string>();
 
@@ -68,16 +70,18 @@ export class View {
     return {
       subscribe: (listener) => this.topics.subscribe(summaryTopic(scope), listener),
       get: () =>
-        this.topics.remember(summaryTopic(scope), '', () =>
-          summarise(cover(), this.overlays.get(scope), this.role()),
-        ),
+        this.topics.remember(summaryTopic(scope), '', () => {
+          const summary = summarise(cover(), this.overlays.get(scope), this.role());
+          const opening = summary && this.backlog.has([scope]);
+          return opening ? { ...summary, tallies: {}, opening } : summary;
+        }),
     };
   }
 
   row<C extends Collection>(scope: string, collection: C, id: string): Query<Rows[C] | null> {
     const address = { scope, collection, id };
     const get = () => this.peek(address) as Rows[C] | null | undefined;
-    return this.query(addressKey(address), get, () =>
+    return this.query([scope], addressKey(address), get, () =>
       this.use(scope)?.table(collection).fetch([id]),
     );
   }
@@ -87,47 +91,57 @@ export class View {
     const topic = `${scope}/${collection}`;
     const all = () => this.allRows(scope, collection) as Rows[C][] | undefined;
     const get = () => this.topics.remember(topic, '', all);
-    return this.query(topic, get, () => this.use(scope)?.table(collection).fetchAll());
+    return this.query([scope], topic, get, () => this.use(scope)?.table(collection).fetchAll());
   }
 
-  /** Every stored event of an item or other subject, oldest first. Only their pages are read. */
+  /** Every stored event of an item or other subject, oldest first. */
   history(scope: string, subjectId: string): Query<readonly HistoryEvent[]> {
-    const collection = scope === SHARED ? 'activity' : 'events';
-    const addresses = (): Address[] | undefined => {
+    return this.rowsUnder(scope, scope === SHARED ? 'activity' : 'events', subjectId, (events) =>
+      events
+        .filter((event) => event.subjectId === subjectId)
+        .sort((a, b) => a.position - b.position),
+    );
+  }
+
+  /** The rows whose ids begin with their owner's, as results do. Only their pages are read. */
+  rowsUnder<C extends Collection>(
+    scope: string,
+    collection: C,
+    ownerId: string,
+    arrange = (rows: Rows[C][]) => rows,
+  ): Query<readonly Rows[C][]> {
+    const prefix = `${ownerId}_`;
+    const ids = () => {
       const held = this.copy.scopes.get(scope);
       const stored = held ? held.table(collection).peekIds() : [];
-      if (!stored) return undefined;
       const unsent = this.overlays.get(scope)?.rows.get(collection)?.keys() ?? [];
-      const ids = [...stored, ...unsent].filter((id) => id.startsWith(`${subjectId}_`));
-      return [...new Set(ids)].map((id) => ({ scope, collection, id }));
+      return stored && [...new Set([...stored, ...unsent].filter((id) => id.startsWith(prefix)))];
     };
-    const events = () => {
-      const found = addresses()?.map(this.peek);
+    const rows = () => {
+      const found = ids()?.map((id) => this.peek({ scope, collection, id }));
       if (!found || found.includes(undefined)) return undefined;
-      return (found as (HistoryEvent | null)[])
-        .filter((event): event is HistoryEvent => event?.subjectId === subjectId)
-        .sort((a, b) => a.position - b.position);
+      return arrange(found.filter(Boolean) as Rows[C][]);
     };
     const topic = `${scope}/${collection}`;
-    const get = () => this.topics.remember(topic, subjectId, events);
-    return this.query(topic, get, () =>
+    const get = () => this.topics.remember(topic, prefix, rows);
+    return this.query([scope], topic, get, () =>
       this.use(scope)
         ?.table(collection)
-        .fetch(addresses()?.map(({ id }) => id) ?? []),
+        .fetch(ids() ?? []),
     );
   }
 
-  /** One index across every site, read without loading any site's rows. */
-  index<N extends IndexName>(name: N): Query<readonly IndexEntry<N>[]> {
-    const all = () => this.allEntries(name) as IndexEntry<N>[] | undefined;
-    const get = () => this.topics.remember(indexTopic(name), '', all);
-    return this.query(indexTopic(name), get, () =>
-      Promise.all(
-        [...this.copy.scopes.values()].map((held) =>
-          held.table(INDEXES[name].collection).fetchIndex(name),
-        ),
-      ),
-    );
+  /** One index of a site, or else of every site, read without loading any rows. */
+  index<N extends IndexName>(name: N, siteId?: string): Query<readonly IndexEntry<N>[]> {
+    const { collection } = INDEXES[name];
+    const only = siteId ? [siteId] : undefined;
+    const scopes = () => only ?? this.scopes();
+    const topic = siteId ? `${siteId}/${collection}` : indexTopic(name);
+    const all = () => this.allEntries(name, scopes()) as IndexEntry<N>[] | undefined;
+    const get = () => this.topics.remember(topic, name, all);
+    const fetch = (scope: string) =>
+      this.copy.scopes.get(scope)?.table(collection).fetchIndex(name);
+    return this.query(only, topic, get, () => Promise.all(scopes().map(fetch)));
   }
 
   /** For work that passes over a whole site: no row changes while it runs, and none is kept after. */
@@ -139,7 +153,7 @@ export class View {
       for (const [id, row] of changed ?? []) if (row && wanted(id)) rows.push(row);
       return rows as Rows[typeof collection][];
     };
-    return this.takeTurn(() => work(borrow));
+    return this.backlog.after([scope], () => this.takeTurn(() => work(borrow)));
   }
 
   /** Tells the screens that show these rows of a scope, or its summary. */
@@ -167,7 +181,12 @@ export class View {
     return [...new Set([...this.copy.scopes.keys(), ...this.overlays.keys()])];
   }
 
-  private query<T>(topic: string, get: () => T | undefined, fetch: () => unknown): Query<T> {
+  private query<T>(
+    scopes: readonly string[] | undefined,
+    topic: string,
+    get: () => T | undefined,
+    fetch: () => unknown,
+  ): Query<T> {
     const fetched = async (): Promise<T> => {
       for (;;) {
         const value = get();
@@ -176,9 +195,12 @@ export class View {
       }
     };
     return {
-      get,
+      get: () => (this.backlog.has(scopes) ? undefined : get()),
       subscribe: (listener) => this.topics.subscribe(topic, listener),
-      load: () => (get() === undefined ? this.takeTurn(fetched) : fetched()),
+      load: () =>
+        this.backlog.after(scopes, () =>
+          get() === undefined ? this.takeTurn(fetched) : fetched(),
+        ),
     };
   }
 
@@ -208,10 +230,10 @@ export class View {
     return rows;
   }
 
-  private allEntries(name: IndexName): Indexed[] | undefined {
+  private allEntries(name: IndexName, scopes: readonly string[]): Indexed[] | undefined {
     const { collection } = INDEXES[name];
     const entries: Indexed[] = [];
-    for (const scope of this.scopes()) {
+    for (const scope of scopes) {
       const held = this.copy.scopes.get(scope);
       const pages = held ? held.table(collection).peekIndex(name) : [];
       if (!pages) return undefined;

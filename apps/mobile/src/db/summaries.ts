@@ -24,6 +24,8 @@ export interface SiteSummary {
   tallies: Readonly<Partial<Tallies>>;
   /** Empty once everything is downloaded. */
   gaps: readonly Gap[];
+  /** Its unsent work is still being replayed, so it has no tallies yet. */
+  opening?: boolean;
 }
 
 export function gapsIn(cover: Cover, role: Role): Gap[] {

@@ -42,7 +42,7 @@ export function useManagedSites(): Site[] {
 export function useAgenda(siteId?: string): AgendaRow[] | undefined {
   const { teamIds } = useMe();
   const today = useClock().today();
-  const index = useIndex('inspections');
+  const index = useIndex('inspections', siteId);
   const summaries = useSiteSummaries();
   const managed = useManagedSites();
 

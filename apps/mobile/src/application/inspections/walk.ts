@@ -81,7 +81,10 @@ export function useWalk(siteId: string, inspection: Inspection) {
 
 export function useSummary(siteId: string, inspection: Inspection) {
   const sources = useSources(siteId, useRows(siteId, 'items'));
-  const results = useRows(siteId, 'results');
+  const { view } = useWorkspace().store;
+  const results = useFollowed(
+    useMemo(() => view.rowsUnder(siteId, 'results', inspection.id), [view, siteId, inspection.id]),
+  );
   return useMemo(
     () => sources && results && summaryOf(inspection, { ...sources, results }),
     [inspection, sources, results],

@@ -10,9 +10,9 @@ export function useIssueLog(filters: IssueFilters, query: string) {
   const { siteId, severity, status, assigneeId, overdue } = filters;
   const today = useClock().today();
   const summaries = useSiteSummaries();
-  const index = useIndex('issues');
+  const index = useIndex('issues', siteId);
   const searching = query.trim() !== '';
-  const records = useRecordText(searching);
+  const records = useRecordText(searching, siteId);
 
   const sites = useMemo(() => new Map(summaries.map(({ site }) => [site.id, site])), [summaries]);
   const all = useMemo(

@@ -45,7 +45,7 @@ function useFacets(siteId: string): Facets {
 /** Until the text of records has loaded, their digests serve. */
 function useSearch(siteId: string, items: readonly Item[] | undefined, query: string) {
   const searching = query.trim() !== '';
-  const records = useRecordText(searching);
+  const records = useRecordText(searching, siteId);
   const search = useMemo(() => {
     if (!searching || !items) return undefined;
     const texts = new Map(
@@ -55,11 +55,11 @@ function useSearch(siteId: string, items: readonly Item[] | undefined, query: st
       ]),
     );
     for (const record of records ?? []) {
-      const text = record.siteId === siteId && texts.get(record.itemId);
+      const text = texts.get(record.itemId);
       if (text) texts.set(record.itemId, `${text}\n${record.text}`);
     }
     return searcher(items, ({ id }) => texts.get(id) ?? '');
-  }, [searching, items, records, siteId]);
+  }, [searching, items, records]);
   return useMemo(() => search?.(query) ?? items, [search, query, items]);
 }
 

@@ -23,7 +23,13 @@ function progressText(approved: number, verified: number, total: number): string
 type Props = Readonly<{ summary: SiteSummary }>;
 
 /** How a site stands: its items by status, its open issues and its next audit. */
-export function SiteStanding({ summary: { site, tallies, gaps } }: Props) {
+export function SiteStanding({ summary: { site, tallies, gaps, opening } }: Props) {
+  if (opening)
+    return (
+      <Text variant="small" tone="muted">
+        Loading your unsent work…
+      </Text>
+    );
   const count = (...statuses: readonly Status[]) =>
     statuses.reduce((sum, status) => sum + (tallies[statusTally(status)] ?? 0), 0);
   const total = count(...STATUSES);

@@ -73,6 +73,28 @@ describe('the copy', () => {
     expect(entries.find(({ id }) => id === 's7')).toMatchObject({ location: 'Plant room', siteId });
   });
 
+  it('reads a large table a few pages at a time', async () => {
+    const { phone } = await offlineWith(300, 'r'.repeat(8000));
+    await phone.launch();
+    const sizes: number[] = [];
+    phone.services.storage.before = ({ keys }) =>
+      void sizes.push(keys.filter((key) => key.includes('/records/rows/')).length);
+
+    expect(Object.keys(await phone.rooms())).toHaveLength(300);
+    expect(sizes.filter(Boolean).length).toBeGreaterThan(2);
+    expect(Math.max(...sizes) * PAGE_SIZE).toBeLessThan(1_000_000);
+  });
+
+  it('searches one site without reading the text of another', async () => {
+    const { phone, siteId } = await offlineWith(3);
+    await phone.launch();
+    const read = watchStorage(phone, 'getMany');
+
+    expect(await phone.view.index('recordText', 'another-site').load()).toEqual([]);
+    expect(read.filter((key) => key.includes('/index-'))).toEqual([]);
+    expect(await phone.view.index('recordText', siteId).load()).toHaveLength(3);
+  });
+
   it('saves an edit with one small write, and tells only those who show its row', async () => {
     const { phone, siteId } = await offlineWith(300);
     const told: string[] = [];

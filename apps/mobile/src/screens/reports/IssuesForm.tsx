@@ -23,7 +23,7 @@ export function IssuesForm(props: FormProps) {
   const format = formats.value;
   const siteId = choices.everySite && format !== 'pdf' ? undefined : site.id;
   const filters: IssueFilters = { siteId, severity, status: issueStatus, assigneeId, overdue };
-  const all = useIndex('issues')?.filter((entry) => !siteId || entry.siteId === siteId);
+  const all = useIndex('issues', siteId);
   const found = all && filteredIssues(all, filters, today());
   const open = found?.filter(({ status }) => status !== 'closed').length ?? 0;
 
