@@ -93,3 +93,7 @@ export function systemsMatching(systems: readonly TestedSystem[], query: string)
     matches(fold(`${systemName(system)} ${system.description ?? ''}`)),
   );
 }
+
+export function isWithdrawn({ withdrawnOn }: TestedSystem, today: string): boolean {
+  return withdrawnOn !== undefined && withdrawnOn <= today;
+}

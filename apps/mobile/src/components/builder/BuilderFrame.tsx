@@ -59,18 +59,13 @@ export function BuilderFrame<K extends DraftKind>(props: Props<K>) {
   }
 
   async function discard() {
-    const message = published
-      ? 'The published version stays as it is.'
-      : `This ${kind} will be gone.`;
-    if (
-      !(await confirm({
-        title: 'Discard this draft?',
-        message,
-        confirmLabel: 'Discard',
-        danger: true,
-      }))
-    )
-      return;
+    const sure = await confirm({
+      title: 'Discard this draft?',
+      message: published ? 'The published version stays as it is.' : `This ${kind} will be gone.`,
+      confirmLabel: 'Discard',
+      danger: true,
+    });
+    if (!sure) return;
     await drafting.discard();
     go.back();
   }

@@ -1,3 +1,4 @@
+import { offeredBy } from '@emberseal/domain/forms/design/fieldProblems';
 import { useMemo } from 'react';
 
 import type { Field } from '@emberseal/domain/forms/model';
@@ -8,9 +9,9 @@ import { Choice, MultiChoice } from '../Choice';
 import { textOption } from '../options';
 import { useSurroundings, type ControlProps } from './controls';
 
-function useOptions({ listId, options: own }: Field) {
+function useOptions(field: Field) {
   const { listOptions } = useSurroundings().library;
-  const texts = listId ? listOptions(listId) : own;
+  const texts = offeredBy(field, listOptions);
   const options = useMemo(() => [...new Set(texts)].map(textOption), [texts]);
   /** A typed answer that is on the list after all counts as that option. */
   const asListed = (typed: string) => texts?.find((text) => fold(text) === fold(typed)) ?? typed;

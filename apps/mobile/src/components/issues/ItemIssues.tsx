@@ -1,4 +1,5 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
+import { failOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';
 
@@ -17,7 +18,7 @@ type Props = Readonly<{ siteId: string; item: Item }>;
 export function ItemIssues({ siteId, item }: Props) {
   const go = useGo();
   const canRaise = useCan('issue.raise', siteId) && isStanding(item);
-  const fail = item.openIssueIds.length === 0 ? item.openFails.at(-1) : undefined;
+  const fail = failOwedAnIssue(item);
   return (
     <>
       {fail && (

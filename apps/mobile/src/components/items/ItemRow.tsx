@@ -8,7 +8,7 @@ import { UnsentBadge } from '../SyncBadge';
 import { EvidenceBadge } from './EvidenceBadge';
 import { RecordThumbnail } from './RecordThumbnail';
 import { StatusBadge } from './StatusBadge';
-import { digestLine } from './digestLine';
+import { itemLine } from './digestLine';
 
 export const THUMBNAIL_SIZE = 48;
 
@@ -26,7 +26,7 @@ export const ItemRow = memo(function ItemRow({ siteId, item, onPress, ...row }: 
       brief
       {...row}
       title={item.number}
-      subtitle={current ? digestLine(current) : 'No work recorded yet'}
+      subtitle={itemLine(item)}
       onPress={() => onPress(item)}
       leading={<RecordThumbnail siteId={siteId} digest={current} size={THUMBNAIL_SIZE} />}
       trailing={

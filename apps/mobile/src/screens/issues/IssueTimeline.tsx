@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { askText } from '../../components/dialogs';
 import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
+import { eventTitle } from '../../components/issues/eventTitle';
 import { PROGRESS_LOOKS } from '../../components/issues/issueLooks';
 import { Loading } from '../../components/Loading';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
@@ -65,15 +66,14 @@ export function IssueTimeline({ siteId, issue }: Readonly<{ siteId: string; issu
 }
 
 function Entry({ siteId, event }: Readonly<{ siteId: string; event: HistoryEvent }>) {
-  // The rest of the title names the issue, for the item's history.
-  const [deed] = event.title.split(' · ');
+  const { happened } = eventTitle(event);
   const photos = event.detail?.photos;
   return (
     <Row align="flex-start" gap="medium">
       <IconDisc icon="pencil-outline" {...LOOKS[event.action]} />
       <Stack grow gap="tiny">
         <Stack gap="none">
-          <Text variant="strong">{deed}</Text>
+          <Text variant="strong">{happened}</Text>
           <Text variant="small" tone="muted">
             {event.by.name} · {dateTimeText(event.editedAt)}
             {event.arrivedAt === null && ' · not synced yet'}
@@ -92,7 +92,7 @@ function Entry({ siteId, event }: Readonly<{ siteId: string; event: HistoryEvent
           </Text>
         ))}
         {fits(Photos, photos) && photos.length > 0 && (
-          <AttachmentsField scope={siteId} kind="photo" label={deed ?? 'Photos'} value={photos} />
+          <AttachmentsField scope={siteId} kind="photo" label={happened} value={photos} />
         )}
       </Stack>
     </Row>

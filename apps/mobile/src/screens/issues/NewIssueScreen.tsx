@@ -1,5 +1,5 @@
 import { resultId } from '@emberseal/domain/inspections/model';
-import { inspectionOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
+import { failOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import { suggestedIssue } from '@emberseal/domain/issues/suggested';
 import { dotted } from '@emberseal/domain/text/dotted';
 
@@ -17,7 +17,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
   const canRaise = useCan('issue.raise', siteId);
   const site = useSiteSummary(siteId)?.site;
   const item = useRow(siteId, 'items', itemId);
-  const inspectionId = given.inspectionId ?? (item && inspectionOwedAnIssue(item)) ?? null;
+  const inspectionId = given.inspectionId ?? (item && failOwedAnIssue(item)?.inspectionId) ?? null;
   const result = useRow(
     siteId,
     'results',

@@ -1,7 +1,12 @@
 import { Fragment, useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { detailsOf, type ScopeRow, type TestedSystem } from '@emberseal/domain/systems/model';
+import {
+  detailsOf,
+  isWithdrawn,
+  type ScopeRow,
+  type TestedSystem,
+} from '@emberseal/domain/systems/model';
 import { scopeLines } from '@emberseal/domain/systems/wording';
 
 import { useCan, useClock, useCommands } from '../../application/commands';
@@ -10,7 +15,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { confirm } from '../../components/dialogs';
-import { SystemSpecification } from '../../components/forms/SystemSheet';
+import { SystemSpecification } from '../../components/forms/SystemSpecification';
 import { KeyValue } from '../../components/KeyValue';
 import { Menu } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
@@ -20,13 +25,13 @@ import { SystemBadges } from './SystemBadges';
 import { SystemEditor } from './SystemEditor';
 
 export function SystemEntry({ system }: Readonly<{ system: TestedSystem }>) {
-  const { id: systemId, version, reference, revision, description, withdrawnOn } = system;
+  const { id: systemId, version, reference, revision, description } = system;
   const mayEdit = useCan('system.save');
   const { run } = useCommands();
   const { today } = useClock();
   // The entry as it was opened, so that a colleague's save meanwhile is noticed.
   const [editing, setEditing] = useState<{ system: TestedSystem; revising?: boolean }>();
-  const withdrawn = withdrawnOn !== undefined && withdrawnOn <= today();
+  const withdrawn = isWithdrawn(system, today());
 
   const setWithdrawn = (day: string | undefined) =>
     run('system.save', SHARED, {

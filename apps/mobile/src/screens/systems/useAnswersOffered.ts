@@ -1,3 +1,4 @@
+import { offeredBy } from '@emberseal/domain/forms/design/fieldProblems';
 import { useMemo } from 'react';
 
 import { everyFieldOf } from '@emberseal/domain/forms/fields';
@@ -16,7 +17,7 @@ export function useAnswersOffered() {
     return (meaning: Meaning): Option[] => {
       const answers = fields
         .filter((field) => field.meaning === meaning)
-        .flatMap(({ listId, options }) => (listId ? listOptions(listId) : options) ?? []);
+        .flatMap((field) => offeredBy(field, listOptions) ?? []);
       return [...new Set(answers)].map(textOption);
     };
   }, [forms, listOptions]);

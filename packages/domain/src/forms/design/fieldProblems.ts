@@ -7,6 +7,10 @@ import { FIELD_TYPE_NAMES, MARK_USES, MEANING_USES, SETTING_KEYS, SETTINGS } fro
 /** The options of a shared list, or undefined where there is no such list. */
 export type ListOptions = (listId: string) => readonly string[] | undefined;
 
+export function offeredBy({ listId, options }: Field, listOptions: ListOptions) {
+  return listId ? listOptions(listId) : options;
+}
+
 export function firstRepeated(texts: readonly string[]): string | undefined {
   const seen = new Set<string>();
   return texts.find((text) => seen.size === seen.add(fold(text.trim())).size);
@@ -17,7 +21,7 @@ export function offers(field: Field, choice: unknown, listOptions: ListOptions):
   if (field.type === 'yesNo') return typeof choice === 'boolean';
   if (typeof choice !== 'string') return false;
   if (field.type === 'text' || field.other) return true;
-  return (field.listId ? listOptions(field.listId) : field.options)?.includes(choice) ?? false;
+  return offeredBy(field, listOptions)?.includes(choice) ?? false;
 }
 
 const inRange = ({ min = -Infinity, max = Infinity, whole }: Field, value: unknown) =>

@@ -24,7 +24,7 @@ export function afterIssueClosed(item: Item, issue: Issue, closedAt: number): It
   return putRight(item, (fail) => isFoundIn(issue, fail.inspectionId) && fail.at <= closedAt);
 }
 
-/** The inspection whose fail has no issue yet, so that one raised later still answers for it. */
-export function inspectionOwedAnIssue({ openFails, openIssueIds }: Item): string | undefined {
-  return openIssueIds.length === 0 ? openFails.at(-1)?.inspectionId : undefined;
+/** The fail that has no issue yet, so that one raised later still answers for it. */
+export function failOwedAnIssue({ openFails, openIssueIds }: Item) {
+  return openIssueIds.length === 0 ? openFails.at(-1) : undefined;
 }

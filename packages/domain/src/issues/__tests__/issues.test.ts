@@ -1,7 +1,7 @@
 import { ann, AuditedSite, bob, manager } from '../../../../../test/support/AuditedSite';
 import { photoNamed } from '../../../../../test/support/forms';
 import { person, TEAM } from '../../../../../test/support/World';
-import { inspectionOwedAnIssue } from '../../inspections/results/fails';
+import { failOwedAnIssue } from '../../inspections/results/fails';
 import { editsBetween } from '../../merge/cells';
 import { CENSUS } from '../../sites/model';
 import type { IssueValues } from '../model';
@@ -226,7 +226,7 @@ test('an issue that is given the id of an item cannot write over that item’s h
 
 test('the first issue raised after a fail puts it right when closed, and a second is its own', () => {
   const site = new AuditedSite('a').schedule('audit').start();
-  const owed = () => inspectionOwedAnIssue(site.get('items', 'a'));
+  const owed = () => failOwedAnIssue(site.get('items', 'a'))?.inspectionId;
   site.give(ann, 'a', 'fail');
   site.raise(issueId, { itemId: 'a', inspectionId: owed() });
   expect(owed()).toBeUndefined();

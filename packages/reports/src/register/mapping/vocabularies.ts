@@ -1,3 +1,4 @@
+import { offeredBy } from '@emberseal/domain/forms/design/fieldProblems';
 import type { Field } from '@emberseal/domain/forms/model';
 import { systemName, type TestedSystem } from '@emberseal/domain/systems/model';
 
@@ -6,7 +7,7 @@ import { standardLevel } from './levels';
 import { LEAVE_BLANK, type Destination } from './model';
 
 export function optionVocabulary(field: Field, { listOptions }: Destination): Vocabulary {
-  const options = (field.listId ? listOptions(field.listId) : field.options) ?? [];
+  const options = offeredBy(field, listOptions) ?? [];
   const suggest = (written: string) => onlyOptionWith(written, options);
   return { id: `field:${field.key}`, options, open: Boolean(field.other), suggest };
 }

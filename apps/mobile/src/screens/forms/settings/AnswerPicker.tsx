@@ -1,4 +1,4 @@
-import type { ListOptions } from '@emberseal/domain/forms/design/fieldProblems';
+import { offeredBy, type ListOptions } from '@emberseal/domain/forms/design/fieldProblems';
 import type { Condition, Field } from '@emberseal/domain/forms/model';
 
 import { MultiChoice } from '../../../components/Choice';
@@ -15,10 +15,9 @@ export function choiceText(choice: Field['default']): string {
 export const choiceFrom = ({ type }: Field, text: string) =>
   type === 'yesNo' ? text === 'Yes' : text;
 
-export function optionsFor({ type, listId, options }: Field, listOptions: ListOptions) {
-  if (type === 'yesNo') return ['Yes', 'No'].map(textOption);
-  const texts = listId ? listOptions(listId) : options;
-  return (texts ?? []).map(textOption);
+export function optionsFor(field: Field, listOptions: ListOptions) {
+  if (field.type === 'yesNo') return ['Yes', 'No'].map(textOption);
+  return (offeredBy(field, listOptions) ?? []).map(textOption);
 }
 
 type Props = FieldProps &

@@ -1,4 +1,5 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
+import { failOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import { RESULT_NAMES } from '@emberseal/domain/inspections/wording';
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
@@ -31,8 +32,7 @@ export function StopCard({
 }: StopProps & Readonly<{ onShowPlan: () => void }>) {
   const { siteId, inspection, working } = checklist;
   const { item, result, standing, lastResult, check } = useStop(siteId, inspection, stop);
-  const unexplained = item.openIssueIds.length === 0 && standing?.verdict !== 'fail';
-  const openFail = unexplained ? item.openFails.at(-1) : undefined;
+  const openFail = standing?.verdict !== 'fail' && failOwedAnIssue(item);
   return (
     <Card gap="small">
       <Row>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { changesBetween } from '@emberseal/domain/history/changesBetween';
 import {
   WHOLE_SITE,
   type Inspection,
@@ -10,8 +9,8 @@ import {
 import { MOST_REPEAT_MONTHS, type Schedule } from '@emberseal/domain/inspections/scheduling';
 import { wholeNumber, wholeNumberProblem } from '@emberseal/domain/text/wholeNumber';
 
-import { useCommands } from '../../../application/commands';
 import { useManagedSites } from '../../../application/inspections/agenda';
+import { useSaveSchedule } from '../../../application/inspections/useSaveSchedule';
 import { useRows } from '../../../application/rows';
 import { useGuardedExit } from '../../../components/useGuardedExit';
 import { notify } from '../../../components/notices';
@@ -24,10 +23,10 @@ export type ScheduleStart = Readonly<{
 }>;
 
 export function useScheduleForm(start: ScheduleStart) {
-  const { run, newId } = useCommands();
   const sites = useManagedSites();
   const allTeams = useRows(SHARED, 'teams');
   const [inspection] = useState(start.inspection);
+  const save = useSaveSchedule(inspection);
   const [saved, setSaved] = useState(false);
 
   const siteOf = (siteId: string) => sites.find(({ id }) => id === siteId);
@@ -70,18 +69,7 @@ export function useScheduleForm(start: ScheduleStart) {
         extent: type === 'annual_audit' ? WHOLE_SITE : extent,
         repeatMonths: (type === 'periodic' && wholeNumber(typed.repeat)) || null,
       };
-      if (inspection) {
-        const changed = changesBetween<Schedule>(inspection, schedule).map(({ field, to }) => [
-          field,
-          to,
-        ]);
-        await run('inspection.edit', siteId, {
-          inspectionId: inspection.id,
-          ...Object.fromEntries(changed),
-        });
-      } else {
-        await run('inspection.schedule', siteId, { inspectionId: newId(), ...schedule });
-      }
+      await save(siteId, schedule);
       notify(inspection ? 'Inspection changed' : 'Inspection scheduled');
       setSaved(true);
     },

@@ -11,6 +11,7 @@ import { stageOf } from '@emberseal/domain/workflows/stages';
 import { useRow } from '../../../application/rows';
 import { Badge, type BadgeLook } from '../../../components/Badge';
 import { IconDisc } from '../../../components/IconDisc';
+import { eventTitle } from '../../../components/issues/eventTitle';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
@@ -30,17 +31,13 @@ type Props = Readonly<{
 
 export function EventRow({ siteId, entry, selected, broken, onPress }: Props) {
   const { event, lines, photos, losers } = entry;
-  // The title of an issue's event goes on to name the issue.
-  const [deed = '', ...issue] = event.issueId ? event.title.split(' · ') : [event.title];
-  const remarks = [
-    ...(issue.length > 0 ? [{ label: issue.join(' · ') }] : []),
-    ...useRemarks(entry, broken),
-  ];
+  const { happened, issueTitle } = eventTitle(event);
+  const remarks = [...(issueTitle ? [{ label: issueTitle }] : []), ...useRemarks(entry, broken)];
   const hasMore = event.note || remarks.length + lines.length + photos.length + losers.length > 0;
   return (
     <>
       <ListRow
-        title={deed}
+        title={happened}
         subtitle={`${event.by.name} · ${shortDateText(event.editedAt)}, ${timeText(event.editedAt)}`}
         leading={<IconDisc {...eventLook(event)} />}
         selected={selected}

@@ -1,12 +1,9 @@
-import { sortItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { STATUS_NAMES } from '@emberseal/domain/items/status';
-import { fold, searcher } from '@emberseal/domain/search/matching';
 import { counted } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { useRows } from '../../../application/rows';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ItemRow } from '../../../components/items/ItemRow';
@@ -16,6 +13,7 @@ import { SearchBox } from '../../../components/SearchBox';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
+import { useFoundPins } from './useFoundPins';
 import type { Viewer } from './usePlanViewer';
 
 type Props = Readonly<{
@@ -25,26 +23,10 @@ type Props = Readonly<{
   onClose: () => void;
 }>;
 
-const textOf = ({ number, labelCode, current }: Item) =>
-  fold(`${number} ${number.replace(/\W/g, '')} ${labelCode ?? ''} ${current?.location ?? ''}`);
-
-/** Searches this plan's pins and, if none matches, those on the site's other plans. */
-function useFound({ siteId, plan }: Viewer, items: readonly Item[] | undefined, query: string) {
-  const all = useRows(siteId, 'items');
-  const searchHere = useMemo(() => searcher(sortItems(items ?? [], 'number'), textOf), [items]);
-  const searchSite = useMemo(() => searcher(all ?? [], textOf), [all]);
-  const here = searchHere(query);
-  if (here.length > 0 || !query.trim()) return { found: here, elsewhere: false };
-  const found = searchSite(query).filter(
-    ({ pin, deleted }) => pin && pin.planId !== plan.id && !deleted,
-  );
-  return { found: sortItems(found, 'number'), elsewhere: found.length > 0 };
-}
-
 export function PinListSheet({ viewer, finding, onClose }: Props) {
   const { plan, filter, selection, pinning } = viewer;
   const [query, setQuery] = useState('');
-  const { found, elsewhere } = useFound(viewer, finding ? viewer.items : filter.shown, query);
+  const { found, elsewhere } = useFoundPins(viewer, finding ? viewer.items : filter.shown, query);
 
   function choose({ id, pin }: Item) {
     onClose();

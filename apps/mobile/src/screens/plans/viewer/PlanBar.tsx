@@ -8,15 +8,13 @@ import { IconButton } from '../../../components/IconButton';
 import { IconDisc } from '../../../components/IconDisc';
 import { RecordThumbnail } from '../../../components/items/RecordThumbnail';
 import { StatusBadge } from '../../../components/items/StatusBadge';
-import { digestLine } from '../../../components/items/digestLine';
+import { itemLine } from '../../../components/items/digestLine';
 import { Bar } from './Bar';
 import type { Aim } from './usePinning';
 import type { PlacingQueue } from './usePlacingQueue';
 import type { Viewer } from './usePlanViewer';
 
 type Props = Readonly<{ viewer: Viewer }>;
-
-const lineOf = ({ current }: Item) => (current ? digestLine(current) : 'No work recorded yet');
 
 const photoOf = (siteId: string, { current }: Item) => (
   <RecordThumbnail siteId={siteId} digest={current} />
@@ -81,7 +79,7 @@ function ItemBar({ viewer: { siteId, pinning, selection }, item }: Props & { ite
   return (
     <Bar
       title={item.number}
-      message={selection.justSaved ? 'Just saved' : lineOf(item)}
+      message={selection.justSaved ? 'Just saved' : itemLine(item)}
       leading={photoOf(siteId, item)}
       trailing={<StatusBadge status={statusOf(item)} />}
     >
@@ -114,7 +112,7 @@ function QueueBar({ viewer: { siteId, pinning }, queue }: Props & { queue: Placi
   const wording = next
     ? {
         title: `Tap where ${next.number} is`,
-        message: dotted(`${figure(left)} left`, next.level, lineOf(next)),
+        message: dotted(`${figure(left)} left`, next.level, itemLine(next)),
         leading: photoOf(siteId, next),
       }
     : {
