@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { FLATS, REVISED_ENTRANCE_FLOOR } from '../../../dev/demo/premises';
+import { sheetOf } from '../../../dev/seed/floors/sheet';
 import { pickWith } from '../../e2e/steps/controls';
-import { sealPhoto } from '../../e2e/steps/media';
 import { choosePlanFiles } from '../../e2e/steps/plans';
 import type { Landmarks } from '../landmarks';
 import { onPhone, see, stopsIn, type } from '../stop';

@@ -66,6 +66,7 @@ const PersonRow = memo(function PersonRow({ person, selected, onOpen }: RowProps
   const status = personStatus(person, useClock().now());
   return (
     <ListRow
+      brief
       leading={
         <IconDisc icon={ROLE_ICONS[person.role]} tone={person.active ? 'accent' : 'neutral'} />
       }

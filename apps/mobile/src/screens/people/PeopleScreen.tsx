@@ -6,6 +6,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
 import { Stack } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
+import { useOpenFirst } from '../../components/useOpenFirst';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -40,7 +41,11 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
   const [filter, setFilter] = useState(EVERYONE);
   const [inviting, setInviting] = useState(false);
   const narrow = (change: Partial<PeopleFilter>) => setFilter({ ...filter, ...change });
-  const close = () => navigation.setParams({ openId: undefined });
+  const [closed, setClosed] = useState(false);
+  function close() {
+    setClosed(true);
+    navigation.setParams({ openId: undefined });
+  }
   const open = useCallback(
     (id: string) => {
       if (wide) navigation.setParams({ openId: id });
@@ -49,6 +54,8 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
     },
     [wide, onTeams, go, navigation],
   );
+  const listed = onTeams ? teams : people;
+  useOpenFirst(openId ?? closed, listed[0]?.id, open);
   const opening = { openId: wide ? openId : undefined, onOpen: open };
 
   const toolbar = (
