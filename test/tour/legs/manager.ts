@@ -28,7 +28,9 @@ async function chooseRegister(page: Page) {
 }
 
 async function selectThree(page: Page) {
-  for (const row of [0, 2, 3]) await page.getByRole('checkbox').nth(row).click();
+  for (const row of [2, 3, 5]) await page.getByRole('checkbox').nth(row).click();
+  await page.getByRole('heading').first().click();
+  await page.keyboard.press('ArrowDown');
 }
 
 export const managerStops = [
