@@ -102,8 +102,8 @@ module.exports = defineConfig(
     },
   },
   {
-    // React Navigation evaluates a screen on its first visit when it is named with require().
-    files: ['apps/mobile/src/screens/*/routes.ts', TESTS],
+    // What these name with require() is evaluated on first use.
+    files: ['**/navigation/laterScreens.ts', '**/reports/fileFormats.ts', TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.

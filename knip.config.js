@@ -32,7 +32,7 @@ module.exports = {
         '{index.ts,metro.config.js,plugins/*.js,web/*.js}',
         // Metro takes a `.web` file in place of its twin, so nothing imports one by name.
         '**/*.web.{ts,tsx}',
-        // Routes name these with require(), which Knip does not follow.
+        // The navigator names these with require(), which Knip does not follow.
         'src/screens/*/*Screen.tsx',
       ],
       ignoreDependencies: [

@@ -1,6 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from './src/application/services';
@@ -8,6 +6,8 @@ import { SessionProvider, useThemeChoice } from './src/application/session';
 import { DialogHost } from './src/components/DialogHost';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { FrontPage } from './src/components/FrontPage';
+import { GestureRoot } from './src/components/GestureRoot';
+import { KeyboardProvider } from './src/components/keyboard';
 import { NoticeHost } from './src/components/NoticeHost';
 import { SessionGate } from './src/screens/account/SessionGate';
 import { ThemeProvider } from './src/theme/ThemeProvider';
@@ -17,7 +17,7 @@ type Props = Readonly<{ services: Services }>;
 
 export function App({ services }: Props) {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <SessionProvider services={services}>
@@ -25,7 +25,7 @@ export function App({ services }: Props) {
           </SessionProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

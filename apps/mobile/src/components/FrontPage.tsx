@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { radius, space, touchTarget } from '../theme/scale';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
+import { KeyboardAwareScrollView } from './keyboard';
 import { Logo } from './Logo';
 import { Row } from './Row';
 import { Stack } from './Stack';

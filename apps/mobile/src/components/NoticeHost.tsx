@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { darkTheme, lightTheme } from '../theme/palette';
 import { contentWidth, radius, space, touchTarget } from '../theme/scale';
+import { useReducedMotion } from '../theme/useReducedMotion';
 import { ThemeContext, useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { Icon } from './Icon';

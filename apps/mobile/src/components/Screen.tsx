@@ -1,11 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isTab } from '../navigation/tabs';
@@ -15,6 +10,11 @@ import { useTheme } from '../theme/useTheme';
 import { Button, type Action } from './Button';
 import { Divider } from './Divider';
 import { FloatingButton, floatingClearance } from './FloatingButton';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from './keyboard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Pane } from './SplitView';
 import { Stack } from './Stack';

@@ -1,16 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentWidth, radius, space, type Space } from '../theme/scale';
 import { useGutter, useIsWide } from '../theme/useIsWide';
+import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { InButtonRow } from './ButtonRow';
 import { Cover, type CoverProps } from './Cover';
+import { GestureRoot } from './GestureRoot';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export function SheetFrame({ visible, onDismiss, topmost, overlay, ...panel }: P
       {/* A sheet takes no layout from the place where it happens to be rendered. */}
       <InButtonRow value={false}>
         <FootClearance value={0}>
-          <GestureHandlerRootView style={[styles.fill, { backgroundColor: colours.scrim }]}>
+          <GestureRoot style={[styles.fill, { backgroundColor: colours.scrim }]}>
             <KeyboardAvoidingView
               behavior="padding"
               // The keyboard covers the home bar, which the panel leaves room for.
@@ -57,7 +57,7 @@ export function SheetFrame({ visible, onDismiss, topmost, overlay, ...panel }: P
               style={StyleSheet.absoluteFill}
             />
             <View style={[StyleSheet.absoluteFill, styles.overlay]}>{overlay}</View>
-          </GestureHandlerRootView>
+          </GestureRoot>
         </FootClearance>
       </InButtonRow>
     </Cover>

@@ -1,16 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useMemo } from 'react';
 
 import { usePerson } from '../application/account/person';
 import { ResumeTyping } from '../screens/record/ResumeTyping';
+import { useReducedMotion } from '../theme/useReducedMotion';
 import { useTheme } from '../theme/useTheme';
 import { mayOpen } from './destinations';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { NotForYouScreen } from './NotForYouScreen';
 import { routeNames, routes } from './routes';
+import { preloadLaterScreens, screenOf } from './screenOf';
 import { Shell } from './Shell';
 import { StackFrame } from './StackFrame';
 import { HOME, isTab } from './tabs';
@@ -25,6 +26,7 @@ type Props = Readonly<{
 export function AppNavigator({ afterSignOut }: Props) {
   const person = usePerson();
   const still = useReducedMotion();
+  useEffect(() => preloadLaterScreens(), []);
   const names = routeNames.filter(
     (name) => !isTab(name) && Boolean(routes[name].signedOut) === !person,
   );
@@ -56,9 +58,7 @@ export function AppNavigator({ afterSignOut }: Props) {
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={
-              !person || mayOpen(name, person.role) ? routes[name].screen : () => NotForYouScreen
-            }
+            component={!person || mayOpen(name, person.role) ? screenOf(name) : NotForYouScreen}
           />
         ))}
       </Stack.Navigator>

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useIsWide } from '../theme/useIsWide';
 import { RouteFrame } from './RouteFrame';
-import { routes } from './routes';
+import { screenOf } from './screenOf';
 import { TabBar } from './TabBar';
 import { TAB_NAMES } from './tabs';
 
@@ -18,7 +18,7 @@ export function HomeTabs() {
       screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
     >
       {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} getComponent={routes[name].screen} />
+        <Tabs.Screen key={name} name={name} component={screenOf(name)} />
       ))}
     </Tabs.Navigator>
   );

@@ -1,11 +1,8 @@
 import type { Permission } from '@emberseal/domain/access/permissions';
-import type { ComponentType } from 'react';
 
 export type RouteDefinition<Params = object> = Readonly<{
   /** Params that the path does not name go in the query string. */
   path: string;
-  /** Called when the route is first opened, so that start-up evaluates no other screen. */
-  screen: () => ComponentType;
   /** How to read the params that are not text back from a URL. */
   parse?: { [Name in keyof Params]?: (text: string) => Params[Name] };
   /** Judged on role alone. Screens judge the level on their site. */

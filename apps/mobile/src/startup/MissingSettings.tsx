@@ -1,7 +1,7 @@
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FrontPage } from '../components/FrontPage';
+import { KeyboardProvider } from '../components/keyboard';
 import { Text } from '../components/Text';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { useAppFonts } from '../theme/useAppFonts';

@@ -12,8 +12,8 @@ export async function pickRegister(onPicked: (name: string) => void): Promise<Re
   if (!picked) return null;
   onPicked(picked.name);
   try {
-    const [reader] = await Promise.all([import('@emberseal/reports/register/Register'), pause()]);
-    return await reader.Register.open(picked.name, picked.file);
+    const [{ registerReader }] = await Promise.all([import('../reports/fileFormats'), pause()]);
+    return await registerReader().Register.open(picked.name, picked.file);
   } finally {
     picked.file.release();
   }

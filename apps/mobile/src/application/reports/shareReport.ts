@@ -47,7 +47,7 @@ export async function shareReport(
   progress: Source['progress'],
 ): Promise<Shared> {
   const { account, services, store, transfers } = workspace;
-  const { makeReport } = await import('@emberseal/reports/makeReport');
+  const { makeReport } = (await import('./fileFormats')).reportWriter();
   const files = new ReportFiles(transfers.library);
   const source: Source = {
     ...(await siteRows(store.view, siteId)),

@@ -17,7 +17,7 @@ export function useRefusedWork() {
   const shareFile = useShareFile();
 
   async function shareZip(name: string, entries: AsyncGenerator<ZipEntry>) {
-    const { zipStream } = await import('@emberseal/reports/zip/zipStream');
+    const { zipStream } = (await import('../reports/fileFormats')).zipWriter();
     await shareFile({ name: `${name}.zip`, type: 'application/zip', content: zipStream(entries) });
   }
 

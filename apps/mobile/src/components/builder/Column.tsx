@@ -1,12 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 
 import { space } from '../../theme/scale';
 import { useGutter } from '../../theme/useIsWide';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '../keyboard';
 import { Stack } from '../Stack';
 
 type Props = Readonly<{ ref?: Ref<KeyboardAwareScrollViewRef>; children: ReactNode }>;

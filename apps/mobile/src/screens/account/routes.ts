@@ -7,11 +7,7 @@ export type AccountParams = {
 };
 
 export const accountRoutes: Routes<AccountParams> = {
-  SignIn: {
-    path: 'sign-in',
-    signedOut: true,
-    screen: () => require('./SignInScreen').SignInScreen,
-  },
-  More: { path: 'more', screen: () => require('./MoreScreen').MoreScreen },
-  Settings: { path: 'settings', screen: () => require('./SettingsScreen').SettingsScreen },
+  SignIn: { path: 'sign-in', signedOut: true },
+  More: { path: 'more' },
+  Settings: { path: 'settings' },
 };

@@ -9,11 +9,7 @@ export type FormsParams = {
 };
 
 export const formsRoutes: Routes<FormsParams> = {
-  Forms: { path: 'forms', allow: admins, screen: () => require('./FormsScreen').FormsScreen },
-  FormBuilder: {
-    path: 'forms/:formId',
-    allow: admins,
-    screen: () => require('./FormBuilderScreen').FormBuilderScreen,
-  },
-  Lists: { path: 'lists', allow: admins, screen: () => require('./ListsScreen').ListsScreen },
+  Forms: { path: 'forms', allow: admins },
+  FormBuilder: { path: 'forms/:formId', allow: admins },
+  Lists: { path: 'lists', allow: admins },
 };

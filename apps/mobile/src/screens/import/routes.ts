@@ -7,9 +7,5 @@ export type ImportParams = {
 };
 
 export const importRoutes: Routes<ImportParams> = {
-  Import: {
-    path: 'sites/:siteId/import',
-    allow: managers,
-    screen: () => require('./ImportScreen').ImportScreen,
-  },
+  Import: { path: 'sites/:siteId/import', allow: managers },
 };

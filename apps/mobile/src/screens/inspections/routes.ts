@@ -17,22 +17,8 @@ export type InspectionsParams = {
 };
 
 export const inspectionsRoutes: Routes<InspectionsParams> = {
-  Inspections: {
-    path: 'inspections',
-    screen: () => require('./InspectionsScreen').InspectionsScreen,
-  },
-  Inspection: {
-    path: 'sites/:siteId/inspections/:inspectionId',
-    parse: { recorded: flag },
-    screen: () => require('./InspectionScreen').InspectionScreen,
-  },
-  InspectionSummary: {
-    path: 'sites/:siteId/inspections/:inspectionId/summary',
-    screen: () => require('./InspectionSummaryScreen').InspectionSummaryScreen,
-  },
-  ScheduleInspection: {
-    path: 'inspections/schedule',
-    allow: managers,
-    screen: () => require('./ScheduleInspectionScreen').ScheduleInspectionScreen,
-  },
+  Inspections: { path: 'inspections' },
+  Inspection: { path: 'sites/:siteId/inspections/:inspectionId', parse: { recorded: flag } },
+  InspectionSummary: { path: 'sites/:siteId/inspections/:inspectionId/summary' },
+  ScheduleInspection: { path: 'inspections/schedule', allow: managers },
 };

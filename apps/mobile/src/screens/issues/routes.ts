@@ -29,24 +29,8 @@ export type IssuesParams = {
 };
 
 export const issuesRoutes: Routes<IssuesParams> = {
-  Issues: {
-    path: 'issues',
-    parse: { overdue: flag },
-    screen: () => require('./IssuesScreen').IssuesScreen,
-  },
-  Issue: {
-    path: 'sites/:siteId/issues/:issueId',
-    screen: () => require('./IssueScreen').IssueScreen,
-  },
-  NewIssue: {
-    path: 'sites/:siteId/new-issue',
-    parse: { x: Number, y: Number },
-    allow: staff,
-    screen: () => require('./NewIssueScreen').NewIssueScreen,
-  },
-  Defects: {
-    path: 'defects',
-    allow: managers,
-    screen: () => require('./DefectsScreen').DefectsScreen,
-  },
+  Issues: { path: 'issues', parse: { overdue: flag } },
+  Issue: { path: 'sites/:siteId/issues/:issueId' },
+  NewIssue: { path: 'sites/:siteId/new-issue', parse: { x: Number, y: Number }, allow: staff },
+  Defects: { path: 'defects', allow: managers },
 };

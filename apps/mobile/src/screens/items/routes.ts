@@ -9,16 +9,8 @@ export type ItemsParams = {
 };
 
 export const itemsRoutes: Routes<ItemsParams> = {
-  History: {
-    path: 'sites/:siteId/items/:itemId/history',
-    parse: { version: Number },
-    screen: () => require('./HistoryScreen').HistoryScreen,
-  },
-  Scan: { path: 'scan', screen: () => require('./ScanScreen').ScanScreen },
-  Label: { path: 'label/:code', screen: () => require('./LabelScreen').LabelScreen },
-  SentBack: {
-    path: 'sent-back',
-    allow: staff,
-    screen: () => require('./SentBackScreen').SentBackScreen,
-  },
+  History: { path: 'sites/:siteId/items/:itemId/history', parse: { version: Number } },
+  Scan: { path: 'scan' },
+  Label: { path: 'label/:code' },
+  SentBack: { path: 'sent-back', allow: staff },
 };

@@ -12,26 +12,10 @@ export type PeopleParams = {
 };
 
 export const peopleRoutes: Routes<PeopleParams> = {
-  People: { path: 'people', allow: admins, screen: () => require('./PeopleScreen').PeopleScreen },
-  Person: {
-    path: 'people/:userId',
-    allow: admins,
-    screen: () => require('./PersonScreen').PersonScreen,
-  },
-  Team: { path: 'teams/:teamId', allow: admins, screen: () => require('./TeamScreen').TeamScreen },
-  Activity: {
-    path: 'activity',
-    allow: admins,
-    screen: () => require('./ActivityScreen').ActivityScreen,
-  },
-  SiteAccess: {
-    path: 'sites/:siteId/access',
-    allow: admins,
-    screen: () => require('./SiteAccessScreen').SiteAccessScreen,
-  },
-  ForgotPassword: {
-    path: 'forgot-password',
-    signedOut: true,
-    screen: () => require('./ForgotPasswordScreen').ForgotPasswordScreen,
-  },
+  People: { path: 'people', allow: admins },
+  Person: { path: 'people/:userId', allow: admins },
+  Team: { path: 'teams/:teamId', allow: admins },
+  Activity: { path: 'activity', allow: admins },
+  SiteAccess: { path: 'sites/:siteId/access', allow: admins },
+  ForgotPassword: { path: 'forgot-password', signedOut: true },
 };

@@ -19,14 +19,6 @@ export type PlansParams = {
 };
 
 export const plansRoutes: Routes<PlansParams> = {
-  Plan: {
-    path: 'sites/:siteId/plans/:planId',
-    parse: { placeUnpinned: flag },
-    screen: () => require('./PlanScreen').PlanScreen,
-  },
-  UploadPlan: {
-    path: 'sites/:siteId/buildings/:buildingId/upload',
-    allow: managers,
-    screen: () => require('./UploadPlanScreen').UploadPlanScreen,
-  },
+  Plan: { path: 'sites/:siteId/plans/:planId', parse: { placeUnpinned: flag } },
+  UploadPlan: { path: 'sites/:siteId/buildings/:buildingId/upload', allow: managers },
 };

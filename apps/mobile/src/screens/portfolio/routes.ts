@@ -5,5 +5,5 @@ export type PortfolioParams = {
 };
 
 export const portfolioRoutes: Routes<PortfolioParams> = {
-  Portfolio: { path: '', screen: () => require('./PortfolioScreen').PortfolioScreen },
+  Portfolio: { path: '' },
 };

@@ -28,19 +28,11 @@ export type RecordParams = {
 };
 
 export const recordRoutes: Routes<RecordParams> = {
-  Record: {
-    path: 'sites/:siteId/items/:itemId',
-    screen: () => require('./RecordScreen').RecordScreen,
-  },
+  Record: { path: 'sites/:siteId/items/:itemId' },
   NewRecord: {
     path: 'sites/:siteId/new-record/:itemId',
     parse: { x: Number, y: Number },
     allow: staff,
-    screen: () => require('./NewRecordScreen').NewRecordScreen,
   },
-  MyDrafts: {
-    path: 'drafts',
-    allow: staff,
-    screen: () => require('./MyDraftsScreen').MyDraftsScreen,
-  },
+  MyDrafts: { path: 'drafts', allow: staff },
 };

@@ -27,6 +27,5 @@ export const reportsRoutes: Routes<ReportsParams> = {
       overdue: flag,
       everySite: flag,
     },
-    screen: () => require('./ReportsScreen').ReportsScreen,
   },
 };

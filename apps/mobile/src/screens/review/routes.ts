@@ -7,10 +7,5 @@ export type ReviewParams = {
 };
 
 export const reviewRoutes: Routes<ReviewParams> = {
-  Review: {
-    path: 'review',
-    parse: { warnings: flag },
-    allow: staff,
-    screen: () => require('./ReviewScreen').ReviewScreen,
-  },
+  Review: { path: 'review', parse: { warnings: flag }, allow: staff },
 };

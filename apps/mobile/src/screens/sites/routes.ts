@@ -5,5 +5,5 @@ export type SitesParams = {
 };
 
 export const sitesRoutes: Routes<SitesParams> = {
-  Site: { path: 'sites/:siteId', screen: () => require('./SiteScreen').SiteScreen },
+  Site: { path: 'sites/:siteId' },
 };

@@ -5,5 +5,5 @@ export type StorageParams = {
 };
 
 export const storageRoutes: Routes<StorageParams> = {
-  Storage: { path: 'storage', screen: () => require('./StorageScreen').StorageScreen },
+  Storage: { path: 'storage' },
 };

@@ -5,5 +5,5 @@ export type SyncParams = {
 };
 
 export const syncRoutes: Routes<SyncParams> = {
-  Sync: { path: 'sync', screen: () => require('./SyncScreen').SyncScreen },
+  Sync: { path: 'sync' },
 };

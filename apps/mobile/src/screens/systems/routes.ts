@@ -5,9 +5,5 @@ export type SystemsParams = {
 };
 
 export const systemsRoutes: Routes<SystemsParams> = {
-  Systems: {
-    path: 'systems',
-    allow: staff,
-    screen: () => require('./SystemsScreen').SystemsScreen,
-  },
+  Systems: { path: 'systems', allow: staff },
 };

@@ -8,14 +8,6 @@ export type WorkflowsParams = {
 };
 
 export const workflowsRoutes: Routes<WorkflowsParams> = {
-  Workflows: {
-    path: 'workflows',
-    allow: admins,
-    screen: () => require('./WorkflowsScreen').WorkflowsScreen,
-  },
-  WorkflowBuilder: {
-    path: 'workflows/:workflowId',
-    allow: admins,
-    screen: () => require('./WorkflowBuilderScreen').WorkflowBuilderScreen,
-  },
+  Workflows: { path: 'workflows', allow: admins },
+  WorkflowBuilder: { path: 'workflows/:workflowId', allow: admins },
 };

@@ -1,0 +1,32 @@
+import { createElement, useEffect, useState, type ComponentType } from 'react';
+
+import { Loading } from '../components/Loading';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
+import type { LATER_SCREENS, LaterName } from './laterScreens';
+import type { RouteName, ScreenProps } from './routes';
+
+let loaded: typeof LATER_SCREENS | undefined;
+
+const load = async () => (loaded = (await import('./laterScreens')).LATER_SCREENS);
+
+/** If this fails, the first screen that is needed tries again and shows its own failure. */
+export function preloadLaterScreens(): void {
+  load().catch(() => {});
+}
+
+function LaterScreen(props: ScreenProps<LaterName>) {
+  const [screens, setScreens] = useState(loaded);
+  const [failure, setFailure] = useState<unknown>();
+  useEffect(() => {
+    if (!screens) load().then(setScreens, setFailure);
+  }, [screens]);
+  if (failure) throw failure;
+  return screens ? createElement(screens[props.route.name](), props) : <Loading />;
+}
+
+/** Only the two screens that the app opens on are in a browser's first load. */
+export function screenOf(name: RouteName) {
+  if (name === 'Portfolio') return PortfolioScreen;
+  return (name === 'SignIn' ? SignInScreen : LaterScreen) as ComponentType;
+}
