@@ -45,6 +45,7 @@ export function EventRow({ siteId, entry, selected, broken, onPress }: Props) {
       />
       {hasMore ? (
         <Stack gap="small" style={styles.more}>
+          {event.note ? <Text>“{event.note}”</Text> : null}
           {remarks.length > 0 && (
             <Row wrap>
               {remarks.map((remark) => (
