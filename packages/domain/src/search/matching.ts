@@ -28,6 +28,12 @@ export function fold(text: string): string {
   return text.toLowerCase().replace(BEYOND_ASCII, plain);
 }
 
+/** On a phone's interpreter, one long text folds several times faster than many short ones. */
+export function foldEach(texts: readonly string[]): string[] {
+  const folded = fold(texts.join('\0')).split('\0');
+  return folded.length === texts.length ? folded : texts.map(fold);
+}
+
 const wordsOf = (query: string) => fold(query).split(/\s+/).filter(Boolean);
 
 /** Tests folded text for every word of a query, in any order. An empty query matches all. */
@@ -43,28 +49,32 @@ interface Shortlist<Row> {
 
 // A bare loop, because on a phone's interpreter a call for each row costs more than the matching.
 function narrowed<Row>({ rows, texts }: Shortlist<Row>, word: string): Shortlist<Row> {
-  const keptRows: Row[] = [];
-  const keptTexts: string[] = [];
-  for (let place = 0, kept = 0, end = texts.length; place < end; place++) {
+  const [keptRows, keptTexts] = [rows.slice(), texts.slice()];
+  let kept = 0;
+  for (let place = 0, end = texts.length; place < end; place++) {
     const text = texts[place] as string;
     if (!text.includes(word)) continue;
-    keptTexts[kept] = text;
-    keptRows[kept++] = rows[place] as Row;
+    if (kept < place) {
+      keptTexts[kept] = text;
+      keptRows[kept] = rows[place] as Row;
+    }
+    kept++;
   }
+  keptRows.length = keptTexts.length = kept;
   return { rows: keptRows, texts: keptTexts };
 }
 
 /** Searches a fixed list as someone types. Each further letter looks only at what still matched. */
 export function searcher<Row>(
   rows: readonly Row[],
-  foldedTextOf: (row: Row) => string,
+  foldedTextOf: (row: Row, place: number) => string,
 ): (query: string) => readonly Row[] {
   let all: Shortlist<Row> | undefined;
   let last: { words: string[]; found: Shortlist<Row> } | undefined;
   return (query) => {
     const words = wordsOf(query);
     if (words.length === 0) return rows;
-    all ??= { rows, texts: rows.map((row) => foldedTextOf(row)) };
+    all ??= { rows, texts: rows.map(foldedTextOf) };
     const narrower = last?.words.every((word, place) => words[place]?.includes(word));
     const from = narrower ? last : undefined;
     const untried = words.filter((word) => !from?.words.includes(word));

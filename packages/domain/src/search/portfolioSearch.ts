@@ -1,5 +1,5 @@
 import { sortedBy } from '../lists/sortedBy';
-import { fold, searcher } from './matching';
+import { fold, foldEach, searcher } from './matching';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
 type ItemLike = Readonly<{ id: string; number: string; labelCode: string | null }>;
@@ -15,19 +15,19 @@ interface Sources<Site, Item, Issue> {
 /** The folded text of all of each item's records, past ones included. */
 function recordTextByItem(records: Sources<never, never, never>['records']): Map<string, string> {
   const texts = new Map<string, string>();
-  for (const { itemId, text } of records) {
+  records.forEach(({ itemId, text }) => {
     const earlier = texts.get(itemId);
     texts.set(itemId, earlier === undefined ? text : `${earlier}\n${text}`);
-  }
+  });
   return texts;
 }
 
 const nameOf = ({ number, labelCode }: ItemLike) =>
-  fold(labelCode ? `${number}\n${labelCode}` : number);
-
-const MOST_SORTED = 100;
+  labelCode ? `${number}\n${labelCode}` : number;
 
 /** Nobody reads through a longer list, so no keystroke is spent on sorting one. */
+const MOST_SORTED = 100;
+
 function byNumber<Item extends ItemLike>(items: readonly Item[]): readonly Item[] {
   return items.length > MOST_SORTED ? items : sortedBy(items, ({ number }) => number);
 }
@@ -40,17 +40,18 @@ export function portfolioSearch<
 >({ sites, items, records, issues }: Sources<Site, Item, Issue>) {
   const answers = recordTextByItem(records);
   const findSites = searcher(sites, ({ name, reference }) => fold(`${name}\n${reference}`));
-  const findNamed = searcher(items, nameOf);
-  const findAnswered = searcher(items, ({ id }) => answers.get(id) ?? '');
+  const names = foldEach(items.map(nameOf));
+  const findNamed = searcher(items, (_, place) => names[place] ?? '');
+  const findAny = searcher(items, ({ id }, place) => `${names[place]}\n${answers.get(id) ?? ''}`);
   const findIssues = searcher(issues, ({ text }) => text);
 
   function findItems(query: string): readonly Item[] {
+    const found = findAny(query);
+    if (found.length > MOST_SORTED && !/\d/.test(query)) return found;
     const named = byNumber(findNamed(query));
-    const answered = byNumber(findAnswered(query));
-    if (named.length === 0) return answered;
     const { length } = query.trim();
     const exact = named.filter(({ number }) => number.length === length);
-    return [...new Set([...exact, ...named, ...answered])];
+    return [...new Set([...exact, ...named, ...byNumber(found)])];
   }
 
   return (query: string) => ({

@@ -83,6 +83,21 @@ describe('the portfolio’s search', () => {
     expect(search('RISER').issues).toHaveLength(1);
   });
 
+  it('takes a number and an answer in one query', () => {
+    expect(items('k7 riser')).toEqual(['first']);
+  });
+
+  it('puts a typed number first among hundreds that mention it, whatever a label holds', () => {
+    const crowd = Array.from({ length: 300 }, (_, count) => ({
+      id: `${count}`,
+      number: `K7-${count}`,
+      labelCode: count === 5 ? 'A\0B' : null,
+    }));
+    const records = crowd.map(({ id }) => ({ itemId: id, text: 'flat 201' }));
+    const found = portfolioSearch({ sites: [], items: crowd, records, issues: [] })('201').items;
+    expect([found[0]?.number, found.length]).toEqual(['K7-201', 300]);
+  });
+
   it('puts the item with that number before one that only mentions it', () => {
     expect(items('k7-0002')).toEqual(['second', 'suffixed', 'first']);
   });
