@@ -68,7 +68,7 @@ const onPhones = {
     TESTS,
     '**/*.web.*',
     'packages/reports/src/cli/**',
-    'apps/mobile/src/media/{files/BlobFile,pictures/canvasPicture,capture/Webcam}.ts',
+    'apps/mobile/src/media/{files/BlobFile,pictures/canvasPicture,capture/Webcam,plans/cutTiles}.ts',
     'apps/mobile/src/media/pdf/{canvas,openImage}.ts',
   ],
 };

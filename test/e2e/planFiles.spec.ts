@@ -63,7 +63,8 @@ test('offline, a manager adds a chosen page turned on its side, is told why othe
   site,
   openDevice,
 }) => {
-  const device = await openDevice(site.manager, { url: `/sites/${site.siteId}` });
+  // A touch screen draws its tiles in strips.
+  const device = await openDevice(site.manager, { url: `/sites/${site.siteId}`, hasTouch: true });
   const { page } = device;
   await device.goOffline();
   const vast = await clearImage(16, 16).jpeg().toBuffer();

@@ -12,15 +12,21 @@ type Context = CanvasRenderingContext2D;
 type Pyramid = Tasks['tiles']['answer'];
 
 /** The largest canvas that iOS will make: 64 MB. */
-const MOST_CANVAS_PIXELS = 4096 * 4096;
+const MOST_TOUCH_PIXELS = 4096 * 4096;
 const TILES_AT_ONCE = 4;
 /** Quicker to encode. Text is never drawn on such a canvas, where it would get coloured fringes. */
 const OPAQUE = { alpha: false };
 const THUMBNAIL_SIDE = 256;
 
+/** Each strip runs through the whole drawing again, so a computer, having the memory, takes one. */
+function stripHeightOf({ width, height }: Page): number {
+  if (navigator.maxTouchPoints === 0) return height;
+  return TILE_SIZE * Math.floor(MOST_TOUCH_PIXELS / width / TILE_SIZE);
+}
+
 /**
  * Cuts a page into a pyramid of JPEG tiles. The full size is drawn a strip at a time, and each
- * strip is shrunk into the half size, so the whole page is never in memory at full size.
+ * strip is shrunk into the half size, so a phone never holds the whole page at full size.
  */
 export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promise<Pyramid> {
   function keep(picture: Context): Promise<FileRef> {
@@ -76,7 +82,7 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
     });
   }
 
-  const stripHeight = TILE_SIZE * Math.floor(MOST_CANVAS_PIXELS / width / TILE_SIZE);
+  const stripHeight = stripHeightOf(page);
   return withCanvas(half, async (smaller) => {
     const tiles: FileRef[] = [];
     for (let top = 0; top < height; top += stripHeight) {
