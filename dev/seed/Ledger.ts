@@ -11,7 +11,6 @@ import { Refusal } from '@emberseal/domain/commands/define';
 import { execute } from '@emberseal/domain/commands/execute';
 import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
 import type { Write } from '@emberseal/domain/commands/transaction';
-import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { filesOf, type Attachment, type FileRef } from '@emberseal/domain/media/model';
 import { ORGANISATION } from '@emberseal/domain/organisation/model';
 import { WIRE_FORMAT } from '@emberseal/domain/sync/wire';
@@ -21,7 +20,6 @@ import type { Dice } from './dice';
 import type { SeededOrganisation } from './organisation';
 
 const BETWEEN_COMMANDS_MS = 150_000;
-const ROWS_A_COMMIT = 500;
 
 /** Someone at work, on the device with this code. */
 export type Hand = Readonly<{ id: string; name: string; code: string }>;
@@ -122,10 +120,8 @@ export class Ledger {
     );
   }
 
-  async store(collections?: Collection[]): Promise<void> {
-    for (const writes of inBatches(this.writes(collections), ROWS_A_COMMIT)) {
-      await this.organisation.write(this.scope, writes);
-    }
+  store(collections?: Collection[]): Promise<void> {
+    return this.organisation.writeMany(this.scope, this.writes(collections));
   }
 
   private table<C extends Collection>(collection: C): Map<string, Rows[C]> {

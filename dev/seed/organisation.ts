@@ -6,6 +6,7 @@ import {
   type Rows,
 } from '@emberseal/domain/commands/collections';
 import type { Write } from '@emberseal/domain/commands/transaction';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { LAYOUT, type RowDocument } from '@emberseal/domain/sync/layout';
 import type { Site } from '@emberseal/domain/sites/model';
 import type { Backend } from '@emberseal/functions/Backend';
@@ -19,6 +20,8 @@ import { Commit, encode } from '@emberseal/functions/rows/Commit';
 import { Snapshot } from '@emberseal/functions/rows/Snapshot';
 
 import { SeededPerson } from './person';
+
+const ROWS_A_COMMIT = 500;
 
 export type NewPerson = Partial<User> & { role: Role; password?: string };
 
@@ -72,6 +75,10 @@ export class SeededOrganisation {
   put<C extends Collection>(scope: string, collection: C, ...rows: Rows[C][]): Promise<void> {
     const writes = rows.map((row) => ({ ...addressOf(scope, [collection, row.id]), row }));
     return this.write(scope, writes);
+  }
+
+  async writeMany(scope: string, writes: readonly Write[]): Promise<void> {
+    for (const some of inBatches(writes, ROWS_A_COMMIT)) await this.write(scope, some);
   }
 
   write(scope: string, writes: readonly Write[]): Promise<void> {
