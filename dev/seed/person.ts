@@ -68,7 +68,7 @@ export class SeededPerson {
     return commands.map(({ id }) => id);
   }
 
-  private async sendAll(commands: Command[], at?: number): Promise<void> {
+  async sendAll(commands: Command[], at?: number): Promise<void> {
     for (let sent = 0; sent < commands.length;) {
       const { outcomes } = await this.send(commands.slice(sent, sent + LIMITS.batchCommands), at);
       for (const outcome of outcomes) {

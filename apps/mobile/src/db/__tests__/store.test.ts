@@ -107,6 +107,27 @@ describe('the copy', () => {
     expect(told).toEqual(['s1']);
   });
 
+  it('stores the server’s answer to an edit in a few pages, however large the site', async () => {
+    const { phone, copy, siteId } = await offlineWith(2000);
+    await phone.workspace.runAll([roomEdit(siteId, 's1000', 'Lobby')]);
+    const written = watchStorage(phone, 'setMany');
+    await phone.setOnline(true);
+
+    expect(phone.outbox).toEqual([]);
+    expect(written.filter((key) => key.includes('/records/rows/'))).toHaveLength(1);
+    expect(written.map((key) => copy.get(key)).join('').length).toBeLessThan(4 * PAGE_SIZE);
+    expect([...copy.values()].join('').length).toBeGreaterThan(40 * PAGE_SIZE);
+  }, 60_000);
+
+  it('keeps the very same list of sites when something inside one is saved', async () => {
+    const { phone, siteId } = await offlineWith(1);
+    const sites = phone.view.sites.get();
+    await phone.workspace.runAll([newSeal(siteId, 'new')]);
+
+    expect(sites).toHaveLength(1);
+    expect(phone.view.sites.get()).toBe(sites);
+  });
+
   it('moves rows that outgrow their page, and still holds each once', async () => {
     const { phone, copy, manager, siteId, backend } = await offlineWith(60);
     backend.clock.time += 1000;
