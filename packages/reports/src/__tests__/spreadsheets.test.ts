@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
@@ -10,6 +12,7 @@ import { idOf, POLISH, ROMANIAN } from '../../../../test/support/reports/ReportS
 import type { ReportSite } from '../../../../test/support/reports/ReportSite';
 import { Studio } from '../../../../test/support/reports/Studio';
 import type { Filters } from '../request';
+import { workbookOf } from '../spreadsheets/workbook';
 
 const FORMULAS = ['=1+1', '+44 20', '-5 slab', '@riser', '=A1\nand more'];
 
@@ -84,6 +87,24 @@ test('text that looks like a formula stays text, in both formats and both export
     const csv = await studio.make(site, { kind, filters: {}, format: 'csv' });
     expect(csvColumn(csv, header)).toEqual(FORMULAS.map((text) => `'${text}`));
   }
+});
+
+test('a long, wide workbook is written in many short steps, and reads back cell for cell', async () => {
+  const headers = Array.from({ length: 60 }, (_, column) => `Column ${column}`);
+  const texts = ['<b>R&D</b>', 'Łódź 🔥', '_x0041_', 'one\ntwo'];
+  const rows = Array.from({ length: 500 }, (_, row) =>
+    headers.map((_, column) => texts[column] ?? (column % 2 ? row + 0.5 : `${row}/${column}`)),
+  );
+  const progress = jest.fn(async () => {});
+  const sheets = [
+    { name: 'Long', headers, rows },
+    { name: 'Odd', headers: ['a\u0001b\ud800'], rows: [] },
+  ];
+  const bytes = await buffer(workbookOf(sheets, progress));
+
+  expect(await readSheet(bytes, 'Long')).toEqual([headers, ...rows]);
+  expect(await readSheet(bytes, 'Odd')).toEqual([['ab']]);
+  expect(progress.mock.calls.length).toBeGreaterThan(20);
 });
 
 describe('a seal installed in January, corrected in February and repaired in March', () => {

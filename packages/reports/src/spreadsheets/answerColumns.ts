@@ -6,7 +6,7 @@ import { isCalendarDate } from '@emberseal/domain/calendar/dates';
 
 import { distinctNames } from '../wording';
 import { ITEM_HEADERS } from './itemColumns';
-import { dateCell, type Cell } from './sheetFile';
+import { dateCell, type Cell } from './cells';
 
 export type Cells = Map<string, Cell>;
 

@@ -11,7 +11,8 @@ import type { ReportFile, SheetFormat } from '../request';
 import { admits } from '../selection/select';
 import { among, type Read, type Source } from '../source';
 import { dayOf, fileName, placeText, siteText } from '../wording';
-import { aboutSheet, dateCell, sheetFile, type Cell } from './sheetFile';
+import { dateCell, type Cell } from './cells';
+import { aboutSheet, sheetFile } from './sheetFile';
 
 const TITLE = 'Issue log';
 const EVERY_SITE = 'All sites';
@@ -69,11 +70,10 @@ export async function issueLog(
   const chosen = chooseIssues(source, all, filters);
   const rows = chosen.map((issue) => Object.values(COLUMNS).map((cell) => cell(issue, source)));
   const name = fileName(source, TITLE, format, filters.siteId ? undefined : EVERY_SITE);
-  return sheetFile(name, format, [
-    { name: 'Issues', headers: Object.keys(COLUMNS), rows },
-    aboutSheet(source, TITLE, [
-      ['Site', filters.siteId ? siteText(source) : EVERY_SITE],
-      ...issueParticulars(source, filters, { all, chosen }),
-    ]),
+  const issues = { name: 'Issues', headers: Object.keys(COLUMNS), rows };
+  const about = aboutSheet(source, TITLE, [
+    ['Site', filters.siteId ? siteText(source) : EVERY_SITE],
+    ...issueParticulars(source, filters, { all, chosen }),
   ]);
+  return sheetFile(name, format, [issues, about], source.progress);
 }

@@ -7,7 +7,7 @@ import { statusText } from '../selection/standing';
 import { stageText } from '../selection/work';
 import type { Source } from '../source';
 import { dayOf, placeOf } from '../wording';
-import { dateCell, type Cell } from './sheetFile';
+import { dateCell, type Cell } from './cells';
 
 const dayCell = (source: Source, event?: { at: number } | null) =>
   event && dateCell(dayOf(source, event.at));

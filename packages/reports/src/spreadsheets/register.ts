@@ -1,4 +1,5 @@
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 
 import type { ReportFile, SheetFormat } from '../request';
 import { particularsOf } from '../selection/describe';
@@ -6,8 +7,9 @@ import { entriesOf, type Selection } from '../selection/select';
 import type { Source } from '../source';
 import { fileName, placeText } from '../wording';
 import { AnswerColumns, type Cells } from './answerColumns';
+import { dateCell, type Cell, type Sheet } from './cells';
 import { ITEM_HEADERS, itemCells } from './itemColumns';
-import { aboutSheet, dateCell, sheetFile, type Cell, type Sheet } from './sheetFile';
+import { aboutSheet, sheetFile } from './sheetFile';
 import { countedIn, totalsSheet, type Counted } from './totals';
 
 /** Its answers find their columns only once every record has been read. */
@@ -17,9 +19,25 @@ interface Line {
 }
 
 const GROUP_HEADERS = ['Number', 'Location', 'Installed on'];
+const LINES_AT_ONCE = 200;
 
-function sheetOf(name: string, start: string[], answers: string[], lines: readonly Line[]): Sheet {
-  const rows = lines.map((line) => [...line.start, ...answers.map((one) => line.cells?.get(one))]);
+async function sheetOf(
+  source: Source,
+  name: string,
+  start: string[],
+  answers: string[],
+  lines: readonly Line[],
+): Promise<Sheet> {
+  const rows: Cell[][] = [];
+  for (const some of inBatches(lines, LINES_AT_ONCE)) {
+    await source.progress({
+      message: 'Arranging the columns',
+      done: rows.length,
+      total: lines.length,
+    });
+    for (const line of some)
+      rows.push([...line.start, ...answers.map((one) => line.cells?.get(one))]);
+  }
   return { name, headers: [...start, ...answers], rows };
 }
 
@@ -43,13 +61,17 @@ export async function register(
     counted.push(...countedIn(source, entry));
   }
 
-  const groups = [...groupBy(groupLines, ({ group }) => group)].map(([group, rows]) =>
-    sheetOf(plural(group), GROUP_HEADERS, columns.headersIn(group), rows),
-  );
-  return sheetFile(fileName(source, 'Register', format), format, [
-    sheetOf('Register', ITEM_HEADERS, columns.headers(), lines),
-    ...groups,
+  const sheets: [Sheet, ...Sheet[]] = [
+    await sheetOf(source, 'Register', ITEM_HEADERS, columns.headers(), lines),
+  ];
+  for (const [group, rows] of groupBy(groupLines, (line) => line.group)) {
+    sheets.push(
+      await sheetOf(source, plural(group), GROUP_HEADERS, columns.headersIn(group), rows),
+    );
+  }
+  sheets.push(
     totalsSheet(counted),
     aboutSheet(source, 'Register', particularsOf(source, selection)),
-  ]);
+  );
+  return sheetFile(fileName(source, 'Register', format), format, sheets, source.progress);
 }

@@ -4,7 +4,7 @@ import type { Entry } from '../selection/select';
 import { endOf } from '../selection/standing';
 import type { Source } from '../source';
 import { placeText } from '../wording';
-import type { Sheet } from './sheetFile';
+import type { Sheet } from './cells';
 
 const BREAKDOWNS = ['Level', 'Form', 'Installer'] as const;
 

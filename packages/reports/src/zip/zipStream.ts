@@ -1,4 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import { chunksOf, type Content } from '@emberseal/domain/media/chunks';
 
@@ -7,9 +7,10 @@ export interface ZipEntry {
   content: Content;
 }
 
-/** A ZIP, a chunk at a time. Entries are stored as they are: most are compressed already. */
+/** A ZIP, a chunk at a time. Photos and PDFs gain nothing from `compress`. */
 export async function* zipStream(
   entries: Iterable<ZipEntry> | AsyncIterable<ZipEntry>,
+  { compress = false } = {},
 ): AsyncGenerator<Uint8Array> {
   const ready: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -18,7 +19,7 @@ export async function* zipStream(
   });
 
   for await (const { path, content } of entries) {
-    const file = new ZipPassThrough(path);
+    const file = compress ? new ZipDeflate(path, { level: 2 }) : new ZipPassThrough(path);
     zip.add(file);
     for await (const chunk of chunksOf(content)) {
       file.push(chunk);

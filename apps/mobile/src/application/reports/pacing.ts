@@ -2,7 +2,7 @@ import type { Progress } from '@emberseal/reports/source';
 
 import { pause } from '../../db/pause';
 
-const WORK_MS = 80;
+const WORK_MS = 50;
 
 export class Cancelled extends Error {}
 
