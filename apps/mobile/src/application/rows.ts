@@ -67,6 +67,8 @@ export function useHistory(scope: string, subjectId: string): readonly HistoryEv
 
 export const useOrganisation = () => useRow(SHARED, ...ORGANISATION);
 
+export const useSites = () => useFollowed(useWorkspace().store.view.sites);
+
 /** Every site that the user reaches, with its tallies. Known from start-up, so never loading. */
 export function useSiteSummaries(): readonly SiteSummary[] {
   return useFollowed(useWorkspace().store.view.summaries);

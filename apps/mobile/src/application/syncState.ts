@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { addressKey, type Address } from '@emberseal/domain/commands/collections';
 import { subjectKey } from '@emberseal/domain/commands/ordering';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { oncePer } from '@emberseal/domain/lists/oncePer';
 
 import { isDue, type Queued } from '../db/Outbox';
 import type { Activity } from '../sync/Scheduler';
@@ -36,19 +37,14 @@ const tallyOf = (outbox: readonly Queued[]): Tally => ({
   refused: outbox.filter(({ refusal }) => refusal).length,
 });
 
-/** Worked out once for each state of the outbox, however many badges ask. */
-function once<T>(work: (outbox: readonly Queued[]) => T) {
-  const known = new WeakMap<readonly Queued[], T>();
-  return (outbox: readonly Queued[]): T => {
-    const value = known.get(outbox) ?? work(outbox);
-    known.set(outbox, value);
-    return value;
-  };
-}
-
-const overall = once(tallyOf);
-const bySite = once((outbox) => groupBy(outbox, ({ command }) => command.scope));
-const bySubject = once((outbox) => groupBy(outbox, ({ command }) => subjectKey(command)));
+// Worked out once for each state of the outbox, however many badges ask.
+const overall = oncePer(tallyOf);
+const bySite = oncePer((outbox: readonly Queued[]) =>
+  groupBy(outbox, ({ command }) => command.scope),
+);
+const bySubject = oncePer((outbox: readonly Queued[]) =>
+  groupBy(outbox, ({ command }) => subjectKey(command)),
+);
 
 export function useMyConflicts() {
   const { id } = useMe();

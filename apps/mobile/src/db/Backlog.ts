@@ -1,6 +1,9 @@
 import { StoreClosed } from './errors';
 import { pause } from './pause';
 
+/** Enough for an ordinary day's work. */
+const STRETCHES_AT_LAUNCH = 5;
+
 /**
  * Sites with so much unsent work, such as an import, that it is replayed after the app has opened.
  * Until that ends, nothing of them is shown or changed. To name no scopes is to name them all.
@@ -11,8 +14,9 @@ export class Backlog {
 
   constructor(private readonly onCleared: (scope: string) => void) {}
 
-  /** `replayStretch` gives whether more is left. */
-  add(scope: string, replayStretch: () => Promise<boolean>): void {
+  /** Resolves when the app can open. `replayStretch` gives whether more is left. */
+  async begin(scope: string, replayStretch: () => Promise<boolean>): Promise<void> {
+    for (let done = 0; done < STRETCHES_AT_LAUNCH; done += 1) if (!(await replayStretch())) return;
     const replay = this.clear(scope, replayStretch);
     this.replays.set(scope, replay);
     // A failure leaves the site shut, and reaches whoever next asks for it.

@@ -20,7 +20,7 @@ export interface Run {
 }
 
 /** How many rows are written before the screen is given a turn. */
-const WRITES_A_TURN = 200;
+const WRITES_A_TURN = 80;
 /** Reusing a result is cheap, but a large import reuses thousands at once. */
 const REUSE_COST = 0.05;
 

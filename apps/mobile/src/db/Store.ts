@@ -231,7 +231,7 @@ export class Store {
       this.inTurn(BACKGROUND, () =>
         this.overlayOf(scope).replayStretch(this.unapplied(scope), this.sender(), this.copy),
       );
-    if (await stretch()) this.view.backlog.add(scope, stretch);
+    await this.view.backlog.begin(scope, stretch);
   }
 
   private async replayAll(): Promise<void> {

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import type { Role } from '@emberseal/domain/access/model';
 import {
   addressKey,
@@ -11,6 +13,7 @@ import {
 import type { Lookup } from '@emberseal/domain/commands/transaction';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { INDEXES, type IndexEntry, type IndexName } from '@emberseal/domain/indexes/registry';
+import type { Site } from '@emberseal/domain/sites/model';
 
 import { Backlog } from './Backlog';
 import type { Copy } from './Copy';
@@ -47,6 +50,7 @@ export class View {
   readonly backlog = new Backlog((scope) => this.announceAll(scope));
   private readonly topics = new Topics();
   private readonly loaded = new Set<string>();
+  private lastSites: readonly Site[] = [];
 
   constructor(
     private readonly copy: Copy,
@@ -63,6 +67,16 @@ export class View {
       this.topics.remember(SUMMARIES, '', () =>
         this.scopes().flatMap((scope) => this.summary(scope).get() ?? []),
       ),
+  };
+
+  /** The same list until a site's own row changes, whatever is saved or downloaded inside it. */
+  readonly sites: Watchable<readonly Site[]> = {
+    subscribe: this.summaries.subscribe,
+    get: () => {
+      const sites = this.summaries.get().map(({ site }) => site);
+      if (!dequal(sites, this.lastSites)) this.lastSites = sites;
+      return this.lastSites;
+    },
   };
 
   summary(scope: string): Watchable<SiteSummary | null> {

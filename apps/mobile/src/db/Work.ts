@@ -1,3 +1,5 @@
+import { inBatches } from '@emberseal/domain/lists/inBatches';
+
 import type { Disk } from './Disk';
 import { Unreadable } from './errors';
 import { FORMAT_KEY, migrate, MIGRATIONS } from './migrations';
@@ -5,16 +7,22 @@ import { Shelf } from './Shelf';
 
 type Thing = { id: string };
 
+const THINGS_A_TURN = 50;
+
 async function readShelves(disk: Disk): Promise<Map<string, Thing[]>> {
   const keys = (await disk.keys()).filter((key) => key !== FORMAT_KEY);
-  const texts = await disk.read(keys);
+  async function read(batch: string[]) {
+    const texts = await disk.read(batch);
+    return batch.map((key, index) => ({ key, thing: JSON.parse(texts[index] ?? '') as Thing }));
+  }
+  const batches = await Promise.all(inBatches(keys, THINGS_A_TURN).map(read));
   const shelves = new Map<string, Thing[]>();
-  keys.forEach((key, index) => {
+  for (const { key, thing } of batches.flat()) {
     const name = key.slice(0, key.indexOf('/'));
     const things = shelves.get(name) ?? [];
-    things.push(JSON.parse(texts[index] ?? ''));
+    things.push(thing);
     shelves.set(name, things);
-  });
+  }
   return shelves;
 }
 

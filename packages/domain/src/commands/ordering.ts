@@ -1,3 +1,4 @@
+import { oncePer } from '../lists/oncePer';
 import { fits } from '../schema/validator';
 import type { Command } from '../sync/wire';
 import { addressKey, addressOf, SHARED, type Address, type Named } from './collections';
@@ -15,36 +16,29 @@ export function namedBy(definition: CommandDefinition, { scope, payload }: Comma
   ];
 }
 
-interface Footprint {
-  subject: string;
-  names: Address[];
-  creates: string[];
-}
+/** None for a command that is unknown or malformed. */
+const soundDefinitionOf = oncePer(({ type, payload }: Command) => {
+  const definition = definitionOf(type);
+  return definition && fits(definition.schema, payload) ? definition : undefined;
+});
 
-const footprints = new WeakMap<Command, Footprint>();
-
-function trace(command: Command): Footprint {
-  const { id, scope, payload } = command;
-  const definition = definitionOf(command.type);
-  if (!definition || !fits(definition.schema, payload)) {
-    return { subject: id, names: [], creates: [] };
-  }
-  const key = (named: Named) => addressKey(addressOf(scope, named));
-  return {
-    subject: key(definition.subject(payload, scope)),
-    names: namedBy(definition, command).map((named) => addressOf(scope, named)),
-    creates: (definition.creates?.(payload, scope) ?? []).map(key),
-  };
-}
-
-function footprint(command: Command): Footprint {
-  const known = footprints.get(command) ?? trace(command);
-  footprints.set(command, known);
-  return known;
-}
+const keyIn = (scope: string) => (named: Named) => addressKey(addressOf(scope, named));
 
 /** The address key of the thing that a command changes. */
-export const subjectKey = (command: Command) => footprint(command).subject;
+export const subjectKey = oncePer((command: Command) => {
+  const subject = soundDefinitionOf(command)?.subject(command.payload, command.scope);
+  return subject ? keyIn(command.scope)(subject) : command.id;
+});
+
+const footprint = oncePer((command: Command): { names: Address[]; creates: string[] } => {
+  const { scope, payload } = command;
+  const definition = soundDefinitionOf(command);
+  if (!definition) return { names: [], creates: [] };
+  return {
+    names: namedBy(definition, command).map((named) => addressOf(scope, named)),
+    creates: (definition.creates?.(payload, scope) ?? []).map(keyIn(scope)),
+  };
+});
 
 /** Whether a command names something that an earlier one brings into being. */
 export function buildsOn(command: Command, earlier: Command): boolean {
@@ -63,16 +57,15 @@ export class Holdups {
 
   /** Notes a command that did not take effect, because of itself or of the refused one named. */
   add(command: Command, refusedId = command.id): void {
-    const { subject, creates } = footprint(command);
-    this.subjects.set(subject, refusedId);
-    for (const key of creates) this.uncreated.set(key, refusedId);
+    this.subjects.set(subjectKey(command), refusedId);
+    for (const key of footprint(command).creates) this.uncreated.set(key, refusedId);
   }
 
   /** The id of the refused command that this one has to wait for, if there is one. */
   blocking(command: Command): string | undefined {
     if (this.subjects.size === 0) return undefined;
-    const { subject, names } = footprint(command);
+    const { names } = footprint(command);
     const creators = names.map((address) => this.uncreated.get(addressKey(address)));
-    return this.subjects.get(subject) ?? creators.find(Boolean);
+    return this.subjects.get(subjectKey(command)) ?? creators.find(Boolean);
   }
 }

@@ -10,13 +10,13 @@ import {
   isPlannedAudit,
   type AgendaGroup,
 } from '@emberseal/domain/inspections/agenda';
+import { groupBy } from '@emberseal/domain/lists/groupBy';
 import type { Site } from '@emberseal/domain/sites/model';
-import { compareText } from '@emberseal/domain/text/compareText';
+import { byName, compareText } from '@emberseal/domain/text/compareText';
 
 import { useClock } from '../commands';
-import { useIndex, useSiteSummaries } from '../rows';
+import { useIndex, useSites } from '../rows';
 import { useMe } from '../session';
-import { useSitesByName } from '../sites/siteLists';
 
 export type InspectionEntry = IndexEntry<'inspections'>;
 
@@ -28,13 +28,14 @@ export type AgendaRow =
 /** The sites on which this person may schedule inspections. */
 export function useManagedSites(): Site[] {
   const me = useMe();
-  const { active } = useSitesByName();
+  const sites = useSites();
   return useMemo(
     () =>
-      active
-        .map(({ site }) => site)
-        .filter(({ teams }) => siteManagers({ role: me.role, level: levelOn(teams, me) })),
-    [active, me],
+      sites
+        .filter(({ archived }) => !archived)
+        .filter(({ teams }) => siteManagers({ role: me.role, level: levelOn(teams, me) }))
+        .sort(byName),
+    [sites, me],
   );
 }
 
@@ -43,13 +44,13 @@ export function useAgenda(siteId?: string): AgendaRow[] | undefined {
   const { teamIds } = useMe();
   const today = useClock().today();
   const index = useIndex('inspections', siteId);
-  const summaries = useSiteSummaries();
+  const sites = useSites();
   const managed = useManagedSites();
 
   return useMemo(() => {
     if (!index) return undefined;
-    const shown = summaries.filter(({ site }) => (siteId ? site.id === siteId : !site.archived));
-    const shownIds = new Set(shown.map(({ site }) => site.id));
+    const shown = sites.filter((site) => (siteId ? site.id === siteId : !site.archived));
+    const shownIds = new Set(shown.map(({ id }) => id));
     const entries = inAgendaOrder(
       index.filter((entry) => shownIds.has(entry.siteId)),
       teamIds,
@@ -61,16 +62,15 @@ export function useAgenda(siteId?: string): AgendaRow[] | undefined {
       .sort((a, b) => compareText(a.nextAuditDate ?? 'none', b.nextAuditDate ?? 'none'))
       .map((site): AgendaRow => ({ kind: 'unplanned', id: site.id, site }));
 
+    const groups = groupBy(entries, (entry) => agendaGroupOf(entry, today));
     const section = (id: AgendaGroup | 'unplanned', rows: AgendaRow[]): AgendaRow[] =>
       rows.length > 0 ? [{ kind: 'heading', id }, ...rows] : [];
     return AGENDA_GROUPS.flatMap((group) => [
       ...section('unplanned', group === 'finished' ? unplanned : []),
       ...section(
         group,
-        entries
-          .filter((entry) => agendaGroupOf(entry, today) === group)
-          .map((entry) => ({ kind: 'inspection', id: entry.id, entry })),
+        (groups.get(group) ?? []).map((entry) => ({ kind: 'inspection', id: entry.id, entry })),
       ),
     ]);
-  }, [index, summaries, managed, siteId, teamIds, today]);
+  }, [index, sites, managed, siteId, teamIds, today]);
 }

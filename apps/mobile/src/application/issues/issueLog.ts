@@ -1,20 +1,21 @@
 import { useMemo } from 'react';
 
 import { filteredIssues, issueSearch, type IssueFilters } from '@emberseal/domain/issues/log';
+import { byId } from '@emberseal/domain/lists/keyBy';
 
 import { useClock } from '../commands';
-import { useIndex, useRecordText, useSiteSummaries } from '../rows';
+import { useIndex, useRecordText, useSites } from '../rows';
 
 /** An archived site's issues show only when that site is asked for. */
 export function useIssueLog(filters: IssueFilters, query: string) {
   const { siteId, severity, status, assigneeId, overdue } = filters;
   const today = useClock().today();
-  const summaries = useSiteSummaries();
+  const siteRows = useSites();
   const index = useIndex('issues', siteId);
   const searching = query.trim() !== '';
   const records = useRecordText(searching, siteId);
 
-  const sites = useMemo(() => new Map(summaries.map(({ site }) => [site.id, site])), [summaries]);
+  const sites = useMemo(() => byId(siteRows), [siteRows]);
   const all = useMemo(
     () =>
       index?.filter((entry) =>

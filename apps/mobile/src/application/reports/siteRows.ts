@@ -14,7 +14,7 @@ export async function siteRows(view: View, siteId: string): Promise<SiteRows> {
   return {
     organisation,
     site,
-    sites: view.summaries.get().map((summary) => summary.site),
+    sites: view.sites.get(),
     buildings: await view.rows(siteId, 'buildings').load(),
     plans: await view.rows(siteId, 'plans').load(),
     items: await view.rows(siteId, 'items').load(),

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 
 import { useCan } from '../../application/commands';
-import { useSiteSummaries } from '../../application/rows';
+import { useSites } from '../../application/rows';
 import type { Action } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
@@ -17,7 +17,7 @@ import { SiteList } from './SiteList';
 export function PortfolioScreen() {
   const go = useGo();
   const wide = useIsWide();
-  const hasSites = useSiteSummaries().length > 0;
+  const hasSites = useSites().length > 0;
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const [creating, setCreating] = useState(false);

@@ -1,5 +1,6 @@
 import { BUILDINGS } from '@emberseal/domain/sites/indexes';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import { useGo } from '../../navigation/useGo';
 
 export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: SiteSummary }>) {
   const go = useGo();
-  const { site, tallies } = summary;
+  const { site, tallies, opening } = summary;
   const buildings = tallies[BUILDINGS] ? counted(tallies[BUILDINGS], 'building') : 'No buildings';
   return (
     <Card onPress={() => go.to('Site', { siteId: site.id })} style={styles.card}>
@@ -22,7 +23,7 @@ export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: 
         <Stack grow gap="none">
           <Text variant="strong">{site.name}</Text>
           <Text variant="small" tone="muted">
-            {site.reference ? `${site.reference} · ${buildings}` : buildings}
+            {dotted(site.reference, !opening && buildings)}
           </Text>
         </Stack>
         <SiteSyncBadge summary={summary} />
