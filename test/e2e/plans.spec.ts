@@ -61,6 +61,22 @@ test('acceptance 02: a long press pins a record at that spot, at any zoom, and a
   await expect(page.getByText('Riser 2', { exact: true })).toBeVisible();
 });
 
+test('lifting a finger after a long press does not press what has opened beneath it', async ({
+  site,
+  openDevice,
+}) => {
+  await seedQuickForm(site);
+  const url = planUrl(site.siteId, await seedPlan(site));
+  const { page, context } = await openDevice(site.inspector, { url, hasTouch: true });
+  const screen = await context.newCDPSession(page);
+  const touchPoints = [await pointIn(planOn(page), { x: 0.5, y: 0.35 })];
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(page.getByText('Quick seal')).toBeVisible();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await chooseForm(page, 'Quick seal');
+});
+
 test('a viewer pinches, drags, filters, finds a pin, chooses among pins on one spot, and returns to the same place', async ({
   site,
   openDevice,

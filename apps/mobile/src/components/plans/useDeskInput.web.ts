@@ -59,7 +59,11 @@ export function useDeskInput(
       move();
     };
 
+    // A lifted finger would otherwise click whatever the press has just opened beneath it.
+    const onTouchEnd = (event: TouchEvent) => event.cancelable && event.preventDefault();
+
     const listening = new AbortController();
+    element.addEventListener('touchend', onTouchEnd, { signal: listening.signal });
     element.addEventListener('wheel', onWheel, { passive: false, signal: listening.signal });
     element.addEventListener('keydown', onKeyDown, { signal: listening.signal });
     element.addEventListener('pointerdown', onPointerDown, { signal: listening.signal });
