@@ -4,7 +4,14 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 
 import { field, formWith } from '../support/forms';
 import { press } from './steps/controls';
-import { chooseForm, pickAnswer, submitRecord, tapAnswer, typeAnswer } from './steps/forms';
+import {
+  answerBox,
+  chooseForm,
+  pickAnswer,
+  submitRecord,
+  tapAnswer,
+  typeAnswer,
+} from './steps/forms';
 import { fail, goToItem, seedInspection, showing, topSheet } from './steps/inspections';
 import { addPhoto } from './steps/media';
 import { pinOn, planOn, pointIn } from './steps/plans';
@@ -54,7 +61,9 @@ test('with no signal an inspector revisits issues, checks a door, pins a defect 
   await tapAnswer(page, 'Closes', 'No');
   await submitRecord(page);
   await expect(topSheet(page)).toContainText(`${door.number} failed`);
-  await press(topSheet(page), 'Next item');
+  await press(topSheet(page), 'Raise an issue');
+  await expect(answerBox(page, 'Title')).toHaveValue('Trial form, Closes: No');
+  await page.goBack();
 
   await goToItem(page, 'T1-0001');
   await press(page, 'Show the plan');
@@ -64,7 +73,7 @@ test('with no signal an inspector revisits issues, checks a door, pins a defect 
   await addPhoto(page, 'Photos');
   await press(page, 'Save issue');
   await expect(page.getByText('4 of 4 checked')).toBeVisible();
-  await findOnPlan(page, 0.25, 'Record a seal');
+  await findOnPlan(page, 0.25, 'Record an item');
   await typeAnswer(page, 'Room', 'Cupboard');
   await submitRecord(page);
   await expect(page.getByText('4 of 5 checked')).toBeVisible();
@@ -80,6 +89,7 @@ test('with no signal an inspector revisits issues, checks a door, pins a defect 
   await chooseForm(page, 'Quick seal');
   await typeAnswer(page, 'Room', 'Corridor');
   await submitRecord(page);
+  await expect(page.getByRole('heading', { name: 'Work recorded' })).toBeVisible();
   await press(page, 'Mark ready');
   await typeAnswer(page, 'Resolution note', 'Batt and mastic');
   await press(topSheet(page), 'Mark ready');

@@ -1,3 +1,5 @@
+import { useDownloads } from '../application/sync/downloads';
+import { useSyncState } from '../application/syncState';
 import { EmptyState } from './EmptyState';
 import { Loading } from './Loading';
 import { Screen } from './Screen';
@@ -10,10 +12,12 @@ type Props = Readonly<{
 
 /** Stands in for the screen of anything on a site until its row is there. */
 export function NotOnDevice({ thing, loading, onBack }: Props) {
+  const { phase } = useSyncState();
+  const arriving = useDownloads().some(({ usable }) => !usable) && phase === 'syncing';
   return (
     <Screen title={thing} onBack={onBack}>
-      {loading ? (
-        <Loading />
+      {loading || arriving ? (
+        <Loading label={loading ? undefined : 'Downloading'} />
       ) : (
         <EmptyState
           icon="cloud-question-outline"

@@ -9,18 +9,20 @@ export function dueDateFor(severity: Severity, defect: Defect | undefined, today
   return addDays(today, defect?.severity === severity ? defect.days : DEADLINE_DAYS[severity]);
 }
 
-/** What a new issue starts from: its item, and whatever was noted when that failed. */
+/** What a new issue starts from: its item, any failing answers, and what was noted at the fail. */
 export function suggestedIssue(
   item: Item | null,
   result: Result | null,
+  failing: Pick<IssueValues, 'title' | 'description'> | null,
   today: string,
 ): IssueValues {
   const { verdict, note, photos } = result?.values ?? {};
   const { formName = 'Item', location, summary } = item?.current ?? {};
   const about = dotted(location, summary);
   return {
-    title: item && verdict === 'fail' ? `${formName} ${item.number} failed` : '',
-    description: [note, about].filter(Boolean).join('\n'),
+    title:
+      failing?.title ?? (item && verdict === 'fail' ? `${formName} ${item.number} failed` : ''),
+    description: [failing?.description, note, about].filter(Boolean).join('\n'),
     severity: 'medium',
     dueDate: dueDateFor('medium', undefined, today),
     photos,

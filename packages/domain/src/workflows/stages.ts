@@ -5,6 +5,8 @@ export type Direction = 'approve' | 'forward' | 'back' | 'void';
 
 export interface Step extends Transition {
   direction: Direction;
+  /** Of the stage that it leads to. */
+  stageLabel: string;
 }
 
 export function stageOf(workflow: WorkflowDesign, key: string): Stage | undefined {
@@ -21,9 +23,11 @@ export const isOnward = ({ direction }: Step) => direction === 'approve' || dire
 
 /** The ways out of a stage that are still in use. */
 function stepsFrom(workflow: WorkflowDesign, key: string): Step[] {
-  return workflow.transitions
-    .filter(({ from, to }) => from === key && stageOf(workflow, to)?.retired === false)
-    .map((transition) => ({ ...transition, direction: directionOf(workflow, transition) }));
+  return workflow.transitions.flatMap((transition) => {
+    const stage = transition.from === key && stageOf(workflow, transition.to);
+    if (!stage || stage.retired) return [];
+    return { ...transition, direction: directionOf(workflow, transition), stageLabel: stage.label };
+  });
 }
 
 export function stepsFor(workflow: WorkflowDesign, key: string, role: Role): Step[] {

@@ -10,9 +10,8 @@ import { askReason, confirm } from '../dialogs';
 import { haptic } from '../haptics';
 import { notify } from '../notices';
 
-const DONE: Record<Direction, string> = {
+const DONE: Partial<Record<Direction, string>> = {
   approve: 'approved',
-  forward: 'moved on',
   back: 'sent back',
   void: 'made void',
 };
@@ -28,7 +27,7 @@ export function useTakeStep(siteId: string, item: Item, record: ItemRecord | nul
   const { run } = useCommands();
   const { warnings, filesToCome } = useConcerns(siteId, record);
 
-  return async ({ from, to, label, direction, needsReason }: Step) => {
+  return async ({ from, to, label, direction, needsReason, stageLabel }: Step) => {
     if (!record) return;
     const overlooked = direction === 'approve' && concernsText(warnings.length, filesToCome);
     const question = {
@@ -46,6 +45,6 @@ export function useTakeStep(siteId: string, item: Item, record: ItemRecord | nul
     const change = { from, to, seen: contentOf(record), reason };
     await run('record.stage', siteId, { itemId: item.id, recordId: record.id, ...change });
     haptic('success');
-    notify(`${item.number} ${DONE[direction]}`);
+    notify(`${item.number} ${DONE[direction] ?? `is now ${stageLabel}`}`);
   };
 }

@@ -17,6 +17,7 @@ import { IssueLinks } from './IssueLinks';
 import { useIssueSheet } from './issueSheets';
 import { IssueTimeline } from './IssueTimeline';
 import { Resolution } from './Resolution';
+import { WorkRecorded } from './WorkRecorded';
 
 type Props = Readonly<{ siteId: string; issueId: string }>;
 
@@ -57,6 +58,7 @@ export function IssueDetail({ siteId, issueId }: Props) {
         <AttachmentsField scope={siteId} kind="photo" label="Issue photos" value={photos} />
       )}
       <IssueFacts siteId={siteId} issue={issue} canAssign={workable} />
+      <WorkRecorded siteId={siteId} issue={issue} />
       <Resolution siteId={siteId} issue={issue} workable={workable} />
       <IssueLinks siteId={siteId} issue={issue} />
       <IssueTimeline siteId={siteId} issue={issue} />

@@ -67,7 +67,11 @@ export function LogList({ view, openId, onOpen, onClearFilters }: Props) {
           icon="magnify"
           tone="neutral"
           title="No issues match"
-          message="Search looks at titles, descriptions, sites, references and record answers."
+          message={
+            view.query
+              ? 'Search looks at titles, descriptions, sites, references and record answers.'
+              : 'The filters hide every issue.'
+          }
           action={{ label: 'Show all issues', onPress: showAll }}
         />
       }

@@ -1,3 +1,5 @@
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { issueWording } from '@emberseal/domain/forms/outcome';
 import { resultId } from '@emberseal/domain/inspections/model';
 import { failOwedAnIssue } from '@emberseal/domain/inspections/results/fails';
 import { suggestedIssue } from '@emberseal/domain/issues/suggested';
@@ -23,13 +25,20 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
     'results',
     inspectionId && itemId && resultId(inspectionId, itemId),
   );
+  const failing = useRow(siteId, 'records', item?.current?.failing ? item.current.recordId : null);
+  const template = useRow(SHARED, 'templates', failing?.templateId);
   if (!canRaise) return <NotForYouScreen />;
-  if (item === undefined || result === undefined) {
+  if (item === undefined || result === undefined || [failing, template].includes(undefined)) {
     return <LoadingScreen title="New issue" />;
   }
 
   const pin = pinIn({ planId, x, y });
-  const suggested = suggestedIssue(item, result, today);
+  const suggested = suggestedIssue(
+    item,
+    result,
+    failing && template && issueWording(template, failing.values),
+    today,
+  );
   return (
     <NewIssueForm
       origin={{ siteId, itemId, inspectionId, pin }}
@@ -40,11 +49,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
         title: item ? `${item.number} · New issue` : 'New issue',
         place: ['NewIssue', route.params],
       }}
-      start={{
-        ...suggested,
-        title: given.title ?? suggested.title,
-        description: given.description ?? suggested.description,
-      }}
+      start={suggested}
     />
   );
 }

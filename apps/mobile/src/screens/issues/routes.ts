@@ -22,8 +22,6 @@ export type IssuesParams = {
     planId?: string;
     x?: number;
     y?: number;
-    title?: string;
-    description?: string;
   };
   Defects: undefined;
 };

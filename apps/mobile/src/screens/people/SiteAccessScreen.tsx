@@ -31,9 +31,13 @@ function SiteAccess({ directory, siteId }: Readonly<{ directory: Directory; site
     const note = counted(directory.membersOf(id).length, 'member');
     return { id, name, note, siteId, teamId: id, level: site.teams[id] };
   });
+  const empty =
+    pairings.length > 0
+      ? 'Only admins reach this site so far.'
+      : 'Access is given to teams, and there are none yet. Choose Manage teams to create one.';
   return (
     <Screen title="Site access" subtitle={site.name}>
-      <Grants title="Teams" pairings={pairings} empty="Only admins reach this site so far." />
+      <Grants title="Teams" pairings={pairings} empty={empty} />
       <Banner
         message="Admins reach every site. Someone in two teams gets the higher level."
         action={{ label: 'Manage teams', onPress: () => go.to('People', { tab: 'teams' }) }}

@@ -18,7 +18,7 @@ export type EditorSubject = Readonly<{
 }>;
 
 export const EditorHeading = memo(function EditorHeading({ editing, item, record }: EditorSubject) {
-  const { siteId, kind } = editing.began;
+  const { siteId, kind, place } = editing.began;
   const { template, failure } = useWatched(editing.look);
   return (
     <>
@@ -33,6 +33,9 @@ export const EditorHeading = memo(function EditorHeading({ editing, item, record
           title="Your latest answers are not stored"
           message={messageOf(failure)}
         />
+      ) : null}
+      {place?.labelCode ? (
+        <Banner icon="qrcode" message={`Label ${place.labelCode} will open this record.`} />
       ) : null}
       {kind === 'correction' && (
         <Banner

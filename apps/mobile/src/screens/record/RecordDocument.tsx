@@ -122,7 +122,7 @@ function RecordBody({ siteId, item, record, template }: BodyProps) {
           action={
             mayRaise && {
               label: 'Raise issue',
-              onPress: () => go.to('NewIssue', { siteId, itemId: item.id, ...failing }),
+              onPress: () => go.to('NewIssue', { siteId, itemId: item.id }),
             }
           }
         />

@@ -59,7 +59,7 @@ export function useSaveOrDiscard({
     // The plan has a bar of its own for a pin just saved, which a notice would cover.
     if (!place?.pin) notify(`${number} ${submit && !wasSubmitted ? 'submitted' : 'saved'}`);
     onSaved(wasSubmitted);
-    if (raise) go.to('NewIssue', { siteId, itemId, inspectionId, ...wording });
+    if (raise) go.to('NewIssue', { siteId, itemId, inspectionId });
   }
 
   async function discard() {

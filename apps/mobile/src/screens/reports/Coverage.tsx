@@ -35,7 +35,7 @@ export function coverageOf(selection: Selection | undefined) {
   const count = items.length ? counted(items.length, 'item') : 'No items to report';
   const defects = counted(defectsElsewhere.length, 'item');
   const sentences = [
-    leftOut ? `Left out: ${leftOut}.` : 'No drafts, void or deleted records are left out.',
+    leftOut ? `Left out: ${leftOut}.` : 'Nothing is left out.',
     defectsElsewhere.length > 0 && `Open defects outside these filters: ${defects}.`,
   ];
   return {

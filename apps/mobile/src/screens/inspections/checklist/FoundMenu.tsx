@@ -20,8 +20,8 @@ export function FoundMenu({
       onClose={onClose}
       actions={[
         {
-          label: 'Record a seal',
-          description: 'It joins the checklist',
+          label: 'Record an item',
+          description: 'A seal, door or damper. It joins the checklist',
           icon: 'map-marker-plus-outline',
           onPress: () => go.to('NewRecord', { ...place, itemId: newId() }),
         },
