@@ -11,7 +11,7 @@ import { templateId, type Form, type FormDesign } from '@emberseal/domain/forms/
 
 import { useFormLibrary } from '../forms/library';
 import { pickFiles } from '../media/pickFiles';
-import { useShareFile } from '../media/useShareFile';
+import { shareFile } from '../media/shareFile';
 import { useRow, useRows } from '../rows';
 import type { Draft } from './drafts';
 
@@ -45,10 +45,9 @@ export const useVersion = (formId: string, version: number) =>
 
 export function useFormFiles() {
   const { listOptions } = useFormLibrary();
-  const share = useShareFile();
   return {
     exportForm: (design: FormDesign) =>
-      share({
+      shareFile({
         name: `${design.name}.json`,
         type: 'application/json',
         content: new TextEncoder().encode(writeFormFile(design, listOptions)),

@@ -1,3 +1,4 @@
+import { byId } from '@emberseal/domain/lists/keyBy';
 import { useDeferredValue, useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
@@ -18,25 +19,26 @@ import { stageOf } from '@emberseal/domain/workflows/stages';
 
 import { useRecordText, useRows } from '../rows';
 
-const byId = <Row extends { id: string }>(rows: readonly Row[] = []) =>
-  new Map<unknown, Row>(rows.map((row) => [row.id, row]));
-
 function useFacets(siteId: string): Facets {
   const buildingRows = useRows(siteId, 'buildings');
   const planRows = useRows(siteId, 'plans');
   const workflowRows = useRows(SHARED, 'workflows');
   return useMemo(() => {
-    const [buildings, workflows] = [byId(buildingRows), byId(workflowRows)];
+    const [buildings, workflows] = [byId(buildingRows ?? []), byId(workflowRows ?? [])];
     const levelOf = levelsOn(planRows ?? []);
     return {
       status: (item) => [statusOf(item), STATUS_NAMES[statusOf(item)]],
-      building: ({ buildingId }) => [buildingId, buildings.get(buildingId)?.name ?? 'Building'],
+      building: ({ buildingId }) => [
+        buildingId,
+        buildings.get(buildingId ?? '')?.name ?? 'Building',
+      ],
       level: (item) => [levelOf(item)],
       form: ({ current }) => [current?.formId, current?.formName],
       person: ({ current }) => [current?.by.id, current?.by.name],
       stage({ current }) {
-        const workflow = current?.state !== 'imported' && workflows.get(current?.workflowId);
-        return current && workflow ? [stageOf(workflow, current.stage)?.label] : [];
+        if (!current || current.state === 'imported') return [];
+        const workflow = workflows.get(current.workflowId);
+        return workflow ? [stageOf(workflow, current.stage)?.label] : [];
       },
     };
   }, [buildingRows, planRows, workflowRows]);

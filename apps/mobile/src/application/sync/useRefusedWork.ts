@@ -1,7 +1,7 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { ZipEntry } from '@emberseal/reports/zip/zipStream';
 
-import { useShareFile } from '../media/useShareFile';
+import { shareFile } from '../media/shareFile';
 import { useRows } from '../rows';
 import { useWorkspace } from '../session';
 import type { QueuedWork } from './queuedWork';
@@ -14,7 +14,6 @@ export function useContentOf(work: QueuedWork) {
 
 export function useRefusedWork() {
   const workspace = useWorkspace();
-  const shareFile = useShareFile();
 
   async function shareZip(name: string, entries: AsyncGenerator<ZipEntry>) {
     const { zipStream } = (await import('../reports/fileFormats')).zipWriter();

@@ -1,13 +1,12 @@
 import { counted } from '@emberseal/domain/text/counting';
 
 import type { ImportRun } from '../../application/import/useImport';
-import { useShareFile } from '../../application/media/useShareFile';
+import { shareFile } from '../../application/media/shareFile';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProblemList } from './ProblemList';
 
 export function UnreadableRows({ register, preview }: Omit<ImportRun, 'imported'>) {
-  const share = useShareFile();
   const { unreadable } = preview;
   if (unreadable.length === 0) return null;
   return (
@@ -17,7 +16,7 @@ export function UnreadableRows({ register, preview }: Omit<ImportRun, 'imported'
         variant="outlined"
         icon="download-outline"
         label="Download rows to mend"
-        onPress={() => share(register.rowsToMend(preview))}
+        onPress={() => shareFile(register.rowsToMend(preview))}
       />
     </Card>
   );
