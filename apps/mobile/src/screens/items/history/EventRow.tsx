@@ -15,6 +15,7 @@ import { eventTitle } from '../../../components/issues/eventTitle';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { space } from '../../../theme/scale';
 import { eventLook } from './eventLook';
 import { EventChanges } from './EventChanges';
