@@ -36,7 +36,7 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
   const suggested = suggestedIssue(
     item,
     result,
-    failing && template && issueWording(template, failing.values),
+    failing && template ? issueWording(template, failing.values) : null,
     today,
   );
   return (

@@ -1,7 +1,6 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { isWorkOn } from '@emberseal/domain/issues/progress';
-import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useRow } from '../../application/rows';
 import { Card } from '../../components/Card';
@@ -24,7 +23,7 @@ export function WorkRecorded({ siteId, issue }: Props) {
       <ListRow
         leading={<RecordThumbnail siteId={siteId} digest={current} />}
         title={current.formName}
-        subtitle={dotted(record.createdBy.name, dateText(record.createdAt))}
+        subtitle={dateText(record.createdAt)}
         trailing={<StageBadge record={record} />}
         onPress={() => go.to('Record', { siteId, itemId })}
       />
