@@ -18,6 +18,7 @@ export function NewRecordScreen({ route }: ScreenProps<'NewRecord'>) {
     // A scan leaves no list behind it in which to find the record and pin it.
     else if (labelCode && planToPinOn)
       go.replace('Plan', { siteId, planId: planToPinOn, placeItemId: itemId });
+    else if (labelCode) go.replace('Record', { siteId, itemId });
     else go.back();
   }
 

@@ -56,8 +56,9 @@ export function useSaveOrDiscard({
       cancelLabel: 'Not now',
     };
     const raise = wording && (await confirm({ ...question, message: wording.description }));
-    // The plan has a bar of its own for a pin just saved, which a notice would cover.
-    if (!place?.pin) notify(`${number} ${submit && !wasSubmitted ? 'submitted' : 'saved'}`);
+    // The plan has a bar of its own for an item just saved, which a notice would cover.
+    if (!place?.pin && !place?.labelCode)
+      notify(`${number} ${submit && !wasSubmitted ? 'submitted' : 'saved'}`);
     onSaved(wasSubmitted);
     if (raise) go.to('NewIssue', { siteId, itemId, inspectionId });
   }
