@@ -17,6 +17,7 @@ import { IssueLinks } from './IssueLinks';
 import { useIssueSheet } from './issueSheets';
 import { IssueTimeline } from './IssueTimeline';
 import { Resolution } from './Resolution';
+import { StillFailing } from './StillFailing';
 import { WorkRecorded } from './WorkRecorded';
 
 type Props = Readonly<{ siteId: string; issueId: string }>;
@@ -59,6 +60,7 @@ export function IssueDetail({ siteId, issueId }: Props) {
       )}
       <IssueFacts siteId={siteId} issue={issue} canAssign={workable} />
       <WorkRecorded siteId={siteId} issue={issue} />
+      <StillFailing siteId={siteId} issue={issue} />
       <Resolution siteId={siteId} issue={issue} workable={workable} />
       <IssueLinks siteId={siteId} issue={issue} />
       <IssueTimeline siteId={siteId} issue={issue} />
