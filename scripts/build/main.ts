@@ -5,6 +5,7 @@ import path from 'node:path';
 import { inRoot } from '../root';
 import { exitWith } from '../tools';
 import { exportApp } from './app';
+import { assertSmall, firstLoadOf } from './firstLoad';
 import { buildFunctions } from './functions';
 import { assertOnlyProductCode, sourcesOfExport } from './sources';
 
@@ -26,6 +27,7 @@ async function main() {
   }).finally(() => rm(cache, { recursive: true }));
 
   assertOnlyProductCode([...functionSources, ...(await sourcesOfExport(directory))]);
+  assertSmall(await firstLoadOf(directory));
   console.log('The app is in apps/mobile/dist, and the functions are in apps/functions/dist.');
 }
 

@@ -1,18 +1,19 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export async function sourcesOfMaps(files: readonly string[]): Promise<string[]> {
+  const sources = files.map(async (file) => {
+    const map: { sources: string[] } = JSON.parse(await readFile(file, 'utf8'));
+    return map.sources;
+  });
+  return (await Promise.all(sources)).flat();
+}
+
 /** The source files of every bundle in an export, from its source maps. */
 export async function sourcesOfExport(directory: string): Promise<string[]> {
   const files = await readdir(directory, { recursive: true });
-  const sources = files
-    .filter((file) => /\.(js|hbc)\.map$/.test(file))
-    .map(async (file) => {
-      const map: { sources: string[] } = JSON.parse(
-        await readFile(path.join(directory, file), 'utf8'),
-      );
-      return map.sources;
-    });
-  return (await Promise.all(sources)).flat();
+  const maps = files.filter((file) => /\.(js|hbc)\.map$/.test(file));
+  return sourcesOfMaps(maps.map((file) => path.join(directory, file)));
 }
 
 /** Takes paths from the repository's root, as Metro and esbuild list them. */
