@@ -33,7 +33,7 @@ export const EVERY_STOP = [
   ...DEMO_LEGS.flatMap(({ stops }) => stops),
 ];
 
-const BROWSER: DeviceOptions = { reducedMotion: 'reduce', permissions: ['camera', 'microphone'] };
+const BROWSER: DeviceOptions = { reducedMotion: 'reduce' };
 
 /** Declares the tests that between them visit every screen and sheet. Each person signs in once. */
 export function tour(guide: Guide): void {
@@ -41,7 +41,10 @@ export function tour(guide: Guide): void {
     test.slow();
     const landmarks = await findLandmarks(demo);
     for (const { role, stops, size } of DEMO_LEGS) {
-      await guide(await openDevice(demo[role], BROWSER), landmarks, stops, [size]);
+      const device = await openDevice(null, BROWSER);
+      await device.signIn(demo[role], { timeout: 120_000 });
+      await guide(device, landmarks, stops, [size]);
+      await device.close();
     }
   });
 

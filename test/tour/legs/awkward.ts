@@ -43,8 +43,10 @@ const stop = stopsIn<Awkward>();
 
 const startAudit: Step<Awkward> = async (page) => {
   const start = page.getByRole('button', { name: 'Start inspection' });
+  const pass = page.getByRole('button', { name: 'Pass', exact: true });
+  await start.or(pass).waitFor();
   if (await start.isVisible()) await start.click();
-  await page.getByRole('button', { name: 'Pass' }).waitFor();
+  await pass.waitFor();
 };
 
 export const longNameStops = [
