@@ -1,4 +1,4 @@
-import { answersOf, type Answer } from '../forms/answers';
+import { answersOf, briefText, type Answer } from '../forms/answers';
 import { isFileType } from '../forms/fields';
 import type { Meaning, Template, Values } from '../forms/model';
 import { figure } from '../text/counting';
@@ -6,6 +6,20 @@ import { figure } from '../text/counting';
 export type KeyAnswer = Pick<Answer, 'label' | 'text' | 'failing'>;
 
 const MOST_ON_AN_UNTAGGED_FORM = 5;
+
+/** A count of one goes without saying, and an insulation of "None" needs its label. */
+function inBrief(answer: Answer): Answer {
+  if (answer.field.type !== 'group') return answer;
+  const rows = answer.rows.map((row) =>
+    row
+      .filter(({ field, value }) => row.length === 1 || value !== 1 || field.default !== 1)
+      .map((one) =>
+        one.field.meaning === 'insulation' ? `${one.label}: ${one.text}` : briefText(one),
+      )
+      .join(', '),
+  );
+  return { ...answer, text: rows.join('; ') };
+}
 
 /** The few answers that a reviewer weighs first: what failed, then what the seal depends on. */
 export function keyAnswers(template: Template, values: Values): KeyAnswer[] {
@@ -34,5 +48,7 @@ export function keyAnswers(template: Template, values: Values): KeyAnswer[] {
         (field.mark === 'summary' && !field.meaning),
     ),
   ].filter((answer) => answer !== undefined);
-  return chosen.length ? [...new Set(chosen)] : answers.slice(0, MOST_ON_AN_UNTAGGED_FORM);
+  return chosen.length
+    ? [...new Set(chosen)].map(inBrief)
+    : answers.slice(0, MOST_ON_AN_UNTAGGED_FORM);
 }

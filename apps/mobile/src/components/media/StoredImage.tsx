@@ -28,7 +28,7 @@ export function StoredImage({ scope, file, label, style, fit = 'cover', small }:
   return (
     <View
       aria-busy={state === 'loading'}
-      style={[styles.frame, !uri && { backgroundColor: tints.neutral }, style]}
+      style={[styles.frame, (!uri || fit === 'cover') && { backgroundColor: tints.neutral }, style]}
     >
       {uri !== null && (
         <Image
