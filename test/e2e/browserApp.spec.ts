@@ -1,7 +1,12 @@
+import { press } from './steps/controls';
+import { answerBox, submitRecord, typeAnswer } from './steps/forms';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
-import { seedRecord } from './support/records';
+import { seedQuickForm, seedRecord } from './support/records';
 import { hostReleases } from './support/releases';
+
+const newRecordUrl = (siteId: string, itemId: string) =>
+  `/sites/${siteId}/new-record/${itemId}?formId=quick-seal`;
 
 test('with no network, a restarted browser opens the app on an address it has never visited', async ({
   site,
@@ -25,16 +30,48 @@ test('with no network, a restarted browser opens the app on an address it has ne
   await device.waitForSync();
 });
 
-test('a new version never interrupts typing, and opens at the next reload, even offline', async ({
+test('two tabs take turns with the store, so both records are kept and their numbers differ', async ({
+  site,
   openDevice,
 }) => {
+  await seedQuickForm(site);
+  const device = await openDevice(site.inspector, { url: newRecordUrl(site.siteId, 'first') });
+  const { page: first } = device;
+  await typeAnswer(first, 'Room', 'Riser 1');
+  await expect(first.getByRole('heading', { name: /-0001$/ })).toBeVisible();
+  await device.goOffline();
+
+  const second = await device.context.newPage();
+  await second.goto(newRecordUrl(site.siteId, 'second'));
+  await expect(first.getByText('Open in another tab')).toBeVisible();
+  await typeAnswer(second, 'Room', 'Riser 2');
+  await submitRecord(second);
+
+  await press(first, 'Use it here');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expect(answerBox(first, 'Room')).toHaveValue('Riser 1');
+  await submitRecord(first);
+  await device.goOnline();
+  await device.waitForSync();
+  expect(await site.organisation.rows(site.siteId, 'items')).toMatchObject([
+    { id: 'first', number: expect.stringMatching(/-0001$/), current: { location: 'Riser 1' } },
+    { id: 'second', number: expect.stringMatching(/-0002$/), current: { location: 'Riser 2' } },
+  ]);
+});
+
+test('a new version never interrupts a record, and reopens it at the next reload, even offline', async ({
+  site,
+  openDevice,
+}) => {
+  await seedQuickForm(site);
   const host = await hostReleases();
-  const device = await openDevice(null, { baseURL: host.url });
+  const url = newRecordUrl(site.siteId, 'seal');
+  const device = await openDevice(site.inspector, { baseURL: host.url, url });
   const { page } = device;
-  const email = page.getByLabel('E-mail address');
+  const room = answerBox(page, 'Room');
   const release = page.locator('html');
   await device.waitUntilAppIsStored();
-  await email.fill('half-typed@');
+  await room.fill('Half-typed');
 
   host.publishNext();
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
@@ -42,7 +79,7 @@ test('a new version never interrupts typing, and opens at the next reload, even 
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
     .toBe('installed');
   await host.stop();
-  await expect(email).toHaveValue('half-typed@');
+  await expect(room).toHaveValue('Half-typed');
 
   const secondTab = await device.context.newPage();
   await secondTab.goto('/');
@@ -52,5 +89,5 @@ test('a new version never interrupts typing, and opens at the next reload, even 
   await device.goOffline();
   await page.reload();
   await expect(release).toHaveAttribute('data-release', '2');
-  await expect(email).toBeVisible();
+  await expect(room).toHaveValue('Half-typed');
 });
