@@ -79,9 +79,11 @@ export function useSiteItems(siteId: string, { query, filters, order }: Listing)
     () => all && sortItems(filterItems(all, filters, facets), order),
     [all, filters, facets, order],
   );
+  // The list shows first, and its filters follow in a turn of their own.
+  const listed = useDeferredValue(all);
   const choices = useMemo(
-    () => FACETS.map((facet) => ({ facet, options: optionsAmong(all ?? [], facets[facet]) })),
-    [all, facets],
+    () => FACETS.map((facet) => ({ facet, options: optionsAmong(listed ?? [], facets[facet]) })),
+    [listed, facets],
   );
   return { all, choices, shown: useSearch(siteId, filtered, useDeferredValue(query)) };
 }

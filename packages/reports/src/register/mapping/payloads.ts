@@ -5,6 +5,8 @@ import type { Preview } from './preview';
 
 /** Answers are stored twice, with their history, and a character may take three bytes. */
 const CHARACTERS_AN_IMPORT = 100_000;
+/** No tap is heard while a command is applied. */
+const ITEMS_A_TURN = ITEMS_AN_IMPORT / 2;
 
 /** The commands that import a preview's new rows, each made only when it is asked for. */
 export function* payloadsOf({ rows, fresh }: Preview, fileName: string) {
@@ -21,7 +23,7 @@ export function* payloadsOf({ rows, fresh }: Preview, fileName: string) {
     if (building && !payload.buildings.includes(building)) payload.buildings.push(building);
     payload.items.push(item);
     characters += JSON.stringify(item).length;
-    if (payload.items.length < ITEMS_AN_IMPORT && characters < CHARACTERS_AN_IMPORT) continue;
+    if (payload.items.length < ITEMS_A_TURN && characters < CHARACTERS_AN_IMPORT) continue;
     yield payload;
     payload = { templateId, buildings: [], items: [] };
     characters = 0;
