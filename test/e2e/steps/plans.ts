@@ -17,7 +17,9 @@ export const pinOn = (page: Page, words = '') =>
 /** A point of the window, given as fractions of an element, once that has stopped moving. */
 export async function pointIn(element: Locator, { x, y } = { x: 0.5, y: 0.5 }): Promise<Point> {
   await element.waitFor();
-  await (await element.elementHandle())?.waitForElementState('stable');
+  const handle = await element.elementHandle();
+  await handle?.waitForElementState('stable');
+  await handle?.dispose();
   const box = await element.boundingBox();
   if (!box) throw new Error('The element is not showing.');
   return { x: Math.round(box.x + x * box.width), y: Math.round(box.y + y * box.height) };
