@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { APP_URL } from './test/stack/appUrl';
@@ -7,7 +9,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/stack/playwrightSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   retries: 0,
   reporter: 'list',
   timeout: 180_000,

@@ -60,16 +60,16 @@ async function main() {
   await rm(REPORTS, { recursive: true, force: true });
   await mkdir(REPORTS, { recursive: true });
 
-  // Each bundler keeps one core busy for minutes, so it shares the machine with other work.
-  // The browser tests have it to themselves.
-  const [stopStack, sourceChecks] = await Promise.all([
-    startTestStack(),
-    checkInTurn('format:check', 'lint', 'typecheck', 'knip'),
+  // These keep every core busy between them. The browser tests have the machine to themselves.
+  const stack = startTestStack();
+  const [stopStack, jest, checks] = await Promise.all([
+    stack,
+    stack.then(jestTests),
+    checkInTurn('format:check', 'lint', 'typecheck', 'knip', 'build'),
   ]);
-  const buildAndJest = await Promise.all([check('build'), jestTests()]);
   const browser = await browserTests();
   await stopStack();
-  summarise([...sourceChecks, ...buildAndJest, browser]);
+  summarise([...checks, jest, browser]);
 }
 
 main().catch(exitWith);
