@@ -15,9 +15,10 @@ Total;;;;;;;;;;;5
 const HEADINGS =
   'Ref,Block,Level,Location,Drawing,Substrate,Services,Size,Product,FR,Installer,Date,Status,Comments,Price';
 
-/** A typical register of any length, as CSV. */
-export function largeRegister(rows: number): string {
-  const lines = Array.from({ length: rows }, (_, row) => {
+/** A typical register of any length, as CSV, from any row of an endless one. */
+export function largeRegister(rows: number, from = 0): string {
+  const lines = Array.from({ length: rows }, (_, count) => {
+    const row = from + count;
     const among = (...values: string[]) => values[row % values.length];
     return [
       `FS-${String(row + 1).padStart(5, '0')}`,

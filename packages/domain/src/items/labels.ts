@@ -18,9 +18,11 @@ export function codeIn(scanned: string): string {
   }
 }
 
+const ALREADY_PLAIN = /^[-\dA-Z]*$/;
+
 /** Case, spaces and the kind of dash never tell two codes apart. */
 export const plainCode = (code: string) =>
-  code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
+  ALREADY_PLAIN.test(code) ? code : code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
 
 /** Numbers and label codes share one set of rows, so that a scan finds one item on a site. */
 export function codeRow(code: string) {

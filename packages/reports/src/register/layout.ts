@@ -97,6 +97,8 @@ export function laidOut(sheet: Sheet): LaidOut {
   const leaveOut = ({ row, cells }: Line, what: string) =>
     problems.push({ row, value: cells.find(isFilled), message: `Left out as ${what}.` });
   const strayIn = strayTest(headings);
+  const overflows = ({ cells }: Line) =>
+    cells.length > headings.length && cells.findLastIndex(isFilled) >= headings.length;
   const headerEnd = header.at(-1)?.row ?? 0;
   const lines: Line[] = [];
   for (const line of sheet.lines) {
@@ -107,7 +109,7 @@ export function laidOut(sheet: Sheet): LaidOut {
     }
     const stray = strayIn(line.cells);
     if (stray) leaveOut(line, stray);
-    else if (headed && line.cells.findLastIndex(isFilled) >= headings.length) {
+    else if (headed && overflows(line)) {
       const fault = `This row has more cells than the ${headings.length} headings, so its values may be in the wrong columns. Put each under its heading.`;
       lines.push({ ...line, fault });
     } else lines.push(line);

@@ -152,6 +152,13 @@ test('a formula’s error is named, not taken for an empty cell', async () => {
   expect((await read(zipSync(parts))).problems).toMatchObject([{ row: 3, value: '#REF!' }]);
 });
 
+test('a long file’s quoted cells are whole, wherever the parser’s chunks end', async () => {
+  const notes = Array.from({ length: 40_000 }, (_, row) => `"${'a'.repeat(row % 7)}\n${row % 3}"`);
+  const rows = notes.map((note, row) => `S${row},"${note.replaceAll('"', '""')}"`);
+  const { table } = await openRegister(['Ref,Notes', ...rows].join('\r\n'));
+  expect(table.lines.map(({ cells }) => cells[1])).toEqual(notes);
+});
+
 test('a tab for each floor is read as one table, by heading', async () => {
   const register = await openRegister(
     await workbook({

@@ -32,7 +32,7 @@ function asWritten(rows: Rows, index: number): Numbered {
 
 interface Numbers {
   onSite: ReadonlyMap<string, Item>;
-  inFile: ReadonlyMap<string, unknown>;
+  inFile: ReadonlySet<string>;
 }
 
 /** Rows that share a number find themselves among the items that have it, or take a suffix. */
@@ -73,9 +73,11 @@ function settle(rows: Rows, namesakes: readonly [Numbered, ...Numbered[]], numbe
 /** Gives each row its own number, or that with the first free suffix, as the server would. */
 export function numberRows(rows: Rows, indexes: readonly number[]): Numbered[] {
   const numbered = indexes.map((index) => asWritten(rows, index));
-  const inFile = groupBy(numbered, ({ identity }) => identity);
+  const [inFile, repeated] = [new Set<string>(), new Set<string>()];
+  for (const { identity } of numbered) (inFile.has(identity) ? repeated : inFile).add(identity);
   const onSite = new Map(rows.destination.items.map((item) => [plainCode(item.number), item]));
-  inFile.forEach((namesakes, identity) => {
+  const shared = numbered.filter(({ identity }) => repeated.has(identity) || onSite.has(identity));
+  groupBy(shared, ({ identity }) => identity).forEach((namesakes, identity) => {
     const [only, second] = namesakes;
     const item = onSite.get(identity);
     // The usual second import needs no hashing.

@@ -32,10 +32,14 @@ export function rowFaults(rows: Rows) {
   const { table, destination } = rows;
   const headings = sumOf(table.columns, ({ name }) => name.length + MARGIN.cell);
   const room = LIMITS.textCharacters - MARGIN.row;
+  const longest = sumOf(table.columns, ({ values }) =>
+    values.reduce<number>((most, value) => Math.max(most, `${value}`.length), 0),
+  );
   return ({ index, number }: Numbered): string | undefined => {
     const line = table.lines[index];
     if (!line || line.fault) return line?.fault;
     if (number.length > LIMITS.nameCharacters) return 'Its number is too long to take a suffix.';
+    if (headings + longest <= room) return undefined;
     let length = headings;
     for (const cell of line.cells) if (typeof cell === 'string') length += cell.length;
     if (length <= room) return undefined;
