@@ -12,9 +12,7 @@ export const press = (within: Page | Locator, name: string | RegExp) =>
 export async function pickWith(page: Page, name: string | RegExp, files: Files): Promise<void> {
   const choosing = page.waitForEvent('filechooser');
   await press(page, name);
-  const chooser = await choosing;
-  await chooser.setFiles(files);
-  await chooser.element().dispose();
+  await (await choosing).setFiles(files);
 }
 
 /** Gives the path of the file that pressing a control downloads. */
