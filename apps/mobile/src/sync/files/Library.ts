@@ -125,6 +125,9 @@ export class Library {
     const { mediaStore, sha256 } = this.workspace.services;
     if (!mediaStore) throw new FileAbsent('notUploaded');
     if (this.closed || !isOnline(this.workspace)) throw new FileAbsent('notDownloaded');
+    // A picture that is still on screen must not bring back the files of a site that was wiped.
+    if (this.workspace.transfers.stocktakes.withdrawn.has(scope))
+      throw new FileAbsent('notDownloaded');
     const key = this.keyOf(scope, file);
     const got = await transfer(signal, (options) => mediaStore.get(key, options)).catch((cause) => {
       throw new FileAbsent('notDownloaded', cause);
