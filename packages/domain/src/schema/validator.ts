@@ -31,7 +31,8 @@ export function schemaProblem(schema: SchemaObject, value: unknown): string | nu
   if (!error) return null;
   const key = error.instancePath.split('/').findLast((part) => /^[a-z]/i.test(part)) ?? 'content';
   const what = keyWords(key);
-  const { limit, pattern } = error.params;
+  const { limit, pattern, missingProperty } = error.params;
+  if (missingProperty) return `Nothing was given for the ${keyWords(missingProperty)}.`;
   if (pattern === '\\S') return `The ${what} cannot be empty.`;
   if (error.keyword === 'maxLength') return `The ${what} is over ${figure(limit)} characters long.`;
   if (error.keyword === 'maxItems') return `There are more than ${figure(limit)} ${what}.`;
