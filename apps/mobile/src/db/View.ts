@@ -171,7 +171,7 @@ export class View {
   }
 
   /** Tells the screens that show these rows of a scope, or its summary. */
-  announce(scope: string, addresses: readonly Address[] = []): void {
+  announce(scope: string, addresses: readonly Address[]): void {
     const collections = [...new Set(addresses.map(({ collection }) => collection))];
     this.topics.announce([
       ...addresses.map(addressKey),

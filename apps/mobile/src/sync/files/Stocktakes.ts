@@ -34,13 +34,15 @@ export class Stocktakes {
     private readonly library: Library,
   ) {
     store.arrived.subscribe(() => {
-      const { scope = '', arrivals = [] } = store.arrived.get() ?? {};
-      this.withdrawn.delete(scope);
-      for (const tier of TIERS) this.find(scope, tier)?.hear(arrivals);
+      const arrived = store.arrived.get();
+      if (!arrived) return;
+      this.withdrawn.delete(arrived.scope);
+      for (const tier of TIERS) this.find(arrived.scope, tier)?.hear(arrived.arrivals);
     });
     library.lastDownloaded.subscribe(() => {
-      const { scope = '', hash = '' } = library.lastDownloaded.get() ?? {};
-      for (const tier of TIERS) this.find(scope, tier)?.downloaded(hash);
+      const file = library.lastDownloaded.get();
+      if (!file) return;
+      for (const tier of TIERS) this.find(file.scope, tier)?.downloaded(file.hash);
     });
   }
 

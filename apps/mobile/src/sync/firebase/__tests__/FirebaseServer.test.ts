@@ -167,3 +167,40 @@ test.each(['USER_DISABLED', 'TOKEN_EXPIRED', 'USER_NOT_FOUND', 'INVALID_REFRESH_
     expect(await server.call('standing', request)).toEqual({ standing: 'ended' });
   },
 );
+
+test('a batch of changes that takes a minute on one bar of signal is waited for', async () => {
+  await signedIn();
+  const reply = answering({ result: { now: 1 } });
+  network.mockImplementation(
+    () => new Promise((resolve) => setTimeout(() => resolve(reply()), 60_000)),
+  );
+  const device = { code: 'C2', secret: '' };
+  const sending = server.call('sync', {
+    format: WIRE_FORMAT,
+    userId: 'user',
+    device,
+    commands: [],
+  });
+  await jest.advanceTimersByTimeAsync(BULK_MS);
+  expect(await sending).toEqual({ now: 1 });
+});
+
+test('a download that stopped part-way through a commit carries on after its last row', async () => {
+  await signedIn();
+  network.mockImplementation(answering([]));
+  const after = { seq: 7, id: 'last' };
+  await server.readRows({ orgId: 'org', scope: 'site', collection: 'items', after, limit: 1 });
+  expect(JSON.parse(String(network.mock.lastCall?.[1]?.body)).structuredQuery.startAt).toEqual({
+    before: false,
+    values: [
+      { integerValue: '7' },
+      { referenceValue: expect.stringMatching(/site\/items\/last$/) },
+    ],
+  });
+});
+
+test('a new password is never sent for someone whose sign-in has been lost', async () => {
+  network.mockClear();
+  await expect(server.setPassword('a new password')).rejects.toThrow(TokenLost);
+  expect(network).not.toHaveBeenCalled();
+});
