@@ -84,5 +84,17 @@ module.exports = {
     },
   ],
   collectCoverageFrom: ['{apps,packages}/*/src/**/*.{ts,tsx}', '!**/__tests__/**', '!**/*.d.ts'],
+  // Highest where a fault costs most. Screens and browser twins are also covered by browser tests.
+  coverageThreshold: {
+    './packages/domain/': { branches: 90, lines: 95 },
+    './apps/mobile/src/db/': { branches: 90, lines: 95 },
+    './apps/mobile/src/sync/': { branches: 90, lines: 92 },
+    './apps/functions/': { branches: 80, lines: 88 },
+    './packages/reports/': { branches: 78, lines: 92 },
+    './apps/mobile/src/application/': { branches: 45, lines: 65 },
+    './apps/mobile/src/components/': { branches: 55, lines: 62 },
+    './apps/mobile/src/screens/': { branches: 40, lines: 50 },
+    './apps/mobile/src/media/': { branches: 35, lines: 35 },
+  },
   coverageReporters: ['text-summary', 'json-summary', 'html'],
 };
