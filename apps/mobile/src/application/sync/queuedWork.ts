@@ -8,6 +8,7 @@ import { isDue, type Queued } from '../../db/Outbox';
 import { isChange } from '../../sync/Workspace';
 import { useWorkspace } from '../session';
 import { useFollowed } from '../watching';
+import { strandedTyping } from './strandedTyping';
 
 /** The queued commands on one thing, or a refused command with those that wait with it. */
 export interface QueuedWork {
@@ -17,6 +18,8 @@ export interface QueuedWork {
   title: string;
   refusal: string | undefined;
   commands: readonly [Command, ...Command[]];
+  /** Where it is kept, if it is unsaved typing. That is not in the queue, so it has no retry. */
+  shelf?: string;
 }
 
 function workOf([first, ...rest]: [Queued, ...Queued[]]): QueuedWork {
@@ -44,6 +47,11 @@ function queuedWorkIn(outbox: readonly Queued[]) {
 export function useQueuedWork() {
   const outbox = useFollowed(useWorkspace().store.outbox);
   return useMemo(() => queuedWorkIn(outbox), [outbox]);
+}
+
+export function useStrandedTyping() {
+  const workspace = useWorkspace();
+  return useFollowed(useMemo(() => strandedTyping(workspace), [workspace]));
 }
 
 /** Resolves to whether the server answered. */

@@ -69,6 +69,10 @@ async function* filesIn(
 }
 
 /** The last goes first, or those that wait would be released and sent on their own. */
-export async function discard(workspace: Workspace, { commands }: QueuedWork): Promise<void> {
+export async function discard(
+  workspace: Workspace,
+  { commands, shelf }: QueuedWork,
+): Promise<void> {
+  if (shelf) return workspace.store.work.shelf(shelf).remove(commands[0].id);
   for (const { id } of [...commands].reverse()) await workspace.reconsider(id, 'discard');
 }

@@ -19,12 +19,13 @@ import { ContentSheet, whereAndWhen } from './ContentSheet';
 export function RefusedList({ refused }: Readonly<{ refused: readonly QueuedWork[] }>) {
   const { retryAll } = useRefusedWork();
   if (refused.length === 0) return null;
+  const queued = refused.filter(({ shelf }) => !shelf);
   return (
     <>
       <SectionHeading
         title="Refused changes"
         trailing={
-          refused.length > 1 && <Button variant="text" label="Retry all" onPress={retryAll} />
+          queued.length > 1 && <Button variant="text" label="Retry all" onPress={retryAll} />
         }
       />
       <SomeOf list={refused}>{(work) => <RefusedCard key={work.id} work={work} />}</SomeOf>
@@ -52,7 +53,7 @@ function RefusedCard({ work }: Readonly<{ work: QueuedWork }>) {
       <ListRow title={work.title} subtitle={whereAndWhen(work)} onPress={() => setReading(true)} />
       <Banner tone="bad" message={`${work.refusal} Your work is kept on this device.`} />
       <Row wrap>
-        <Button variant="outlined" label="Retry" onPress={() => retry(work)} />
+        {!work.shelf && <Button variant="outlined" label="Retry" onPress={() => retry(work)} />}
         {waiting.some((command) => !buildsOn(command, refused)) && (
           <Button variant="outlined" label="Send the later changes" onPress={() => skip(work)} />
         )}

@@ -1,4 +1,4 @@
-import { useQueuedWork } from '../../application/sync/queuedWork';
+import { useQueuedWork, useStrandedTyping } from '../../application/sync/queuedWork';
 import { useMyConflicts, useSyncState } from '../../application/syncState';
 import { EmptyState } from '../../components/EmptyState';
 import { UploadList } from '../../components/media/UploadList';
@@ -14,7 +14,8 @@ import { SyncSummary } from './SyncSummary';
 
 export function SyncScreen() {
   const { uploads } = useSyncState();
-  const { pending, refused } = useQueuedWork();
+  const { pending, refused: refusedCommands } = useQueuedWork();
+  const refused = [...refusedCommands, ...useStrandedTyping()];
   const conflicts = useMyConflicts() ?? [];
   const allSent = uploads + pending.length + refused.length + conflicts.length === 0;
 

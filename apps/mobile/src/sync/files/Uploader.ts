@@ -96,7 +96,7 @@ export class Uploader {
   };
 
   /** Just after a sign-in, or with write access withdrawn, there is nowhere to send the files. */
-  lacksAccess({ scope }: Upload): boolean {
+  lacksAccess({ scope }: Pick<Upload, 'scope'>): boolean {
     const me = this.workspace.account.access.get();
     if (scope === SHARED) return !managers({ ...me, level: null });
     const site = this.workspace.store.view.summary(scope).get()?.site;
