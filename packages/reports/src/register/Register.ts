@@ -1,4 +1,5 @@
 import type { Template } from '@emberseal/domain/forms/model';
+import type { Item } from '@emberseal/domain/items/model';
 import type { Readable } from '@emberseal/domain/media/contentHash';
 
 import { likeliestSheet, type LaidOut } from './layout';
@@ -47,8 +48,8 @@ export class Register {
     return this.extent.blanks || this.table.columns.filter(isPlace).some(hasGaps);
   }
 
-  likeliestForm(templates: readonly Template[]) {
-    return likeliestForm(this.table, templates);
+  likeliestForm(templates: readonly Template[], items: readonly Item[]) {
+    return likeliestForm(this.table, templates, items);
   }
 
   preview(destination: Destination, choices: Choices) {

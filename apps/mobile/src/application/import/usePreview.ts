@@ -42,9 +42,11 @@ export function usePreview(siteId: string, opened: Register) {
   const site = useSiteAsItIs(siteId);
   const template = useMemo(
     () =>
+      site &&
       templates &&
-      (templates.find((one) => one.formId === formId) ?? register.likeliestForm(templates)),
-    [templates, formId, register],
+      (templates.find((one) => one.formId === formId) ??
+        register.likeliestForm(templates, site.items)),
+    [site, templates, formId, register],
   );
   const onlyBuilding = site?.buildings.length === 1 ? site.buildings[0]?.id : undefined;
   const choices = useMemo(() => ({ buildingId: onlyBuilding, ...given }), [onlyBuilding, given]);

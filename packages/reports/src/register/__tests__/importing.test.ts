@@ -55,7 +55,7 @@ const valuesOn = (world: World) => world.all('records').map(({ values }) => valu
 test('an old register comes in split, matched and unverified, with nothing dropped', async () => {
   const world = newSite();
   const register = await openRegister(OLD_REGISTER);
-  expect(register.likeliestForm(world.all('templates', SHARED))?.name).toBe('Penetration seal');
+  expect(register.likeliestForm(world.all('templates', SHARED), [])?.name).toBe('Penetration seal');
   const { run, unreadable, warnings, remarks } = await previewed(world, OLD_REGISTER);
   expect(() => run(fitter)).toThrow('role does not allow');
   run();
@@ -205,3 +205,15 @@ test.each(['xlsx', 'csv'] as const)(
     expect(facts(to)).toEqual(facts(from));
   },
 );
+
+test('of forms that fit equally, the most used on the site is suggested, else Penetration seal', async () => {
+  const world = newSite();
+  const content = 'Ref,Level,Location\n001,Ground,Riser\n002,Ground,Lobby';
+  const register = await openRegister(content);
+  const suggested = (from = register) =>
+    from.likeliestForm(world.all('templates', SHARED), world.all('items'))?.name;
+  expect(suggested()).toBe('Penetration seal');
+  (await previewed(world, content, {}, 'cavity-barrier')).run();
+  expect(suggested()).toBe('Cavity barrier');
+  expect(suggested(await openRegister(OLD_REGISTER))).toBe('Penetration seal');
+});

@@ -1,4 +1,5 @@
 import type { Template } from '@emberseal/domain/forms/model';
+import type { Item } from '@emberseal/domain/items/model';
 
 import { plainHeading, topicOf } from '../headings';
 import { cellAt, type Column, type Table } from '../model';
@@ -72,15 +73,26 @@ export function matchColumns(table: Table, targets: readonly Target[], chosen: C
   return table.columns.map((column) => ({ column, target: matched.get(column) ?? rest ?? SKIP }));
 }
 
-/** The form that the register names, or else the one with a place for most of its columns. */
-export function likeliestForm(table: Table, templates: readonly Template[]): Template | undefined {
+/** Most registers are of penetration seals. */
+const USUAL_FORM = 'penetration-seal';
+
+/**
+ * The form that the register names, or else the one with a place for most of its columns. A tie
+ * goes to the form that the site's items use most, and then to the usual one.
+ */
+export function likeliestForm(
+  table: Table,
+  templates: readonly Template[],
+  items: readonly Item[],
+): Template | undefined {
   const names = table.columns.find(({ name }) => name === FORM_HEADING);
   const named = names && templates.find(({ name }) => name === cellAt(names, 0));
   const scored = templates.map((template) => {
     const matches = matchColumns(table, targetsFor(template, table.columns), new Map());
-    // Most registers are of penetration seals, so that form wins a tie.
-    const edge = template.formId === 'penetration-seal' ? 0.5 : 0;
-    return { template, fit: matches.filter(({ target }) => !takesMany(target)).length + edge };
+    const fit = matches.filter(({ target }) => !takesMany(target)).length;
+    const uses = items.filter((item) => !item.deleted && item.current?.formId === template.formId);
+    return { template, fit, uses: uses.length, usual: template.formId === USUAL_FORM ? 1 : 0 };
   });
-  return named ?? scored.sort((a, b) => b.fit - a.fit)[0]?.template;
+  scored.sort((a, b) => b.fit - a.fit || b.uses - a.uses || b.usual - a.usual);
+  return named ?? scored[0]?.template;
 }
