@@ -7,6 +7,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { withEdits } from '@emberseal/domain/merge/cells';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 import { isLocked } from '@emberseal/domain/records/rules';
+import { inOrder } from '@emberseal/domain/sites/buildings';
 
 import type { Workspace } from '../../sync/Workspace';
 import { Editing } from './Editing';
@@ -59,8 +60,15 @@ async function unsavedTyping(
     : typing;
 }
 
+/** A record with no plan to say where it is starts in the site's building, if there is only one. */
+async function startingPlace({ store }: Workspace, { siteId, place }: RecordRequest) {
+  if (!place || place.pin || place.buildingId) return place;
+  const [only, another] = inOrder(await store.view.rows(siteId, 'buildings').load());
+  return only && !another ? { ...place, buildingId: only.id } : place;
+}
+
 async function startNew(workspace: Workspace, request: RecordRequest): Promise<Opening> {
-  const { siteId, itemId: id, place, inspectionId } = request;
+  const { siteId, itemId: id, inspectionId } = request;
   const source = await loadRow(workspace, siteId, 'items', request.sameAs);
   const formId =
     request.formId ?? source?.current?.formId ?? (await lastFormId(workspace, request));
@@ -73,7 +81,7 @@ async function startNew(workspace: Workspace, request: RecordRequest): Promise<O
     recordId: null,
     templateId: template.id,
     edits: [],
-    place,
+    place: await startingPlace(workspace, request),
     inspectionId,
   };
   const editing = await Editing.of(workspace, typing, template, source);

@@ -7,6 +7,7 @@ import { memorySite, type MemorySite } from '../../../../../../test/support/memo
 import { Phone } from '../../../../../../test/support/memory/Phone';
 import type { Editing } from '../Editing';
 import { openRecord, templateInUse, type RecordRequest } from '../openRecord';
+import { NOWHERE } from '../saveRequest';
 import { typingShelf } from '../typing';
 
 const room = field('room', 'text', { required: true, carry: 'always' });
@@ -229,4 +230,19 @@ test('a new record with no plan is saved on the level that was chosen for it', a
   await editing.save(true);
   await phone.sync();
   expect(await onServer('items')).toMatchObject([{ buildingId: site.buildingId, level: 'Roof' }]);
+});
+
+test('a new record with no plan starts in the only building, and in neither of two', async () => {
+  await record({ room: 'Riser' }, { ...NEW, place: NOWHERE });
+  expect(await onServer('items')).toMatchObject([{ buildingId: site.buildingId }]);
+
+  const startsIn = async () => {
+    await phone.sync();
+    return (await open({ ...NEW, itemId: 'next', place: NOWHERE })).began.place?.buildingId;
+  };
+  const annexe = { buildingId: 'annexe', name: 'Annexe', floors: null, order: 1 };
+  await site.manager.run('building.add', site.siteId, annexe);
+  expect(await startsIn()).toBeNull();
+  await site.manager.run('building.remove', site.siteId, { buildingId: 'annexe' });
+  expect(await startsIn()).toBe(site.buildingId);
 });
