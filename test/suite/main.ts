@@ -6,6 +6,7 @@ import type { JSONReport } from '@playwright/test/reporter';
 
 import { inRoot } from '../../scripts/root';
 import { exitWith } from '../../scripts/tools';
+import { APP_URL } from '../stack/appUrl';
 import { findChromium } from '../stack/chromium';
 import { startTestStack } from '../stack/testStack';
 import { check, tests, type Tally } from './steps';
@@ -39,6 +40,13 @@ const browserTests = () =>
     }),
   });
 
+/** One stack serves jest and the browser tests, which would otherwise each start their own. */
+async function startSharedStack() {
+  const stop = await startTestStack();
+  process.env.RUNNING_TEST_APP = APP_URL;
+  return stop;
+}
+
 async function checkInTurn(...names: string[]) {
   const tallies: Tally[] = [];
   for (const name of names) tallies.push(await check(name));
@@ -61,7 +69,7 @@ async function main() {
   await mkdir(REPORTS, { recursive: true });
 
   // These keep every core busy between them. The browser tests have the machine to themselves.
-  const stack = startTestStack();
+  const stack = startSharedStack();
   const [stopStack, jest, checks] = await Promise.all([
     stack,
     stack.then(jestTests),

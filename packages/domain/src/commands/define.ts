@@ -52,7 +52,7 @@ export interface CommandDefinition<P = unknown> {
 }
 
 export function defineCommand<S extends TSchema>(
-  definition: CommandDefinition<Static<S>> & { schema: S },
+  definition: { schema: S } & NoInfer<Omit<CommandDefinition<Static<S>>, 'schema'>>,
 ): CommandDefinition<Static<S>> {
   return definition;
 }
