@@ -1,6 +1,6 @@
 import type { Payload } from '@emberseal/domain/commands/registry';
 
-import { pause } from '../../db/pause';
+import { nextSlice } from '../../db/slices';
 import type { Workspace } from '../session';
 import type { JobWatcher } from '../useLongJob';
 
@@ -15,7 +15,7 @@ export async function importRows(
   for (const payload of payloads) {
     await workspace.run('item.import', siteId, payload);
     onProgress((imported += payload.items.length));
-    await pause();
+    await nextSlice();
     if (signal.aborted) return;
   }
 }

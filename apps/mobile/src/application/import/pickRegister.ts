@@ -1,6 +1,6 @@
 import type { Register } from '@emberseal/reports/register/Register';
 
-import { pause } from '../../db/pause';
+import { nextSlice } from '../../db/slices';
 import { pickFiles } from '../../media/capture/pickFiles';
 
 /** Phones give a CSV file any of several types, so the reader goes by the content instead. */
@@ -12,7 +12,7 @@ export async function pickRegister(onPicked: (name: string) => void): Promise<Re
   if (!picked) return null;
   onPicked(picked.name);
   try {
-    const [{ registerReader }] = await Promise.all([import('../reports/fileFormats'), pause()]);
+    const [{ registerReader }] = await Promise.all([import('../reports/fileFormats'), nextSlice()]);
     return await registerReader().Register.open(picked.name, picked.file);
   } finally {
     picked.file.release();

@@ -1,20 +1,20 @@
 import type { Progress } from '@emberseal/reports/source';
 
-import { pause } from '../../db/pause';
+import { nextSlice, sliceIsSpent } from '../../db/slices';
 
-const WORK_MS = 50;
+const SHOWN_EVERY_MS = 100;
 
 export class Cancelled extends Error {}
 
-/** A report's `progress`: now and then it tells the screen, and lets taps through. */
+/** A report's `progress`: it lets taps through, and now and then tells the screen. */
 export function pacing(signal: AbortSignal, show?: (progress: Progress) => void) {
-  let since = Date.now();
-  return async (progress: Progress) => {
-    if (Math.abs(Date.now() - since) > WORK_MS && !signal.aborted) {
+  let shownAt = performance.now();
+  return async (progress?: Progress) => {
+    if (progress && !signal.aborted && performance.now() - shownAt > SHOWN_EVERY_MS) {
+      shownAt = performance.now();
       show?.(progress);
-      await pause();
-      since = Date.now();
     }
+    if (sliceIsSpent()) await nextSlice();
     if (signal.aborted) throw new Cancelled();
   };
 }

@@ -2,12 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import { pause } from '../../db/pause';
+import { eachInSlices } from '../../db/slices';
 import { clearCaches } from './caches';
 import { filesNamed, storedName, type OpenFiles } from './DeviceFiles';
 import { diskFile, erase, writeWhole } from './diskFile';
-
-const ERASED_AT_A_TIME = 100;
 
 /**
  * Under the document directory, which is looked up afresh because iOS moves it at an app update.
@@ -29,19 +27,13 @@ export const openFiles: OpenFiles = (userId) => {
     },
     async list(scope) {
       const names: string[][] = [];
-      for (const part of namesIn(folder(scope))) {
-        names.push(folder(scope, part).info().files ?? []);
-        await pause();
-      }
+      await eachInSlices(namesIn(folder(scope)), (part) =>
+        names.push(folder(scope, part).info().files ?? []),
+      );
       return filesNamed(names.flat());
     },
     scopes: async () => namesIn(folder()),
-    async remove(scope, files) {
-      for (const [index, file] of files.entries()) {
-        erase(placeOf(scope, file));
-        if ((index + 1) % ERASED_AT_A_TIME === 0) await pause();
-      }
-    },
+    remove: (scope, files) => eachInSlices(files, (file) => erase(placeOf(scope, file))),
     async clear(scope) {
       erase(folder(scope));
       await clearCaches();
