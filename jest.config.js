@@ -70,6 +70,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'node',
+      setupFiles: ['<rootDir>/test/support/stillClock.ts'],
       testMatch: ['<rootDir>/{apps,packages,dev,test,bench,scripts}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(emulator|e2e)/', '\\.native\\.'],
     },

@@ -50,3 +50,11 @@ jest.mock('expo-video', () => ({
   })),
 }));
 jest.mock('react-native-signature-canvas', () => 'SignatureCanvas');
+
+// Animations need the real clock, so it cannot be held still here. No slice ends, all the same.
+jest.mock('@emberseal/mobile/src/db/slices', () => ({
+  ...jest.requireActual('@emberseal/mobile/src/db/slices'),
+  sliceIsSpent: () => false,
+  giveWay: () => undefined,
+  eachInSlices: async (things, visit) => [...things].forEach((thing) => visit(thing)),
+}));

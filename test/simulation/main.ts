@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { counted } from '@emberseal/domain/text/counting';
 
+import '../support/stillClock';
 import { simulate } from './simulate';
 
 async function main(): Promise<void> {

@@ -1,5 +1,5 @@
 import { StoreClosed } from './errors';
-import { pause } from './pause';
+import { nextSlice } from './slices';
 
 /** Enough for an ordinary day's work. */
 const STRETCHES_AT_LAUNCH = 5;
@@ -41,7 +41,7 @@ export class Backlog {
 
   private async clear(scope: string, replayStretch: () => Promise<boolean>): Promise<void> {
     do {
-      await pause();
+      await nextSlice();
       if (this.closed) throw new StoreClosed();
     } while (await replayStretch());
     this.replays.delete(scope);

@@ -7,6 +7,7 @@ import type { Disk, Entry } from './Disk';
 import { migrate, MIGRATIONS } from './migrations';
 import { readParts } from './pages';
 import { BLANK_COVER, coverKey, ScopeCopy, type Cover } from './ScopeCopy';
+import { eachInSlices } from './slices';
 import type { Table } from './Table';
 
 const SCOPES_KEY = 'scopes';
@@ -40,13 +41,13 @@ export class Copy {
 
   async fetch(addresses: readonly Address[]): Promise<void> {
     const wanted = new Map<Table, string[]>();
-    for (const { scope, collection, id } of addresses) {
+    await eachInSlices(addresses, ({ scope, collection, id }) => {
       const table = this.scopes.get(scope)?.table(collection);
-      if (!table || table.peek(id) !== undefined) continue;
+      if (!table || table.peek(id) !== undefined) return;
       const ids = wanted.get(table) ?? [];
       ids.push(id);
       wanted.set(table, ids);
-    }
+    });
     await Promise.all([...wanted].map(([table, ids]) => table.fetch(ids)));
   }
 

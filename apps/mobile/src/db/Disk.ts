@@ -1,3 +1,5 @@
+import { Semaphore } from 'async-mutex';
+
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 
 import { NotSaved, StoreClosed } from './errors';
@@ -6,11 +8,15 @@ import type { KeyValues } from './KeyValues';
 /** SQLite on older phones binds at most 999 values to a statement. */
 export const ATOMIC_KEYS = 900;
 
+/** Each read costs a little to start, and an index of every site asks for hundreds. */
+const READS_AT_ONCE = 8;
+
 export type Entry = [key: string, text: string];
 
 /** One named AsyncStorage, in batches that a phone accepts. Once closed, it writes nothing more. */
 export class Disk {
   private closed = false;
+  private readonly reading = new Semaphore(READS_AT_ONCE);
 
   constructor(private readonly storage: KeyValues) {}
 
@@ -21,7 +27,7 @@ export class Disk {
   async read(keys: readonly string[]): Promise<(string | null)[]> {
     const texts = await Promise.all(
       inBatches(keys, ATOMIC_KEYS).map(async (batch) => {
-        const found = await this.storage.getMany(batch);
+        const found = await this.reading.runExclusive(() => this.storage.getMany(batch));
         return batch.map((key) => found[key] ?? null);
       }),
     );

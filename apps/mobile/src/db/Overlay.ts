@@ -1,30 +1,39 @@
 import { dequal } from 'dequal';
 
-import type { Address, Collection, Row } from '@emberseal/domain/commands/collections';
+import {
+  addressKey,
+  type Address,
+  type Collection,
+  type Row,
+} from '@emberseal/domain/commands/collections';
 import { execute, type Execution, type Sender } from '@emberseal/domain/commands/execute';
 import { addressesIn } from '@emberseal/domain/commands/ordering';
 import type { Lookup } from '@emberseal/domain/commands/transaction';
+import { INDEXES, type IndexName } from '@emberseal/domain/indexes/registry';
 import type { Command } from '@emberseal/domain/sync/wire';
 
 import type { Copy } from './Copy';
-import { pause } from './pause';
-import { recount, type Tallies } from './projections';
-import { stretchesOf } from './stretchesOf';
+import { entriesOf, entryOf, recount, type Indexed, type Tallies } from './projections';
+import { eachInSlices, giveWay } from './slices';
+
+interface Read extends Address {
+  row: Row | null | undefined;
+}
 
 /** One run of a command, with what it read. While that stays the same, so does its result. */
 export interface Run {
   command: Command;
   sender: Sender;
-  reads: [Address, Row | null | undefined][];
+  reads: Read[];
   result: Exclude<Execution, { status: 'needs' }>;
 }
 
-/** How many rows are written before the screen is given a turn. */
-const WRITES_A_TURN = 80;
-/** Reusing a result is cheap, but a large import reuses thousands at once. */
-const REUSE_COST = 0.05;
+/** How many rows a backlog writes before other work on the store is given a turn. */
+const WRITES_A_STRETCH = 80;
+/** With more unsent rows than this in a collection, its indexes have to be fetched. */
+const ROWS_INDEXED_AT_ONCE = 100;
 
-const writesOf = ({ result }: Run) => (result.status === 'applied' ? result.writes.length : 0);
+const writesOf = ({ result }: Run) => (result.status === 'applied' ? result.writes : []);
 
 /** The rows of one scope that unsent commands have changed. */
 export class Overlay {
@@ -32,6 +41,7 @@ export class Overlay {
   /** What those changes add to the copy's tallies. */
   readonly tallies: Tallies = {};
   readonly runs = new Map<string, Run>();
+  private readonly indexes = new Map<IndexName, Map<string, Indexed>>();
 
   constructor(
     readonly scope: string,
@@ -44,26 +54,46 @@ export class Overlay {
     return row === undefined ? this.beneath(address) : row;
   };
 
-  /** Its rows, but for those that another overlay holds as the very same object. */
+  peekIndex(name: IndexName): Iterable<Indexed> | undefined {
+    const rows = this.rows.get(INDEXES[name].collection);
+    if (rows && rows.size > ROWS_INDEXED_AT_ONCE) return this.indexes.get(name)?.values();
+    return entriesOf(name, this.scope, rows?.values() ?? []);
+  }
+
+  async fetchIndex(name: IndexName): Promise<void> {
+    if (this.peekIndex(name)) return;
+    const entries = new Map<string, Indexed>();
+    await eachInSlices(this.rows.get(INDEXES[name].collection)?.values() ?? [], (row) => {
+      const entry = entryOf(name, this.scope, row);
+      if (entry) entries.set(entry.id, entry);
+    });
+    this.indexes.set(name, entries);
+  }
+
+  /** What it has written, but for the runs that it shares with another overlay. */
   addresses(except?: Overlay): Address[] {
     const addresses: Address[] = [];
-    for (const [collection, rows] of this.rows) {
-      const others = except?.rows.get(collection);
-      rows.forEach((row, id) => {
-        if (others?.get(id) !== row) addresses.push({ scope: this.scope, collection, id });
-      });
+    for (const run of this.runs.values()) {
+      if (except?.runs.get(run.command.id) === run) continue;
+      for (const write of writesOf(run)) if (write.scope === this.scope) addresses.push(write);
     }
     return addresses;
   }
 
   take(run: Run): void {
     this.runs.set(run.command.id, run);
-    if (run.result.status !== 'applied') return;
-    for (const write of run.result.writes) {
-      if (write.scope !== this.scope) continue;
-      recount(this.tallies, write.collection, this.peek(write) ?? null, write.row);
-      const rows = this.rows.get(write.collection) ?? new Map<string, Row | null>();
-      this.rows.set(write.collection, rows.set(write.id, write.row));
+    for (const write of writesOf(run)) {
+      const { scope, collection, id, row } = write;
+      if (scope !== this.scope) continue;
+      recount(this.tallies, collection, this.peek(write) ?? null, row);
+      const rows = this.rows.get(collection) ?? new Map<string, Row | null>();
+      this.rows.set(collection, rows.set(id, row));
+      this.indexes.forEach((entries, name) => {
+        if (INDEXES[name].collection !== collection) return;
+        const entry = entryOf(name, scope, row);
+        if (entry) entries.set(id, entry);
+        else entries.delete(id);
+      });
     }
   }
 
@@ -74,45 +104,49 @@ export class Overlay {
     copy: Copy,
     earlier?: Overlay,
   ): Promise<void> {
-    await copy.fetch(addressesIn(commands.filter(({ id }) => !earlier?.runs.has(id))));
-    const endsStretch = stretchesOf(WRITES_A_TURN);
+    const named: Address[] = [];
+    await eachInSlices(commands, (command) => {
+      if (!earlier?.runs.has(command.id)) named.push(...addressesIn([command]));
+    });
+    await copy.fetch(named);
     for (const command of commands) {
       const known = earlier?.runs.get(command.id);
-      const run =
-        known && this.holds(known, sender) ? known : await this.run(command, sender, copy);
-      this.take(run);
-      if (endsStretch(writesOf(run) * (run === known ? REUSE_COST : 1))) await pause();
+      this.take(known && this.holds(known, sender) ? known : await this.run(command, sender, copy));
+      await giveWay();
     }
   }
 
-  /** Runs one turn's worth of the commands that it has not run yet. Gives whether any are left. */
+  /** Runs a stretch of the commands that it has not run yet. Gives whether any are left. */
   async replayStretch(commands: readonly Command[], sender: Sender, copy: Copy): Promise<boolean> {
-    const endsStretch = stretchesOf(WRITES_A_TURN);
-    for (const command of commands.filter(({ id }) => !this.runs.has(id))) {
+    let written = 0;
+    for (const command of commands) {
+      if (this.runs.has(command.id)) continue;
+      if (written >= WRITES_A_STRETCH) return true;
       await copy.fetch(addressesIn([command]));
       const run = await this.run(command, sender, copy);
       this.take(run);
-      if (endsStretch(writesOf(run))) return command !== commands.at(-1);
+      written += writesOf(run).length;
     }
     return false;
   }
 
   private holds(run: Run, sender: Sender): boolean {
     return (
-      dequal(run.sender, sender) &&
-      run.reads.every(([address, row]) => dequal(this.peek(address), row))
+      dequal(run.sender, sender) && run.reads.every((read) => dequal(this.peek(read), read.row))
     );
   }
 
   private async run(command: Command, sender: Sender, copy: Copy): Promise<Run> {
     for (;;) {
-      const reads: Run['reads'] = [];
+      await giveWay();
+      const seen = new Map<string, Read>();
       const result = execute(command, sender, (address) => {
+        const { scope, collection, id } = address;
         const row = this.peek(address);
-        reads.push([address, row]);
+        seen.set(addressKey(address), { scope, collection, id, row });
         return row;
       });
-      if (result.status !== 'needs') return { command, sender, reads, result };
+      if (result.status !== 'needs') return { command, sender, reads: [...seen.values()], result };
       await copy.fetch(result.addresses);
     }
   }

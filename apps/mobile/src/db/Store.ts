@@ -8,6 +8,7 @@ import {
 } from '@emberseal/domain/commands/collections';
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Sender } from '@emberseal/domain/commands/execute';
+import { subjectKey } from '@emberseal/domain/commands/ordering';
 import type { Command, Cursor, Head, SyncReply } from '@emberseal/domain/sync/wire';
 
 import { arrivalsOf } from './arrivalsOf';
@@ -19,6 +20,7 @@ import { isDue, Outbox, type Queued, type Remedy } from './Outbox';
 import { Overlay } from './Overlay';
 import { pageKey, readParts, type Slot } from './pages';
 import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
+import { eachInSlices, giveWay } from './slices';
 import { gapsIn, type Gap } from './summaries';
 import { Damaged } from './Table';
 import { View } from './View';
@@ -34,7 +36,7 @@ const BACKGROUND = 0;
 export class Store {
   readonly view: View;
   readonly outbox: Watchable<readonly Queued[]>;
-  /** The rows that were last stored from the server. */
+  /** Rows from the server, for as long as its listeners are being told that they are stored. */
   readonly arrived = new Observable<{ scope: string; arrivals: readonly Arrival[] } | null>(null);
   private readonly queue: Outbox;
   private readonly turn = new Mutex();
@@ -61,6 +63,8 @@ export class Store {
     const copyDisk = disk('copy');
     const [work, copy] = await Promise.all([Work.open(disk('work')), Copy.open(copyDisk)]);
     const store = new Store(work, copy, copyDisk, sender);
+    // Each is remembered, or the first screen would work them all out at once to count them.
+    await eachInSlices(store.outbox.get(), ({ command }) => subjectKey(command));
     for (const scope of store.queue.scopes()) await store.resume(scope);
     return store;
   }
@@ -123,6 +127,8 @@ export class Store {
       const held = this.copy.scopes.get(scope);
       if (held?.contents(gap.collection).cursor !== gap.cursor) return;
       await this.replay(scope, await this.take(held, [arrival]));
+      const isLast = arrival.cursor.id === null;
+      if (isLast && !this.view.isInUse(scope)) held.table(gap.collection).forget();
     });
   }
 
@@ -211,6 +217,7 @@ export class Store {
   private async take(held: ScopeCopy, arrivals: Arrival[], settled?: string[]): Promise<Address[]> {
     const changed = await held.receive(arrivals, settled);
     this.arrived.set({ scope: held.scope, arrivals });
+    this.arrived.set(null);
     return changed;
   }
 
@@ -251,6 +258,7 @@ export class Store {
       const left = commands.filter(({ id }) => !overlay.runs.has(id));
       await overlay.replay(left, this.sender(), this.copy, earlier);
     });
+    await giveWay();
     if (commands.length) this.view.overlays.set(scope, overlay);
     else this.view.overlays.delete(scope);
     this.view.announce(scope, [

@@ -15,12 +15,12 @@ import {
   type Part,
   type Slot,
 } from './pages';
-import { pause } from './pause';
 import { entriesOf, indexesOn, recount, type Indexed } from './projections';
-import { stretchesOf } from './stretchesOf';
+import { shareAlikeParts } from './sharing';
+import { eachInSlices } from './slices';
 
-/** How many pages are parsed or written out before the screen is given a turn. */
-const PAGES_A_TURN = 12;
+/** What one read gives arrives in one piece. */
+const PAGES_A_READ = 12;
 
 export class Damaged extends Error {
   constructor(readonly table: Table) {
@@ -34,6 +34,14 @@ export interface Staged {
   contents: Contents;
   changed: Slot[];
   adopt(): void;
+}
+
+export type Wanted = (id: string) => boolean;
+
+function pagesHolding(directory: Map<string, number>, wanted: Wanted): number[] {
+  const numbers = new Set<number>();
+  directory.forEach((number, id) => wanted(id) && numbers.add(number));
+  return [...numbers];
 }
 
 /** One collection of one scope, as the server last gave it, in pages that load on demand. */
@@ -62,15 +70,13 @@ export class Table {
   peekAll(): Row[] | undefined {
     if (this.pages.size < this.contents().pages) return undefined;
     this.wanted = true;
-    const rows: Row[] = [];
-    for (const number of this.numbers()) {
-      for (const slot of this.pages.get(number)?.slots ?? []) if (slot[2]) rows.push(slot[2]);
-    }
-    return rows;
+    return this.rowsOn(this.numbers(), () => true);
   }
 
-  peekIds(): Iterable<string> | undefined {
-    return this.contents().pages ? this.directory?.keys() : [];
+  /** The rows whose ids pass a test, once their pages have been fetched. */
+  peekSome(wanted: Wanted): Row[] | undefined {
+    if (!this.directory) return this.contents().pages ? undefined : [];
+    return this.rowsOn(pagesHolding(this.directory, wanted), wanted);
   }
 
   peekIndex(name: IndexName): Iterable<Indexed[]> | undefined {
@@ -83,9 +89,13 @@ export class Table {
     await this.fetchPages(ids.flatMap((id) => directory.get(id) ?? []));
   }
 
+  async fetchSome(wanted: Wanted): Promise<void> {
+    await this.fetchPages(pagesHolding(await this.fetchDirectory(), wanted));
+  }
+
   async fetchAll(): Promise<void> {
     await this.fetchPages(this.numbers());
-    if (this.directory) return;
+    // Made afresh from the rows' own ids, so that none is held twice.
     this.directory = new Map();
     for (const [number, page] of this.pages) {
       for (const slot of page.slots) this.directory.set(slot[0], number);
@@ -93,11 +103,10 @@ export class Table {
   }
 
   /** The rows whose ids pass a test. Pages that are read for them do not stay in memory. */
-  async borrow(wanted: (id: string) => boolean): Promise<Row[]> {
-    const numbers = new Set<number>();
-    for (const [id, number] of await this.fetchDirectory()) if (wanted(id)) numbers.add(number);
+  async borrow(wanted: Wanted): Promise<Row[]> {
+    const numbers = pagesHolding(await this.fetchDirectory(), wanted);
     const rows: Row[] = [];
-    for (const some of inBatches([...numbers], PAGES_A_TURN)) {
+    for (const some of inBatches(numbers, PAGES_A_READ)) {
       const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
       const missing = some.filter((number) => !this.pages.has(number));
       const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
@@ -137,13 +146,11 @@ export class Table {
       return draft;
     };
 
-    const endsStretch = stretchesOf(PAGES_A_TURN * PAGE_SIZE);
-    for (const { id, seq, json } of incoming) {
+    await eachInSlices(incoming, ({ id, seq, json }) => {
       const size = id.length + (json?.length ?? 0);
-      if (endsStretch(size)) await pause();
       const home = moved.get(id) ?? directory.get(id) ?? -1;
       const old = pageAt(home)?.slots.find((slot) => slot[0] === id);
-      if (old && old[1] >= seq) continue;
+      if (old && old[1] >= seq) return;
       const slot: Slot = [id, seq, json === null ? null : JSON.parse(json)];
       recount(contents.tallies, this.collection, old?.[2] ?? null, slot[2]);
       changed.push(slot);
@@ -156,7 +163,7 @@ export class Table {
         page.slots.splice(page.slots.indexOf(old), 1, ...(stays ? [slot] : []));
         if (stays) {
           page.size += size;
-          continue;
+          return;
         }
       }
       if ((pageAt(contents.pages - 1)?.size ?? PAGE_SIZE) >= PAGE_SIZE) contents.pages += 1;
@@ -164,7 +171,7 @@ export class Table {
       last.slots.push(slot);
       last.size += size;
       moved.set(id, contents.pages - 1);
-    }
+    });
     return { ...(await this.staged(drafts, contents)), changed };
   }
 
@@ -175,9 +182,9 @@ export class Table {
     const { cursor } = parts.includes(null) ? NO_CONTENTS : this.contents();
     const contents = { pages: parts.length, cursor, tallies: {}, indexed: {} };
     const pages = parts.map((part) => ({ slots: part?.value ?? [], size: part?.size ?? 0 }));
-    for (const { slots } of pages) {
+    await eachInSlices(pages, ({ slots }) => {
       for (const slot of slots) recount(contents.tallies, this.collection, null, slot[2]);
-    }
+    });
     this.forget();
     this.indexes.clear();
     return { ...(await this.staged(new Map(pages.entries()), contents)), changed: [] };
@@ -187,10 +194,8 @@ export class Table {
     const entries: Entry[] = [];
     const afterwards: (() => void)[] = [];
     const indexed = { ...contents.indexed };
-    const endsStretch = stretchesOf(PAGES_A_TURN);
 
-    for (const [number, { slots }] of drafts) {
-      if (endsStretch(1)) await pause();
+    await eachInSlices(drafts, ([number, { slots }]) => {
       const text = JSON.stringify(slots);
       const ids = slots.map((slot) => slot[0]);
       entries.push(
@@ -212,7 +217,7 @@ export class Table {
         indexed[name] = found.length ? [...others, number] : others;
         if (found.length) entries.push([this.key(`index-${name}`, number), JSON.stringify(found)]);
       }
-    }
+    });
 
     const adopt = () => afterwards.forEach((step) => step());
     return { entries, contents: { ...contents, indexed }, adopt };
@@ -221,25 +226,35 @@ export class Table {
   private async fetchDirectory(): Promise<Map<string, number>> {
     if (this.directory) return this.directory;
     const directory = new Map<string, number>();
-    for (const [number, { value }] of await this.read<string[]>('ids', this.numbers())) {
+    await eachInSlices(await this.read<string[]>('ids', this.numbers()), ([number, { value }]) => {
       for (const id of value) directory.set(id, number);
-    }
+    });
     this.directory = directory;
     return directory;
   }
 
   private async fetchPages(numbers: number[]): Promise<void> {
     const missing = [...new Set(numbers)].filter((number) => !this.pages.has(number));
-    for (const [number, { value, size }] of await this.read<Slot[]>('rows', missing)) {
+    for (const [number, { value, size }] of await this.read('rows', missing, shareAlikeParts)) {
       this.pages.set(number, { slots: value, size });
     }
   }
 
-  private async read<T>(part: Part, numbers: number[]): Promise<[number, Parsed<T>][]> {
+  private rowsOn(numbers: readonly number[], wanted: Wanted): Row[] | undefined {
+    const rows: Row[] = [];
+    for (const number of numbers) {
+      const page = this.pages.get(number);
+      if (!page) return undefined;
+      for (const slot of page.slots) if (slot[2] && wanted(slot[0])) rows.push(slot[2]);
+    }
+    return rows;
+  }
+
+  private async read<T>(part: Part, numbers: number[], finish?: (value: T) => void) {
     const keys = numbers.map((number) => this.key(part, number));
-    const batches = inBatches(keys, PAGES_A_TURN).map((some) => readParts<T>(this.disk, some));
+    const batches = inBatches(keys, PAGES_A_READ).map((some) => readParts(this.disk, some, finish));
     const parts = (await Promise.all(batches)).flat();
-    return numbers.map((number, index) => {
+    return numbers.map((number, index): [number, Parsed<T>] => {
       const parsed = parts[index];
       if (!parsed) throw new Damaged(this);
       return [number, parsed];

@@ -19,9 +19,10 @@ import { Backlog } from './Backlog';
 import type { Copy } from './Copy';
 import type { Watchable } from './Observable';
 import type { Overlay } from './Overlay';
-import { entriesOf, indexesOn, type Indexed } from './projections';
+import { indexesOn, type Indexed } from './projections';
 import { BLANK_COVER } from './ScopeCopy';
 import { summarise, type SiteSummary } from './summaries';
+import type { Wanted } from './Table';
 import { Topics } from './Topics';
 
 /** `get` gives undefined until the answer has been loaded from storage. */
@@ -32,10 +33,7 @@ export interface Query<T> extends Watchable<T | undefined> {
 /** Runs work that reads storage, one piece at a time. */
 export type TakeTurn = <T>(work: () => Promise<T>) => Promise<T>;
 
-type Borrow = <C extends Collection>(
-  collection: C,
-  wanted?: (id: string) => boolean,
-) => Promise<Rows[C][]>;
+type Borrow = <C extends Collection>(collection: C, wanted?: Wanted) => Promise<Rows[C][]>;
 
 const SUMMARIES = 'summaries';
 const indexTopic = (name: IndexName) => `index:${name}`;
@@ -43,6 +41,8 @@ const summaryTopic = (scope: string) => `${scope}/summary`;
 
 /** Sites that stay in memory after their screens have closed. */
 const SITES_KEPT_WARM = 2;
+/** Past this many changed rows, it is quicker to have all who show their scope look again. */
+const ROWS_ANNOUNCED = 5000;
 
 /** What screens show: the server's copy, with the outbox replayed on top. */
 export class View {
@@ -103,7 +103,7 @@ export class View {
   /** In no particular order. */
   rows<C extends Collection>(scope: string, collection: C): Query<readonly Rows[C][]> {
     const topic = `${scope}/${collection}`;
-    const all = () => this.allRows(scope, collection) as Rows[C][] | undefined;
+    const all = () => this.rowsIn(scope, collection);
     const get = () => this.topics.remember(topic, '', all);
     return this.query([scope], topic, get, () => this.use(scope)?.table(collection).fetchAll());
   }
@@ -125,23 +125,15 @@ export class View {
     arrange = (rows: Rows[C][]) => rows,
   ): Query<readonly Rows[C][]> {
     const prefix = `${ownerId}_`;
-    const ids = () => {
-      const held = this.copy.scopes.get(scope);
-      const stored = held ? held.table(collection).peekIds() : [];
-      const unsent = this.overlays.get(scope)?.rows.get(collection)?.keys() ?? [];
-      return stored && [...new Set([...stored, ...unsent].filter((id) => id.startsWith(prefix)))];
-    };
+    const wanted = (id: string) => id.startsWith(prefix);
     const rows = () => {
-      const found = ids()?.map((id) => this.peek({ scope, collection, id }));
-      if (!found || found.includes(undefined)) return undefined;
-      return arrange(found.filter(Boolean) as Rows[C][]);
+      const found = this.rowsIn(scope, collection, wanted);
+      return found && arrange(found);
     };
     const topic = `${scope}/${collection}`;
     const get = () => this.topics.remember(topic, prefix, rows);
     return this.query([scope], topic, get, () =>
-      this.use(scope)
-        ?.table(collection)
-        .fetch(ids() ?? []),
+      this.use(scope)?.table(collection).fetchSome(wanted),
     );
   }
 
@@ -153,25 +145,25 @@ export class View {
     const topic = siteId ? `${siteId}/${collection}` : indexTopic(name);
     const all = () => this.allEntries(name, scopes()) as IndexEntry<N>[] | undefined;
     const get = () => this.topics.remember(topic, name, all);
-    const fetch = (scope: string) =>
-      this.copy.scopes.get(scope)?.table(collection).fetchIndex(name);
-    return this.query(only, topic, get, () => Promise.all(scopes().map(fetch)));
+    return this.query(only, topic, get, async () => {
+      const tables = scopes().map((scope) => this.copy.scopes.get(scope)?.table(collection));
+      await Promise.all(tables.map((table) => table?.fetchIndex(name)));
+      for (const scope of scopes()) await this.overlays.get(scope)?.fetchIndex(name);
+    });
   }
 
   /** For work that passes over a whole site: no row changes while it runs, and none is kept after. */
   borrowing<T>(scope: string, work: (borrow: Borrow) => Promise<T>): Promise<T> {
     const borrow: Borrow = async (collection, wanted = () => true) => {
-      const changed = this.overlays.get(scope)?.rows.get(collection);
-      const table = this.use(scope)?.table(collection);
-      const rows = (await table?.borrow((id) => wanted(id) && !changed?.has(id))) ?? [];
-      for (const [id, row] of changed ?? []) if (row && wanted(id)) rows.push(row);
-      return rows as Rows[typeof collection][];
+      const stored = (await this.use(scope)?.table(collection).borrow(wanted)) ?? [];
+      return this.withUnsent(scope, collection, stored, wanted);
     };
     return this.backlog.after([scope], () => this.takeTurn(() => work(borrow)));
   }
 
   /** Tells the screens that show these rows of a scope, or its summary. */
   announce(scope: string, addresses: readonly Address[]): void {
+    if (addresses.length > ROWS_ANNOUNCED) return this.announceAll(scope);
     const collections = [...new Set(addresses.map(({ collection }) => collection))];
     this.topics.announce([
       ...addresses.map(addressKey),
@@ -189,6 +181,16 @@ export class View {
   announceAll(scope: string): void {
     const indexes = COLLECTION_NAMES.flatMap(indexesOn).map(indexTopic);
     this.topics.announce([...this.topics.under(`${scope}/`), ...indexes, SUMMARIES]);
+  }
+
+  /** Whether anything has asked for a scope's rows lately, shows them or has changed them. */
+  isInUse(scope: string): boolean {
+    return scope === SHARED || this.loaded.has(scope) || this.isNeeded(scope);
+  }
+
+  private isNeeded(scope: string): boolean {
+    const shows = (topic: string) => topic.startsWith(`${scope}/`) && topic !== summaryTopic(scope);
+    return this.overlays.has(scope) || this.topics.heard().some(shows);
   }
 
   private scopes(): string[] {
@@ -223,10 +225,7 @@ export class View {
     const isNew = !this.loaded.delete(scope);
     if (scope !== SHARED) this.loaded.add(scope);
     for (const idle of isNew ? [...this.loaded].slice(0, -SITES_KEPT_WARM) : []) {
-      const shown = this.topics
-        .heard()
-        .some((topic) => topic.startsWith(`${idle}/`) && topic !== summaryTopic(idle));
-      if (shown || this.overlays.has(idle)) continue;
+      if (this.isNeeded(idle)) continue;
       this.loaded.delete(idle);
       this.copy.scopes.get(idle)?.forget();
       this.topics.announce(this.topics.under(`${idle}/`));
@@ -234,14 +233,23 @@ export class View {
     return this.copy.scopes.get(scope);
   }
 
-  private allRows(scope: string, collection: Collection): Row[] | undefined {
-    const held = this.copy.scopes.get(scope);
-    const stored = held ? held.table(collection).peekAll() : [];
+  private rowsIn<C extends Collection>(scope: string, collection: C, wanted?: Wanted) {
+    const table = this.copy.scopes.get(scope)?.table(collection);
+    if (!table) return this.withUnsent(scope, collection, [], wanted);
+    const stored = wanted ? table.peekSome(wanted) : table.peekAll();
+    return stored && this.withUnsent(scope, collection, stored, wanted);
+  }
+
+  private withUnsent<C extends Collection>(
+    scope: string,
+    collection: C,
+    stored: Row[],
+    wanted: Wanted = () => true,
+  ) {
     const changed = this.overlays.get(scope)?.rows.get(collection);
-    if (!stored || !changed) return stored;
-    const rows = stored.filter(({ id }) => !changed.has(id));
-    for (const row of changed.values()) if (row) rows.push(row);
-    return rows;
+    const rows = changed ? stored.filter(({ id }) => !changed.has(id)) : stored;
+    changed?.forEach((row, id) => row && wanted(id) && rows.push(row));
+    return rows as Rows[C][];
   }
 
   private allEntries(name: IndexName, scopes: readonly string[]): Indexed[] | undefined {
@@ -250,12 +258,14 @@ export class View {
     for (const scope of scopes) {
       const held = this.copy.scopes.get(scope);
       const pages = held ? held.table(collection).peekIndex(name) : [];
-      if (!pages) return undefined;
-      const changed = this.overlays.get(scope)?.rows.get(collection);
+      const overlay = this.overlays.get(scope);
+      const unsent = overlay ? overlay.peekIndex(name) : [];
+      if (!pages || !unsent) return undefined;
+      const changed = overlay?.rows.get(collection);
       for (const page of pages) {
         for (const entry of page) if (!changed?.has(entry.id)) entries.push(entry);
       }
-      for (const entry of entriesOf(name, scope, changed?.values() ?? [])) entries.push(entry);
+      for (const entry of unsent) entries.push(entry);
     }
     return entries;
   }

@@ -4,25 +4,23 @@ import type { Disk } from './Disk';
 import { Unreadable } from './errors';
 import { FORMAT_KEY, migrate, MIGRATIONS } from './migrations';
 import { Shelf } from './Shelf';
+import { eachInSlices } from './slices';
 
 type Thing = { id: string };
 
-const THINGS_A_TURN = 50;
+const THINGS_A_READ = 50;
 
 async function readShelves(disk: Disk): Promise<Map<string, Thing[]>> {
   const keys = (await disk.keys()).filter((key) => key !== FORMAT_KEY);
-  async function read(batch: string[]) {
-    const texts = await disk.read(batch);
-    return batch.map((key, index) => ({ key, thing: JSON.parse(texts[index] ?? '') as Thing }));
-  }
-  const batches = await Promise.all(inBatches(keys, THINGS_A_TURN).map(read));
+  const batches = inBatches(keys, THINGS_A_READ).map((batch) => disk.read(batch));
+  const texts = (await Promise.all(batches)).flat();
   const shelves = new Map<string, Thing[]>();
-  for (const { key, thing } of batches.flat()) {
+  await eachInSlices(keys.entries(), ([place, key]) => {
     const name = key.slice(0, key.indexOf('/'));
     const things = shelves.get(name) ?? [];
-    things.push(thing);
+    things.push(JSON.parse(texts[place] ?? ''));
     shelves.set(name, things);
-  }
+  });
   return shelves;
 }
 

@@ -4,6 +4,7 @@ import type { Cursor } from '@emberseal/domain/sync/wire';
 
 import type { Disk } from './Disk';
 import type { Tallies } from './projections';
+import { eachInSlices } from './slices';
 
 /** In characters. A page takes new rows until it is this long. */
 export const PAGE_SIZE = 64_000;
@@ -46,22 +47,24 @@ export interface Parsed<T> {
   size: number;
 }
 
-function parse<T>(text: string | null): Parsed<T> | null {
+function parse<T>(text: string | null, finish?: (value: T) => void): Parsed<T> | null {
   try {
-    const value: unknown = JSON.parse(text ?? '');
-    return text && value && typeof value === 'object'
-      ? { value: value as T, size: text.length }
-      : null;
+    const value: T = JSON.parse(text ?? '');
+    if (!text || !value || typeof value !== 'object') return null;
+    finish?.(value);
+    return { value, size: text.length };
   } catch {
     return null;
   }
 }
 
 /** Null for each value that is missing or damaged. One bad value does not hide the others. */
-export async function readParts<T>(disk: Disk, keys: string[]): Promise<(Parsed<T> | null)[]> {
+export async function readParts<T>(disk: Disk, keys: string[], finish?: (value: T) => void) {
   const alone = (key: string) => disk.read([key]).catch(() => [null]);
   const texts = await disk
     .read(keys)
     .catch(async () => (await Promise.all(keys.map(alone))).flat());
-  return texts.map((text) => parse<T>(text));
+  const parts: (Parsed<T> | null)[] = [];
+  await eachInSlices(texts, (text) => parts.push(parse(text, finish)));
+  return parts;
 }

@@ -13,13 +13,13 @@ export function indexesOn(collection: Collection): IndexName[] {
   return names.filter((name) => INDEXES[name].collection === collection);
 }
 
+export function entryOf(name: IndexName, siteId: string, row: Row | null): Indexed | null {
+  const entry = row && INDEXES[name].of(row);
+  return entry && { ...entry, id: row.id, siteId };
+}
+
 export function entriesOf(name: IndexName, siteId: string, rows: Iterable<Row | null>): Indexed[] {
-  const entries: Indexed[] = [];
-  for (const row of rows) {
-    const entry = row && INDEXES[name].of(row);
-    if (entry) entries.push({ ...entry, id: row.id, siteId });
-  }
-  return entries;
+  return [...rows].flatMap((row) => entryOf(name, siteId, row) ?? []);
 }
 
 export function addTo(tallies: Tallies, key: string, amount: number): void {

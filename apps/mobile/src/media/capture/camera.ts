@@ -12,7 +12,6 @@ import { Platform } from 'react-native';
 
 import { LIMITS } from '@emberseal/domain/limits';
 
-import { pause } from '../../db/pause';
 import type { PickedFile } from '../LocalFile';
 import { PermissionDenied } from './PermissionDenied';
 import { pickedFile } from './pickedFile';
@@ -40,7 +39,7 @@ const SLIDE_AWAY_MS = 600;
  */
 async function onceGone(picking: Promise<ImagePickerResult>): Promise<PickedFile[]> {
   const result = await picking;
-  if (Platform.OS === 'ios') await pause(SLIDE_AWAY_MS);
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, SLIDE_AWAY_MS));
   return filesIn(result);
 }
 

@@ -1,4 +1,5 @@
 import type { Collection } from '@emberseal/domain/commands/collections';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { awaitedMark } from '@emberseal/domain/media/awaited';
 import type { FileRef } from '@emberseal/domain/media/model';
 import {
@@ -8,15 +9,15 @@ import {
   type WantedFile,
 } from '@emberseal/domain/media/wanted';
 
-import { pause } from '../../db/pause';
 import type { Arrival } from '../../db/ScopeCopy';
+import { eachInSlices, giveWay } from '../../db/slices';
 import type { Store } from '../../db/Store';
 import type { DeviceFiles } from '../../media/files/DeviceFiles';
 import type { Absence } from './Library';
 
 /** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */
 const ROWS_HELD = 300;
-const BETWEEN_PAGES_MS = 8;
+const FILES_A_LOOK = 25;
 
 /**
  * Finds which of a tier's files a site lacks. It reads the stored rows a page at a time, only as
@@ -94,7 +95,11 @@ export class Stocktake {
   /** A stocktake whose `advance` has thrown has skipped rows, and must be thrown away. */
   async advance(signal: AbortSignal): Promise<void> {
     this.reading = true;
-    await this.look(this.heard.splice(0).map(({ json }): unknown => JSON.parse(json)));
+    const wanted: WantedFile[] = [];
+    await eachInSlices(this.heard.splice(0), ({ json }) =>
+      filesWanted(JSON.parse(json), this.tier, wanted),
+    );
+    await this.look(wanted);
     for (const collection of [...this.nextPage.keys()]) {
       let found = false;
       while (!found && this.nextPage.has(collection) && !signal.aborted) {
@@ -107,17 +112,19 @@ export class Stocktake {
   private async readPage(collection: Collection): Promise<boolean> {
     const number = this.nextPage.get(collection) ?? 0;
     this.nextPage.set(collection, number + 1);
-    if (number > 1) await pause(BETWEEN_PAGES_MS);
     const rows = await this.store.storedPage(this.scope, collection, number);
     // Back at page 0, it was started again while this page was being read.
     if (!rows && this.nextPage.get(collection) !== 0) this.nextPage.delete(collection);
-    return this.look(rows);
+    return this.look(filesWanted(rows, this.tier));
   }
 
-  private async look(rows: unknown): Promise<boolean> {
-    const wanted = filesWanted(rows, this.tier);
-    const held = await Promise.all(wanted.map(({ file }) => this.files.has(this.scope, file)));
-    const lacking = wanted.filter((_, index) => !held[index]);
+  private async look(wanted: readonly WantedFile[]): Promise<boolean> {
+    const lacking: WantedFile[] = [];
+    for (const some of inBatches(wanted, FILES_A_LOOK)) {
+      await giveWay();
+      const held = await Promise.all(some.map(({ file }) => this.files.has(this.scope, file)));
+      lacking.push(...some.filter((_, index) => !held[index]));
+    }
     for (const one of lacking) this.missing.set(one.file.hash, one);
     return lacking.length > 0;
   }
