@@ -1,4 +1,6 @@
+import { inBatches } from '../lists/inBatches';
 import { sortedBy } from '../lists/sortedBy';
+import type { Steps } from '../lists/steps';
 import { fold, foldEach, searcher } from './matching';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
@@ -12,13 +14,18 @@ interface Sources<Site, Item, Issue> {
   issues: readonly Issue[];
 }
 
+const ROWS_A_STEP = 2000;
+
 /** The folded text of all of each item's records, past ones included. */
-function recordTextByItem(records: Sources<never, never, never>['records']): Map<string, string> {
+function* recordTextByItem(records: Sources<never, never, never>['records']) {
   const texts = new Map<string, string>();
-  records.forEach(({ itemId, text }) => {
-    const earlier = texts.get(itemId);
-    texts.set(itemId, earlier === undefined ? text : `${earlier}\n${text}`);
-  });
+  for (const some of inBatches(records, ROWS_A_STEP)) {
+    some.forEach(({ itemId, text }) => {
+      const earlier = texts.get(itemId);
+      texts.set(itemId, earlier === undefined ? text : `${earlier}\n${text}`);
+    });
+    yield;
+  }
   return texts;
 }
 
@@ -32,31 +39,54 @@ function byNumber<Item extends ItemLike>(items: readonly Item[]): readonly Item[
   return items.length > MOST_SORTED ? items : sortedBy(items, ({ number }) => number);
 }
 
+type Find<Row> = (query: string) => readonly Row[];
+
+function* foundBy<Row>(parts: readonly Find<Row>[], query: string): Steps<readonly Row[]> {
+  const found: (readonly Row[])[] = [];
+  for (const find of parts) {
+    found.push(find(query));
+    yield;
+  }
+  return Array<Row>().concat(...found);
+}
+
 /** One search over all that a person reaches. A typed number finds its own item first. */
-export function portfolioSearch<
+export function* portfolioSearch<
   Site extends SiteLike,
   Item extends ItemLike,
   Issue extends { text: string },
 >({ sites, items, records, issues }: Sources<Site, Item, Issue>) {
-  const answers = recordTextByItem(records);
+  const answers = yield* recordTextByItem(records);
   const findSites = searcher(sites, ({ name, reference }) => fold(`${name}\n${reference}`));
-  const names = foldEach(items.map(nameOf));
-  const findNamed = searcher(items, (_, place) => names[place] ?? '');
-  const findAny = searcher(items, ({ id }, place) => `${names[place]}\n${answers.get(id) ?? ''}`);
-  const findIssues = searcher(issues, ({ text }) => text);
+  const byName: Find<Item>[] = [];
+  const byAnything: Find<Item>[] = [];
+  for (const some of inBatches(items, ROWS_A_STEP)) {
+    const names = foldEach(some.map(nameOf));
+    byName.push(searcher(some, (_, place) => names[place] ?? ''));
+    byAnything.push(searcher(some, ({ id }, place) => `${names[place]}\n${answers.get(id) ?? ''}`));
+    yield;
+  }
+  const byText = inBatches(issues, ROWS_A_STEP).map((some) => searcher(some, ({ text }) => text));
 
-  function findItems(query: string): readonly Item[] {
-    const found = findAny(query);
+  function* findItems(query: string): Steps<readonly Item[]> {
+    const found = yield* foundBy(byAnything, query);
     if (found.length > MOST_SORTED && !/\d/.test(query)) return found;
-    const named = byNumber(findNamed(query));
+    const named = byNumber(yield* foundBy(byName, query));
     const { length } = query.trim();
     const exact = named.filter(({ number }) => number.length === length);
-    return [...new Set([...exact, ...named, ...byNumber(found)])];
+    const ranked = new Set<Item>();
+    for (const some of inBatches(exact.concat(named, byNumber(found)), ROWS_A_STEP)) {
+      for (const item of some) ranked.add(item);
+      yield;
+    }
+    return [...ranked];
   }
 
-  return (query: string) => ({
-    sites: findSites(query),
-    items: findItems(query),
-    issues: findIssues(query),
-  });
+  return function* search(query: string) {
+    return {
+      sites: findSites(query),
+      items: yield* findItems(query),
+      issues: yield* foundBy(byText, query),
+    };
+  };
 }

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { Query, View } from '../../db/View';
 import { useSites } from '../rows';
 import { useWorkspace } from '../session';
+import { useWorkedOut } from '../useWorkedOut';
 import { useFollowed } from '../watching';
 
 const SEARCHED = ['items', 'recordText', 'issues'] as const;
@@ -44,9 +45,10 @@ export function usePortfolioSearch(query: string) {
   const sites = useSites();
   const indexes = useFollowed(useMemo(() => searchedIn(view), [view]));
   const { items, records, issues } = indexes ?? {};
-  const search = useMemo(
+  const preparing = useMemo(
     () => items && records && issues && portfolioSearch({ sites, items, records, issues }),
     [sites, items, records, issues],
   );
-  return useMemo(() => search?.(query), [search, query]);
+  const search = useWorkedOut(preparing);
+  return useWorkedOut(useMemo(() => search?.(query), [search, query]));
 }

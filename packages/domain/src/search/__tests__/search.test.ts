@@ -1,3 +1,4 @@
+import { atOnce } from '../../lists/steps';
 import fc from 'fast-check';
 
 import { fold, matcher, searcher } from '../matching';
@@ -61,19 +62,22 @@ it('reads a record’s words, in repeating groups too, but no ids, dates or sign
 });
 
 describe('the portfolio’s search', () => {
-  const search = portfolioSearch({
-    sites: [{ name: 'Harbour View', reference: 'HV-01' }],
-    items: [
-      { id: 'first', number: 'K7-0001', labelCode: 'OLD-77' },
-      { id: 'suffixed', number: 'K7-0002A', labelCode: null },
-      { id: 'second', number: 'K7-0002', labelCode: null },
-    ],
-    records: [
-      { itemId: 'first', text: 'riser' },
-      { itemId: 'first', text: 'beside k7-0002' },
-    ],
-    issues: [{ text: 'gap in the riser' }],
-  });
+  const prepared = atOnce(
+    portfolioSearch({
+      sites: [{ name: 'Harbour View', reference: 'HV-01' }],
+      items: [
+        { id: 'first', number: 'K7-0001', labelCode: 'OLD-77' },
+        { id: 'suffixed', number: 'K7-0002A', labelCode: null },
+        { id: 'second', number: 'K7-0002', labelCode: null },
+      ],
+      records: [
+        { itemId: 'first', text: 'riser' },
+        { itemId: 'first', text: 'beside k7-0002' },
+      ],
+      issues: [{ text: 'gap in the riser' }],
+    }),
+  );
+  const search = (query: string) => atOnce(prepared(query));
   const items = (query: string) => search(query).items.map(({ id }) => id);
 
   it('finds a site by its reference, an item by its label, and words in any of its records', () => {
@@ -94,7 +98,8 @@ describe('the portfolio’s search', () => {
       labelCode: count === 5 ? 'A\0B' : null,
     }));
     const records = crowd.map(({ id }) => ({ itemId: id, text: 'flat 201' }));
-    const found = portfolioSearch({ sites: [], items: crowd, records, issues: [] })('201').items;
+    const inCrowd = atOnce(portfolioSearch({ sites: [], items: crowd, records, issues: [] }));
+    const found = atOnce(inCrowd('201')).items;
     expect([found[0]?.number, found.length]).toEqual(['K7-201', 300]);
   });
 
