@@ -84,7 +84,7 @@ export class SeededOrganisation {
   write(scope: string, writes: readonly Write[]): Promise<void> {
     const { backend, orgId } = this;
     return retrying(backend, async () => {
-      const commit = new Commit(await Snapshot.open(backend.database, orgId, [scope]));
+      const commit = new Commit(await Snapshot.open(backend, orgId, [scope]));
       commit.add(scope, writes.map(encode));
       await backend.database.commit(commit.documents());
     });

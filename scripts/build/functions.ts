@@ -6,11 +6,13 @@ import { build } from 'esbuild';
 import manifest from '../../apps/functions/package.json';
 import { inRoot } from '../root';
 
+/** The rest go into the bundle, as the workspace packages must, since no registry has those. */
+const INSTALLED = ['firebase-admin', 'firebase-functions', 'nodemailer'];
+
 /** Writes a folder that Cloud Functions can install, and returns the source files in its bundle. */
 export async function buildFunctions(directory: string): Promise<string[]> {
-  // No registry has the workspace packages, so they go into the bundle.
   const dependencies = Object.fromEntries(
-    Object.entries(manifest.dependencies).filter(([name]) => !name.startsWith('@emberseal/')),
+    Object.entries(manifest.dependencies).filter(([name]) => INSTALLED.includes(name)),
   );
   const { name, version } = manifest;
   await mkdir(directory, { recursive: true });

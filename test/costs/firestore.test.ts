@@ -21,18 +21,18 @@ const DOCUMENTED = {
   download: { reads: 2058, writes: 3 },
   checkIn: { reads: 4, writes: 0 },
   saveOne: { reads: 10, writes: 5 },
-  pushTen: { reads: 31, writes: 32 },
+  pushTen: { reads: 30, writes: 32 },
   reconnect: { reads: 35, writes: 0 },
-  push500: { reads: 1096, writes: 1510 },
+  push500: { reads: 1056, writes: 1510 },
   // Within 50: which rows of awaited files are read depends on the photos' hashes.
-  approve500: { reads: expect.closeTo(1173, -2), writes: 1510 },
-  newSeal: { reads: 22, writes: 12 },
+  approve500: { reads: expect.closeTo(1123, -2), writes: 1510 },
+  newSeal: { reads: 19, writes: 12 },
   itsUploads: { reads: 12, writes: 7 },
   startAudit: { reads: 10, writes: 5 },
   passOne: { reads: 11, writes: 6 },
   pass500: { reads: 1060, writes: 1515 },
   addPlan: { reads: 11, writes: 7 },
-  import500: { reads: 2010, writes: 2003 },
+  import500: { reads: 2008, writes: 2003 },
 };
 
 test('each job reads and writes as many documents as docs/performance.md says', async () => {

@@ -1,6 +1,7 @@
 import type { Accounts } from './accounts/Accounts';
 import type { Database } from './database/Database';
 import type { Mailer } from './mail/Mailer';
+import type { SharedRows } from './rows/SharedRows';
 
 /** Fields hold ids and counts: never record content, addresses or secrets. */
 type WriteLog = (message: string, fields: Record<string, unknown>) => void;
@@ -8,6 +9,7 @@ type WriteLog = (message: string, fields: Record<string, unknown>) => void;
 /** Everything outside the handlers' own code. An entry point builds it once and hands it down. */
 export interface Backend {
   database: Database;
+  sharedRows: SharedRows;
   accounts: Accounts;
   mailer: Mailer;
   log: Record<'info' | 'warn' | 'error', WriteLog>;

@@ -9,6 +9,7 @@ import { firebaseAccounts } from './accounts/firebaseAccounts';
 import type { Backend } from './Backend';
 import { FirestoreDatabase } from './database/FirestoreDatabase';
 import { smtpMailer } from './mail/smtpMailer';
+import { SharedRows } from './rows/SharedRows';
 
 const FIRST_WAIT_MS = 40;
 const LONGEST_WAIT_MS = 2000;
@@ -18,6 +19,7 @@ export function firebaseBackend(log: Backend['log']): Backend {
   const app = initializeApp();
   return {
     database: new FirestoreDatabase(getFirestore(app)),
+    sharedRows: new SharedRows(),
     accounts: firebaseAccounts(getAuth(app)),
     mailer: smtpMailer(process.env),
     log,

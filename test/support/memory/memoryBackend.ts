@@ -1,4 +1,5 @@
 import type { Backend } from '@emberseal/functions/Backend';
+import { SharedRows } from '@emberseal/functions/rows/SharedRows';
 
 import { MemoryAccounts } from './MemoryAccounts';
 import { MemoryDatabase } from './MemoryDatabase';
@@ -21,6 +22,7 @@ export function memoryBackend() {
   };
   const backend = {
     database: new MemoryDatabase(),
+    sharedRows: new SharedRows(),
     accounts: new MemoryAccounts(() => clock.time),
     mailer: new MemoryMailer(),
     log: { info: logAt('info'), warn: logAt('warn'), error: logAt('error') },

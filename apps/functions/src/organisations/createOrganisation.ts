@@ -39,7 +39,7 @@ function firstCommands(backend: Backend, { name, timeZone }: NewOrganisation): C
 /** Makes an organisation and its starters in one commit. False if it was there already. */
 export function createOrganisation(backend: Backend, details: NewOrganisation): Promise<boolean> {
   return retrying(backend, async () => {
-    const snapshot = await Snapshot.open(backend.database, details.orgId);
+    const snapshot = await Snapshot.open(backend, details.orgId);
     if (snapshot.head(SHARED)) return false;
 
     const commands = firstCommands(backend, details);

@@ -9,7 +9,10 @@ import {
   type Rows,
 } from '@emberseal/domain/commands/collections';
 import type { Write } from '@emberseal/domain/commands/transaction';
+import { keyBy } from '@emberseal/domain/lists/keyBy';
+import { sortedBy } from '@emberseal/domain/lists/sortedBy';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
+import type { RowDocument } from '@emberseal/domain/sync/layout';
 import { byteLength } from '@emberseal/domain/text/counting';
 
 import { writing, type DocumentWrite } from '../database/Database';
@@ -82,9 +85,16 @@ export class Commit {
   documents(): DocumentWrite[] {
     const { orgId } = this.snapshot;
     const documents = [...this.scopes].map((scope) => this.headWrite(scope));
+    const lastOfEach = new Set(
+      keyBy(
+        sortedBy([...this.writes.values()], ({ id }) => id),
+        ({ scope, collection }) => `${scope}/${collection}`,
+      ).values(),
+    );
     for (const write of this.writes.values()) {
       const { scope, collection, id, json } = write;
-      const row = { orgId, siteId: scope, seq: this.seqOf(scope), json };
+      const row: RowDocument = { orgId, siteId: scope, seq: this.seqOf(scope), json };
+      if (lastOfEach.has(write)) row.endsCommit = true;
       documents.push(writing(rowPath(orgId, write), row));
       if (collection === 'users') documents.push(writing(accessPath(id), this.newAccessOf(id)));
     }

@@ -1,28 +1,34 @@
 import { addressKey, SHARED, type Address, type Row } from '@emberseal/domain/commands/collections';
 import { keyBy } from '@emberseal/domain/lists/keyBy';
-import type { HeadDocument } from '@emberseal/domain/sync/layout';
-import type { StoredRow } from '@emberseal/domain/sync/wire';
+import type { HeadDocument, RowDocument } from '@emberseal/domain/sync/layout';
 
-import { Contended, type Database, type Stored } from '../database/Database';
+import type { Backend } from '../Backend';
+import { Contended, type Stored } from '../database/Database';
 import { headPath, isDocumentId, rowPath } from '../database/paths';
+import type { Fetched } from './SharedRows';
+
+const parsed = (id: string, { seq, json }: RowDocument): Fetched => ({
+  stored: { id, seq, json },
+  row: JSON.parse(json ?? 'null'),
+});
 
 /** Some of an organisation's scopes, exactly as they stood when their heads were read. */
 export class Snapshot {
-  private readonly fetched = new Map<string, { stored: StoredRow; row: Row | null } | null>();
+  private readonly fetched = new Map<string, Fetched>();
   private guessed: Address[] = [];
 
   private constructor(
-    private readonly database: Database,
+    private readonly backend: Backend,
     readonly orgId: string,
     private readonly heads: ReadonlyMap<string, Stored<HeadDocument>>,
   ) {}
 
   /** Any command may use the organisation's own rows, so that scope is always included. */
-  static async open(database: Database, orgId: string, sites: readonly string[] = []) {
+  static async open(backend: Backend, orgId: string, sites: readonly string[] = []) {
     const scopes = [...new Set([SHARED, ...sites])];
-    const found = await database.read(scopes.map((scope) => headPath(orgId, scope)));
+    const found = await backend.database.read(scopes.map((scope) => headPath(orgId, scope)));
     const heads = found.filter((head) => head !== null);
-    return new Snapshot(database, orgId, new Map(heads.map((head) => [head.data.siteId, head])));
+    return new Snapshot(backend, orgId, new Map(heads.map((head) => [head.data.siteId, head])));
   }
 
   head(scope: string): Stored<HeadDocument> | null {
@@ -40,22 +46,21 @@ export class Snapshot {
 
   /** Reads the rows that it lacks in one round trip, and says whether any of those exists. */
   async fetch(addresses: readonly Address[]): Promise<boolean> {
-    const wanted = [...keyBy(addresses, addressKey)].filter(
-      ([key, { id }]) => !this.fetched.has(key) && isDocumentId(id),
+    const wanted = [...keyBy(addresses, addressKey).values()].filter(
+      (address) => this.known(address) === undefined && isDocumentId(address.id),
     );
     if (wanted.length === 0) return false;
 
-    const found = await this.database.read(
-      wanted.map(([, address]) => rowPath(this.orgId, address)),
-    );
-    for (const [index, [key, { scope, id }]] of wanted.entries()) {
-      const document = found[index];
-      this.fetched.set(key, null);
-      if (!document) continue;
-      const { seq, json } = document.data;
+    const { database, sharedRows } = this.backend;
+    const found = await database.read(wanted.map((address) => rowPath(this.orgId, address)));
+    for (const [index, address] of wanted.entries()) {
+      const document = found[index]?.data;
+      const head = this.head(address.scope);
       // Judged on a mixture of two moments, a command could be refused for its own twin's work.
-      if (seq > (this.head(scope)?.data.seq ?? 0)) throw new Contended();
-      this.fetched.set(key, { stored: { id, seq, json }, row: JSON.parse(json ?? 'null') });
+      if (document && document.seq > (head?.data.seq ?? 0)) throw new Contended();
+      const fetched = document ? parsed(address.id, document) : null;
+      this.fetched.set(addressKey(address), fetched);
+      if (head && address.scope === SHARED) sharedRows.keep(head, address, fetched);
     }
     return found.some(Boolean);
   }
@@ -75,8 +80,16 @@ export class Snapshot {
   }
 
   private find(address: Address) {
-    const found = this.fetched.get(addressKey(address));
+    const found = this.known(address);
     if (found === undefined) this.guessed.push(address);
     return found;
+  }
+
+  private known(address: Address): Fetched | undefined {
+    const key = addressKey(address);
+    const head = address.scope === SHARED && !this.fetched.has(key) && this.head(SHARED);
+    const recalled = head ? this.backend.sharedRows.recall(head, address) : undefined;
+    if (recalled !== undefined) this.fetched.set(key, recalled);
+    return this.fetched.get(key);
   }
 }

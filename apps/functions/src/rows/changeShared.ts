@@ -22,7 +22,7 @@ export function changeShared<T>(
   change: (docs: Documents, context: Context) => T,
 ): Promise<T> {
   return retrying(backend, async () => {
-    const snapshot = await Snapshot.open(backend.database, actor.orgId);
+    const snapshot = await Snapshot.open(backend, actor.orgId);
     const commit = new Commit(snapshot);
     const at = backend.now();
     const by = { id: actor.id, name: actor.name };

@@ -39,7 +39,7 @@ async function attempt(
   const { commands } = request;
   const scopes = commands.map(({ scope }) => scope);
   // The heads come first: whatever changes after that, access included, moves one of them.
-  const snapshot = await Snapshot.open(database, user.orgId, scopes);
+  const snapshot = await Snapshot.open(backend, user.orgId, scopes);
   const [[stored, device], receipts] = await Promise.all([
     database.read([accessPath(user.id), devicePath(user.orgId, request.device.code)]),
     findReceipts(database, user, commands),

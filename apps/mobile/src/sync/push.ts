@@ -5,12 +5,13 @@ import type { Command } from '@emberseal/domain/sync/wire';
 import { byteLength } from '@emberseal/domain/text/counting';
 
 import { isDue } from '../db/Outbox';
+import { giveWay } from '../db/slices';
 import type { Store } from '../db/Store';
 import type { Account } from './Account';
 import { granted, Unreachable, type Server } from './Server';
 
-/** The server reads every row that a request names, though one commit holds only about this many. */
-const ROWS_NAMED = 2_000;
+/** Keeps a reply to about 1 MB, since the SDK decodes it in one go while the screen waits. */
+const ROWS_NAMED = 1_000;
 
 /** The head of the queue, each command timed no earlier than the one before it. */
 function nextBatch(store: Store, account: Account, notBefore: number): Command[] {
@@ -42,6 +43,7 @@ export async function push(server: Server, store: Store, account: Account): Prom
     const answered = new Set(reply.outcomes.map(({ id }) => id));
     const unanswered = commands.find(({ id }) => !answered.has(id));
     const notBefore = unanswered ? unanswered.at - 1 : (commands.at(-1)?.at ?? 0);
+    await giveWay();
     commands = nextBatch(store, account, notBefore);
   }
 }

@@ -86,7 +86,7 @@ function rulesOf(field: Field): SchemaObject[] {
   return [when(showIf, demandsOf(field)), ...rowRules];
 }
 
-// The server reads a template afresh for each request, and Ajv knows a schema by its identity.
+// One version of a form is read many times over, and Ajv knows a schema by its identity.
 const byText = new Map<string, SchemaObject>();
 
 /**
