@@ -2,9 +2,10 @@ import type { Collection } from '@emberseal/domain/commands/collections';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
-const FIRST_ROWS = 500;
-const MOST_ROWS = 2500;
-const MOST_CHARACTERS = 5_000_000;
+const FIRST_ROWS = 250;
+// The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
+const MOST_ROWS = 700;
+const MOST_CHARACTERS = 1_200_000;
 const STEP = 4;
 
 /**

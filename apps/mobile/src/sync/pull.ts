@@ -1,11 +1,15 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 
+import { isDue } from '../db/Outbox';
+import type { Arrival } from '../db/ScopeCopy';
 import type { Store } from '../db/Store';
 import type { Gap } from '../db/summaries';
 import type { PageSizes } from './PageSizes';
 import { Unreachable, type Server } from './Server';
 
 const REQUESTS_AT_ONCE = 6;
+/** After this many pages of one collection, the device looks again at what is most urgent. */
+const PAGES_A_PULL = 8;
 const SHORTFALLS_BELIEVED = 3;
 
 interface Source {
@@ -32,7 +36,7 @@ export function needsOf(store: Store): Need[] {
   return store.scopes().flatMap((scope) => store.gaps(scope).map((gap) => ({ scope, gap })));
 }
 
-async function pullPage(source: Source, store: Store, { scope, gap }: Need) {
+async function readPage(source: Source, { scope, gap }: Need): Promise<Arrival> {
   const { server, orgId, pageSizes, shortfalls } = source;
   const { collection, cursor: after, latest } = gap;
   const limit = pageSizes.of(collection);
@@ -45,7 +49,7 @@ async function pullPage(source: Source, store: Store, { scope, gap }: Need) {
   if (isFull) pageSizes.filled(collection, rows);
   if (isFull || last.seq >= latest) {
     const cursor = { seq: last.seq, id: isFull ? last.id : null };
-    return store.receive(scope, gap, { collection, rows, cursor });
+    return { collection, rows, cursor };
   }
 
   // The SDK passes over an error part-way through a reply, so the last page must reach the head.
@@ -55,7 +59,27 @@ async function pullPage(source: Source, store: Store, { scope, gap }: Need) {
   if (times < SHORTFALLS_BELIEVED) throw new Unreachable();
   // Unless its newest rows were taken out of the database. Each check-in asks for them again.
   const seq = last.id === null ? last.seq : last.seq - 1;
-  await store.receive(scope, gap, { collection, rows, cursor: { seq, id: null }, latest: seq });
+  return { collection, rows, cursor: { seq, id: null }, latest: seq };
+}
+
+/** All are awaited even when one fails, so that a pull never overlaps the push that follows. */
+async function allEnded(tasks: readonly Promise<unknown>[]): Promise<void> {
+  const results = await Promise.allSettled(tasks);
+  for (const result of results) if (result.status === 'rejected') throw result.reason;
+}
+
+/** Each page is on its way while the one before it is being stored. */
+async function pullPages(source: Source, store: Store, { scope, gap: first }: Need) {
+  let gap = first;
+  let arrival = await readPage(source, { scope, gap });
+  for (let page = 1; page < PAGES_A_PULL && arrival.cursor.id !== null; page += 1) {
+    if (store.outbox.get().some(isDue)) break;
+    const next = { ...gap, cursor: arrival.cursor };
+    const coming = readPage(source, { scope, gap: next });
+    await allEnded([store.receive(scope, gap, arrival), coming]);
+    [gap, arrival] = [next, await coming];
+  }
+  await store.receive(scope, gap, arrival);
 }
 
 /** Downloads the next few pages that the device lacks. */
@@ -63,7 +87,5 @@ export async function pullSome(source: Source, store: Store): Promise<void> {
   const needs = needsOf(store);
   const first = needs.reduce((lowest, need) => Math.min(lowest, urgency(need)), Infinity);
   const next = needs.filter((need) => urgency(need) === first).slice(0, REQUESTS_AT_ONCE);
-  // All are awaited even when one fails, so that a pull never overlaps the push that follows.
-  const results = await Promise.allSettled(next.map((need) => pullPage(source, store, need)));
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  await allEnded(next.map((need) => pullPages(source, store, need)));
 }
