@@ -3,6 +3,7 @@ import type { Payload } from '@emberseal/domain/commands/registry';
 import { resultId, WHOLE_SITE, type Verdict } from '@emberseal/domain/inspections/model';
 import { summaryOf } from '@emberseal/domain/inspections/summary';
 import { statusOf } from '@emberseal/domain/items/status';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import { contentOf } from '@emberseal/domain/records/rules';
 import { starterWorkflowRequests } from '@emberseal/domain/workflows/starters';
 
@@ -46,13 +47,15 @@ export class AuditedSite extends World {
   }
 
   get summary() {
-    return summaryOf(this.inspection, {
-      items: this.all('items'),
-      checklists: this.all('checklists'),
-      results: this.all('results'),
-      buildings: [],
-      plans: [],
-    });
+    return atOnce(
+      summaryOf(this.inspection, {
+        items: this.all('items'),
+        checklists: this.all('checklists'),
+        results: this.all('results'),
+        buildings: [],
+        plans: [],
+      }),
+    );
   }
 
   result = (itemId: string) => this.get('results', resultId(this.inspectionId, itemId));

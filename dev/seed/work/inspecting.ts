@@ -6,6 +6,7 @@ import type { Schedule } from '@emberseal/domain/inspections/scheduling';
 import type { IssueValues } from '@emberseal/domain/issues/model';
 import { dueDateFor } from '@emberseal/domain/issues/suggested';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
+import { atOnce } from '@emberseal/domain/lists/steps';
 
 import type { Hand } from '../Ledger';
 import { KINDS } from './kinds';
@@ -37,7 +38,9 @@ export function schedule(
 }
 
 export function start({ ledger }: Works, hand: Hand, inspectionId: string): Listed[] {
-  const items = itemsToInspect(ledger.get('inspections', inspectionId), ledger.all('items'));
+  const items = atOnce(
+    itemsToInspect(ledger.get('inspections', inspectionId), ledger.all('items')),
+  );
   return inBatches(
     items.map(({ id }) => id),
     PAGE_ITEMS,

@@ -1,13 +1,26 @@
 import { useMemo } from 'react';
 
-import { fold, searcher } from '@emberseal/domain/search/matching';
+import type { Steps } from '@emberseal/domain/lists/steps';
+import { fold } from '@emberseal/domain/search/matching';
+import { preparingSearch, type Search } from '@emberseal/domain/search/preparingSearch';
 
-/** Pass the same `textOf` from render to render. */
+import { useWorkedOut } from './useWorkedOut';
+
+/** Undefined with no query, and until the search is prepared, which the first query begins. */
+export function useFound<Row>(preparing: Steps<Search<Row>> | undefined, query: string) {
+  const search = useWorkedOut(query.trim() ? preparing : undefined);
+  return useMemo(() => search?.(query), [search, query]);
+}
+
+/** Pass the same `rows` and `textOf` from render to render. */
 export function useSearched<Row>(
   rows: readonly Row[],
   textOf: (row: Row) => string,
   query: string,
 ) {
-  const search = useMemo(() => searcher(rows, (row) => fold(textOf(row))), [rows, textOf]);
-  return useMemo(() => search(query), [search, query]);
+  const preparing = useMemo(
+    () => preparingSearch(rows, (row) => fold(textOf(row))),
+    [rows, textOf],
+  );
+  return useFound(preparing, query) ?? rows;
 }

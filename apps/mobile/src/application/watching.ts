@@ -1,5 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useMemo, useState, useSyncExternalStore } from 'react';
+import {
+  startTransition,
+  use,
+  useEffect,
+  useMemo,
+  useReducer,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import { StoreClosed } from '../db/errors';
 import type { Watchable } from '../db/Observable';
@@ -8,6 +16,14 @@ import type { Query } from '../db/View';
 export function useWatched<T>({ subscribe, get }: Watchable<T>): T {
   return useSyncExternalStore(subscribe, get);
 }
+
+export const useRedraw = () => useReducer((draws: number) => draws + 1, 0)[1];
+
+const LONG_LIST = 100;
+
+/** A first answer fills a screen, and a long list is sifted afresh. Neither may hold up a tap. */
+const isCostly = (before: unknown, value: unknown) =>
+  before === undefined || (Array.isArray(value) && value.length > LONG_LIST);
 
 interface Screen {
   isFocused(): boolean;
@@ -26,8 +42,11 @@ function follow<T>(
     subscribe(listener) {
       let live = true;
       const show = (value: T) => {
+        const before = shown;
         shown = value;
-        if (live) listener();
+        if (value === before) return;
+        if (isCostly(before, value)) startTransition(listener);
+        else listener();
       };
       const refresh = () => {
         if (shown !== undefined && screen?.isFocused() === false) return;
@@ -59,7 +78,9 @@ export function useFollowed<T>(source: Watchable<T>): T {
     () => follow(source, screen, (error) => setFailure({ error })),
     [source, screen],
   );
-  const value = useWatched(followed);
+  // Not `useSyncExternalStore`, whose updates React can never draw in slices.
+  const redraw = useRedraw();
+  useEffect(() => followed.subscribe(redraw), [followed, redraw]);
   if (failure) throw failure.error;
-  return value;
+  return followed.get();
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/palette';
 import { radius, space } from '../theme/scale';
+import { ground } from '../theme/sharedStyles';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon, 'aria-label': meaning }: 
   return (
     <View
       {...(meaning ? { accessible: true, role: 'img', 'aria-label': meaning } : undefined)}
-      style={[styles.badge, { backgroundColor: tints[tone] }]}
+      style={[styles.badge, ground(tints[tone])]}
     >
       {icon && <Icon name={icon} tone={tone} size="small" />}
       <Text variant="label" tone={tone} style={styles.label}>

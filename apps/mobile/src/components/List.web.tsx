@@ -1,25 +1,71 @@
-import { useImperativeHandle, useRef } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList } from 'react-native';
 
 import { useListLayout, type ListProps } from './useListLayout';
 
-/** In a browser flash-list mounts every row once its screen is covered, so this is a FlatList. */
-export function List<Item>({ ref, ...props }: ListProps<Item>) {
-  const list = useRef<FlatList<Item>>(null);
-  useImperativeHandle(ref, () => ({
-    scrollToIndex: (index) =>
-      list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false }),
-  }));
+type Wanted = Readonly<{ index: number }>;
+
+const Ends = createContext<Pick<ListProps<unknown>, 'header' | 'footer'>>({});
+const Header = () => use(Ends).header;
+const Footer = () => use(Ends).footer;
+
+/**
+ * In a browser flash-list mounts every row once its screen is covered, so this is a FlatList. Its
+ * rows follow a moment behind the rest of the screen, drawn in slices. Its ends, which may hold
+ * fields, do not.
+ */
+export function List<Item>(props: ListProps<Item>) {
+  const { ref } = props;
+  const [wanted, setWanted] = useState<Wanted>();
+  useImperativeHandle(ref, () => ({ scrollToIndex: (index) => setWanted({ index }) }));
+  return (
+    <Ends value={props}>
+      <SteadyRows list={useDeferredValue(props)} wanted={useDeferredValue(wanted)} />
+    </Ends>
+  );
+}
+
+function Rows<Item>({ list, wanted }: Readonly<{ list: ListProps<Item>; wanted?: Wanted }>) {
+  const rows = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (!wanted || wanted.index >= (rows.current?.props.data?.length ?? 0)) return;
+    rows.current?.scrollToIndex({ ...wanted, viewPosition: 0.5, animated: false });
+  }, [wanted]);
   return (
     <FlatList
-      ref={list}
-      {...useListLayout(props)}
+      ref={rows}
+      {...useListLayout(list)}
+      ListHeaderComponent={list.header && Header}
+      ListFooterComponent={list.footer && Footer}
+      renderItem={({ item, index }) => <SteadyCell {...{ list, item, index }} />}
       tabIndex={0}
-      initialNumToRender={12}
-      windowSize={5}
+      initialNumToRender={8}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={3}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        rows.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
       }
     />
   );
 }
+
+type CellProps<Item> = Readonly<{ list: ListProps<Item>; item: Item; index: number }>;
+
+/** FlatList asks for every row again whenever scrolling adds one. */
+function Cell<Item>({ list, item, index }: CellProps<Item>) {
+  return list.renderItem({ item, index });
+}
+
+// `memo` forgets type parameters.
+const SteadyRows = memo(Rows) as typeof Rows;
+const SteadyCell = memo(Cell) as typeof Cell;

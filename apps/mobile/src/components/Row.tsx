@@ -1,6 +1,7 @@
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
-import { space, type Space } from '../theme/scale';
+import type { Space } from '../theme/scale';
+import { aligned, justified, spaced } from '../theme/sharedStyles';
 
 type Props = Readonly<
   ViewProps & {
@@ -26,8 +27,9 @@ export function Row({
       {...rest}
       style={[
         styles.row,
-        { alignItems: align, justifyContent: justify },
-        gap !== 'none' && { gap: space[gap] },
+        aligned(align),
+        justify && justified(justify),
+        gap !== 'none' && spaced(gap),
         wrap && styles.wrap,
         grow && styles.grow,
         style,

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 
-import { space, type Space } from '../theme/scale';
+import type { Space } from '../theme/scale';
+import { aligned, spaced } from '../theme/sharedStyles';
 
 type Props = Readonly<
   ViewProps & { gap?: Space | 'none'; align?: FlexStyle['alignItems']; grow?: boolean }
@@ -10,12 +11,7 @@ export function Stack({ gap = 'medium', align, grow, style, ...rest }: Props) {
   return (
     <View
       {...rest}
-      style={[
-        { alignItems: align },
-        gap !== 'none' && { gap: space[gap] },
-        grow && styles.grow,
-        style,
-      ]}
+      style={[align && aligned(align), gap !== 'none' && spaced(gap), grow && styles.grow, style]}
     />
   );
 }

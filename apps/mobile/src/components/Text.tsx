@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { scalable } from '../theme/scalable';
 import { typeScale } from '../theme/scale';
+import { ink } from '../theme/sharedStyles';
 import { useTheme } from '../theme/useTheme';
 
 export type TextTone = Tone | 'text' | 'muted' | 'onAccent';
@@ -40,7 +41,7 @@ export function Text({
         rest.maxFontSizeMultiplier
           ? scalable(typeScale[variant], rest.maxFontSizeMultiplier)
           : null,
-        { color: colours[tone] },
+        ink(colours[tone]),
         align && styles[align],
         tabular && styles.tabular,
         grow && styles.grow,

@@ -1,6 +1,7 @@
 import { createElement, useEffect, useState, type ComponentType } from 'react';
 
 import { Loading } from '../components/Loading';
+import { Unhurried } from '../components/Unhurried';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import type { LATER_SCREENS, LaterName } from './laterScreens';
@@ -25,8 +26,16 @@ function LaterScreen(props: ScreenProps<LaterName>) {
   return screens ? createElement(screens[props.route.name](), props) : <Loading />;
 }
 
+const unhurried = (screen: ComponentType) =>
+  function UnhurriedScreen(props: object) {
+    return <Unhurried>{createElement(screen, props)}</Unhurried>;
+  };
+
+const Portfolio = unhurried(PortfolioScreen);
+const Later = unhurried(LaterScreen as ComponentType);
+
 /** Only the two screens that the app opens on are in a browser's first load. */
 export function screenOf(name: RouteName) {
-  if (name === 'Portfolio') return PortfolioScreen;
-  return (name === 'SignIn' ? SignInScreen : LaterScreen) as ComponentType;
+  if (name === 'Portfolio') return Portfolio;
+  return name === 'SignIn' ? (SignInScreen as ComponentType) : Later;
 }

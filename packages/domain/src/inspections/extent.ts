@@ -1,7 +1,8 @@
 import { hashOf } from '../history/hashing';
 import type { Item } from '../items/model';
 import { isStanding } from '../items/status';
-import { sortedBy } from '../lists/sortedBy';
+import { sortingBy } from '../lists/sortedBy';
+import type { Steps } from '../lists/steps';
 import type { Plan } from '../plans/model';
 import { dotted } from '../text/dotted';
 import type { Extent, Inspection } from './model';
@@ -32,17 +33,16 @@ const wasFailedOrUnreached = ({ lastResult, openFails }: Item) =>
   openFails.length > 0 || (lastResult !== null && lastResult.verdict !== 'pass');
 
 /** The items that a start lists. A sample is drawn by hash, so that offline devices agree on it. */
-export function itemsToInspect(
+export function* itemsToInspect(
   { id, extent }: Pick<Inspection, 'id' | 'extent'>,
   items: readonly Item[],
   plans: readonly Plan[] = [],
-): Item[] {
+): Steps<Item[]> {
   const within = itemsWithin(extent, items, plans);
   if (extent.samplePercent === 100) return within;
   const size = Math.ceil((within.length * extent.samplePercent) / 100);
-  return sortedBy(within, (item) => hashOf([id, item.id])).flatMap((item, place) =>
-    place < size || wasFailedOrUnreached(item) ? item : [],
-  );
+  const drawn = yield* sortingBy(within, (item) => hashOf([id, item.id]));
+  return drawn.filter((item, place) => place < size || wasFailedOrUnreached(item));
 }
 
 /** "20% sample · Block A · Level 1, Level 2", given the names of buildings and forms. */

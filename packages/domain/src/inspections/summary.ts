@@ -1,7 +1,7 @@
 import type { Author } from '../access/model';
 import type { Item } from '../items/model';
 import { groupBy } from '../lists/groupBy';
-import { distinctBy, keyBy } from '../lists/keyBy';
+import { filtering, visiting, type Steps } from '../lists/steps';
 import { markAt } from './checklist';
 import { NO_COUNTS, type Addendum, type Counts, type Inspection, type Result } from './model';
 import { latestOfEachDevice } from './results/findings';
@@ -47,34 +47,44 @@ function reasonsOf(unreached: readonly SummaryLine[]): Summary['reasons'] {
 }
 
 /** The figures of an inspection, for its summary screen and its report. Give it a site's rows. */
-export function summaryOf(
+export function* summaryOf(
   inspection: Inspection,
   sources: WalkSources & { results: readonly Result[] },
-): Summary {
-  const walk = walkOf(inspection.id, sources, finalMarksOf(inspection));
-  const own = sources.results.filter(({ inspectionId }) => inspectionId === inspection.id);
-  const results = keyBy(own, ({ itemId }) => itemId);
+): Steps<Summary> {
+  const walk = yield* walkOf(inspection.id, sources, finalMarksOf(inspection));
+  const results = new Map<string, Result>();
+  const inspectors = new Map<string, Author>();
+  yield* visiting(sources.results, (result) => {
+    if (result.inspectionId !== inspection.id) return;
+    results.set(result.itemId, result);
+    for (const { by } of result.findings) inspectors.set(by.id, by);
+  });
 
   const floors = new Map<string, Summary['floors'][number]>();
   const lines: SummaryLine[] = [];
-  for (const stop of walk.stops) {
+  yield* visiting(walk.stops, (stop) => {
     const { key, name } = stop.floor;
     const mark = markAt(inspection.marks, stop);
-    if (mark === 'gone') continue;
+    if (mark === 'gone') return;
     const floor = floors.get(key) ?? { key, name, counts: { ...NO_COUNTS } };
     floor.counts[mark] += 1;
     floors.set(key, floor);
     const result = results.get(stop.itemId);
     if (result?.values.verdict) lines.push({ item: stop.item, floor: name, result });
-  }
+  });
 
-  const given = (verdict: string) => lines.filter((line) => line.result.values.verdict === verdict);
-  const failed = given('fail');
-  const passed = given('pass');
-  const unreached = given('not_accessible');
+  const addenda: Summary['addenda'] = [];
+  yield* visiting(sources.items, (item) => {
+    for (const late of results.get(item.id)?.addenda ?? []) addenda.push({ ...late, item });
+  });
+
+  const given = (verdict: string) =>
+    filtering(lines, ({ result }) => result.values.verdict === verdict);
+  const failed = yield* given('fail');
+  const passed = yield* given('pass');
+  const unreached = yield* given('not_accessible');
   const counts = countsOn(walk, inspection);
   const { seen, total } = totalsOf(counts);
-  const authors = own.flatMap(({ findings }) => findings.map(({ by }) => by));
   return {
     counts,
     coverage: { seen, total },
@@ -82,13 +92,14 @@ export function summaryOf(
     lines,
     newlyFailed: failed.filter(({ result }) => !result.before.failing),
     stillFailing: failed.filter(({ result }) => result.before.failing),
-    putRight: passed.filter(({ result }) => result.before.failing && !hasUnansweredFail(result)),
-    disputed: passed.filter(({ result }) => hasUnansweredFail(result)),
+    putRight: yield* filtering(
+      passed,
+      ({ result }) => result.before.failing && !hasUnansweredFail(result),
+    ),
+    disputed: yield* filtering(passed, ({ result }) => hasUnansweredFail(result)),
     unreached,
     reasons: reasonsOf(unreached),
-    addenda: sources.items
-      .flatMap((item) => results.get(item.id)?.addenda.map((late) => ({ ...late, item })) ?? [])
-      .sort((a, b) => a.at - b.at),
-    inspectors: distinctBy(authors, ({ id }) => id),
+    addenda: addenda.sort((a, b) => a.at - b.at),
+    inspectors: [...inspectors.values()],
   };
 }

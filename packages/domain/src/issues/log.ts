@@ -1,6 +1,9 @@
 import type { IndexEntry } from '../indexes/registry';
 import { ascending } from '../lists/sortedBy';
-import { fold, searcher } from '../search/matching';
+import { filtering, sorting, type Steps } from '../lists/steps';
+import { fold } from '../search/matching';
+import { preparingSearch } from '../search/preparingSearch';
+import { textsByItem, type RecordText } from '../search/textsByItem';
 import type { Site } from '../sites/model';
 import { SEVERITIES } from './model';
 import { isOverdue, progressOf } from './progress';
@@ -35,41 +38,34 @@ function byUrgency(a: IssueEntry, b: IssueEntry): number {
   return a.createdAt - b.createdAt || ascending(a.id, b.id);
 }
 
-export function filteredIssues(
+export function* filteredIssues(
   entries: readonly IssueEntry[],
   filters: Omit<IssueFilters, 'siteId'>,
   today: string,
-) {
+): Steps<IssueEntry[]> {
   const { severity, status, assigneeId, overdue } = filters;
-  return entries
-    .filter(
-      (entry) =>
-        (!severity || entry.severity === severity) &&
-        (!status || hasStatus(entry, status)) &&
-        (!assigneeId || (entry.assignee?.id ?? UNASSIGNED) === assigneeId) &&
-        (!overdue || isOverdue(entry, today)),
-    )
-    .sort(byUrgency);
+  const wanted = yield* filtering(
+    entries,
+    (entry) =>
+      (!severity || entry.severity === severity) &&
+      (!status || hasStatus(entry, status)) &&
+      (!assigneeId || (entry.assignee?.id ?? UNASSIGNED) === assigneeId) &&
+      (!overdue || isOverdue(entry, today)),
+  );
+  return yield* sorting(wanted, byUrgency);
 }
 
 /** Finds issues by their own words, their site's name and reference, and their item's records. */
-export function issueSearch(
+export function* issueSearch(
   entries: readonly IssueEntry[],
   sites: readonly Pick<Site, 'id' | 'name' | 'reference'>[],
-  records: readonly { itemId: string; text: string }[],
+  records: readonly RecordText[],
 ) {
   const siteTexts = new Map(
     sites.map((site) => [site.id, fold(`${site.name}\n${site.reference}`)]),
   );
-  const itemTexts = new Map(entries.map(({ itemId }) => [itemId, '']));
-  for (const { itemId, text } of records) {
-    const soFar = itemTexts.get(itemId);
-    if (soFar !== undefined) itemTexts.set(itemId, `${soFar}\n${text}`);
-  }
-  const rows = entries.map((entry) => ({
-    entry,
-    text: [entry.text, siteTexts.get(entry.siteId), itemTexts.get(entry.itemId)].join('\n'),
-  }));
-  const search = searcher(rows, ({ text }) => text);
-  return (query: string) => search(query).map(({ entry }) => entry);
+  const itemTexts = yield* textsByItem(records);
+  return yield* preparingSearch(entries, ({ text, siteId, itemId }) =>
+    [text, siteTexts.get(siteId), itemTexts.get(itemId)].join('\n'),
+  );
 }

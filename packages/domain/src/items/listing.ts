@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-import { sortedBy } from '../lists/sortedBy';
+import { sortingBy } from '../lists/sortedBy';
+import { atOnce, filtering, visiting, type Steps } from '../lists/steps';
 import { naturalKey } from '../text/naturalKey';
 import type { Item } from './model';
 import { STATUSES, statusOf } from './status';
@@ -27,11 +28,12 @@ export type Facets = Record<Facet, (item: Item) => [value?: string | null, label
 
 const changedAt = (item: Item) => item.current?.at ?? item.createdAt;
 
-export function filterItems(items: readonly Item[], filters: ItemFilters, facets: Facets): Item[] {
+export function filteringItems(items: readonly Item[], filters: ItemFilters, facets: Facets) {
   const chosen = FACETS.filter((facet) => filters[facet] !== undefined);
   const earliest = filters.from ? dayjs(filters.from).valueOf() : 0;
   const latest = filters.until ? dayjs(filters.until).endOf('day').valueOf() : Infinity;
-  return items.filter(
+  return filtering(
+    items,
     (item) =>
       (filters.deleted ? item.deletedIds : !item.deleted) &&
       !(filters.unpinned && item.pin) &&
@@ -41,19 +43,24 @@ export function filterItems(items: readonly Item[], filters: ItemFilters, facets
   );
 }
 
+type ReadFacet<Row> = (row: Row) => ReturnType<Facets[Facet]>;
+
 /** The values of a facet that some row has, in the order of their names. */
-export function optionsAmong<Row>(
+export function* findingOptions<Row>(
   rows: readonly Row[],
-  read: (row: Row) => ReturnType<Facets[Facet]>,
-) {
+  read: ReadFacet<Row>,
+): Steps<{ value: string; label: string }[]> {
   const labels = new Map<string, string>();
-  for (const row of rows) {
+  yield* visiting(rows, (row) => {
     const [value, label] = read(row);
     if (value) labels.set(value, label ?? value);
-  }
+  });
   const options = [...labels].map(([value, label]) => ({ value, label }));
-  return sortedBy(options, ({ label }) => naturalKey(label));
+  return yield* sortingBy(options, ({ label }) => naturalKey(label));
 }
+
+export const optionsAmong = <Row>(rows: readonly Row[], read: ReadFacet<Row>) =>
+  atOnce(findingOptions(rows, read));
 
 const ORDERS = {
   newest: (item: Item) => -changedAt(item),
@@ -64,4 +71,8 @@ const ORDERS = {
 };
 export type Order = keyof typeof ORDERS;
 
-export const sortItems = (items: readonly Item[], order: Order) => sortedBy(items, ORDERS[order]);
+export const sortingItems = (items: readonly Item[], order: Order) =>
+  sortingBy(items, ORDERS[order]);
+
+export const sortItems = (items: readonly Item[], order: Order) =>
+  atOnce(sortingItems(items, order));

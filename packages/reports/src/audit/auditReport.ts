@@ -11,6 +11,7 @@ import {
 } from '@emberseal/domain/inspections/wording';
 import { isFoundIn } from '@emberseal/domain/issues/progress';
 import { present } from '@emberseal/domain/lists/present';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { chooseIssues, isOpen } from '../issues/chooseIssues';
@@ -37,7 +38,7 @@ async function readAudit(source: Source, read: Read, inspectionId: string) {
   const [inspection] = await read('inspections', (id) => id === inspectionId);
   if (!inspection) refuse('That inspection is not on this device.');
   const [checklists, results] = [await read('checklists', isOwn), await read('results', isOwn)];
-  return { inspection, summary: summaryOf(inspection, { ...source, checklists, results }) };
+  return { inspection, summary: atOnce(summaryOf(inspection, { ...source, checklists, results })) };
 }
 
 function particularsOf(source: Source, inspection: Inspection, summary: Summary): Particular[] {

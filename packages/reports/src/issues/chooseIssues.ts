@@ -9,6 +9,7 @@ import type { Issue } from '@emberseal/domain/issues/model';
 import { isOverdue } from '@emberseal/domain/issues/progress';
 import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording';
 import { byId } from '@emberseal/domain/lists/keyBy';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import { counted } from '@emberseal/domain/text/counting';
 import { present } from '@emberseal/domain/lists/present';
 import { dotted } from '@emberseal/domain/text/dotted';
@@ -39,7 +40,7 @@ export function chooseIssues<One extends Issue>(
     const entry = issueIndexes.issues.of(issue);
     return entry ? { ...entry, id: issue.id, siteId: source.site.id } : [];
   });
-  const chosen = filteredIssues(entries, filters, dayOf(source, source.now));
+  const chosen = atOnce(filteredIssues(entries, filters, dayOf(source, source.now)));
   return chosen.flatMap(({ id }) => issuesById.get(id) ?? []);
 }
 

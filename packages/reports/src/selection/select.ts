@@ -2,6 +2,7 @@ import { walkingOrder, type Floor } from '@emberseal/domain/inspections/walk/wal
 import { sortItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { atOnce } from '@emberseal/domain/lists/steps';
 
 import type { Filters } from '../request';
 import type { RowSource, SiteRows, Source } from '../source';
@@ -35,7 +36,7 @@ export function floorsOf(rows: SiteRows, items: readonly Item[]): Floor[] {
   // One item stands for each floor, since no route through the others is wanted.
   const byFirst = new Map<Item | undefined, Item[]>(groups.map((group) => [group[0], group]));
   const firsts = groups.map(([first]) => first);
-  return walkingOrder(firsts, rows).map((floor) => ({
+  return atOnce(walkingOrder(firsts, rows)).map((floor) => ({
     ...floor,
     items: sortItems(byFirst.get(floor.items[0]) ?? [], 'number'),
   }));

@@ -10,6 +10,7 @@ import { isStanding } from '@emberseal/domain/items/status';
 import type { Query } from '../../db/View';
 import { useRows } from '../rows';
 import { useWorkspace } from '../session';
+import { useWorkedOut } from '../useWorkedOut';
 import { useFollowed } from '../watching';
 
 type Items = readonly Item[];
@@ -73,10 +74,11 @@ export function useWalk(siteId: string, inspection: Inspection) {
   );
   const sources = useSources(siteId, items);
   const finalMarks = finalMarksOf(inspection);
-  return useMemo(
+  const steps = useMemo(
     () => sources && walkOf(inspection.id, sources, finalMarks),
     [inspection.id, sources, finalMarks],
   );
+  return useWorkedOut(steps);
 }
 
 export function useSummary(siteId: string, inspection: Inspection) {
@@ -85,8 +87,9 @@ export function useSummary(siteId: string, inspection: Inspection) {
   const results = useFollowed(
     useMemo(() => view.rowsUnder(siteId, 'results', inspection.id), [view, siteId, inspection.id]),
   );
-  return useMemo(
+  const steps = useMemo(
     () => sources && results && summaryOf(inspection, { ...sources, results }),
     [inspection, sources, results],
   );
+  return useWorkedOut(steps);
 }

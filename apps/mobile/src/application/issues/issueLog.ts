@@ -5,6 +5,8 @@ import { byId } from '@emberseal/domain/lists/keyBy';
 
 import { useClock } from '../commands';
 import { useIndex, useRecordText, useSites } from '../rows';
+import { useFound } from '../useSearched';
+import { useWorkedOut } from '../useWorkedOut';
 
 /** An archived site's issues show only when that site is asked for. */
 export function useIssueLog(filters: IssueFilters, query: string) {
@@ -23,15 +25,17 @@ export function useIssueLog(filters: IssueFilters, query: string) {
       ),
     [index, sites, siteId],
   );
-  const filtered = useMemo(
-    () => all && filteredIssues(all, { severity, status, assigneeId, overdue }, today),
-    [all, severity, status, assigneeId, overdue, today],
+  const filtered = useWorkedOut(
+    useMemo(
+      () => all && filteredIssues(all, { severity, status, assigneeId, overdue }, today),
+      [all, severity, status, assigneeId, overdue, today],
+    ),
   );
   const search = useMemo(
-    () => searching && filtered && issueSearch(filtered, [...sites.values()], records ?? []),
-    [searching, filtered, sites, records],
+    () => filtered && issueSearch(filtered, [...sites.values()], records ?? []),
+    [filtered, sites, records],
   );
-  const found = useMemo(() => (search ? search(query) : filtered), [search, query, filtered]);
+  const found = useFound(search, query) ?? filtered;
   const stillLooking = searching && !records && found?.length === 0;
 
   return { all, found: stillLooking ? undefined : found, sites, today };

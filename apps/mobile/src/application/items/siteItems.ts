@@ -1,12 +1,12 @@
 import { byId } from '@emberseal/domain/lists/keyBy';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import {
   FACETS,
-  filterItems,
-  optionsAmong,
-  sortItems,
+  filteringItems,
+  findingOptions,
+  sortingItems,
   type Facets,
   type ItemFilters,
   type Order,
@@ -14,10 +14,15 @@ import {
 import type { Item } from '@emberseal/domain/items/model';
 import { levelsOn } from '@emberseal/domain/items/place';
 import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
-import { fold, searcher } from '@emberseal/domain/search/matching';
+import { filtering, visiting } from '@emberseal/domain/lists/steps';
+import { fold } from '@emberseal/domain/search/matching';
+import { preparingSearch } from '@emberseal/domain/search/preparingSearch';
+import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';
 import { stageOf } from '@emberseal/domain/workflows/stages';
 
 import { useRecordText, useRows } from '../rows';
+import { useFound } from '../useSearched';
+import { useWorkedOut } from '../useWorkedOut';
 
 function useFacets(siteId: string): Facets {
   const buildingRows = useRows(siteId, 'buildings');
@@ -44,46 +49,50 @@ function useFacets(siteId: string): Facets {
   }, [buildingRows, planRows, workflowRows]);
 }
 
-/** Until the text of records has loaded, their digests serve. */
-function useSearch(siteId: string, items: readonly Item[] | undefined, query: string) {
-  const searching = query.trim() !== '';
-  const records = useRecordText(searching, siteId);
-  const search = useMemo(() => {
-    if (!searching || !items) return undefined;
-    const texts = new Map(
-      items.map(({ id, number, labelCode, level, current }) => [
-        id,
-        fold([number, labelCode, level, current?.formName, current?.location].join('\n')),
-      ]),
-    );
-    for (const record of records ?? []) {
-      const text = texts.get(record.itemId);
-      if (text) texts.set(record.itemId, `${text}\n${record.text}`);
-    }
-    return searcher(items, ({ id }) => texts.get(id) ?? '');
-  }, [searching, items, records]);
-  return useMemo(() => search?.(query) ?? items, [search, query, items]);
+function* arranging(items: readonly Item[], filters: ItemFilters, facets: Facets, order: Order) {
+  return yield* sortingItems(yield* filteringItems(items, filters, facets), order);
 }
 
-export interface Listing {
+/** Until the text of records has loaded, their digests serve. */
+function* searchingItems(items: readonly Item[], records: readonly RecordText[]) {
+  const answers = yield* textsByItem(records);
+  return yield* preparingSearch(items, ({ id, number, labelCode, level, current }) => {
+    const digest = [number, labelCode, level, current?.formName, current?.location].join('\n');
+    return [fold(digest), answers.get(id)].join('\n');
+  });
+}
+
+function* surveying(items: readonly Item[], facets: Facets) {
+  const choices = [];
+  for (const facet of FACETS) {
+    choices.push({ facet, options: yield* findingOptions(items, facets[facet]) });
+  }
+  const unpinned = yield* filtering(items, ({ pin, deleted }) => !pin && !deleted);
+  const deleted = yield* filtering(items, ({ deletedIds }) => deletedIds);
+  return { total: items.length, choices, unpinned: unpinned.length, deleted: deleted.length };
+}
+
+/** The choices for each filter of a site's items, and how many each switch would show. */
+export function useItemSurvey(siteId: string) {
+  const all = useRows(siteId, 'items');
+  const facets = useFacets(siteId);
+  return useWorkedOut(useMemo(() => all && surveying(all, facets), [all, facets]));
+}
+
+interface Listing {
   query: string;
   filters: ItemFilters;
   order: Order;
 }
 
-/** A site's items as the Records tab lists them, with the choices for each of its filters. */
+/** A site's items as the Records tab lists them. */
 export function useSiteItems(siteId: string, { query, filters, order }: Listing) {
   const all = useRows(siteId, 'items');
   const facets = useFacets(siteId);
-  const filtered = useMemo(
-    () => all && sortItems(filterItems(all, filters, facets), order),
-    [all, filters, facets, order],
+  const listed = useWorkedOut(
+    useMemo(() => all && arranging(all, filters, facets, order), [all, filters, facets, order]),
   );
-  // The list shows first, and its filters follow in a turn of their own.
-  const listed = useDeferredValue(all);
-  const choices = useMemo(
-    () => FACETS.map((facet) => ({ facet, options: optionsAmong(listed ?? [], facets[facet]) })),
-    [listed, facets],
-  );
-  return { all, choices, shown: useSearch(siteId, filtered, useDeferredValue(query)) };
+  const records = useRecordText(query.trim() !== '', siteId);
+  const search = useMemo(() => listed && searchingItems(listed, records ?? []), [listed, records]);
+  return useFound(search, query) ?? listed;
 }

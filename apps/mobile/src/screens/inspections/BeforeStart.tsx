@@ -9,6 +9,7 @@ import { useCan } from '../../application/commands';
 import { useInspectionCommands } from '../../application/inspections/useInspectionCommands';
 import { useItemsToDownload } from '../../application/items/downloads';
 import { useRows, useSiteSummary } from '../../application/rows';
+import { useWorkedOut } from '../../application/useWorkedOut';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DueBadge } from '../../components/inspections/DueBadge';
@@ -32,9 +33,11 @@ export function BeforeStart({ siteId, inspection }: Props) {
   const canStart = useCan('inspection.start', siteId) && inspection.status === 'scheduled';
   const siteItems = useRows(siteId, 'items');
   const plans = useRows(siteId, 'plans');
-  const items = useMemo(
-    () => siteItems && plans && itemsToInspect(inspection, siteItems, plans),
-    [inspection, siteItems, plans],
+  const items = useWorkedOut(
+    useMemo(
+      () => siteItems && plans && itemsToInspect(inspection, siteItems, plans),
+      [inspection, siteItems, plans],
+    ),
   );
   const downloading = useItemsToDownload(siteId);
   const title = TYPE_NAMES[inspection.type];

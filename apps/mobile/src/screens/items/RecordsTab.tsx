@@ -30,7 +30,7 @@ type Props = Readonly<{ siteId: string }>;
 export function RecordsTab({ siteId }: Props) {
   const go = useGo();
   const { newId } = useCommands();
-  const { all, shown, open, opened, close, search, sorting, filtering, clear } =
+  const { total, shown, open, opened, close, search, sorting, filtering, clear } =
     useRecordsTab(siteId);
   const newRecord: Action | false = useCan('record.create', siteId) && {
     label: 'New record',
@@ -38,11 +38,10 @@ export function RecordsTab({ siteId }: Props) {
     onPress: () =>
       go.to('NewRecord', { siteId, itemId: newId(), buildingId: filtering.filters.building }),
   };
-  if (!all || !shown) return <Loading />;
-  if (all.length === 0) return <NoRecords siteId={siteId} action={newRecord} />;
+  if (total === undefined || !shown) return <Loading />;
+  if (total === 0) return <NoRecords siteId={siteId} action={newRecord} />;
 
   const { deleted } = filtering.filters;
-  const EachRow = deleted ? DeletedRow : ItemRow;
   const list = (
     <TabFrame
       mainAction={newRecord}
@@ -72,14 +71,17 @@ export function RecordsTab({ siteId }: Props) {
             action={{ label: 'Clear search and filters', onPress: clear }}
           />
         }
-        renderItem={({ item }) => (
-          <EachRow
-            siteId={siteId}
-            item={item}
-            selected={item.id === opened?.itemId}
-            onPress={open}
-          />
-        )}
+        renderItem={({ item }) => {
+          const EachRow = deleted && item.deletedIds ? DeletedRow : ItemRow;
+          return (
+            <EachRow
+              siteId={siteId}
+              item={item}
+              selected={item.id === opened?.itemId}
+              onPress={open}
+            />
+          );
+        }}
       />
     </TabFrame>
   );

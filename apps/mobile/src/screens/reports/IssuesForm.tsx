@@ -1,4 +1,5 @@
 import { filteredIssues, type IssueFilters } from '@emberseal/domain/issues/log';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import { counted, figure } from '@emberseal/domain/text/counting';
 import type { ReportRequest } from '@emberseal/reports/request';
 
@@ -24,7 +25,7 @@ export function IssuesForm(props: FormProps) {
   const siteId = choices.everySite && format !== 'pdf' ? undefined : site.id;
   const filters: IssueFilters = { siteId, severity, status: issueStatus, assigneeId, overdue };
   const all = useIndex('issues', siteId);
-  const found = all && filteredIssues(all, filters, today());
+  const found = all && atOnce(filteredIssues(all, filters, today()));
   const open = found?.filter(({ status }) => status !== 'closed').length ?? 0;
 
   const request = (): ReportRequest =>

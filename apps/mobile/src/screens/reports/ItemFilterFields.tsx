@@ -2,7 +2,7 @@ import { inOrder } from '@emberseal/domain/sites/buildings';
 import type { Filters } from '@emberseal/reports/request';
 
 import { useClock } from '../../application/commands';
-import { useSiteItems, type Listing } from '../../application/items/siteItems';
+import { useItemSurvey } from '../../application/items/siteItems';
 import { useRows } from '../../application/rows';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -27,8 +27,6 @@ const DATED_BY = [
   { value: 'installed', label: 'Date installed' },
   { value: 'approved', label: 'Date approved' },
 ] as const;
-
-const EVERY_ITEM: Listing = { query: '', filters: {}, order: 'oldest' };
 
 type Props = FormProps & Readonly<{ filters: Filters }>;
 
@@ -82,7 +80,7 @@ export function ItemFilterFields(props: Props) {
 }
 
 function Facets({ kind, site, filters, choose }: Props) {
-  const { choices } = useSiteItems(site.id, EVERY_ITEM);
+  const choices = useItemSurvey(site.id)?.choices ?? [];
   const buildings = useRows(site.id, 'buildings');
   const plans = inOrder(useRows(site.id, 'plans') ?? []).map(({ id, name, buildingId }) => ({
     value: id,

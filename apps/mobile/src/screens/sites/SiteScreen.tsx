@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 
 import { useSiteSummary } from '../../application/rows';
@@ -16,11 +18,13 @@ import { SiteMenu } from './SiteMenu';
 
 export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
   const { siteId, tab = 'plans' } = route.params;
+  const shown = useDeferredValue(tab);
   const summary = useSiteSummary(siteId);
   if (!summary) return <MissingSite />;
   const { site, tallies } = summary;
   return (
     <Screen
+      key={siteId}
       title={site.name}
       subtitle={site.reference}
       width="wide"
@@ -41,11 +45,11 @@ export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
         />
       }
     >
-      {tab === 'plans' && <PlansTab summary={summary} />}
-      {tab === 'records' && <RecordsTab siteId={siteId} />}
-      {tab === 'inspections' && <InspectionsTab siteId={siteId} />}
-      {tab === 'issues' && <IssuesTab siteId={siteId} />}
-      {tab === 'documents' && <DocumentsTab site={site} />}
+      {shown === 'plans' && <PlansTab summary={summary} />}
+      {shown === 'records' && <RecordsTab siteId={siteId} />}
+      {shown === 'inspections' && <InspectionsTab siteId={siteId} />}
+      {shown === 'issues' && <IssuesTab siteId={siteId} />}
+      {shown === 'documents' && <DocumentsTab site={site} />}
     </Screen>
   );
 }

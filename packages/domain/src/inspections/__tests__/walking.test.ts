@@ -2,6 +2,7 @@ import { AuditedSite } from '../../../../../test/support/AuditedSite';
 import { photoNamed } from '../../../../../test/support/forms';
 import { hashOf } from '../../history/hashing';
 import type { Item } from '../../items/model';
+import { atOnce } from '../../lists/steps';
 import { itemsToInspect } from '../extent';
 import { WHOLE_SITE } from '../model';
 import { pendingAfter, walkOf } from '../walk/walk';
@@ -41,10 +42,12 @@ test('the walk goes by building, then up the levels', () => {
     item('annexe', { buildingId: 'Annexe' }),
     ...levels.map((level) => item(level, { buildingId: 'Tower', level })),
   ];
-  const floors = walkingOrder(items, {
-    buildings: [building('Annexe', 1), building('Tower', 0)],
-    plans: [],
-  });
+  const floors = atOnce(
+    walkingOrder(items, {
+      buildings: [building('Annexe', 1), building('Tower', 0)],
+      plans: [],
+    }),
+  );
   expect(floors.flatMap((floor) => ids(floor.items))).toEqual([
     'Basement 2',
     'B1',
@@ -62,7 +65,7 @@ test('the route between scattered pins is short, and unpinned items follow in nu
     ...each,
     pin: { planId: 'plan', x: fraction(`${each.id}x`), y: fraction(`${each.id}y`) },
   }));
-  const route = walkingOrder([item('D10'), item('D9'), ...pinned], onePlan)[0]?.items ?? [];
+  const route = atOnce(walkingOrder([item('D10'), item('D9'), ...pinned], onePlan))[0]?.items ?? [];
   expect(ids(route.slice(-2))).toEqual(['D9', 'D10']);
 
   const pins = route.flatMap(({ pin }) => pin ?? []);
@@ -78,13 +81,13 @@ test('a corridor with seals on both walls is walked once, from end to end', () =
     ...each,
     pin: { planId: 'plan', x: 0.05 + index * 0.08, y: index % 2 ? 0.48 : 0.52 },
   }));
-  expect(ids(walkingOrder(items, onePlan)[0]?.items ?? [])).toEqual(ids(items));
+  expect(ids(atOnce(walkingOrder(items, onePlan))[0]?.items ?? [])).toEqual(ids(items));
 });
 
 test('the next item is the next pending one, going round to any that were skipped', () => {
   const items = many(4);
   const checklists = [{ id: 'audit_0', inspectionId: 'audit', itemIds: ids(items) }];
-  const walk = walkOf('audit', { ...noLayout, items, checklists }, null);
+  const walk = atOnce(walkOf('audit', { ...noLayout, items, checklists }, null));
   expect(pendingAfter(walk, ['--p-'], 1, 5).map(({ itemId }) => itemId)).toEqual(['S3', 'S0']);
 });
 
@@ -98,12 +101,12 @@ test('an inspection takes in only standing items of its buildings, levels and fo
     item('next door', { ...place, buildingId: 'B' }),
   ];
   const extent = { buildingIds: ['A'], levels: ['1'], formIds: ['seal'], samplePercent: 100 };
-  expect(ids(itemsToInspect({ id: 'doors', extent }, items))).toEqual(['in']);
+  expect(ids(atOnce(itemsToInspect({ id: 'doors', extent }, items)))).toEqual(['in']);
 });
 
 describe('a 10% sample', () => {
   const extent = { ...WHOLE_SITE, samplePercent: 10 };
-  const draw = (id: string, items: Item[]) => ids(itemsToInspect({ id, extent }, items));
+  const draw = (id: string, items: Item[]) => ids(atOnce(itemsToInspect({ id, extent }, items)));
 
   test('is the same on every device, and different for the next inspection', () => {
     expect(draw('spring', many(200))).toHaveLength(20);
@@ -128,11 +131,13 @@ describe('pins from before and after their level was renamed', () => {
   const items = ['L3', 'Level 3'].map((level) => item(level, { buildingId: 'A', level, pin }));
 
   test('are walked as one floor', () => {
-    expect(walkingOrder(items, { buildings: [], plans })).toMatchObject([{ name: 'Level 3' }]);
+    expect(atOnce(walkingOrder(items, { buildings: [], plans }))).toMatchObject([
+      { name: 'Level 3' },
+    ]);
   });
 
   test.each(['L3', 'Level 3'])('are all in an inspection of %s', (level) => {
     const extent = { ...WHOLE_SITE, levels: [level] };
-    expect(itemsToInspect({ id: 'doors', extent }, items, plans)).toEqual(items);
+    expect(atOnce(itemsToInspect({ id: 'doors', extent }, items, plans))).toEqual(items);
   });
 });

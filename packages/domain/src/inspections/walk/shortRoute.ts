@@ -1,4 +1,5 @@
-import { sortedBy } from '../../lists/sortedBy';
+import { sortingBy } from '../../lists/sortedBy';
+import { visiting, type Steps } from '../../lists/steps';
 import type { Point } from '../../plans/model';
 
 const GRID = 1024;
@@ -33,9 +34,9 @@ function step(from: Point | undefined, to: Point | undefined): number {
 }
 
 /** One pass of 2-opt: walks a stretch the other way wherever that is shorter. */
-function untangle(route: Point[]): boolean {
+function* untangling(route: Point[]): Steps<boolean> {
   let improved = false;
-  for (let first = 0; first < route.length; first += 1) {
+  yield* visiting(route, (_, first) => {
     const before = route[first - 1];
     for (let last = first + 1; last < Math.min(route.length, first + REACH); last += 1) {
       const after = route[last + 1];
@@ -44,13 +45,13 @@ function untangle(route: Point[]): boolean {
       route.slice(first, last + 1).forEach((point, offset) => (route[last - offset] = point));
       improved = true;
     }
-  }
+  });
   return improved;
 }
 
 /** Orders points of the unit square into a short walk. */
-export function shortRoute<P extends Point>(points: readonly P[]): P[] {
-  const route = sortedBy(points, alongCurve);
-  for (let pass = 0; pass < MOST_PASSES; pass += 1) if (!untangle(route)) break;
+export function* shortRoute<P extends Point>(points: readonly P[]): Steps<P[]> {
+  const route = yield* sortingBy(points, alongCurve);
+  for (let pass = 0; pass < MOST_PASSES; pass += 1) if (!(yield* untangling(route))) break;
   return route;
 }

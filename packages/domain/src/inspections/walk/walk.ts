@@ -1,6 +1,6 @@
 import type { Item } from '../../items/model';
 import { isStanding } from '../../items/status';
-import { keyBy } from '../../lists/keyBy';
+import { filtering, visiting, type Steps } from '../../lists/steps';
 import { listedIn, markAt, type Listed } from '../checklist';
 import { pageId, type ChecklistPage, type Counts, type Inspection } from '../model';
 import { walkingOrder, type Floor, type Layout } from './walkingOrder';
@@ -38,32 +38,33 @@ function idPagesOf(inspectionId: string, checklists: readonly ChecklistPage[]): 
  * The checklist in walking order. A finished one is judged by its `finalMarks`, and so keeps the
  * items that have left the site since.
  */
-export function walkOf(
+export function* walkOf(
   inspectionId: string,
   sources: WalkSources,
   finalMarks: readonly string[] | null,
-): Walk {
+): Steps<Walk> {
   const listed = listedIn(idPagesOf(inspectionId, sources.checklists));
-  const slots = keyBy(listed, ({ itemId }) => itemId);
+  const slots = new Map<string, Listed>();
+  yield* visiting(listed, (slot) => slots.set(slot.itemId, slot));
   const belongs = (item: Item) => {
     const slot = slots.get(item.id);
     return slot && (finalMarks ? markAt(finalMarks, slot) !== 'gone' : isStanding(item));
   };
 
-  const floors = walkingOrder(sources.items.filter(belongs), sources);
+  const floors = yield* walkingOrder(yield* filtering(sources.items, belongs), sources);
   const byItem = new Map<string, Stop>();
   for (const floor of floors) {
-    for (const item of floor.items) {
+    yield* visiting(floor.items, (item) => {
       const slot = slots.get(item.id);
       if (slot) byItem.set(item.id, { ...slot, index: byItem.size, item, floor });
-    }
+    });
   }
   return {
     stops: [...byItem.values()],
     floors,
     byItem,
-    gone: listed.filter(({ itemId }) => !byItem.has(itemId)),
-    unlisted: sources.items.filter((item) => !slots.has(item.id) && isStanding(item)),
+    gone: yield* filtering(listed, ({ itemId }) => !byItem.has(itemId)),
+    unlisted: yield* filtering(sources.items, (item) => !slots.has(item.id) && isStanding(item)),
   };
 }
 

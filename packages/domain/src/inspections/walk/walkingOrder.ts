@@ -1,8 +1,9 @@
 import type { Item } from '../../items/model';
 import { levelsOn } from '../../items/place';
 import { byId } from '../../lists/keyBy';
-import { ascending, sortedBy } from '../../lists/sortedBy';
-import type { Plan } from '../../plans/model';
+import { ascending, sortingBy } from '../../lists/sortedBy';
+import { filtering, MEMBERS_A_STEP, visiting, type Steps } from '../../lists/steps';
+import type { Plan, Point } from '../../plans/model';
 import type { Building } from '../../sites/model';
 import { dotted } from '../../text/dotted';
 import { naturalKey } from '../../text/naturalKey';
@@ -23,21 +24,25 @@ export interface Layout {
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
-function routeOn({ id, width, height }: Plan, items: readonly Item[]): Item[] {
+function* routeOn({ id, width, height }: Plan, items: readonly Item[]): Steps<Item[]> {
   const side = Math.max(width, height);
-  const pins = items.flatMap((item) =>
-    item.pin?.planId === id
-      ? { item, x: (item.pin.x * width) / side, y: (item.pin.y * height) / side }
-      : [],
-  );
-  return shortRoute(pins).map(({ item }) => item);
+  const pins: (Point & { item: Item })[] = [];
+  yield* visiting(items, (item) => {
+    const { pin } = item;
+    if (pin?.planId !== id) return;
+    pins.push({ item, x: (pin.x * width) / side, y: (pin.y * height) / side });
+  });
+  return (yield* shortRoute(pins)).map(({ item }) => item);
 }
 
-function routeThrough(items: readonly Item[], plans: readonly Plan[]): Item[] {
-  const numbered = sortedBy(items, ({ number }) => naturalKey(number));
-  const planIds = new Set(items.map(({ pin }) => pin?.planId));
-  const pinned = plans.flatMap((plan) => (planIds.has(plan.id) ? routeOn(plan, numbered) : []));
-  return [...new Set([...pinned, ...numbered])];
+function* routeThrough(items: readonly Item[], plans: readonly Plan[]): Steps<Item[]> {
+  const numbered = yield* sortingBy(items, ({ number }) => naturalKey(number));
+  const unwalked = new Set(items.map(({ pin }) => pin?.planId));
+  let route: Item[] = [];
+  for (const plan of plans) {
+    if (unwalked.delete(plan.id)) route = route.concat(yield* routeOn(plan, numbered));
+  }
+  return route.concat(yield* filtering(numbered, ({ pin }) => unwalked.has(pin?.planId)));
 }
 
 /** For levels with no plan to give their order: basements, ground, numbered floors, the roof. */
@@ -49,7 +54,10 @@ function storeyOf(level: string): number {
 }
 
 /** Building, then level, then a short route between pins. Items with no pin end their level. */
-export function walkingOrder(items: readonly Item[], { buildings, plans }: Layout): Floor[] {
+export function* walkingOrder(
+  items: readonly Item[],
+  { buildings, plans }: Layout,
+): Steps<Floor[]> {
   const floorKey = (place: Pick<Item, 'buildingId' | 'level'>) =>
     `${place.buildingId ?? ''}/${place.level}`;
   const ordered = [...plans].sort((a, b) => a.order - b.order || ascending(a.id, b.id));
@@ -58,7 +66,7 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
   const buildingsById = byId(buildings);
 
   const floors = new Map<string, { building?: Building; level: string; items: Item[] }>();
-  for (const item of items) {
+  yield* visiting(items, (item) => {
     const level = levelOf(item);
     const key = floorKey({ buildingId: item.buildingId, level });
     const floor = floors.get(key);
@@ -67,20 +75,21 @@ export function walkingOrder(items: readonly Item[], { buildings, plans }: Layou
       const building = buildingsById.get(item.buildingId ?? '');
       floors.set(key, { building, level, items: [item] });
     }
-  }
+  });
 
-  return [...floors]
-    .sort(
-      ([aKey, a], [bKey, b]) =>
-        (a.building?.order ?? LAST) - (b.building?.order ?? LAST) ||
-        ascending(a.building?.id ?? '', b.building?.id ?? '') ||
-        (floorOrder.get(aKey) ?? LAST) - (floorOrder.get(bKey) ?? LAST) ||
-        storeyOf(a.level) - storeyOf(b.level) ||
-        ascending(a.level, b.level),
-    )
-    .map(([key, floor]) => ({
-      key,
-      name: dotted(floor.building?.name, floor.level) || 'No location',
-      items: routeThrough(floor.items, ordered),
-    }));
+  const upwards = [...floors].sort(
+    ([aKey, a], [bKey, b]) =>
+      (a.building?.order ?? LAST) - (b.building?.order ?? LAST) ||
+      ascending(a.building?.id ?? '', b.building?.id ?? '') ||
+      (floorOrder.get(aKey) ?? LAST) - (floorOrder.get(bKey) ?? LAST) ||
+      storeyOf(a.level) - storeyOf(b.level) ||
+      ascending(a.level, b.level),
+  );
+  const walked: Floor[] = [];
+  for (const [key, floor] of upwards) {
+    const name = dotted(floor.building?.name, floor.level) || 'No location';
+    walked.push({ key, name, items: yield* routeThrough(floor.items, ordered) });
+    if (items.length > MEMBERS_A_STEP) yield;
+  }
+  return walked;
 }

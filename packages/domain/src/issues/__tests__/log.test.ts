@@ -1,4 +1,5 @@
 import { ann, AuditedSite } from '../../../../../test/support/AuditedSite';
+import { atOnce } from '../../lists/steps';
 import { fold } from '../../search/matching';
 import {
   issueIndexes,
@@ -46,7 +47,7 @@ test.each<[IssueFilters, string[]]>([
   [{ assigneeId: UNASSIGNED, status: 'open' }, ['hole']],
   [{ overdue: true }, ['label']],
 ])('filtering by %j gives %j', (filters, ids) => {
-  expect(filteredIssues(entries, filters, '2027-01-08').map(({ id }) => id)).toEqual(ids);
+  expect(atOnce(filteredIssues(entries, filters, '2027-01-08')).map(({ id }) => id)).toEqual(ids);
 });
 
 test.each([
@@ -63,7 +64,7 @@ test.each([
     { itemId: 'K7-0088', text: fold('Copper pipe') },
     { itemId: 'other', text: fold('Steel pipe') },
   ];
-  expect(issueSearch(entries, sites, records)(query).map(({ id }) => id)).toEqual(ids);
+  expect(atOnce(issueSearch(entries, sites, records))(query).map(({ id }) => id)).toEqual(ids);
 });
 
 test('the start-up counts leave out closed issues', () => {

@@ -1,4 +1,5 @@
 import { AuditedSite } from '../../../../../test/support/AuditedSite';
+import { atOnce } from '../../lists/steps';
 import { issueIndexes } from '../indexes';
 import { filteredIssues } from '../log';
 
@@ -12,7 +13,7 @@ test('of issues that are equally bad, the soonest due comes first and one with n
     const entry = issueIndexes.issues.of(issue);
     return entry ? { ...entry, id: issue.id, siteId: 'site' } : [];
   });
-  expect(filteredIssues(entries, {}, '2027-01-08').map(({ id }) => id)).toEqual([
+  expect(atOnce(filteredIssues(entries, {}, '2027-01-08')).map(({ id }) => id)).toEqual([
     'february',
     'march',
     'undated',

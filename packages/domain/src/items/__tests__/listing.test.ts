@@ -1,6 +1,7 @@
 import { fitter, manager, mate, SealWorld } from '../../../../../test/support/SealWorld';
 import { DAY, localDay } from '../../calendar/dates';
-import { filterItems, optionsAmong, sortItems, type Facets, type ItemFilters } from '../listing';
+import { atOnce } from '../../lists/steps';
+import { filteringItems, optionsAmong, sortItems, type Facets, type ItemFilters } from '../listing';
 import type { Item } from '../model';
 
 const world = new SealWorld();
@@ -26,7 +27,7 @@ test.each<[ItemFilters, string[]]>([
   [{ person: 'fitter', level: 'Level 10' }, []],
   [{ from: lastDay, until: lastDay }, ['A-9']],
 ])('the filters %j leave %j', (filters, expected) => {
-  expect(numbers(filterItems(world.all('items'), filters, facets))).toEqual(expected);
+  expect(numbers(atOnce(filteringItems(world.all('items'), filters, facets)))).toEqual(expected);
 });
 
 test('numbers and the choices of a filter sort as people count', () => {

@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { ItemFilters, Order } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 
 import { useCan } from '../../../application/commands';
-import { useSiteItems } from '../../../application/items/siteItems';
+import { useItemSurvey, useSiteItems } from '../../../application/items/siteItems';
 import { useOpenFirst } from '../../../components/useOpenFirst';
 import { useGo } from '../../../navigation/useGo';
 import { useIsWide } from '../../../theme/useIsWide';
@@ -18,17 +18,11 @@ export function useRecordsTab(siteId: string) {
   const [order, setOrder] = useState<Order>('newest');
   // Null once the user has closed it.
   const [opened, setOpened] = useState<{ itemId: string; recordId?: string } | null>();
-  const { all, shown, choices } = useSiteItems(siteId, { query, filters, order });
+  const survey = useItemSurvey(siteId);
+  const shown = useSiteItems(siteId, { query, filters, order });
   const mayRestore = useCan('record.restore', siteId);
   const { deleted } = filters;
 
-  const counts = useMemo(
-    () => ({
-      unpinned: all?.filter((item) => !item.pin && !item.deleted).length ?? 0,
-      deleted: (mayRestore && all?.filter((item) => item.deletedIds).length) || 0,
-    }),
-    [all, mayRestore],
-  );
   const open = useCallback(
     (item: Item) => {
       const recordId = deleted ? deletedRecordId(item) : undefined;
@@ -43,7 +37,7 @@ export function useRecordsTab(siteId: string) {
   useOpenFirst(opened !== undefined, first, open);
 
   return {
-    all,
+    total: survey?.total,
     shown,
     open,
     opened: wide ? opened : undefined,
@@ -52,8 +46,8 @@ export function useRecordsTab(siteId: string) {
     sorting: { order, onChange: setOrder },
     filtering: {
       filters,
-      choices,
-      counts,
+      choices: survey?.choices ?? [],
+      counts: { unpinned: survey?.unpinned ?? 0, deleted: (mayRestore && survey?.deleted) || 0 },
       onChange: (changed: ItemFilters) => setFilters({ ...filters, ...changed }),
     },
     clear() {

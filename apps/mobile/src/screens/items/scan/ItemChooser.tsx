@@ -16,7 +16,7 @@ type Props = Readonly<{ siteId: string; onPick: (item: Item) => unknown; onClose
 
 export function ItemChooser({ siteId, onPick, onClose }: Props) {
   const [query, setQuery] = useState('');
-  const { shown } = useSiteItems(siteId, { query, filters: NO_FILTERS, order: 'newest' });
+  const shown = useSiteItems(siteId, { query, filters: NO_FILTERS, order: 'newest' });
   return (
     <Sheet
       scroll={false}

@@ -46,7 +46,7 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
     <Sheet
       title={finding ? 'Find by number' : 'List of pins'}
       subtitle={dotted(
-        counted(found.length, 'pin'),
+        found && counted(found.length, 'pin'),
         !finding && filter.status && STATUS_NAMES[filter.status],
       )}
       onClose={onClose}
@@ -57,12 +57,12 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
           autoFocus={finding}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => found.length === 1 && found.forEach(choose)}
+          onSubmitEditing={() => found?.length === 1 && found.forEach(choose)}
         />
       }
     >
       <List
-        data={found}
+        data={found ?? []}
         keyExtractor={({ id }) => id}
         header={elsewhere ? <SectionHeading title="On other plans" /> : null}
         renderItem={({ item }) => (
@@ -80,15 +80,17 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
           </Row>
         )}
         empty={
-          <EmptyState
-            icon="map-marker-question-outline"
-            title={query ? 'No pin matches' : 'No pins here'}
-            message={
-              query
-                ? 'Check the number. Items with no pin are in the site’s Records tab.'
-                : 'Items that are pinned on this plan are listed here.'
-            }
-          />
+          found && (
+            <EmptyState
+              icon="map-marker-question-outline"
+              title={query ? 'No pin matches' : 'No pins here'}
+              message={
+                query
+                  ? 'Check the number. Items with no pin are in the site’s Records tab.'
+                  : 'Items that are pinned on this plan are listed here.'
+              }
+            />
+          )
         }
       />
     </Sheet>

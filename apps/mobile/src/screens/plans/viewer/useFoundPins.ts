@@ -1,13 +1,25 @@
-import { sortItems } from '@emberseal/domain/items/listing';
+import { sortingItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
-import { fold, searcher } from '@emberseal/domain/search/matching';
+import { filtering } from '@emberseal/domain/lists/steps';
 import { useMemo } from 'react';
 
 import { useRows } from '../../../application/rows';
+import { useSearched } from '../../../application/useSearched';
+import { useWorkedOut } from '../../../application/useWorkedOut';
 import type { Viewer } from './usePlanViewer';
 
+const NONE: readonly Item[] = [];
+
 const textOf = ({ number, labelCode, current }: Item) =>
-  fold(`${number} ${number.replace(/\W/g, '')} ${labelCode ?? ''} ${current?.location ?? ''}`);
+  `${number} ${number.replace(/\W/g, '')} ${labelCode ?? ''} ${current?.location ?? ''}`;
+
+function* pinnedElsewhere(items: readonly Item[], planId: string) {
+  const pinned = yield* filtering(
+    items,
+    (item) => item.pin && item.pin.planId !== planId && !item.deleted,
+  );
+  return yield* sortingItems(pinned, 'number');
+}
 
 /** Searches this plan's pins and, if none matches, those on the site's other plans. */
 export function useFoundPins(
@@ -16,12 +28,16 @@ export function useFoundPins(
   query: string,
 ) {
   const all = useRows(siteId, 'items');
-  const searchHere = useMemo(() => searcher(sortItems(items ?? [], 'number'), textOf), [items]);
-  const searchSite = useMemo(() => searcher(all ?? [], textOf), [all]);
-  const here = searchHere(query);
-  if (here.length > 0 || !query.trim()) return { found: here, elsewhere: false };
-  const found = searchSite(query).filter(
-    ({ pin, deleted }) => pin && pin.planId !== plan.id && !deleted,
+  const own = useWorkedOut(useMemo(() => items && sortingItems(items, 'number'), [items]));
+  const here = useSearched(own ?? NONE, textOf, query);
+  const lookFurther = own !== undefined && here.length === 0 && query.trim() !== '';
+  const others = useWorkedOut(
+    useMemo(
+      () => pinnedElsewhere((lookFurther && all) || NONE, plan.id),
+      [lookFurther, all, plan.id],
+    ),
   );
-  return { found: sortItems(found, 'number'), elsewhere: found.length > 0 };
+  const further = useSearched(others ?? NONE, textOf, query);
+  const elsewhere = lookFurther && further.length > 0;
+  return { found: own && (elsewhere ? further : here), elsewhere };
 }
