@@ -66,10 +66,10 @@ const onPhones = {
   files: ['apps/mobile/{App.tsx,index.ts}', '{apps/mobile,packages/*}/src/**/*.{ts,tsx}'],
   ignores: [
     TESTS,
-    '**/*.web.*',
+    '**/*.{web,worker}.*',
     'packages/reports/src/cli/**',
-    'apps/mobile/src/media/{files/BlobFile,pictures/canvasPicture,capture/Webcam,plans/cutTiles}.ts',
-    'apps/mobile/src/media/pdf/{canvas,openImage}.ts',
+    'apps/mobile/src/media/{Background,files/BlobFile,pictures/canvasPicture,capture/Webcam,plans/cutTiles}.ts',
+    'apps/mobile/src/media/pdf/{canvas,drawInWorker,imageElement,openImage}.ts',
   ],
 };
 
@@ -103,7 +103,7 @@ module.exports = defineConfig(
   },
   {
     // What these name with require() is evaluated on first use.
-    files: ['**/navigation/laterScreens.ts', '**/reports/fileFormats.ts', TESTS],
+    files: ['**/later*.ts', '**/reports/{fileFormats,src/loading}.ts', TESTS],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.

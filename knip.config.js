@@ -32,6 +32,8 @@ module.exports = {
         '{index.ts,metro.config.js,plugins/*.js,web/*.js}',
         // Metro takes a `.web` file in place of its twin, so nothing imports one by name.
         '**/*.web.{ts,tsx}',
+        // Each is started by its address.
+        '**/*.worker.ts',
         // The navigator names these with require(), which Knip does not follow.
         'src/screens/*/*Screen.tsx',
       ],

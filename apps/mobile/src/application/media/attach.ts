@@ -1,4 +1,4 @@
-import { refuse } from '@emberseal/domain/commands/define';
+import { Refusal, refuse } from '@emberseal/domain/commands/define';
 import { LIMITS } from '@emberseal/domain/limits';
 import { isImage, isVideo } from '@emberseal/domain/media/fileTypes';
 import {
@@ -30,8 +30,10 @@ export interface Destination {
 /** A camera that is told to stop at the limit runs a few frames over it. */
 const GRACE_SECONDS = 1;
 
-const unreadable = (name: string) => () =>
-  refuse(`“${name}” is damaged, or in a form that this device cannot open.`);
+const unreadable = (name: string) => (cause: unknown) => {
+  if (cause instanceof Refusal) throw cause;
+  return refuse(`“${name}” is damaged, or in a form that this device cannot open.`);
+};
 
 async function copiesOf({ workspace, scope }: Destination, picture: Picture) {
   try {

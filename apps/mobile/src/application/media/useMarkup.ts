@@ -13,7 +13,6 @@ interface Options {
   scope: string;
   label: string;
   photo: Photo;
-  fontFamily: string;
   renderMarks(marks: readonly Mark[]): ReactNode;
 }
 
@@ -23,14 +22,14 @@ const startOn = (photo: Photo) => {
 };
 
 /** The marks on one photo, with undo and redo that reach back into those saved earlier. */
-export function useMarkup({ scope, label, photo, fontFamily, renderMarks }: Options) {
+export function useMarkup({ scope, label, photo, renderMarks }: Options) {
   const workspace = useWorkspace();
   const [state, setState] = useState(() => startOn(photo));
   if (state.photoId !== photo.id) setState(startOn(photo));
   const { all, shown } = state;
   const marks = all.slice(0, shown);
   const layer = renderMarks(marks);
-  const { flatten, stage } = useFlattener({ layer, fontFamily });
+  const { flatten, stage } = useFlattener(layer);
   const changed = !dequal(marks, photo.markup?.marks ?? []);
   const to = { workspace, scope, label, kind: photo.kind };
 

@@ -5,8 +5,7 @@ import type { Attachment } from '@emberseal/domain/media/model';
 import type { Photo } from '@emberseal/domain/media/pictures';
 
 import { useMarkup } from '../../application/media/useMarkup';
-import { fontFamily } from '../../theme/scale';
-import { Button } from '../Button';
+import { Button, type Action } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { askText, confirm } from '../dialogs';
 import { IconButton } from '../IconButton';
@@ -24,6 +23,8 @@ type Props = Readonly<{
   onChange: (photo: Attachment) => unknown;
   /** Opens the camera again, once this photo is saved. */
   onAnother?: () => unknown;
+  /** Opens the camera for the next field, once this photo is saved. */
+  next?: Action;
   onClose: () => void;
 }>;
 
@@ -43,16 +44,15 @@ const DISCARD = {
   danger: true,
 };
 
-export function Markup({ scope, label, photo, onChange, onAnother, onClose }: Props) {
+export function Markup({ scope, label, photo, onChange, onAnother, next, onClose }: Props) {
   const [brush, setBrush] = useState<Brush>({ tool: 'arrow', ink: 'red' });
   const markup = useMarkup({
     ...{ scope, label, photo },
-    fontFamily: fontFamily.bold,
     renderMarks: (marks) => <MarksLayer marks={marks} photo={photo} />,
   });
-  const saving = useAction(async (next: () => unknown) => {
+  const saving = useAction(async (then: () => unknown) => {
     if (markup.changed) await onChange(await markup.save());
-    await next();
+    await then();
   });
   const adding = useAction(async (trail: Mark) => {
     if (saving.busy) return;
@@ -79,6 +79,14 @@ export function Markup({ scope, label, photo, onChange, onAnother, onClose }: Pr
       footer={
         <>
           <MarkupTools brush={brush} onChange={setBrush} />
+          {next && (
+            <Button
+              variant="outlined"
+              icon="camera-outline"
+              label={next.label}
+              onPress={() => saving.run(next.onPress)}
+            />
+          )}
           <ButtonRow>
             {onAnother && (
               <Button

@@ -1,18 +1,25 @@
-import { createStore, delMany, get, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import type { FileRef } from '@emberseal/domain/media/model';
 
 import { BlobFile, blobOf } from './BlobFile';
 import { filesNamed, storedName, type OpenFiles } from './DeviceFiles';
 
 const keyOf = (scope: string, file: FileRef) => `${scope}/${storedName(file)}`;
-const within = (scope: string) => IDBKeyRange.bound(`${scope}/`, `${scope}/\uffff`);
+const endOf = (scope: string) => `${scope}/\uffff`;
+const within = (scope: string, after = `${scope}/`) => IDBKeyRange.bound(after, endOf(scope), true);
+
+/** Each request is answered in one task, and a site may have tens of thousands of files. */
+const AT_ONCE = { listed: 1000, removed: 200 };
 
 /** Blobs in IndexedDB, which keeps them on disk and hands them back without reading them. */
 export const openFiles: OpenFiles = (userId) => {
   const store = createStore(`emberseal-${userId}-files`, 'files');
-  const keysIn = (range: string | IDBKeyRange) =>
-    store('readonly', (files) => promisifyRequest(files.getAllKeys(range)));
+  const keysIn = (range: string | IDBKeyRange, most = 1) =>
+    store('readonly', (files) => promisifyRequest(files.getAllKeys(range, most))).then((found) =>
+      found.map(String),
+    );
 
   return {
     save: async (scope, file, content) =>
@@ -23,18 +30,28 @@ export const openFiles: OpenFiles = (userId) => {
       return blob ? new BlobFile(blob) : null;
     },
     async list(scope) {
-      const found = await keysIn(within(scope));
-      return filesNamed(found.map((key) => String(key).slice(scope.length + 1)));
+      const files: FileRef[] = [];
+      for (let last: string | undefined; ;) {
+        const keys = await keysIn(within(scope, last), AT_ONCE.listed);
+        files.push(...filesNamed(keys.map((key) => key.slice(scope.length + 1))));
+        if (keys.length < AT_ONCE.listed) return files;
+        last = keys.at(-1);
+      }
     },
     async scopes() {
-      const all = await keys<string>(store);
-      return [...new Set(all.map((key) => key.slice(0, key.indexOf('/'))))];
+      const scopes: string[] = [];
+      for (let past = ''; ;) {
+        const [key] = await keysIn(IDBKeyRange.lowerBound(past));
+        if (!key) return scopes;
+        const scope = key.slice(0, key.indexOf('/'));
+        scopes.push(scope);
+        past = endOf(scope);
+      }
     },
-    remove: (scope, files) =>
-      delMany(
-        files.map((file) => keyOf(scope, file)),
-        store,
-      ),
+    async remove(scope, files) {
+      const keys = files.map((file) => keyOf(scope, file));
+      for (const some of inBatches(keys, AT_ONCE.removed)) await delMany(some, store);
+    },
     clear: (scope) =>
       store('readwrite', (files) => {
         files.delete(within(scope));

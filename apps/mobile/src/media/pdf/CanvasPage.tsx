@@ -1,17 +1,29 @@
 'use dom';
 
+import { fromByteArray } from 'base64-js';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { bytesOf } from './canvas';
 import { CanvasJobs } from './CanvasJobs';
+import { imageElement, sizeOfImage } from './imageElement';
 import type { Bridge, Job } from './jobs';
+import type { Studio } from './Studio';
+import { asBytes } from './textBridge';
 
-type Props = Bridge & Readonly<{ job: Job; dom?: DOMProps }>;
+type Props = Bridge<string> & Readonly<{ job: Job; dom?: DOMProps }>;
 
-/** The one home of pdf.js: part of the page in a browser, and an unseen web view on a phone. */
+const WEB_VIEW: Studio = {
+  handheld: true,
+  sizeOf: sizeOfImage,
+  decode: imageElement,
+  addressOf: async (jpeg) => `data:${jpeg.type};base64,${fromByteArray(await bytesOf(jpeg))}`,
+};
+
+/** Where a phone runs pdf.js: an unseen web view. */
 export default function CanvasPage({ job, dom: _dom, ...bridge }: Props) {
   const [jobs] = useState(() => new CanvasJobs());
-  const start = useEffectEvent(() => void jobs.take(job, bridge));
+  const start = useEffectEvent(() => void jobs.take(job, asBytes(bridge), WEB_VIEW));
   useEffect(() => start(), [job.id]);
   useEffect(() => () => jobs.close(), [jobs]);
   return null;

@@ -1,6 +1,4 @@
-import type { FileRef } from '@emberseal/domain/media/model';
 import { Mutex } from 'async-mutex';
-import { fromByteArray, toByteArray } from 'base64-js';
 
 import { Observable } from '../../db/Observable';
 import type { LocalFile } from '../LocalFile';
@@ -16,7 +14,7 @@ export type Source = Readonly<{
   key?: string;
 }>;
 
-type KeepTile = (jpeg: Uint8Array) => Promise<FileRef>;
+type KeepTile = Bridge['keepTile'];
 
 interface Running {
   id: number;
@@ -28,9 +26,9 @@ interface Running {
 
 const stopped = () => new Error('Drawing was stopped.');
 
-/** The app's side of the canvas page, which it gives one job at a time. */
+/** The app's side of the canvas, which it gives one job at a time. */
 export class Renderer {
-  /** The latest job. While it is null, no canvas page is needed. */
+  /** The latest job. While it is null, no canvas is needed. */
   readonly job = new Observable<Job | null>(null);
   private readonly turn = new Mutex(stopped());
   private running?: Running;
@@ -39,11 +37,11 @@ export class Renderer {
   readonly bridge: Bridge = {
     readPart: async (start, end) => {
       if (!this.running) throw stopped();
-      return fromByteArray(await this.running.file.read(start, end));
+      return this.running.file.read(start, end);
     },
     keepTile: async (jpeg) => {
       if (!this.running?.keepTile) throw stopped();
-      return this.running.keepTile(toByteArray(jpeg));
+      return this.running.keepTile(jpeg);
     },
     finish: async (id, answer) => {
       if (this.running?.id === id) this.running.resolve(answer);

@@ -2,6 +2,7 @@ import { lazy, Suspense, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Renderer } from './Renderer';
+import { asText } from './textBridge';
 
 const CanvasPage = lazy(() => import('./CanvasPage'));
 
@@ -14,7 +15,7 @@ export function RendererHost({ renderer }: Readonly<{ renderer: Renderer }>) {
       <Suspense>
         <CanvasPage
           job={job}
-          {...renderer.bridge}
+          {...asText(renderer.bridge)}
           dom={{
             // On iOS, only react-native-webview lets the page read the decoders bundled beside it.
             useExpoDOMWebView: false,

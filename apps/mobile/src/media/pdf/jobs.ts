@@ -1,11 +1,11 @@
 import type { FileRef } from '@emberseal/domain/media/model';
 import type { Size, TileLayer } from '@emberseal/domain/plans/model';
 
-// What passes between the app and the canvas page. On a phone it crosses into a web view as JSON.
+// What passes between the app and its canvas: in a web view on a phone, or a Worker in a browser.
 
 export type PageChoice = Readonly<{ page: number; quarterTurns: number }>;
 
-/** A page drawn small enough to show whole, as a data URI. */
+/** A page drawn small enough to show whole. */
 export type PagePicture = Size & Readonly<{ uri: string; storedSize: Size }>;
 
 export interface Tasks {
@@ -22,10 +22,10 @@ export type Job<Task extends keyof Tasks = keyof Tasks> = {
   [Name in Task]: { id: number; file: FileFacts; task: Name; request: Tasks[Name]['request'] };
 }[Task];
 
-/** What the canvas page may ask of the app. Bytes travel as base64, a little at a time. */
-export type Bridge = Readonly<{
-  readPart: (start: number, end: number) => Promise<string>;
-  keepTile: (jpeg: string) => Promise<FileRef>;
+/** What the canvas may ask of the app. A file travels a little at a time. */
+export type Bridge<Bytes = Uint8Array> = Readonly<{
+  readPart: (start: number, end: number) => Promise<Bytes>;
+  keepTile: (jpeg: Bytes) => Promise<FileRef>;
   finish: (jobId: number, answer: Answer) => Promise<void>;
   fail: (jobId: number, reason: string) => Promise<void>;
 }>;

@@ -2,38 +2,34 @@ import { LIMITS } from '@emberseal/domain/limits';
 import { isCutShort } from '@emberseal/domain/media/cutShort';
 import { storedSize } from '@emberseal/domain/plans/tiles';
 
+import type { FileFacts } from './jobs';
 import { DAMAGED, type OpenFile, type Page } from './pages';
+import type { Studio } from './Studio';
 
-/** An image element knows its size from the header, and decodes nothing until it is drawn. */
 export async function openImage(
   bytes: Uint8Array<ArrayBuffer>,
-  type: string,
-  name: string,
+  { type, name }: FileFacts,
+  studio: Studio,
 ): Promise<OpenFile> {
-  if (isCutShort(bytes, type)) throw new Error(`${name} ${DAMAGED}`);
-  const content = new Blob([bytes], { type });
-  const image = new Image();
-  const close = () => URL.revokeObjectURL(image.src);
-  const refuse = (problem: string) => {
-    close();
+  function refuse(problem: string): never {
     throw new Error(`${name} ${problem}`);
-  };
+  }
 
-  await new Promise((onload, onerror) =>
-    Object.assign(image, { onload, onerror, src: URL.createObjectURL(content) }),
-  ).catch(() => refuse(DAMAGED));
-  const { naturalWidth: width, naturalHeight: height } = image;
-  if (width * height > LIMITS.planMegapixels * 1e6) {
+  if (isCutShort(bytes, type)) refuse(DAMAGED);
+  const content = new Blob([bytes], { type });
+  const size = await studio.sizeOf(content).catch(() => refuse(DAMAGED));
+  if (size.width * size.height > LIMITS.planMegapixels * 1e6) {
     refuse(`is too large. A plan can be up to ${LIMITS.planMegapixels} megapixels.`);
   }
 
+  const image = await studio.decode(content).catch(() => refuse(DAMAGED));
   const page: Page = {
-    ...storedSize({ width, height }),
+    ...storedSize(size),
     async draw(context, transform) {
       context.setTransform(transform);
       context.imageSmoothingQuality = 'high';
       context.drawImage(image, 0, 0, page.width, page.height);
     },
   };
-  return { pages: 1, page: async () => page, close };
+  return { pages: 1, page: async () => page, close: () => 'close' in image && image.close() };
 }

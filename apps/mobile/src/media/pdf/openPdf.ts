@@ -3,6 +3,7 @@ import { withLongSide } from '@emberseal/domain/media/scaling';
 import {
   fetchData,
   getDocument,
+  Util,
   VerbosityLevel,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
@@ -12,6 +13,7 @@ import jbig2 from 'pdfjs-dist/wasm/jbig2.wasm';
 import openjpeg from 'pdfjs-dist/wasm/openjpeg.wasm';
 
 import { DAMAGED, type OpenFile } from './pages';
+import { StripFilter } from './StripFilter';
 
 /** About 430 to the inch, for a large sheet that was exported at a small paper size. */
 const PIXELS_PER_POINT = 6;
@@ -27,10 +29,20 @@ class BundledDecoders {
   }
 }
 
+/** SVG filters need a page. Told that there are none, pdf.js works on the pixels instead. */
+class NoFilters {
+  addFilter = () => 'none';
+  addAlphaFilter = this.addFilter;
+  addLuminosityFilter = this.addFilter;
+  addKnockoutFilter = this.addFilter;
+  destroy() {}
+}
+
 export async function openPdf(bytes: Uint8Array, name: string): Promise<OpenFile> {
   const loading = getDocument({
     data: bytes,
     BinaryDataFactory: BundledDecoders,
+    FilterFactory: NoFilters,
     verbosity: VerbosityLevel.ERRORS,
   });
   const close = () => void loading.destroy();
@@ -63,9 +75,17 @@ export async function openPdf(bytes: Uint8Array, name: string): Promise<OpenFile
       const viewport = page.getViewport({ scale: pixels / points });
       return {
         ...withLongSide(paper, pixels),
-        async draw({ canvas }, { a, b, c, d, e, f }) {
+        async draw(context, { a, b, c, d, e, f }) {
+          // pdf.js takes either kind of canvas, though its types name only one.
+          const canvas = context.canvas as unknown as HTMLCanvasElement;
           const transform = [a, b, c, d, e, f];
-          await page.render({ canvas, viewport, transform }).promise.catch(explain);
+          const { wants: operationsFilter } = new StripFilter(
+            Util.transform(transform, viewport.transform),
+            canvas.height,
+          );
+          await page
+            .render({ canvas, viewport, transform, operationsFilter })
+            .promise.catch(explain);
         },
       };
     },

@@ -1,11 +1,13 @@
 import type { Size } from '@emberseal/domain/plans/model';
 
+import type { Context } from './canvas';
+
 /** Follows a file's name. */
 export const DAMAGED = 'is damaged and cannot be opened.';
 
 /** A page of a PDF, or an image, measured in the pixels at which a plan of it would be stored. */
 export interface Page extends Size {
-  draw(context: CanvasRenderingContext2D, transform: DOMMatrix): Promise<void>;
+  draw(context: Context, transform: DOMMatrix): Promise<void>;
 }
 
 export interface OpenFile {

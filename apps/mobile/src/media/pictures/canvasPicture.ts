@@ -1,30 +1,31 @@
-import type { Size } from '@emberseal/domain/plans/model';
+import { transfer } from 'comlink';
 
+import { Background } from '../Background';
 import { BlobFile } from '../files/BlobFile';
 import type { Picture } from './Picture';
+import type { PictureWorker } from './picture.worker';
 
-/** A canvas with the pixels drawn over it, on white where they are transparent. */
-export function painted(pixels: ImageBitmap, { width, height }: Size) {
-  // It is encoded straight away, so a trip through the graphics card would only cost time.
-  const brush = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!brush) throw new Error('The browser has no room for a picture of this size.');
-  brush.fillStyle = 'white';
-  brush.fillRect(0, 0, width, height);
-  brush.imageSmoothingQuality = 'medium';
-  brush.drawImage(pixels, 0, 0, width, height);
-  return brush;
-}
+export type Pixels = Background<PictureWorker>;
 
-export function canvasPicture(pixels: ImageBitmap): Picture<ImageBitmap> {
+/** Each picture has a Worker to itself, so closing it frees every pixel at once. */
+export async function canvasPicture(source: Blob | ImageBitmap): Promise<Picture<Pixels>> {
+  const pixels: Pixels = new Background(
+    new Worker(new URL('./picture.worker', window.location.href)),
+  );
+  const size = await pixels
+    .ask(({ open }) => open(source instanceof Blob ? source : transfer(source, [source])))
+    .catch((error) => {
+      pixels.close();
+      throw error;
+    });
   return {
+    ...size,
     pixels,
-    width: pixels.width,
-    height: pixels.height,
-    async encode(size, quality) {
+    async encode({ width, height }, quality) {
       const type = 'image/jpeg';
-      const blob = await painted(pixels, size).canvas.convertToBlob({ type, quality });
+      const blob = await pixels.ask(({ encode }) => encode({ width, height }, { type, quality }));
       return { file: new BlobFile(blob), type };
     },
-    close: () => pixels.close(),
+    close: pixels.close,
   };
 }

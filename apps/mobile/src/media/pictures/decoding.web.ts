@@ -1,16 +1,23 @@
 import type { FileType } from '@emberseal/domain/media/model';
 
+import { Background } from '../Background';
 import { blobOf } from '../files/BlobFile';
 import type { LocalFile } from '../LocalFile';
 import { canvasPicture } from './canvasPicture';
+import type { HeicWorker } from './heic.worker';
 import type { Footage } from './Picture';
 
-/** Browsers apply EXIF orientation themselves. Most cannot read HEIC, so its decoder is bundled. */
+/** Most browsers cannot read HEIC, so its decoder is bundled. */
+function decodeHeic(blob: Blob): Promise<ImageBitmap> {
+  const decoder = new Background<HeicWorker>(
+    new Worker(new URL('./heic.worker', window.location.href)),
+  );
+  return decoder.ask((decode) => decode(blob)).finally(decoder.close);
+}
+
 export async function openPicture(file: LocalFile, type: FileType) {
   const blob = await blobOf(file, type);
-  if (type !== 'image/heic') return canvasPicture(await createImageBitmap(blob));
-  const { heicTo } = await import('heic-to/csp');
-  return canvasPicture(await heicTo({ blob, type: 'bitmap' }));
+  return canvasPicture(type === 'image/heic' ? await decodeHeic(blob) : blob);
 }
 
 /** The very first frame is often black. */

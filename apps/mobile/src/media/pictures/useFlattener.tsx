@@ -11,9 +11,6 @@ import { diskFile } from '../files/diskFile';
 import { openPicture } from './decoding';
 import type { Flattener } from './Picture';
 
-/** A phone captures the marks as a view; a browser paints them, and needs only their typeface. */
-export type MarksLook = Readonly<{ layer: ReactNode; fontFamily: string }>;
-
 interface Staged {
   pixels: ImageRef;
   size: Size;
@@ -23,7 +20,7 @@ interface Staged {
 const DRAWN_WITHIN_MS = 10_000;
 
 /** Lays the photo out at its own size in pixels, whatever the screen's, and captures that. */
-export function useFlattener({ layer }: MarksLook): Flattener<ImageRef> {
+export function useFlattener(layer: ReactNode): Flattener<ImageRef> {
   const view = useRef<View>(null);
   const [staged, setStaged] = useState<Staged>();
   const inPoints = ({ width, height }: Size) => ({

@@ -4,11 +4,10 @@ import { withLongSide } from '@emberseal/domain/media/scaling';
 import type { TileLayer } from '@emberseal/domain/plans/model';
 import { layerSizes, TILE_SIZE, tilesIn } from '@emberseal/domain/plans/tiles';
 
-import { jpegUri, withCanvas } from '../pdf/canvas';
+import { bytesOf, JPEG, withCanvas, type Context } from '../pdf/canvas';
 import type { Bridge, Tasks } from '../pdf/jobs';
 import type { Page } from '../pdf/pages';
 
-type Context = CanvasRenderingContext2D;
 type Pyramid = Tasks['tiles']['answer'];
 
 /** The largest canvas that iOS will make: 64 MB. */
@@ -19,8 +18,8 @@ const OPAQUE = { alpha: false };
 const THUMBNAIL_SIDE = 256;
 
 /** Each strip runs through the whole drawing again, so a computer, having the memory, takes one. */
-function stripHeightOf({ width, height }: Page): number {
-  if (navigator.maxTouchPoints === 0) return height;
+function stripHeightOf({ width, height }: Page, handheld: boolean): number {
+  if (!handheld) return height;
   return TILE_SIZE * Math.floor(MOST_TOUCH_PIXELS / width / TILE_SIZE);
 }
 
@@ -28,11 +27,13 @@ function stripHeightOf({ width, height }: Page): number {
  * Cuts a page into a pyramid of JPEG tiles. The full size is drawn a strip at a time, and each
  * strip is shrunk into the half size, so a phone never holds the whole page at full size.
  */
-export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promise<Pyramid> {
-  function keep(picture: Context): Promise<FileRef> {
-    const uri = jpegUri(picture);
-    return keepTile(uri.slice(uri.indexOf(',') + 1));
-  }
+export async function cutTiles(
+  page: Page,
+  keepTile: Bridge['keepTile'],
+  handheld: boolean,
+): Promise<Pyramid> {
+  const keep = async ({ canvas }: Context) =>
+    keepTile(await bytesOf(await canvas.convertToBlob(JPEG)));
 
   /** Tiles are stored a few at once, which hides the disk's delay and leaves room for Cancel. */
   async function tilesOf({ canvas }: Context): Promise<FileRef[]> {
@@ -82,7 +83,7 @@ export async function cutTiles(page: Page, keepTile: Bridge['keepTile']): Promis
     });
   }
 
-  const stripHeight = stripHeightOf(page);
+  const stripHeight = stripHeightOf(page, handheld);
   return withCanvas(half, async (smaller) => {
     const tiles: FileRef[] = [];
     for (let top = 0; top < height; top += stripHeight) {

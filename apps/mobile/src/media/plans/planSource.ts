@@ -1,3 +1,5 @@
+import { Refusal } from '@emberseal/domain/commands/define';
+
 import { checkFile } from '../capture/checkFile';
 import type { PickedFile } from '../LocalFile';
 import { DAMAGED } from '../pdf/pages';
@@ -11,7 +13,7 @@ export async function planSource(picked: PickedFile): Promise<PlanSource> {
   const type = await checkFile(picked, 'plan');
   if (type !== 'image/heic') return { name, file, type };
   const picture = await openPicture(file, type).catch((cause) => {
-    throw new Error(`“${name}” ${DAMAGED}`, { cause });
+    throw cause instanceof Refusal ? cause : new Error(`“${name}” ${DAMAGED}`, { cause });
   });
   return { name, ...(await picture.encode(picture, 0.95).finally(() => picture.close())) };
 }

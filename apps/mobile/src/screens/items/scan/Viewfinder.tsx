@@ -4,13 +4,14 @@ import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { loadDecoder } from '../../../application/media/capture';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { darkTheme } from '../../../theme/palette';
 import { radius, space } from '../../../theme/scale';
-import { loadDecoder } from './loadDecoder';
+import { Aim } from './Aim';
 
 /** Our own labels are QR codes. Other firms' stickers may be any of these. */
 const CODES: BarcodeSettings = {
@@ -36,8 +37,9 @@ export function Viewfinder({ onScan }: Readonly<{ onScan: (text: string) => void
   const [, requestPermission] = useCameraPermissions({ get: false });
   useEffect(() => {
     if (phase !== 'asking') return;
-    Promise.all([requestPermission(), loadDecoder()]).then(
-      ([{ granted }]) => setPhase(granted ? 'ready' : 'denied'),
+    loadDecoder();
+    requestPermission().then(
+      ({ granted }) => setPhase(granted ? 'ready' : 'denied'),
       () => setPhase('failed'),
     );
   }, [phase, requestPermission]);
@@ -71,7 +73,7 @@ export function Viewfinder({ onScan }: Readonly<{ onScan: (text: string) => void
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View accessible role="img" aria-label="Point the camera at a label" style={styles.aim} />
+      <Aim />
       {!IN_BROWSER && (
         <View style={styles.torch}>
           <IconButton
@@ -89,19 +91,14 @@ export function Viewfinder({ onScan }: Readonly<{ onScan: (text: string) => void
 
 const styles = StyleSheet.create({
   window: {
-    height: 340,
+    flexGrow: 1,
+    minHeight: 300,
+    maxHeight: 520,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: darkTheme.colours.surface,
-  },
-  aim: {
-    width: 200,
-    height: 200,
-    borderWidth: 3,
-    borderRadius: radius.sheet,
-    borderColor: darkTheme.colours.text,
   },
   torch: { position: 'absolute', right: space.medium, bottom: space.medium },
 });

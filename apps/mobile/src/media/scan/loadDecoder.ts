@@ -1,2 +1,2 @@
 /** Phones read codes with the system's own decoder. */
-export async function loadDecoder(): Promise<void> {}
+export function loadDecoder(): void {}
