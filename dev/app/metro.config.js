@@ -1,7 +1,10 @@
-const { assetExts, resolveRequest } = require('@emberseal/mobile/metro.config').resolver;
+const { resolver, transformer } = require('@emberseal/mobile/metro.config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-Object.assign(config.resolver, { assetExts, resolveRequest });
+config.resolver.assetExts = resolver.assetExts;
+config.resolver.resolveRequest = resolver.resolveRequest;
+config.transformer.getTransformOptions = transformer.getTransformOptions;
+config.transformer.minifierPath = transformer.minifierPath;
 
 module.exports = config;
