@@ -1,6 +1,7 @@
-import type { ErrorObject } from 'ajv';
+import type { ErrorObject, SchemaObject } from 'ajv';
 
 import { LIMITS } from '../limits';
+import { atOnce, type Steps } from '../lists/steps';
 import { schemaErrors } from '../schema/validator';
 import { byteLength, counted, figure } from '../text/counting';
 import { everyFieldOf, fieldsByKey, pathOf, perForm, visibleValues } from './fields';
@@ -44,7 +45,29 @@ function rangeMessage({ min, max, unit }: Field): string {
   return `Must be between ${figure(min)} and ${amountText(max, unit)}.`;
 }
 
-const isDemand = (error: ErrorObject) => error.schemaPath.startsWith('#/allOf/');
+type Fault = Readonly<{ error: ErrorObject; at: string; demand: boolean }>;
+
+/** Each step may have a schema to compile, the first time round. */
+function* findingFaults(
+  form: Questions,
+  values: Record<string, unknown>,
+  toSubmit = true,
+): Steps<Fault[]> {
+  const { keys, fields } = valuesSchema(form);
+  const faults: Fault[] = [];
+  function check(schema: SchemaObject, value: unknown, under = '', demand = false) {
+    for (const error of schemaErrors(schema, value)) {
+      faults.push({ error, at: under + error.instancePath, demand });
+    }
+  }
+  for (const { demands } of toSubmit ? fields : []) yield check(demands, values, '', true);
+  check(keys, values);
+  for (const { key, shape } of fields) {
+    const given = Object.hasOwn(values, key) ? values[key] : undefined;
+    if (given !== undefined) yield check(shape, given, `/${key}`);
+  }
+  return faults;
+}
 
 function demandMessage({ keyword }: ErrorObject, field: Field, value?: Value): string {
   const { type, unit, least = 1 } = field;
@@ -67,13 +90,13 @@ function shapeMessage({ keyword, params }: ErrorObject, field: Field): string {
 
 /** What even a draft may not hold, as a sentence, or null. */
 export function shapeProblem(form: Questions, values: Record<string, unknown>): string | null {
-  const error = schemaErrors(valuesSchema(form), values).find((one) => !isDemand(one));
-  if (error) {
-    const [, key = '', , , rowKey = ''] = error.instancePath.split('/');
+  const [fault] = atOnce(findingFaults(form, values, false));
+  if (fault) {
+    const [, key = '', , , rowKey = ''] = fault.at.split('/');
     const outer = fieldsByKey(form).get(key);
     const field = outer?.fields?.find((one) => one.key === rowKey) ?? outer;
     return field
-      ? `${field.label}: ${shapeMessage(error, field)}`
+      ? `${field.label}: ${shapeMessage(fault.error, field)}`
       : 'An answer belongs to no field of this form.';
   }
   return byteLength(JSON.stringify(values)) > LIMITS.valuesBytes
@@ -86,22 +109,18 @@ const positionsOf = perForm(
 );
 
 /** What stops a record from being submitted: one problem for each field, in the form's order. */
-export function problemsIn(form: Questions, values: Values): Problem[] {
+export function* findingProblems(form: Questions, values: Values): Steps<Problem[]> {
   const visible = visibleValues(form, values);
   const position = (key: string) => positionsOf(form).get(key) ?? 0;
   const found = new Map<string, { problem: Problem; order: [number, number, number] }>();
 
-  for (const error of schemaErrors(valuesSchema(form), visible)) {
+  for (const { error, at, demand } of yield* findingFaults(form, visible)) {
     if (error.keyword === 'if') continue;
-    const [, key = '', index, , rowKey] = [
-      ...error.instancePath.split('/'),
-      error.params.missingProperty,
-    ];
+    const [, key = '', index, , rowKey] = [...at.split('/'), error.params.missingProperty];
     const row = rowKey ? rowsOf(visible[key])[Number(index)] : undefined;
     const field = fieldsByKey(form).get(row ? rowKey : key);
     if (!field) continue;
     const path = row ? pathOf(key, row.id, field.key) : key;
-    const demand = isDemand(error);
     const message = demand
       ? demandMessage(error, field, (row?.values ?? visible)[field.key])
       : shapeMessage(error, field);
@@ -116,3 +135,6 @@ export function problemsIn(form: Questions, values: Values): Problem[] {
     .sort(({ order: a }, { order: b }) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2])
     .map(({ problem }) => problem);
 }
+
+export const problemsIn = (form: Questions, values: Values) =>
+  atOnce(findingProblems(form, values));

@@ -15,6 +15,9 @@ export function schemaErrors(schema: SchemaObject, value: unknown): ErrorObject[
     meta: false,
     validateSchema: false,
     strictTypes: false,
+    // These two make compiling quicker. The messages that users read are our own.
+    messages: false,
+    code: { optimize: false },
     formats: { date: isCalendarDate },
   });
   const validate = ajv.compile(schema);

@@ -2,13 +2,15 @@ import { useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { digestOf } from '@emberseal/domain/forms/digest';
-import { problemsIn } from '@emberseal/domain/forms/validation';
+import type { Template, Values } from '@emberseal/domain/forms/model';
+import { findingProblems } from '@emberseal/domain/forms/validation';
 import { withEdits } from '@emberseal/domain/merge/cells';
 
 import { useWorkSites } from '../items/myWork';
 import { useUnfinishedForms } from '../keptForms';
 import { useIndex, useRow } from '../rows';
 import { useMe, useWorkspace } from '../session';
+import { useWorkedOut } from '../useWorkedOut';
 import { useFollowed } from '../watching';
 import { baseAnswers, typingShelf, type Typing } from './typing';
 
@@ -54,18 +56,18 @@ export function useMyDrafts(): readonly Draft[] | undefined {
   }, [unfinished, typed, sites, me.id]);
 }
 
+function* weighingUp(template: Template, values: Values) {
+  const problems = yield* findingProblems(template, values);
+  return { template, values, problems, ...digestOf(template, values) };
+}
+
 /** What one draft holds and lacks. Only the rows on screen read their records. */
 export function useDraftContent({ siteId, kind, recordId, templateId, edits }: Draft) {
   const record = useRow(siteId, 'records', recordId);
   const template = useRow(SHARED, 'templates', templateId ?? record?.templateId);
-  return useMemo(() => {
+  const steps = useMemo(() => {
     if (!template || record === undefined) return undefined;
-    const values = withEdits(baseAnswers(kind, template, record).values, edits);
-    return {
-      template,
-      values,
-      problems: problemsIn(template, values),
-      ...digestOf(template, values),
-    };
+    return weighingUp(template, withEdits(baseAnswers(kind, template, record).values, edits));
   }, [template, record, kind, edits]);
+  return useWorkedOut(steps);
 }

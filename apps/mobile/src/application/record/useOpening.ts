@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { StoreClosed } from '../../db/errors';
 import { useCan } from '../commands';
@@ -17,7 +17,7 @@ export function useOpening(first: RecordRequest) {
     if (!mayWrite) return;
     let live = true;
     openRecord(workspace, request).then(
-      (opened) => live && setOpening(opened),
+      (opened) => live && startTransition(() => setOpening(opened)),
       (error) => live && !(error instanceof StoreClosed) && setFailure({ error }),
     );
     return () => {

@@ -1,7 +1,8 @@
+import type { Sight } from '@emberseal/domain/plans/camera';
 import { groupPins, type Marker } from '@emberseal/domain/plans/markers';
 import type { Drawing } from '@emberseal/domain/plans/model';
 import { layersUpTo } from '@emberseal/domain/plans/tiles';
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import type { PagePicture } from '../../application/plans/useRenderer';
 import { Magnified, MagnifiedPage } from './Magnified';
@@ -20,9 +21,15 @@ type Props = Readonly<{
   onPressMarker: (marker: Marker<PlanPin>) => void;
 }>;
 
+/** The camera moves what is drawn already, so what comes into sight can be drawn in slices. */
+export function PlanLayers(props: Props) {
+  const sight = useDeferredValue(useSight(props.camera));
+  return <InSight {...useDeferredValue(props)} sight={sight} />;
+}
+
 /** The tiles and pins in sight. Coarse layers lie under fine ones, so nothing is ever blank. */
-export function PlanLayers({ siteId, picture, pins, selectedId, camera, onPressMarker }: Props) {
-  const sight = useSight(camera);
+const InSight = memo(function InSight(props: Props & Readonly<{ sight: Sight }>) {
+  const { siteId, picture, pins, selectedId, camera, onPressMarker, sight } = props;
   const markers = useMemo(() => groupPins(pins, sight, selectedId), [pins, sight, selectedId]);
   return (
     <>
@@ -38,4 +45,4 @@ export function PlanLayers({ siteId, picture, pins, selectedId, camera, onPressM
       <Markers {...{ markers, sight, selectedId, camera }} onPress={onPressMarker} />
     </>
   );
-}
+});

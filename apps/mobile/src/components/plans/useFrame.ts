@@ -1,5 +1,5 @@
 import type { Size } from '@emberseal/domain/plans/model';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 /** A view's size. A covered screen measures as nothing in a browser, which is no change of size. */
@@ -8,8 +8,11 @@ export function useFrame() {
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
-    const changed = width !== frame?.width || height !== frame.height;
-    if (changed && width > 0 && height > 0) setFrame({ width, height });
+    if (!(width > 0 && height > 0)) return;
+    // The first size mounts the whole plan.
+    startTransition(() =>
+      setFrame((was) => (width === was?.width && height === was.height ? was : { width, height })),
+    );
   }
 
   return { frame, onLayout };

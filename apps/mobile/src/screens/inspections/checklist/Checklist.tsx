@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { SplitView } from '../../../components/SplitView';
 import { useIsWide } from '../../../theme/useIsWide';
@@ -15,7 +15,8 @@ import { useChecklist, type ChecklistSource } from './useChecklist';
 export function Checklist(source: ChecklistSource) {
   const wide = useIsWide();
   const checklist = useChecklist(source);
-  const [chosen, setMode] = useState<Mode>(checklist.working ? 'item' : 'list');
+  const [wanted, setMode] = useState<Mode>(checklist.working ? 'item' : 'list');
+  const chosen = useDeferredValue(wanted);
   const mode = wide && chosen === 'item' ? 'list' : chosen;
   const leaveList = useCallback(() => setMode((was) => (was === 'list' ? 'item' : was)), []);
   useRequestedItem(checklist, leaveList);
