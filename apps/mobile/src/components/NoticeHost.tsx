@@ -8,18 +8,21 @@ import { contentWidth, radius, space, touchTarget } from '../theme/scale';
 import { useReducedMotion } from '../theme/useReducedMotion';
 import { ThemeContext, useTheme } from '../theme/useTheme';
 import { Button } from './Button';
+import { useFootRoom } from './footRoom';
 import { Icon } from './Icon';
 import { handNoticeOn, type Notice } from './notices';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const ABOVE_ACTION_BAR = 116;
-
 function NoticeBar({ message, failed, action }: Notice) {
   const inverse = useTheme().dark ? lightTheme : darkTheme;
+  const marginBottom = useFootRoom();
   return (
     <ThemeContext value={inverse}>
-      <View role="alert" style={[styles.bar, { backgroundColor: inverse.colours.surface }]}>
+      <View
+        role="alert"
+        style={[styles.bar, { marginBottom, backgroundColor: inverse.colours.surface }]}
+      >
         <Row grow gap="medium" style={styles.message}>
           {failed && <Icon name="alert-circle-outline" tone="bad" size="medium" />}
           <Text grow>{message}</Text>
@@ -44,18 +47,24 @@ const config = {
     isVisible && <NoticeBar {...props} />,
 };
 
+type Props = Readonly<{
+  /** For a sheet or a full-screen view, whose controls fill the foot. */
+  atTop?: boolean;
+}>;
+
 /** Mounted at the root and in each sheet, since a sheet covers everything beneath it. */
-export function NoticeHost() {
-  const { bottom } = useSafeAreaInsets();
+export function NoticeHost({ atTop }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
   const still = useReducedMotion();
   useEffect(() => handNoticeOn, []);
   return (
     <Toast
       config={config}
       type="notice"
-      position="bottom"
+      position={atTop ? 'top' : 'bottom'}
       swipeable={false}
-      bottomOffset={bottom + ABOVE_ACTION_BAR}
+      topOffset={top + space.small}
+      bottomOffset={bottom + space.medium}
       animationConfig={{ type: 'timing', duration: still ? 0 : 160 }}
     />
   );

@@ -10,6 +10,7 @@ import { useTheme } from '../theme/useTheme';
 import { Button, type Action } from './Button';
 import { Divider } from './Divider';
 import { FloatingButton, floatingClearance } from './FloatingButton';
+import { useClearOfNotices } from './footRoom';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -57,6 +58,7 @@ export function Screen({
   const floating = !wide && mainAction;
   const clearance = floating ? floatingClearance : 0;
   const belowHeader = !isTab(useRoute().name) && !wide && styles.belowDivider;
+  useClearOfNotices('footer', footer ? footerHeight : 0);
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colours.page }]}>

@@ -21,7 +21,7 @@ export function Sheet({ dirty, onClose, ...frame }: Props) {
       onClose={() => (dirty ? void askThenClose() : onClose())}
       overlay={
         <>
-          <NoticeHost />
+          <NoticeHost atTop />
           <DialogHost />
         </>
       }

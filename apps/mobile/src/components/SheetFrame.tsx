@@ -94,7 +94,7 @@ function Panel(props: SheetFrameProps) {
       ]}
     >
       <Row style={[styles.header, { paddingLeft: gutter }]}>
-        <Stack grow gap="none">
+        <Stack grow gap="none" style={styles.heading}>
           <Text variant="title" heading={2} numberOfLines={3}>
             {title}
           </Text>
@@ -164,6 +164,7 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
   tall: { height: 680 },
   header: { padding: space.medium, paddingBottom: space.small },
+  heading: { paddingVertical: space.tiny },
   toolbar: { paddingBottom: space.small },
   body: { flexGrow: 0 },
   footer: { paddingTop: space.medium },

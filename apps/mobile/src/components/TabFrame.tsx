@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme/scale';
@@ -6,6 +6,7 @@ import { useGutter, useIsWide } from '../theme/useIsWide';
 import { Button, type Action } from './Button';
 import { Divider } from './Divider';
 import { FloatingButton, floatingClearance } from './FloatingButton';
+import { useClearOfNotices } from './footRoom';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { FootClearance } from './useListLayout';
@@ -22,6 +23,8 @@ export function TabFrame({ toolbar, footer, mainAction, children }: Props) {
   const wide = useIsWide();
   const floating = !wide && mainAction;
   const padded = { paddingHorizontal: useGutter() };
+  const [footerHeight, setFooterHeight] = useState(0);
+  useClearOfNotices('footer', footer ? footerHeight : 0);
   return (
     <View style={styles.fill}>
       <Row align="flex-start" style={[styles.toolbar, padded]}>
@@ -37,7 +40,12 @@ export function TabFrame({ toolbar, footer, mainAction, children }: Props) {
       {footer ? (
         <>
           <Divider />
-          <Stack style={[styles.footer, padded]}>{footer}</Stack>
+          <Stack
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, padded]}
+          >
+            {footer}
+          </Stack>
         </>
       ) : null}
     </View>

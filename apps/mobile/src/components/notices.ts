@@ -14,11 +14,14 @@ let showing: { notice: Notice; until: number } | undefined;
 
 function present(notice: Notice, visibilityTime: number) {
   showing = { notice, until: Date.now() + visibilityTime };
+  const props = { ...notice };
   Toast.show({
-    props: notice,
+    props,
     visibilityTime,
     onHide: () => {
       showing = undefined;
+      // Toast keeps its last props, and an Undo holds all that its screen showed.
+      delete props.action;
     },
   });
 }
@@ -41,6 +44,11 @@ export function messageOf(problem: unknown): string {
 /** Takes a sentence, or an error whose message is one. */
 export function notifyError(problem: unknown) {
   show({ message: messageOf(problem), failed: true });
+}
+
+/** For when what it says, or offers to undo, has been overtaken. */
+export function dismissNotice() {
+  if (showing) Toast.hide();
 }
 
 /** A notice raised inside a sheet would otherwise vanish with the sheet. */

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
+import { useClearOfNotices } from '../components/footRoom';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
@@ -10,9 +11,12 @@ import { DESTINATIONS, type Destination } from './destinations';
 import { TAB_NAMES } from './tabs';
 import { useDestinationCounts } from './useDestinationCounts';
 
+const HEIGHT = 66;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colours } = useTheme();
   const counts = useDestinationCounts();
+  useClearOfNotices('tabs', HEIGHT);
   const safeArea = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   tab: {
     flex: 1,
+    minHeight: HEIGHT,
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.small,

@@ -53,7 +53,7 @@ export function FullScreen({ title, subtitle, onClose, actions, footer, children
               {footer}
             </Stack>
           ) : null}
-          <NoticeHost />
+          <NoticeHost atTop />
           <DialogHost />
         </GestureHandlerRootView>
       </ThemeContext>

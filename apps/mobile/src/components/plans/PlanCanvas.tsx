@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePlanDrawing } from '../../application/plans/usePlanDrawing';
 import type { PagePicture } from '../../application/plans/useRenderer';
 import { EmptyState } from '../EmptyState';
+import { floatingClearance } from '../FloatingButton';
+import { useClearOfNotices } from '../footRoom';
 import { Loading } from '../Loading';
 import { paper } from './paper';
 import { PlanStage, type PlanStageProps } from './PlanStage';
@@ -23,6 +25,8 @@ export function PlanCanvas({ drawingId, preview, ...stage }: Props) {
   const { plan, drawing } = usePlanDrawing(siteId, planId, drawingId);
   const { frame, onLayout } = useFrame();
   const picture = preview ?? drawing;
+  // The zoom buttons float where a screen's main action would.
+  useClearOfNotices('floating', floatingClearance);
   return (
     <View onLayout={onLayout} style={[styles.canvas, picture && styles.paper]}>
       {picture === undefined && <Loading label="Opening the plan" />}

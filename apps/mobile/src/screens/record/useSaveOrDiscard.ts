@@ -56,7 +56,7 @@ export function useSaveOrDiscard({
       cancelLabel: 'Not now',
     };
     const raise = wording && (await confirm({ ...question, message: wording.description }));
-    // The plan has a bar of its own for an item just saved, which a notice would cover.
+    // The plan has a bar of its own for an item just saved.
     if (!place?.pin && !place?.labelCode)
       notify(`${number} ${submit && !wasSubmitted ? 'submitted' : 'saved'}`);
     onSaved(wasSubmitted);

@@ -2,7 +2,7 @@ import { countsText, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/dialogs';
-import { notify } from '../../../components/notices';
+import { dismissNotice } from '../../../components/notices';
 import { useGo } from '../../../navigation/useGo';
 import type { PartProps } from './useChecklist';
 
@@ -18,8 +18,8 @@ export function FinishButton({ checklist }: PartProps) {
     });
     if (!sure) return;
     await commands.finish(walk);
-    // Also takes away the last result's offer of Undo.
-    notify('Inspection complete');
+    // The last result can no longer be undone.
+    dismissNotice();
     go.replace('InspectionSummary', { siteId, inspectionId: inspection.id });
   }
 

@@ -10,7 +10,7 @@ import { usePosition } from '../../../application/inspections/position';
 import { useMayGiveResults } from '../../../application/inspections/useMayGiveResults';
 import { confirm } from '../../../components/dialogs';
 import { haptic } from '../../../components/haptics';
-import { notify } from '../../../components/notices';
+import { dismissNotice, notify } from '../../../components/notices';
 
 export type Unreached = Readonly<{ stops: readonly Stop[]; onMarked?: () => void }>;
 
@@ -52,6 +52,8 @@ export function useChecklist(source: ChecklistSource) {
 
   async function fail(stop: Stop) {
     await commands.fail(stop);
+    // The last item's Undo would now read as this one's.
+    dismissNotice();
     haptic('warning');
     offerIssueFor(stop.itemId);
   }
