@@ -10,8 +10,7 @@ import { PROGRESS_NAMES } from '@emberseal/domain/issues/wording';
 import { compareText } from '@emberseal/domain/text/compareText';
 
 import { useMe } from '../../application/session';
-import { Chip } from '../Chip';
-import { FilterChip } from '../FilterChip';
+import { Filters } from '../Filters';
 import { SEVERITY_OPTIONS } from './issueLooks';
 
 const STATUS_OPTIONS = [
@@ -29,31 +28,16 @@ type Props = Readonly<{
 export function IssueChips({ all, filters, onFilter }: Props) {
   const assignees = useAssigneeOptions(all);
   return (
-    <>
-      <FilterChip
-        label="Severity"
-        options={SEVERITY_OPTIONS}
-        value={filters.severity}
-        onChange={(severity) => onFilter({ severity })}
-      />
-      <FilterChip
-        label="Status"
-        options={STATUS_OPTIONS}
-        value={filters.status}
-        onChange={(status) => onFilter({ status })}
-      />
-      <FilterChip
-        label="Assignee"
-        options={assignees}
-        value={filters.assigneeId}
-        onChange={(assigneeId) => onFilter({ assigneeId })}
-      />
-      <Chip
-        label="Overdue"
-        selected={filters.overdue === true}
-        onPress={() => onFilter({ overdue: filters.overdue ? undefined : true })}
-      />
-    </>
+    <Filters
+      values={filters}
+      onChange={onFilter}
+      offered={[
+        { name: 'severity', label: 'Severity', options: SEVERITY_OPTIONS },
+        { name: 'status', label: 'Status', options: STATUS_OPTIONS },
+        { name: 'assigneeId', label: 'Assignee', options: assignees },
+        { name: 'overdue', label: 'Overdue' },
+      ]}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import { PERSON_STATUSES } from '@emberseal/domain/access/people';
 
 import { ChipRow } from '../../components/ChipRow';
-import { FilterChip } from '../../components/FilterChip';
+import { Filters } from '../../components/Filters';
 import { ROLE_OPTIONS, STATUS_LOOKS } from './looks';
 import type { PeopleFilter } from './PeopleList';
 
@@ -15,17 +15,13 @@ type Props = Readonly<{ filter: PeopleFilter; onChange: (change: Partial<PeopleF
 export function PeopleChips({ filter, onChange }: Props) {
   return (
     <ChipRow>
-      <FilterChip
-        label="Role"
-        options={ROLE_OPTIONS}
-        value={filter.role}
-        onChange={(role) => onChange({ role })}
-      />
-      <FilterChip
-        label="Status"
-        options={STATUS_OPTIONS}
-        value={filter.status}
-        onChange={(status) => onChange({ status })}
+      <Filters
+        values={filter}
+        onChange={onChange}
+        offered={[
+          { name: 'role', label: 'Role', options: ROLE_OPTIONS },
+          { name: 'status', label: 'Status', options: STATUS_OPTIONS },
+        ]}
       />
     </ChipRow>
   );

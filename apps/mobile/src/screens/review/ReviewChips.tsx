@@ -1,9 +1,7 @@
-import { figure } from '@emberseal/domain/text/counting';
-
 import type { ReviewFilters, ReviewQueue } from '../../application/review/queue';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { FilterChip } from '../../components/FilterChip';
+import { Filters } from '../../components/Filters';
 import type { TickedRecords } from './useTickedRecords';
 
 type Props = Readonly<{
@@ -24,31 +22,20 @@ export function ReviewChips({ queue, filters, selection, onChange }: Props) {
           onPress={() => selection.only(allSelected ? [] : queue.shown)}
         />
       )}
-      <FilterChip
-        label="Site"
-        options={queue.sites}
-        value={filters.site}
-        onChange={(site) => onChange({ site, level: undefined, installer: undefined })}
+      <Filters
+        values={filters}
+        onChange={(change) =>
+          onChange(
+            'site' in change ? { ...change, level: undefined, installer: undefined } : change,
+          )
+        }
+        offered={[
+          { name: 'site', label: 'Site', options: queue.sites },
+          { name: 'level', label: 'Level', options: queue.levels },
+          { name: 'installer', label: 'Installer', options: queue.installers },
+          { name: 'warnings', label: 'With warnings', count: queue.warned },
+        ]}
       />
-      <FilterChip
-        label="Level"
-        options={queue.levels}
-        value={filters.level}
-        onChange={(level) => onChange({ level })}
-      />
-      <FilterChip
-        label="Installer"
-        options={queue.installers}
-        value={filters.installer}
-        onChange={(installer) => onChange({ installer })}
-      />
-      {(queue.warned > 0 || filters.warnings) && (
-        <Chip
-          label={`With warnings ${figure(queue.warned)}`}
-          selected={filters.warnings === true}
-          onPress={() => onChange({ warnings: filters.warnings ? undefined : true })}
-        />
-      )}
     </ChipRow>
   );
 }

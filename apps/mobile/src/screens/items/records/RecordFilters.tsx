@@ -1,9 +1,7 @@
 import type { Facet, ItemFilters } from '@emberseal/domain/items/listing';
-import { figure } from '@emberseal/domain/text/counting';
 
-import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { FilterChip } from '../../../components/FilterChip';
+import { Filters } from '../../../components/Filters';
 import type { Option } from '../../../components/options';
 import { DatesChip } from './DatesChip';
 
@@ -24,34 +22,27 @@ type Props = Readonly<{
   onChange: (changed: ItemFilters) => void;
 }>;
 
-const SWITCHES = [
-  { key: 'unpinned', name: 'No pin' },
-  { key: 'deleted', name: 'Deleted' },
-] as const;
-
 export function RecordFilters({ filters, choices, counts, onChange }: Props) {
   return (
     <ChipRow>
-      {choices
-        .filter(({ options }) => options.length > 0)
-        .map(({ facet, options }) => (
-          <FilterChip
-            key={facet}
-            label={FACET_NAMES[facet]}
-            options={options}
-            value={filters[facet]}
-            onChange={(value) => onChange({ [facet]: value })}
-          />
-        ))}
+      <Filters
+        values={filters}
+        onChange={onChange}
+        offered={choices.map(({ facet, options }) => ({
+          name: facet,
+          label: FACET_NAMES[facet],
+          options,
+        }))}
+      />
       <DatesChip from={filters.from} until={filters.until} onChange={onChange} />
-      {SWITCHES.filter(({ key }) => counts[key] > 0 || filters[key]).map(({ key, name }) => (
-        <Chip
-          key={key}
-          label={`${name} ${figure(counts[key])}`}
-          selected={filters[key] === true}
-          onPress={() => onChange({ [key]: !filters[key] })}
-        />
-      ))}
+      <Filters
+        values={filters}
+        onChange={onChange}
+        offered={[
+          { name: 'unpinned', label: 'No pin', count: counts.unpinned },
+          { name: 'deleted', label: 'Deleted', count: counts.deleted },
+        ]}
+      />
     </ChipRow>
   );
 }
