@@ -68,7 +68,7 @@ const onPhones = {
     TESTS,
     '**/*.{web,worker}.*',
     'packages/reports/src/cli/**',
-    'apps/mobile/src/media/{Background,files/BlobFile,pictures/canvasPicture,capture/Webcam,plans/cutTiles}.ts',
+    'apps/mobile/src/media/{Background,files/BlobFile,files/browserDigest,pictures/canvasPicture,capture/Webcam,plans/cutTiles}.ts',
     'apps/mobile/src/media/pdf/{canvas,drawInWorker,imageElement,openImage}.ts',
   ],
 };

@@ -29,7 +29,7 @@ module.exports = {
     'apps/mobile': {
       entry: [
         TESTS,
-        '{index.ts,metro.config.js,plugins/*.js,web/*.js}',
+        '{index.ts,metro.config.js,minifier.js,plugins/*.js,web/*.js}',
         // Metro takes a `.web` file in place of its twin, so nothing imports one by name.
         '**/*.web.{ts,tsx}',
         // Each is started by its address.

@@ -46,6 +46,19 @@ function twoPages(options: PDFKit.PDFDocumentOptions = {}): Promise<Buffer> {
   return buffer(pdf);
 }
 
+/**
+ * The first page, at a size that a touch screen draws in two strips. A green line is centred in the
+ * upper and reaches into the lower. A blue flood is clipped to a corner of the upper.
+ */
+function largeSheet(): Promise<Buffer> {
+  const pdf = new PDFDocument({ size: [1200, 600] });
+  drawScan(pdf.scale(3));
+  pdf.rect(0, 0, 200, 100).fill('red');
+  pdf.save().lineWidth(80).moveTo(20, 105).lineTo(60, 105).stroke('lime').restore();
+  pdf.save().rect(380, 0, 20, 20).clip().rect(0, 0, 400, 200).fill('blue').restore().end();
+  return buffer(pdf);
+}
+
 const clearImage = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 4, background: '#0000' } });
 
@@ -63,7 +76,6 @@ test('offline, a manager adds a chosen page turned on its side, is told why othe
   site,
   openDevice,
 }) => {
-  // A touch screen draws its tiles in strips.
   const device = await openDevice(site.manager, { url: `/sites/${site.siteId}`, hasTouch: true });
   const { page } = device;
   await device.goOffline();
@@ -105,12 +117,16 @@ test('offline, a manager adds a chosen page turned on its side, is told why othe
     await seedRecord(site, { pin: { planId, x: 0.25, y: 0.75 } });
   }
   await choosePlanAction(page, 'Replace drawing');
-  await choosePlanFiles(page, file('East rev B.pdf', await twoPages()));
+  await choosePlanFiles(page, file('East rev B.pdf', await largeSheet()));
   await expect(page.getByText('This drawing has a different shape')).toBeVisible();
   await expect(pinOn(page, 'T1-0001')).toBeVisible();
   await savePlanFiles(page);
   await expect.poll(() => colourAt(page, { x: 0.2, y: 0.2 })).toBe('f00');
   await expect.poll(() => colourAt(page, { x: 0.6, y: 0.6 })).toBe('000');
+  expect(await colourAt(page, { x: 0.1, y: 0.66 })).toBe('0f0');
+  expect(await colourAt(page, { x: 0.1, y: 0.92 })).toBe('fff');
+  // pdf.js ran in a Worker, which has ended.
+  expect([await page.evaluate(() => 'pdfjsLib' in window), page.workers()]).toEqual([false, []]);
   const spot = await pointIn(planOn(page).locator('img').first(), { x: 0.25, y: 0.75 });
   const pin = await pointIn(pinOn(page, 'T1-0001'));
   expect(Math.hypot(pin.x - spot.x, pin.y - spot.y)).toBeLessThan(2);

@@ -7,6 +7,7 @@ import { blankLabels, itemLabels, labelSheets } from './labels/labelSheets';
 import { handoverPack } from './pack/handoverPack';
 import { numberedPlans, plansWithin } from './plan/numberedPlan';
 import type { Filters, ReportFile, ReportRequest } from './request';
+import { leftOutText } from './selection/describe';
 import { select, type Selection } from './selection/select';
 import { recordSheets } from './sheets/recordSheets';
 import type { Source } from './source';
@@ -40,8 +41,9 @@ async function filesFor(
     case 'register':
       return [await register(source, await selectSome(source, request.filters), request.format)];
     case 'labels': {
-      const labels = itemLabels(source, await selectSome(source, request.filters));
-      return [labelSheets(source, labels, request.layout)];
+      const selection = await selectSome(source, request.filters);
+      const labels = itemLabels(source, selection);
+      return [labelSheets(source, labels, request.layout, leftOutText(selection))];
     }
     case 'blanks': {
       const labels = blankLabels(source, request.batchId, request.count);

@@ -10,6 +10,8 @@ import type { Building, Site } from '@emberseal/domain/sites/model';
 import type { TestedSystem } from '@emberseal/domain/systems/model';
 import type { Workflow } from '@emberseal/domain/workflows/model';
 
+import type { Pace } from './paced';
+
 /** The rows whose ids pass a test, or all of them. */
 export type Read = <C extends Collection>(
   collection: C,
@@ -35,15 +37,8 @@ export interface SiteRows {
 
 type Fonts = Record<'regular' | 'bold', Uint8Array>;
 
-export interface Progress {
-  message: string;
-  done: number;
-  total: number;
-}
-
 export interface RowSource extends SiteRows {
-  /** Gives the screen a turn. It throws to cancel the report. */
-  progress(progress: Progress): Promise<void>;
+  progress: Pace;
 }
 
 /** All that a report is made from. The app supplies it, so the writers know no platform. */

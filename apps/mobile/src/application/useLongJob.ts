@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 
 export interface JobWatcher<Progress> {
   signal: AbortSignal;
@@ -13,8 +13,10 @@ export function useLongJob<Progress = { done: number; total: number }>() {
 
   async function run<Outcome>(work: (watcher: JobWatcher<Progress>) => Promise<Outcome>) {
     running.current = new AbortController();
+    // Putting up a sheet is too much to do within the tap that starts the work.
+    const onProgress = (latest: Progress) => startTransition(() => setProgress(latest));
     try {
-      return await work({ signal: running.current.signal, onProgress: setProgress });
+      return await work({ signal: running.current.signal, onProgress });
     } finally {
       setProgress(undefined);
     }

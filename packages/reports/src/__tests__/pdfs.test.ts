@@ -1,13 +1,16 @@
 import { fingerprintText } from '@emberseal/domain/history/hashing';
 import { codeIn, isItemId, itemsWithCode } from '@emberseal/domain/items/labels';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import type { Area } from '@emberseal/domain/plans/model';
 import { contentOf } from '@emberseal/domain/records/rules';
 
 import { ann, manager } from '../../../../test/support/AuditedSite';
+import { callsBetweenTurns } from '../../../../test/support/callsBetweenTurns';
 import { pagesOf, scan, textOf } from '../../../../test/support/reports/readPdf';
 import { BULGARIAN, idOf, POLISH, ROMANIAN } from '../../../../test/support/reports/ReportSite';
 import type { ReportSite } from '../../../../test/support/reports/ReportSite';
 import { Studio } from '../../../../test/support/reports/Studio';
+import { Pen } from '../pdf/Pen';
 import { WINDOW } from '../plan/planPage';
 import { planSheets } from '../plan/planSheets';
 
@@ -36,7 +39,7 @@ describe('record sheets', () => {
       'Drawing revision 1',
       'After photo 7 Jan 2027',
       'Made by Test viewer',
-      'Page 1',
+      'Page 1 of 1',
       fingerprintText(site.get('items', idOf('K7-0001')).chain?.hash ?? 'none'),
     ]) {
       expect(page).toContain(words);
@@ -116,7 +119,7 @@ describe('the numbered plan', () => {
   test('300 pins, 30 of them on one spot, are each drawn once, with no tag over another', () => {
     const item = site.get('items', site.seal('K7-0001'));
     const pinned = pins.map((pin) => ({ item, pin, tagSize: { width: 33, height: 9 } }));
-    const sheets = [...planSheets(site.get('plans', 'plan'), WINDOW, pinned)];
+    const sheets = atOnce(planSheets(site.get('plans', 'plan'), WINDOW, pinned));
     const overlap = (a: Area, b: Area) =>
       Math.abs(a.left - b.left) < a.width && Math.abs(a.top - b.top) < a.height;
     expect(sheets.flatMap((sheet) => sheet.pins)).toHaveLength(300);
@@ -131,9 +134,15 @@ describe('the numbered plan', () => {
       .slice(-40)
       .forEach((pin, count) => site.seal(`N${count}`, { pin: { planId: 'plan', ...pin } }));
     site.raise('gap', { itemId: idOf('N7') });
+    const { pace, counts } = callsBetweenTurns({ lines: [Pen.prototype, 'write'] });
     const [drawing, schedule] = await pagesOf(
-      await studio.make(site, { kind: 'plan', filters: {} }),
+      await studio.make(site, { kind: 'plan', filters: {} }, { progress: pace }),
     );
+    expect(counts.lines.most).toBeLessThan(40);
+    expect([drawing, schedule].map((page) => page?.match(/Page \d of \d/)?.[0])).toEqual([
+      'Page 1 of 2',
+      'Page 2 of 2',
+    ]);
     expect(drawing).toMatch(/Drawing revision 1 · A-103.pdf.*Defective \(1\) In progress \(39\)/);
     for (const page of [drawing, schedule]) expect(new Set(page?.match(/N\d+/g)).size).toBe(40);
   });
@@ -184,6 +193,7 @@ describe('label sheets', () => {
   ] as const)('a label peeled from %s opens its item', async (stock, used, label) => {
     site.seal('K7-0001');
     site.seal('K7-0002');
+    site.seal('K7-0003', { submit: false });
     const layout = { stock, used, contact: '020 7946 0000' };
     const sheet = await studio.make(site, { kind: 'labels', filters: {}, layout });
     const found = itemsWithCode(site.all('items'), codeIn((await scan(sheet, label)) ?? ''));
@@ -191,6 +201,7 @@ describe('label sheets', () => {
     expect(await textOf(sheet)).toContain(
       'Fire seal: do not disturb K7-0001 Rating: EI 60 Date: 8 Jan 2027 Test 020 7946 0000',
     );
+    expect(await textOf(sheet)).toContain('Left out: 1 draft');
   });
 
   test('blanks are numbered in turn, and can be bound', async () => {

@@ -11,6 +11,7 @@ import { photoNamed } from '../../../../test/support/forms';
 import { idOf, POLISH, ROMANIAN } from '../../../../test/support/reports/ReportSite';
 import type { ReportSite } from '../../../../test/support/reports/ReportSite';
 import { Studio } from '../../../../test/support/reports/Studio';
+import { makeReport } from '../makeReport';
 import type { Filters } from '../request';
 import { workbookOf } from '../spreadsheets/workbook';
 
@@ -87,6 +88,13 @@ test('text that looks like a formula stays text, in both formats and both export
     const csv = await studio.make(site, { kind, filters: {}, format: 'csv' });
     expect(csvColumn(csv, header)).toEqual(FORMULAS.map((text) => `'${text}`));
   }
+});
+
+test('a CSV file holds nothing but rows, so its name says how many were left out', async () => {
+  site.seal('K7-0001');
+  site.seal('K7-0002', { submit: false });
+  const files = makeReport(studio.source(site), { kind: 'register', filters: {}, format: 'csv' });
+  expect((await files.next()).value?.name).toMatch(/ - Register \(1 left out\) - .*\.csv$/);
 });
 
 test('a long, wide workbook is written in many short steps, and reads back cell for cell', async () => {

@@ -11,11 +11,11 @@ import {
 } from '@emberseal/domain/inspections/wording';
 import { isFoundIn } from '@emberseal/domain/issues/progress';
 import { present } from '@emberseal/domain/lists/present';
-import { atOnce } from '@emberseal/domain/lists/steps';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { chooseIssues, isOpen } from '../issues/chooseIssues';
 import { issueTable } from '../issues/issueTable';
+import { paced } from '../paced';
 import { figures, notice, opening, paragraph } from '../pdf/blocks';
 import { GAP, TYPE } from '../pdf/look';
 import type { Pages } from '../pdf/Pages';
@@ -33,12 +33,12 @@ import {
   resultsTable,
 } from './auditTables';
 
-async function readAudit(source: Source, read: Read, inspectionId: string) {
+async function readAudit(read: Read, inspectionId: string) {
   const isOwn = (id: string) => id.startsWith(`${inspectionId}_`);
   const [inspection] = await read('inspections', (id) => id === inspectionId);
   if (!inspection) refuse('That inspection is not on this device.');
   const [checklists, results] = [await read('checklists', isOwn), await read('results', isOwn)];
-  return { inspection, summary: atOnce(summaryOf(inspection, { ...source, checklists, results })) };
+  return { inspection, checklists, results };
 }
 
 function particularsOf(source: Source, inspection: Inspection, summary: Summary): Particular[] {
@@ -84,9 +84,9 @@ async function* drawAudit(pages: Pages, inspection: Inspection, summary: Summary
   pages.y += GAP / 2;
   paragraph(pages, 'An item that could not be reached is never counted as passed.', TYPE.small);
 
-  floorsTable(pages, summary);
-  changesTable(pages, summary);
-  reasonsTable(pages, summary);
+  await paced(floorsTable(pages, summary), source.progress);
+  await changesTable(pages, summary);
+  await paced(reasonsTable(pages, summary), source.progress);
 
   const issues = chooseIssues(source, source.issues);
   const found = issues.filter((issue) => isFoundIn(issue, id));
@@ -98,14 +98,15 @@ async function* drawAudit(pages: Pages, inspection: Inspection, summary: Summary
     summary.lines.filter(({ result }) => result.values.verdict === verdict);
   yield* resultsTable(pages, 'Items that failed', given('fail'));
   yield* resultsTable(pages, 'Items that could not be reached', summary.unreached);
-  addendaTable(pages, summary);
+  await paced(addendaTable(pages, summary), source.progress);
   yield* resultsTable(pages, 'Items that passed', given('pass'));
 }
 
 export async function auditReport(source: Source, inspectionId: string): Promise<ReportFile> {
-  const { inspection, summary } = await source.atOnce(source.site.id, (read) =>
-    readAudit(source, read, inspectionId),
+  const { inspection, ...rows } = await source.atOnce(source.site.id, (read) =>
+    readAudit(read, inspectionId),
   );
+  const summary = await paced(summaryOf(inspection, { ...source, ...rows }), source.progress);
   const title = `${TYPE_NAMES[inspection.type]} report`;
   return pdfFile(source, { title, paper: 'portrait' }, (pages) =>
     drawAudit(pages, inspection, summary),

@@ -3,6 +3,7 @@ import { VERDICTS, type Counts, type Verdict } from '@emberseal/domain/inspectio
 import type { Summary, SummaryLine } from '@emberseal/domain/inspections/summary';
 import { RESULT_NAMES, totalsOf } from '@emberseal/domain/inspections/wording';
 import { keyBy } from '@emberseal/domain/lists/keyBy';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import { figure } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
 
@@ -12,7 +13,7 @@ import type { Pages } from '../pdf/Pages';
 import type { Drawing } from '../pdf/pdfFile';
 import { THUMBNAIL_HEIGHT, thumbnailCell } from '../pdf/photos';
 import { strong, Table, toned, type Column } from '../pdf/Table';
-import { floorsOf } from '../selection/select';
+import { inReadingOrder } from '../selection/select';
 
 export const RESULTS = [...VERDICTS, 'pending'] as const;
 
@@ -27,23 +28,24 @@ const countColumn = (title: string): Column => ({ title, share: 13, align: 'righ
 
 const verdictCell = (verdict: Verdict) => toned(RESULT_TONES[verdict], RESULT_NAMES[verdict]);
 
-export function floorsTable(pages: Pages, { floors, counts }: Summary): void {
+export function* floorsTable(pages: Pages, { floors, counts }: Summary): Steps<void> {
   const cells = (of: Counts) =>
     [...RESULTS.map((each) => of[each]), totalsOf(of).total].map(figure);
   const titles = [...RESULTS.map((each) => RESULT_NAMES[each]), 'Total'];
   heading(pages, 'Results by floor');
   const table = new Table(pages, [{ title: 'Floor', share: 35 }, ...titles.map(countColumn)]);
-  for (const floor of floors) table.row(floor.name, ...cells(floor.counts));
+  for (const floor of floors) yield table.row(floor.name, ...cells(floor.counts));
   table.row(strong('All floors'), ...cells(counts).map(strong));
 }
 
-export function changesTable(pages: Pages, summary: Summary): void {
+export async function changesTable(pages: Pages, summary: Summary): Promise<void> {
   const changes = Object.entries({
     'Newly failed': summary.newlyFailed,
     'Still failing': summary.stillFailing,
     'Put right': summary.putRight,
     ...(summary.disputed.length > 0 && { 'Passed, but another’s fail stands': summary.disputed }),
   });
+  if (changes.every(([, lines]) => lines.length === 0)) return;
   heading(pages, 'Changes since the last inspection');
   const table = new Table(pages, [
     { title: 'Change', share: 24 },
@@ -51,19 +53,20 @@ export function changesTable(pages: Pages, summary: Summary): void {
     { title: 'Numbers', share: 63 },
   ]);
   for (const [name, lines] of changes) {
-    const numbers = byNumber(pages, lines).map(({ item }) => item.number);
+    const numbers = (await byNumber(pages, lines)).map(({ item }) => item.number);
     table.row(name, figure(lines.length), numbers.join(', '));
   }
 }
 
-export function reasonsTable(pages: Pages, { reasons }: Summary): void {
+export function* reasonsTable(pages: Pages, { reasons }: Summary): Steps<void> {
   if (reasons.length === 0) return;
   heading(pages, 'Why items could not be reached');
   const table = new Table(pages, [{ title: 'Reason', share: 87 }, countColumn('Items')]);
-  for (const { reason, count } of reasons) table.row(reason || 'No reason given', figure(count));
+  for (const { reason, count } of reasons)
+    yield table.row(reason || 'No reason given', figure(count));
 }
 
-export function addendaTable(pages: Pages, { addenda }: Summary): void {
+export function* addendaTable(pages: Pages, { addenda }: Summary): Steps<void> {
   if (addenda.length === 0) return;
   heading(pages, 'Results that arrived after it was finished');
   const titles = ['Number', 'Result', 'By', 'When'];
@@ -71,14 +74,14 @@ export function addendaTable(pages: Pages, { addenda }: Summary): void {
   const table = new Table(pages, columns);
   for (const { item, verdict, reason, by, at } of addenda) {
     const result = verdict ? verdictCell(verdict) : 'Result undone';
-    table.row(strong(item.number), [result, reason], by.name, dateTimeText(at));
+    yield table.row(strong(item.number), [result, reason], by.name, dateTimeText(at));
   }
 }
 
 /** A reader looks an item up by floor and number, not in the order that it was walked. */
-function byNumber({ source }: Pages, lines: readonly SummaryLine[]): SummaryLine[] {
+async function byNumber({ source }: Pages, lines: readonly SummaryLine[]) {
   const byItem = keyBy(lines, ({ item }) => item);
-  const items = floorsOf(source, [...byItem.keys()]).flatMap((floor) => floor.items);
+  const items = await inReadingOrder(source, [...byItem.keys()]);
   return items.flatMap((item) => byItem.get(item) ?? []);
 }
 
@@ -87,13 +90,13 @@ export async function* resultsTable(pages: Pages, title: string, lines: SummaryL
   const pictured = lines.some(({ result }) => result.values.photos?.length);
   heading(pages, title, pictured ? 2 * THUMBNAIL_HEIGHT : undefined);
   const table = new Table(pages, [
-    { title: 'Number', share: 72 },
-    { title: 'Location', share: 165 },
+    { title: 'Number', share: 94 },
+    { title: 'Location', share: 143 },
     { title: 'Result', share: 76 },
     { title: 'Reason and note', share: 120 },
     ...(pictured ? [{ title: 'Photo', share: 82 }] : []),
   ]);
-  for (const [done, { item, floor, result }] of byNumber(pages, lines).entries()) {
+  for (const [done, { item, floor, result }] of (await byNumber(pages, lines)).entries()) {
     await pages.source.progress({ message: title, done, total: lines.length });
     const { verdict, reason, note, photos } = result.values;
     table.row(

@@ -3,10 +3,12 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { refuse } from '@emberseal/domain/commands/define';
+import { atOnce } from '@emberseal/domain/lists/steps';
 
 import type { Way } from '../register/notation';
 import { Register } from '../register/Register';
 import { typedTable } from '../register/typedTable';
+import { xlsxSheets } from '../register/xlsxSheets';
 
 const USAGE =
   'Use: npm run check-register -- FILE [--sheet NAME] [--dates day-first|month-first] [--decimal point|comma]';
@@ -24,7 +26,8 @@ async function open(name: string) {
   const file = path.resolve(process.env.INIT_CWD ?? '', name);
   const found = await stat(file).catch(() => null);
   if (!found?.isFile()) refuse(`There is no file at ${file}.`);
-  return Register.open(name, { size: found.size, read: () => readFile(file) });
+  const readers = { pace: async () => {}, workbook: xlsxSheets };
+  return Register.open(name, { size: found.size, read: () => readFile(file) }, readers);
 }
 
 async function main(): Promise<void> {
@@ -38,7 +41,9 @@ async function main(): Promise<void> {
   const sheetNames = values.sheet;
   const missing = sheetNames?.find((wanted) => !register.sheets.some((one) => one.name === wanted));
   if (missing !== undefined) refuse(`This file has no sheet “${missing}” with rows in it.`);
-  const { table } = sheetNames ? register.with({ sheetNames }) : register;
+  const { table } = sheetNames
+    ? atOnce(register.with({ ...register.extent, sheetNames }))
+    : register;
   console.log(JSON.stringify(typedTable(table, { dates, decimal })));
 }
 

@@ -61,8 +61,10 @@ export function labelSheets(
   source: Source,
   labels: AsyncIterable<Label>,
   { stock, used, contact }: LabelLayout,
+  leftOut = '',
 ): ReportFile {
-  const stationery = { title: 'Labels', paper: 'portrait', bare: true } as const;
+  const note = leftOut && `Left out: ${leftOut}`;
+  const stationery = { title: 'Labels', paper: 'portrait', bare: true, note } as const;
   return pdfFile(source, stationery, async function* (pages) {
     let place = used;
     for await (const label of labels) {

@@ -76,6 +76,13 @@ export class Packer {
     return bytesToHex(await this.source.sha256(bytes));
   }
 
+  private async hashOfPart(part: Chunks): Promise<string> {
+    await this.source.progress();
+    const bytes = part.take();
+    await this.source.progress();
+    return this.hashOf(bytes);
+  }
+
   private async *hashing(listed: Manifest['files'][number], content: Content) {
     const part = new Chunks();
     for await (const chunk of chunksOf(content)) {
@@ -83,11 +90,11 @@ export class Packer {
         const piece = rest.subarray(0, PART_BYTES - part.size);
         part.add(piece);
         rest = rest.subarray(piece.length);
-        if (part.size === PART_BYTES) listed.sha256.push(await this.hashOf(part.take()));
+        if (part.size === PART_BYTES) listed.sha256.push(await this.hashOfPart(part));
       }
       listed.bytes += chunk.length;
       yield chunk;
     }
-    if (part.size > 0) listed.sha256.push(await this.hashOf(part.take()));
+    if (part.size > 0) listed.sha256.push(await this.hashOfPart(part));
   }
 }

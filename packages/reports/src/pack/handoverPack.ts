@@ -5,6 +5,7 @@ import { EXTENSIONS } from '@emberseal/domain/media/fileTypes';
 import { safeFileName } from '@emberseal/domain/media/safeFileName';
 import { dotted } from '@emberseal/domain/text/dotted';
 
+import { paced } from '../paced';
 import type { ReportFile } from '../request';
 import { filtersText } from '../selection/describe';
 import { dossiersOf } from '../selection/dossiers';
@@ -24,7 +25,7 @@ type Entries = AsyncGenerator<ZipEntry>;
 /** The same source, with each step's progress told as part of a larger one. */
 const within = (source: Source, name: string | false): Source => ({
   ...source,
-  progress: (step) => source.progress({ ...step, message: dotted(name, step.message) }),
+  progress: (step) => source.progress(step && { ...step, message: dotted(name, step.message) }),
 });
 
 async function* floorEntries(volume: Volume, name: string, items: readonly Item[]): Entries {
@@ -61,11 +62,13 @@ async function* volumeEntries(whole: Source, plan: PackPlan, index: number): Ent
   const packer = new Packer(source);
   const volume: Volume = { source, plan, index, packer, reports: [], items: [] };
   if (index === 0) yield* siteEntries(volume);
-  for (const { name, items } of floorsOf(source, plan.volumes[index] ?? [])) {
+  const floors = await paced(floorsOf(source, plan.volumes[index] ?? []), source.progress);
+  for (const { name, items } of floors) {
     for (const some of inBatches(items, SHEETS_A_FILE)) yield* floorEntries(volume, name, some);
   }
   yield* logoEntries(volume);
-  yield packer.text('index.html', indexPage(volume));
+  yield packer.text('index.html', await paced(indexPage(volume), source.progress));
+  await source.progress();
 
   const { id, name, reference } = source.site;
   yield* packer.manifest({

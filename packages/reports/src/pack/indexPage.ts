@@ -4,6 +4,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { systemName } from '@emberseal/domain/systems/model';
 import { counted, figure } from '@emberseal/domain/text/counting';
 import { present } from '@emberseal/domain/lists/present';
+import { mapping, type Steps } from '@emberseal/domain/lists/steps';
 import { dotted } from '@emberseal/domain/text/dotted';
 
 import { isLate, openDefects } from '../issues/chooseIssues';
@@ -43,19 +44,19 @@ const badge = (tone: Tone, text: string) => markup`<span class="badge ${tone}">$
 const section = (title: string, body: Markup) => markup`<h2>${title}</h2>\n${body}\n`;
 const sentence = (text: string) => markup`<p>${text}</p>`;
 
-function defects({ source }: Volume): Markup {
-  const rows = openDefects(source).map((issue) => {
+function* defects({ source }: Volume): Steps<Markup> {
+  const rows = yield* mapping(openDefects(source), (issue) => {
     const { title, severity, remedy, dueDate } = issue.values;
     const due = dotted(dueDate && dateText(dueDate), isLate(source, issue) && 'Overdue');
     const level = badge(SEVERITY_TONES[severity], SEVERITY_NAMES[severity]);
     return [issue.itemNumber ?? 'Whole site', title, level, remedy, due];
   });
   if (rows.length === 0) return sentence('None.');
-  return table(['Item', 'Defect', 'Severity', 'Remedy', 'Due'], rows);
+  return yield* table(['Item', 'Defect', 'Severity', 'Remedy', 'Due'], rows);
 }
 
-function items(volume: Volume): Markup {
-  const rows = volume.items.map(({ item, sheet, data, media }) => {
+function* items(volume: Volume): Steps<Markup> {
+  const rows = yield* mapping(volume.items, ({ item, sheet, data, media }) => {
     const standing = standingOf(item);
     return [
       markup`<a href="${hrefOf(sheet)}#nameddest=${item.id}">${item.number}</a>`,
@@ -66,23 +67,25 @@ function items(volume: Volume): Markup {
       markup`<a href="${hrefOf(data)}">JSON</a>`,
     ];
   });
-  return table(['Record sheet', 'Location', 'Form', 'Status', 'Original files', 'History'], rows);
+  return yield* table(
+    ['Record sheet', 'Location', 'Form', 'Status', 'Original files', 'History'],
+    rows,
+  );
 }
 
-function volumes({ source, plan }: Volume): Markup {
-  const rows = plan.volumes.map((held, index) => [
-    String(index + 1),
-    list([
-      ...(index === 0 ? ['The reports, plans and documents of the whole site'] : []),
-      ...floorsOf(source, held).map(
-        (floor) => `${floor.name}: ${floor.items[0]?.number} to ${floor.items.at(-1)?.number}`,
-      ),
-    ]),
-  ]);
-  return table(['Volume', 'Holds'], rows);
+function* volumes({ source, plan }: Volume): Steps<Markup> {
+  const rows = [];
+  for (const [index, held] of plan.volumes.entries()) {
+    const floors = (yield* floorsOf(source, held)).map(
+      (floor) => `${floor.name}: ${floor.items[0]?.number} to ${floor.items.at(-1)?.number}`,
+    );
+    const whole = index === 0 ? ['The reports, plans and documents of the whole site'] : [];
+    rows.push([String(index + 1), list([...whole, ...floors])]);
+  }
+  return yield* table(['Volume', 'Holds'], rows);
 }
 
-function wholeSite({ source, plan, packer, reports }: Volume): Markup[] {
+function* wholeSite({ source, plan, packer, reports }: Volume): Steps<Markup[]> {
   const { documents } = source.site;
   const systems = plan.systems.map((system) => [
     systemName(system),
@@ -92,7 +95,7 @@ function wholeSite({ source, plan, packer, reports }: Volume): Markup[] {
   return present([
     section('Reports and plans', list(reports.map(fileLink))),
     systems.length > 0 &&
-      section('Tested systems', table(['System', 'Test standard', 'Documents'], systems)),
+      section('Tested systems', yield* table(['System', 'Test standard', 'Documents'], systems)),
     section(
       'Installer’s credentials and site documents',
       documents.length
@@ -104,7 +107,7 @@ function wholeSite({ source, plan, packer, reports }: Volume): Markup[] {
 }
 
 /** A page with no script and nothing from the network, so that it opens anywhere, for decades. */
-export function indexPage(volume: Volume): string {
+export function* indexPage(volume: Volume): Steps<string> {
   const { source, plan, index, logo } = volume;
   const absent = volume.packer.absent.map(({ path }) => path);
   const several = plan.volumes.length > 1;
@@ -130,10 +133,10 @@ export function indexPage(volume: Volume): string {
 ${notes.map((note) => markup`<p class="notice waiting">${note}</p>`)}
 <div class="figures">${counts}</div>
 ${sentence(STANDING_OF_PACK)}
-${several && section('Volumes', volumes(volume))}
-${section('Open issues', defects(volume))}
-${index === 0 && wholeSite(volume)}
-${section('Items', items(volume))}
+${several && section('Volumes', yield* volumes(volume))}
+${section('Open issues', yield* defects(volume))}
+${index === 0 && (yield* wholeSite(volume))}
+${section('Items', yield* items(volume))}
 ${absent.length > 0 && section('Files that this pack lacks', list(absent))}
 <p>${fileLink(MANIFEST)} lists every file here with its SHA-256, so that any change can be found.</p>
 </main>

@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+import { mapping, type Steps } from '@emberseal/domain/lists/steps';
+
 import { INKS, TINTS, type Tone } from '../pdf/look';
 
 export class Markup {
@@ -26,9 +28,15 @@ export const fileLink = (path: string) =>
 export const list = (lines: readonly Part[]) =>
   markup`<ul>${lines.map((line) => markup`<li>${line}</li>`)}</ul>`;
 
-export function table(headers: readonly string[], rows: readonly (readonly Part[])[]): Markup {
+export function* table(
+  headers: readonly string[],
+  rows: readonly (readonly Part[])[],
+): Steps<Markup> {
   const head = headers.map((header) => markup`<th scope="col">${header}</th>`);
-  const body = rows.map((row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>\n`);
+  const body = yield* mapping(
+    rows,
+    (row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>\n`,
+  );
   return markup`<div class="wide"><table><thead><tr>${head}</tr></thead>${body}</table></div>`;
 }
 

@@ -5,18 +5,22 @@ import { madeText, siteText } from '../wording';
 import { GAP, inked, MARGIN, PAPERS, TYPE, type Paper } from './look';
 import { Pen } from './Pen';
 import { Pictures, type Picture } from './Pictures';
+import { Stamp } from './Stamp';
 
 export interface Stationery {
   title: string;
   paper: Paper;
   /** Label stock has room for no more than a line at its foot. */
   bare?: boolean;
+  /** Added to each page's foot. */
+  note?: string;
 }
 
 const HEAD = { top: 28, height: 30, rule: 64, body: 78 };
 const FOOT = { rule: 42, text: 36, bare: 27, body: 50 };
 const LOGO_WIDTH = 110;
 const PAGE_NUMBER_WIDTH = 70;
+const TOTAL_WIDTH = 22;
 const GUTTER = 24;
 
 /** Headed and numbered pages, filled from the top. A page is written out when the next begins. */
@@ -30,6 +34,8 @@ export class Pages extends Pen {
   number = 0;
   /** What the pages from here on are about, for their heads. */
   subject = '';
+  /** Pages are gone before they can be counted, so each shows this, which is drawn last. */
+  private readonly total: Stamp;
   private columns = 1;
   private column = 0;
 
@@ -40,6 +46,7 @@ export class Pages extends Pen {
   ) {
     super(doc);
     this.pictures = new Pictures(doc, source);
+    this.total = new Stamp(doc);
   }
 
   get room(): number {
@@ -63,8 +70,12 @@ export class Pages extends Pen {
     return true;
   }
 
-  end(): void {
-    this.drawFoot(true);
+  async end(): Promise<void> {
+    await this.source.progress();
+    this.drawFoot();
+    this.total.cut(() => this.write(`of ${this.number}`, 0, 0, TYPE.label));
+    this.doc.flushPages();
+    await this.source.progress();
     this.doc.end();
   }
 
@@ -106,20 +117,20 @@ export class Pages extends Pen {
     this.rule(MARGIN, HEAD.rule, across, 'accent', 1.2);
   }
 
-  /** Pages are gone before their number is known, so the last one says that it is the last. */
-  private drawFoot(last = false): void {
+  private drawFoot(): void {
     const { source, across } = this;
-    const { bare } = this.stationery;
+    const { bare, note } = this.stationery;
     const { height } = this.doc.page;
     const top = height - (bare ? FOOT.bare : FOOT.text);
-    const warning = source.sync.unsentChanges > 0 ? 'Includes unsynced work' : '';
+    const warning = dotted(note, source.sync.unsentChanges > 0 && 'Includes unsynced work');
     const end = across - PAGE_NUMBER_WIDTH;
     const made = dotted(`Made by ${madeText(source)}`, bare ? siteText(source) : 'Emberseal');
     const room = end - this.measure(warning, TYPE.label) - GAP;
     if (!bare) this.rule(MARGIN, height - FOOT.rule, across);
     this.write(this.fit(made, room, TYPE.small), MARGIN, top, TYPE.small);
     this.write(warning, MARGIN + end, top, inked(TYPE.label, 'waiting'), 'right');
-    const page = dotted(`Page ${this.number}`, last && 'End');
-    this.write(page, MARGIN + across, top, TYPE.label, 'right');
+    const x = MARGIN + across - TOTAL_WIDTH;
+    this.write(`Page ${this.number} `, x, top, TYPE.label, 'right');
+    this.total.press({ x, y: top });
   }
 }

@@ -1,6 +1,7 @@
 import type { Area } from '@emberseal/domain/plans/model';
 
 import { INKS, RADIUS, type Ink, type Style } from './look';
+import { Stamp } from './Stamp';
 
 type Align = 'left' | 'centre' | 'right';
 
@@ -18,7 +19,16 @@ const printable = (text: string) =>
 
 /** Text and shapes at given places on the open page. */
 export class Pen {
+  private readonly stamps = new Map<string, Stamp>();
+
   constructor(readonly doc: PDFKit.PDFDocument) {}
+
+  /** Drawn the first time that it is asked for. */
+  stamp(name: string, draw: () => void): Stamp {
+    const stamp = this.stamps.get(name) ?? new Stamp(this.doc).cut(draw);
+    this.stamps.set(name, stamp);
+    return stamp;
+  }
 
   measure(text: string, { font, size }: Style): number {
     return this.doc.font(font, size).widthOfString(text);

@@ -27,15 +27,16 @@ export const MARKS: Record<Status, { tone: Tone; shape: string; glyph?: string; 
   removed: { tone: 'neutral', shape: SQUARE, glyph: 'M-4 0H4', hollow: true },
 };
 
-export function drawMark({ doc }: Pen, status: Status, { x, y }: Point, radius: number): void {
+function outline({ doc }: Pen, status: Status): void {
   const { tone, shape, glyph, hollow } = MARKS[status];
   const [ground, line] = hollow ? [INKS.paper, INKS[tone]] : [INKS[tone], INKS.paper];
-  const scale = radius / 10;
-  doc.save().translate(x, y).scale(scale).lineJoin('round').lineCap('round');
+  doc.lineJoin('round').lineCap('round');
   doc.lineWidth(2).path(shape).fillAndStroke(ground, line);
   if (glyph) doc.lineWidth(2.4).path(glyph).stroke(line);
-  doc.restore();
 }
+
+export const drawMark = (pen: Pen, status: Status, at: Point, radius: number): void =>
+  pen.stamp(status, () => outline(pen, status)).press(at, radius / 10);
 
 /** An item's mark and status, for a table. */
 export function statusCell(pen: Pen, item: Item): Inset {

@@ -27,7 +27,13 @@ async function openPages(source: Source, stationery: Stationery): Promise<Pages>
   };
   const doc = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-GB', info });
   for (const [name, bytes] of Object.entries(await source.fonts())) {
+    // A font's tables are read as they are first needed, so each need is a step of its own.
     doc.registerFont(name, plainFont(bytes));
+    await source.progress();
+    doc.font(name);
+    await source.progress();
+    doc.widthOfString(stationery.title);
+    await source.progress();
   }
   const pages = new Pages(doc, source, stationery);
   const { logo } = source.organisation;
@@ -52,7 +58,7 @@ async function* contentOf(source: Source, stationery: Stationery, draw: Draw) {
     pages.y += GAP;
     notice(pages, 'waiting', `This report lacks ${files} that the device could not supply.`);
   }
-  pages.end();
+  await pages.end();
   await ended;
   yield written.take();
 }

@@ -1,17 +1,22 @@
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import type { Area, Size } from '@emberseal/domain/plans/model';
 
 import { GAP, inked, INKS, TYPE, type Style } from '../pdf/look';
 import { drawMark } from '../pdf/marks';
 import type { Pen } from '../pdf/Pen';
+import { Stamp } from '../pdf/Stamp';
 import { onPage } from './drawTiles';
 import { MARK_RADIUS, nearestOn } from './placeTags';
-import { frameOf, type Part, type PlanSheet } from './planSheets';
+import { frameOf, type Part, type Pinned, type PlanSheet } from './planSheets';
 
 const TAG: Style = { font: 'bold', size: 6.5, leading: 9, ink: 'text' };
 const TAG_PADDING = 2;
 const LONGEST_TAG = 110;
+/** A page is compressed in one step, so thousands of marks go on it in layers. */
+const MARKS_A_LAYER = 400;
 
 const isDefective = ({ item }: { item: Item }) => statusOf(item) === 'defective';
 
@@ -42,7 +47,7 @@ function drawFrame(pen: Pen, frame: Area, name: string): void {
 }
 
 /** Where marks overlap, a defect's goes on top. */
-export function drawPins(pen: Pen, sheet: PlanSheet, nameOf: (part: Part) => string): void {
+export function* drawPins(pen: Pen, sheet: PlanSheet, nameOf: (part: Part) => string): Steps<void> {
   const { part, view, pins, details } = sheet;
   for (const each of part.span < 1 ? [part, ...details] : details) {
     drawFrame(pen, frameOf(view, each), nameOf(each));
@@ -50,8 +55,16 @@ export function drawPins(pen: Pen, sheet: PlanSheet, nameOf: (part: Part) => str
   for (const { at, tag } of pins) {
     const end = tag ? nearestOn(tag, at) : at;
     pen.doc.lineWidth(0.6).moveTo(at.x, at.y).lineTo(end.x, end.y).stroke(INKS.text);
+    yield;
   }
   const marks = [...part.pinned].sort((a, b) => Number(isDefective(a)) - Number(isDefective(b)));
-  for (const { item, pin } of marks) drawMark(pen, statusOf(item), onPage(view, pin), MARK_RADIUS);
-  for (const { item, tag } of pins) if (tag) drawTag(pen, item, tag);
+  const mark = ({ item, pin }: Pinned) =>
+    drawMark(pen, statusOf(item), onPage(view, pin), MARK_RADIUS);
+  for (const some of inBatches(marks, MARKS_A_LAYER)) {
+    yield new Stamp(pen.doc).cut(() => some.forEach(mark)).press({ x: 0, y: 0 });
+  }
+  for (const { item, tag } of pins) {
+    if (tag) drawTag(pen, item, tag);
+    yield;
+  }
 }

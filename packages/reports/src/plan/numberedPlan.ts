@@ -6,6 +6,7 @@ import { counted } from '@emberseal/domain/text/counting';
 import { present } from '@emberseal/domain/lists/present';
 import { dotted } from '@emberseal/domain/text/dotted';
 
+import { paced } from '../paced';
 import { opening } from '../pdf/blocks';
 import { statusCell } from '../pdf/marks';
 import type { Pages } from '../pdf/Pages';
@@ -19,7 +20,7 @@ import { type Particular } from '../wording';
 import { drawPins, tagSizeOf } from './drawPins';
 import { drawingsInUse } from './drawTiles';
 import { gridSquare, planPage, WINDOW, type PlanSubject } from './planPage';
-import { planSheets, type Part, type Pinned, type PlanSheet } from './planSheets';
+import { planSheets, type Part, type Pinned } from './planSheets';
 
 const SCHEDULE_COLUMNS = 3;
 
@@ -38,9 +39,9 @@ async function* schedule(
   pages.addPage(SCHEDULE_COLUMNS);
   opening(pages, 'Schedule of pins', dotted(title, counted(items.length, 'item')), particulars);
   const columns = [
-    { title: 'Number', share: 18 },
-    { title: 'Find at', share: 22 },
-    { title: 'Location and form', share: 45 },
+    { title: 'Number', share: 28 },
+    { title: 'Find at', share: 21 },
+    { title: 'Location and form', share: 40 },
     { title: 'Status', share: 22 },
   ];
   const table = new Table(pages, columns, { padding: 1.5 });
@@ -61,11 +62,7 @@ async function* drawPlan(pages: Pages, subject: PlanSubject): Drawing {
     if (item.pin) pinned.push({ item, pin: item.pin, tagSize: tagSizeOf(pages, item) });
     await progress(0);
   }
-  const sheets: PlanSheet[] = [];
-  for (const sheet of planSheets(plan, WINDOW, pinned)) {
-    sheets.push(sheet);
-    await progress(0);
-  }
+  const sheets = await paced(planSheets(plan, WINDOW, pinned), () => progress(0));
 
   const nameOf = (part: Part) => `Detail ${sheets.findIndex((sheet) => sheet.part === part)}`;
   const squares = new Map<Item, string>();
@@ -79,7 +76,7 @@ async function* drawPlan(pages: Pages, subject: PlanSubject): Drawing {
       crowded > 0 && `${counted(crowded, 'number')} only in the schedule`,
     );
     await planPage(pages, subject, { view, caption, items: part.pinned.map(({ item }) => item) });
-    drawPins(pages, sheet, nameOf);
+    await paced(drawPins(pages, sheet, nameOf), pages.source.progress);
     for (const { item, at } of pins) squares.set(item, dotted(name, gridSquare(at)));
     await progress(squares.size);
     yield;

@@ -1,3 +1,4 @@
+import type { Steps } from '@emberseal/domain/lists/steps';
 import { clamp } from '@emberseal/domain/plans/camera';
 import type { Area, Point, Size } from '@emberseal/domain/plans/model';
 
@@ -101,22 +102,26 @@ function bestPlace(pin: Point & Size, everything: Ground, solids: Ground): Tag |
 }
 
 /** For each pin and size of tag, a place that covers no pin, tag or earlier line; or null. */
-export function placeTags(
+export function* placeTags(
   pins: readonly (Point & Size)[],
   window: Area,
   reserved: readonly Area[],
-): (Tag | null)[] {
+): Steps<(Tag | null)[]> {
   const [everything, solids] = [new Ground(window), new Ground(window)];
   for (const area of reserved) everything.take(area);
   for (const pin of pins) {
     everything.take(around(pin, MARK_RADIUS + CELL));
     solids.take(around(pin, CELL));
+    yield;
   }
-  return pins.map((pin) => {
+  const tags: (Tag | null)[] = [];
+  for (const pin of pins) {
+    yield;
     const tag = bestPlace(pin, everything, solids);
-    if (!tag) return null;
+    tags.push(tag);
+    if (!tag) continue;
     solids.take(tag);
     for (const area of [tag, ...lineTo(tag, pin)]) everything.take(area);
-    return tag;
-  });
+  }
+  return tags;
 }

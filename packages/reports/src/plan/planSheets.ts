@@ -1,5 +1,6 @@
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import type { Area, Plan, Point, Size } from '@emberseal/domain/plans/model';
 
 import { onPage, viewOf, type PlanView } from './drawTiles';
@@ -66,18 +67,19 @@ function cut({ corner, span: whole, pinned }: Part): Part[] {
 }
 
 /** Gives up its most crowded parts to details, one by one, until the rest can be read. */
-function sheetOf(plan: Plan, window: Area, part: Part): PlanSheet {
+function* sheetOf(plan: Plan, window: Area, part: Part): Steps<PlanSheet> {
   const view = viewOfPart(plan, window, part);
   const parts = cut(part);
   const last = part.span <= SMALLEST_SPAN;
   for (let kept = parts; ;) {
+    yield;
     const details = parts.filter((each) => !kept.includes(each));
     const own = kept.flatMap(({ pinned }) => pinned);
     let crowded = own;
     if (last || own.length <= MOST_PINS) {
       const wanted = own.map(({ pin, tagSize }) => ({ ...onPage(view, pin), ...tagSize }));
       const frames = details.map((detail) => frameOf(view, detail));
-      const tags = placeTags(wanted, window, frames);
+      const tags = yield* placeTags(wanted, window, frames);
       crowded = own.filter((_, index) => tags[index]?.tangled !== false);
       if (last || (!tags.includes(null) && crowded.length <= MOST_TANGLED)) {
         const pins = own.map(({ item, pin }, index) => ({
@@ -95,10 +97,11 @@ function sheetOf(plan: Plan, window: Area, part: Part): PlanSheet {
   }
 }
 
-function* sheetsOf(plan: Plan, window: Area, part: Part): Generator<PlanSheet> {
-  const sheet = sheetOf(plan, window, part);
-  yield sheet;
-  for (const detail of sheet.details) yield* sheetsOf(plan, window, detail);
+function* sheetsOf(plan: Plan, window: Area, part: Part): Steps<PlanSheet[]> {
+  const sheet = yield* sheetOf(plan, window, part);
+  const sheets = [sheet];
+  for (const detail of sheet.details) sheets.push(...(yield* sheetsOf(plan, window, detail)));
+  return sheets;
 }
 
 /** The whole plan, then its details. Each pin is numbered on exactly one of them. */

@@ -1,13 +1,12 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import isUtf8 from 'isutf8';
 import Papa from 'papaparse';
 
 import { refuse } from '@emberseal/domain/commands/define';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import type { Steps } from '@emberseal/domain/lists/steps';
 
+import { csvText } from './csvText';
 import { checkExtent, checkRows } from './limits';
 import { isFilled, type Line, type Sheet } from './model';
-import { Repeats } from './Repeats';
 
 /** In a tie the comma loses, because it also turns up in decimals and sentences. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -30,33 +29,25 @@ function delimiterOf(sample: string): string {
   return best.delimiter;
 }
 
-function textOf(bytes: Uint8Array): string {
-  const text = legacyHookDecode(bytes, 'utf-8');
-  return !text.includes('\ufffd') || isUtf8(bytes) ? text : legacyHookDecode(bytes, 'windows-1252');
+/** Papa is held after each chunk, until the next is asked for. */
+function* chunksOf(text: string, delimiter: string) {
+  const waiting: [Papa.ParseResult<string[]>, Papa.Parser][] = [];
+  function chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+    parser.pause();
+    waiting.push([results, parser]);
+  }
+  const options = { delimiter, newline: '\n', chunkSize: CHUNK_CHARACTERS, chunk } as const;
+  Papa.parse<string[]>(text, options);
+  for (let next = waiting.pop(); next; next = waiting.pop()) {
+    const [results, parser] = next;
+    yield results;
+    parser.resume();
+  }
 }
 
-export function csvSheet(bytes: Uint8Array): Sheet {
-  const decoded = textOf(bytes);
-  const sample = decoded.slice(0, SAMPLE.characters);
-  if (NOT_A_TABLE.test(sample)) {
-    refuse('This is not a CSV file or an .xlsx workbook, so save the register as one of those.');
-  }
-  const delimiter = delimiterOf(sample);
-  const lines: Line[] = [];
-  const columns: Repeats[] = [];
-  let row = 0;
-  let charactersRead = 0;
-
-  function keep(cells: string[]) {
-    const last = cells.findLastIndex(isFilled);
-    checkExtent(lines.length, last);
-    for (let place = 0; place <= last; place++) {
-      cells[place] = (columns[place] ??= new Repeats()).copyOf(cells[place] ?? '');
-    }
-    if (last >= 0) lines.push({ row, cells });
-  }
-
-  function chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+function* batchesOf(text: string, delimiter: string): Generator<Line[]> {
+  let [row, kept, charactersRead] = [0, 0, 0];
+  for (const { data, errors, meta } of chunksOf(text, delimiter)) {
     // A stray quotation mark swallows the rows after it. The chunk's unfinished row comes again.
     const broken = errors[0]?.row ?? data.length;
     if (broken < data.length) {
@@ -71,13 +62,25 @@ export function csvSheet(bytes: Uint8Array): Sheet {
       );
     }
     if (row > MOST_LINES) checkRows(row);
+    const lines: Line[] = [];
     for (const cells of data) {
+      const last = cells.findLastIndex(isFilled);
+      checkExtent(kept + lines.length, last);
       row++;
-      keep(cells);
+      if (last >= 0) lines.push({ row, cells });
     }
+    kept += lines.length;
+    yield lines;
   }
+}
 
-  const options = { delimiter, newline: '\n', chunkSize: CHUNK_CHARACTERS, chunk } as const;
-  Papa.parse<string[]>(decoded.replace(/\r(?!\n)/g, '\n'), options);
-  return { name: 'Register', lines, continental: delimiter === ';' };
+export function* csvSheet(bytes: Uint8Array): Steps<Sheet> {
+  const text = yield* csvText(bytes);
+  const sample = text.slice(0, SAMPLE.characters);
+  if (NOT_A_TABLE.test(sample)) {
+    refuse('This is not a CSV file or an .xlsx workbook, so save the register as one of those.');
+  }
+  yield;
+  const delimiter = delimiterOf(sample);
+  return { name: 'Register', batches: batchesOf(text, delimiter), continental: delimiter === ';' };
 }

@@ -1,11 +1,16 @@
+import type { Steps } from '@emberseal/domain/lists/steps';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { countTopics, unitIn } from './headings';
-import { isFilled, MERGED, type Cell, type Line, type Problem, type Sheet } from './model';
+import { isFilled, MERGED } from './model';
+import type { Cell, Line, Origin, Problem, Sheet } from './model';
+import { Written } from './Written';
 
 /** A sheet with its headings found, and only its items left in `lines`. */
-export interface LaidOut extends Pick<Sheet, 'name' | 'lines' | 'continental'> {
+export interface LaidOut extends Pick<Sheet, 'name' | 'continental'> {
   headings: string[];
+  lines: Origin[];
+  columns: Written[];
   problems: Problem[];
 }
 
@@ -80,15 +85,35 @@ function strayTest(headings: readonly string[]) {
   };
 }
 
-function colourProblems({ colouredRows }: Sheet, items: readonly Line[]): Problem[] {
+function colourProblems({ colouredRows }: Sheet, items: readonly Origin[]): Problem[] {
   const coloured = colouredRows ? items.filter(({ row }) => colouredRows.has(row)) : [];
   const message = `Colour is not imported, and is used in ${counted(coloured.length, 'row')} from here on. If it stands for a status, write that in a column.`;
   return coloured.slice(0, 1).map(({ row }) => ({ row, message }));
 }
 
-export function laidOut(sheet: Sheet): LaidOut {
-  const { start, headed } = startOf(sheet.lines);
-  const header = headed ? headingRows(sheet.lines, start) : [];
+/** The first lines of a sheet, enough to hold its headings, and then all of it from the start. */
+function* peeking({ batches }: Sheet): Steps<{ top: Line[]; all: Iterable<Line[]> }> {
+  const unread = batches[Symbol.iterator]();
+  const read: Line[][] = [];
+  for (let count = 0; count <= ROWS_SEARCHED; yield) {
+    const next = unread.next();
+    if (next.done) break;
+    read.push(next.value);
+    count += next.value.length;
+  }
+  function* all() {
+    yield* read;
+    yield* { [Symbol.iterator]: () => unread };
+  }
+  return { top: read.flat(), all: all() };
+}
+
+/** Null for a sheet with nothing on it. */
+export function* laidOut(sheet: Sheet): Steps<LaidOut | null> {
+  const { top, all } = yield* peeking(sheet);
+  if (top.length === 0) return null;
+  const { start, headed } = startOf(top);
+  const header = headed ? headingRows(top, start) : [];
   const headings = headingsIn(header);
   const problems: Problem[] = (sheet.losses ?? []).map((message) => ({ message }));
   if (!headed)
@@ -100,22 +125,28 @@ export function laidOut(sheet: Sheet): LaidOut {
   const overflows = ({ cells }: Line) =>
     cells.length > headings.length && cells.findLastIndex(isFilled) >= headings.length;
   const headerEnd = header.at(-1)?.row ?? 0;
-  const lines: Line[] = [];
-  for (const line of sheet.lines) {
-    if (line.row <= headerEnd) {
+  const fault = `This row has more cells than the ${headings.length} headings, so its values may be in the wrong columns. Put each under its heading.`;
+  const lines: Origin[] = [];
+  const columns: Written[] = [];
+
+  function take(line: Line): void {
+    const { row, cells } = line;
+    if (row <= headerEnd) {
       if (!header.includes(line) && widthOf(line) >= WIDE)
         leaveOut(line, 'it is above the headings');
-      continue;
+      return;
     }
-    const stray = strayIn(line.cells);
-    if (stray) leaveOut(line, stray);
-    else if (headed && overflows(line)) {
-      const fault = `This row has more cells than the ${headings.length} headings, so its values may be in the wrong columns. Put each under its heading.`;
-      lines.push({ ...line, fault });
-    } else lines.push(line);
+    const stray = strayIn(cells);
+    if (stray) return void leaveOut(line, stray);
+    for (let place = 0; place < cells.length; place++) {
+      (columns[place] ??= new Written()).set(lines.length, cells[place]);
+    }
+    lines.push(headed && overflows(line) ? { row, fault } : { row });
   }
+
+  for (const batch of all) yield batch.forEach(take);
   problems.push(...colourProblems(sheet, lines));
-  return { name: sheet.name, continental: sheet.continental, headings, lines, problems };
+  return { name: sheet.name, continental: sheet.continental, headings, lines, columns, problems };
 }
 
 /** Passes over a cover or a summary. Of several like sheets, it gives the first. */

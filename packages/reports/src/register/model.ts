@@ -19,15 +19,21 @@ export interface Problem extends Partial<Spot> {
 }
 
 /** A row of the file with something in it. */
-export interface Line extends Spot {
+export interface Line {
+  row: number;
   cells: Cell[];
+}
+
+/** Where a row of the table came from. */
+export interface Origin extends Spot {
   /** Why none of its cells can be trusted. */
   fault?: string;
 }
 
 export interface Sheet {
   name: string;
-  lines: Line[];
+  /** Its lines, a few at a time. They can be gone through only once. */
+  batches: Iterable<Line[]>;
   /** Saved with semicolons, as it is where 1.200 may mean twelve hundred. */
   continental?: boolean;
   colouredRows?: ReadonlySet<number>;
@@ -46,7 +52,7 @@ export interface Column {
 
 export interface Table {
   columns: Column[];
-  lines: Line[];
+  lines: Origin[];
   continental: boolean;
   /** How many cells are merged with the one above, or say "ditto". */
   dittos: number;

@@ -1,4 +1,5 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
+import { visiting, type Steps } from '@emberseal/domain/lists/steps';
 
 import { readAmount, type DecimalMark } from './amounts';
 import { readDate, type DateOrder } from './dates';
@@ -28,14 +29,18 @@ interface Ways<W extends Way, T> {
 }
 
 /** A column is written one way if some value reads only that way, and none only the other. */
-function notationOf<W extends Way, T>(column: Column, kind: Ways<W, T>, answer?: Way): Notation<T> {
+function* notationOf<W extends Way, T>(
+  column: Column,
+  kind: Ways<W, T>,
+  answer?: Way,
+): Steps<Notation<T>> {
   const [usual, other] = kind.ways;
   const proven = new Set<W>();
   let doubt: Doubt | undefined;
-  for (const value of column.values) {
-    if (typeof value !== 'string' || !kind.mayDiffer.test(value)) continue;
+  yield* visiting(column.values, (value) => {
+    if (typeof value !== 'string' || !kind.mayDiffer.test(value)) return;
     const [one, two] = [kind.read(value, usual), kind.read(value, other)];
-    if (one === two) continue;
+    if (one === two) return;
     if (one === null || two === null) proven.add(one === null ? other : usual);
     else {
       doubt ??= {
@@ -46,7 +51,7 @@ function notationOf<W extends Way, T>(column: Column, kind: Ways<W, T>, answer?:
         ],
       };
     }
-  }
+  });
   const settled = proven.size === 1;
   const isOther: boolean = settled ? proven.has(other) : answer === other;
   const [first, second]: [W, W] = isOther ? [other, usual] : [usual, other];
@@ -56,7 +61,7 @@ function notationOf<W extends Way, T>(column: Column, kind: Ways<W, T>, answer?:
   };
 }
 
-export function dateNotation(column: Column, answer?: Way): Notation<string> {
+export function dateNotation(column: Column, answer?: Way): Steps<Notation<string>> {
   const ways = ['day-first', 'month-first'] as const;
   const mayDiffer = /(^|\s)\d\d?\W+\d\d?\W+\d/;
   return notationOf<DateOrder, string>(
@@ -69,29 +74,29 @@ export function dateNotation(column: Column, answer?: Way): Notation<string> {
 const DECIMALS = { point: /^\W?[\d,]+\.\d\d?$/, comma: /^\W?[\d.]+,\d\d?$/ };
 
 /** Room 3.01 and seal 1.2 say nothing of how a register writes its decimals. */
-function uses({ columns }: Table, mark: DecimalMark): boolean {
-  return columns
-    .filter((column) => !holdsNames(column))
-    .some(({ values }) =>
-      values.some((one) => typeof one === 'string' && DECIMALS[mark].test(one)),
-    );
+function* uses({ columns }: Table, mark: DecimalMark): Steps<boolean> {
+  for (const { values } of columns.filter((column) => !holdsNames(column))) {
+    if (values.some((one) => typeof one === 'string' && DECIMALS[mark].test(one))) return true;
+    yield;
+  }
+  return false;
 }
 
 /** Where a column has only the likes of 1,200, the rest of its register may settle it. */
-export function amountNotation(
+export function* amountNotation(
   table: Table,
   column: Column,
   { unit, answer }: { unit?: string; answer?: Way },
-): Notation<number> {
+): Steps<Notation<number>> {
   const read = (cell: Filled, mark: DecimalMark) => readAmount(cell, mark, unit);
   const kind = { ways: ['point', 'comma'] as const, read, text: String, mayDiffer: /[.,]/ };
   const written = (way?: Way) => notationOf<DecimalMark, number>(column, kind, way);
-  const notation = written(answer);
+  const notation = yield* written(answer);
   if (!notation.doubt) return notation;
-  const [points, commas] = [uses(table, 'point'), uses(table, 'comma')];
+  const [points, commas] = [yield* uses(table, 'point'), yield* uses(table, 'comma')];
   const settled = table.continental
     ? commas !== points
     : !commas && (points || !column.values.some((value) => `${value}`.includes(',')));
-  const likely = written(answer ?? (commas && !points ? 'comma' : 'point'));
+  const likely = yield* written(answer ?? (commas && !points ? 'comma' : 'point'));
   return settled ? { read: likely.read } : likely;
 }

@@ -1,4 +1,4 @@
-import type { Column } from './model';
+import type { Cell, Column } from './model';
 
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 const AS_DATE = new RegExp(
@@ -6,11 +6,11 @@ const AS_DATE = new RegExp(
   'i',
 );
 
-/** For each of a column's values, what a spreadsheet seems to have done to that item's number. */
-export function referenceWarnings({ values }: Column): (string | undefined)[] {
+/** Tells what a spreadsheet seems to have done to one of a column's item numbers. */
+export function referenceWarnings({ values }: Column) {
   const padded = values.find((value) => typeof value === 'string' && /^0\d+$/.test(value));
   const digits = `${padded ?? ''}`.length;
-  return values.map((value) => {
+  return (value: Cell): string | undefined => {
     const text = `${value}`;
     if (AS_DATE.test(text)) {
       return 'A spreadsheet may have turned a number such as 1-12 into this date. It is kept as it is.';
@@ -18,5 +18,5 @@ export function referenceWarnings({ values }: Column): (string | undefined)[] {
     return text.length < digits && /^[1-9]\d*$/.test(text)
       ? `Others read like ${padded}, so this may have lost its zeros. It is kept as it is.`
       : undefined;
-  });
+  };
 }

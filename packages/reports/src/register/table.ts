@@ -1,8 +1,11 @@
+import { mapping, type Steps } from '@emberseal/domain/lists/steps';
+
 import { distinctNames } from '../wording';
 import { topicOf, type Topic } from './headings';
 import type { LaidOut } from './layout';
 import { checkRows } from './limits';
 import { MERGED, spotOf, type Cell, type Column, type Problem, type Table } from './model';
+import type { Written } from './Written';
 
 export interface FillDown {
   /** Merged cells, and those that say "ditto". */
@@ -43,24 +46,26 @@ class ColumnBuilder {
     this.column = { name, values: [null], codes: new Uint32Array(rows) };
   }
 
-  set(index: number, cell: Cell | undefined): void {
-    if (cell === '' || cell === undefined) return;
-    this.column.codes[index] = this.known.get(cell) ?? this.learn(cell);
+  codeOf = (cell: Cell): number => this.known.get(cell) ?? this.learn(cell);
+
+  /** Takes one sheet's column as these rows. */
+  *take({ values, codes }: Written, first: number, rows: number): Steps<void> {
+    const own = yield* mapping(values, this.codeOf);
+    const part = this.column.codes.subarray(first, first + Math.min(rows, codes.length));
+    for (let index = 0; index < part.length; index++) part[index] = own[codes[index] ?? 0] ?? 0;
+    yield;
   }
 
   private learn(cell: Cell): number {
     const value = tidied(cell);
-    const code =
-      value === cell
-        ? this.column.values.push(value) - 1
-        : (this.known.get(value) ?? this.learn(value));
+    const code = value === cell ? this.column.values.push(value) - 1 : this.codeOf(value);
     this.known.set(cell, code);
     return code;
   }
 }
 
 /** Columns of different sheets are joined by their headings. */
-function columnsOf(sheets: readonly LaidOut[], rows: number): Column[] {
+function* columnsOf(sheets: readonly LaidOut[], rows: number): Steps<Column[]> {
   const builders = new Map<string, ColumnBuilder>();
   const unheaded = new Set<ColumnBuilder>();
   function builderFor(name: string): ColumnBuilder {
@@ -70,20 +75,17 @@ function columnsOf(sheets: readonly LaidOut[], rows: number): Column[] {
   }
 
   const tabs = sheets.length > 1 ? builderFor(SHEET_COLUMN) : undefined;
-  let index = 0;
-  for (const { name, headings, lines } of sheets) {
+  let first = 0;
+  for (const { name, headings, lines, columns } of sheets) {
     const distinct = distinctNames(tabs && [SHEET_COLUMN]);
-    const length = lines.reduce((most, { cells }) => Math.max(most, cells.length), headings.length);
-    const own = Array.from({ length }, (_, place) => {
+    for (let place = 0; place < Math.max(columns.length, headings.length); place++) {
       const builder = builderFor(distinct(headings[place] || `Column ${place + 1}`));
+      const written = columns[place];
       if (!headings[place]) unheaded.add(builder);
-      return builder;
-    });
-    for (const { cells } of lines) {
-      for (let place = 0; place < cells.length; place++) own[place]?.set(index, cells[place]);
-      tabs?.set(index, name);
-      index++;
+      if (written) yield* builder.take(written, first, lines.length);
     }
+    tabs?.column.codes.fill(tabs.codeOf(name), first, first + lines.length);
+    first += lines.length;
   }
   return [...builders.values()]
     .filter((builder) => !unheaded.has(builder) || builder.column.values.length > 1)
@@ -91,9 +93,9 @@ function columnsOf(sheets: readonly LaidOut[], rows: number): Column[] {
 }
 
 /** Gives the rows that held a ditto. */
-function fillDown(column: Column, fill: FillDown): number[] {
+function* fillDown(column: Column, fill: FillDown): Steps<number[]> {
   const { values, codes } = column;
-  const isDitto = values.map((value) => typeof value === 'string' && DITTO.test(value));
+  const isDitto = yield* mapping(values, (value) => typeof value === 'string' && DITTO.test(value));
   const blanks = fill.blanks && isPlace(column);
   const dittos: number[] = [];
   if (!blanks && !isDitto.includes(true)) return dittos;
@@ -108,19 +110,22 @@ function fillDown(column: Column, fill: FillDown): number[] {
   return dittos;
 }
 
-export function tableOf(sheets: readonly LaidOut[], fill: FillDown): Table {
-  const named = <T>(list: T[], sheet: string) =>
-    sheets.length > 1 ? list.map((member) => ({ ...member, sheet })) : list;
-  const lines = sheets.reduce<Table['lines']>(
-    (all, sheet) => all.concat(named(sheet.lines, sheet.name)),
-    [],
-  );
+export function* tableOf(sheets: readonly LaidOut[], fill: FillDown): Steps<Table> {
+  function* joined<T>(listOf: (sheet: LaidOut) => T[]): Steps<T[]> {
+    let all: T[] = [];
+    for (const sheet of sheets) {
+      const named = (member: T) => ({ ...member, sheet: sheet.name });
+      all = all.concat(sheets.length > 1 ? yield* mapping(listOf(sheet), named) : listOf(sheet));
+    }
+    return all;
+  }
+  const lines = yield* joined((sheet) => sheet.lines);
   checkRows(lines.length);
-  const problems: Problem[] = sheets.flatMap((sheet) => named(sheet.problems, sheet.name));
-  const columns = columnsOf(sheets, lines.length);
+  const problems = yield* joined((sheet) => sheet.problems);
+  const columns = yield* columnsOf(sheets, lines.length);
   let dittos = 0;
   for (const column of columns) {
-    const rows = fillDown(column, fill);
+    const rows = yield* fillDown(column, fill);
     dittos += rows.length;
     if (!fill.dittos || rows[0] === undefined) continue;
     const message = 'Merged and “ditto” cells in this column take the value above them.';

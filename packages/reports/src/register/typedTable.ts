@@ -1,9 +1,11 @@
+import { atOnce } from '@emberseal/domain/lists/steps';
+
 import { readAmount } from './amounts';
 import { readDate, readWrittenDate } from './dates';
 import { topicOf, unitIn, wordsIn } from './headings';
 import { byRow, cellAt, isFilled, isUnknown, spotOf } from './model';
 import type { Cell, Column, Filled, Problem, Table } from './model';
-import { amountNotation, dateNotation, type Way } from './notation';
+import { amountNotation, dateNotation, type Notation, type Way } from './notation';
 import { referenceWarnings } from './references';
 import { holdsNames } from './table';
 
@@ -52,10 +54,11 @@ function typedColumn(table: Table, column: Column, answers: Answers) {
   if (type === 'text') return { ...column, type, problems };
 
   const option = type === 'date' ? 'dates' : 'decimal';
-  const { read, doubt } =
+  const { read, doubt } = atOnce<Notation<Filled>>(
     type === 'date'
       ? dateNotation(column, answers.dates)
-      : amountNotation(table, column, { unit: unitIn(name), answer: answers.decimal });
+      : amountNotation(table, column, { unit: unitIn(name), answer: answers.decimal }),
+  );
   const report = (index: number, value: Filled, message: string) =>
     problems.push({ ...spotOf(table.lines[index]), column: name, value, message });
   if (doubt && !answers[option]) {
@@ -81,13 +84,15 @@ function typedColumn(table: Table, column: Column, answers: Answers) {
 function referenceProblems({ columns, lines }: Table): Problem[] {
   const column = columns.find(({ name }) => topicOf(name)?.topic === 'number');
   if (!column) return [];
-  const warnings = referenceWarnings(column);
+  const warningOf = referenceWarnings(column);
   const firstRows = new Map<number, number>();
   return lines.flatMap((line, index) => {
     const code = column.codes[index] ?? 0;
     const [value, earlier] = [column.values[code], firstRows.get(code)];
     if (!earlier) firstRows.set(code, line.row);
-    const message = earlier ? `Row ${earlier} has this number too. Both are kept.` : warnings[code];
+    const message = earlier
+      ? `Row ${earlier} has this number too. Both are kept.`
+      : warningOf(value ?? null);
     return message && isFilled(value)
       ? { ...spotOf(line), column: column.name, value, message }
       : [];

@@ -3,6 +3,7 @@ import readExcelFile from 'read-excel-file/universal';
 
 import { Refusal, refuse } from '@emberseal/domain/commands/define';
 import { MB } from '@emberseal/domain/limits';
+import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { sizeText } from '@emberseal/domain/media/wording';
 
 import { isFilled, MERGED, type Cell, type Sheet } from './model';
@@ -10,6 +11,7 @@ import { attribute, looksOf, stylesIn, tagsIn, type Looks } from './xlsxLooks';
 
 /** Room for 50,000 rows of sixty columns. */
 const MOST_UNPACKED_BYTES = 150 * MB;
+const CELLS_A_BATCH = 5000;
 const DAMAGED =
   'This file is damaged or is not an .xlsx workbook, so save it again as .xlsx or CSV.';
 
@@ -74,7 +76,8 @@ function sheetOf(name: string, data: readonly unknown[][], looks: Looks): Sheet 
     if (!isFilled(grid[row - 1]?.[column])) continue;
     for (const cells of grid.slice(row, lastRow)) cells[column] = MERGED;
   }
-  return { name, lines, colouredRows: looks.colouredRows, losses: looks.losses };
+  const batches = inBatches(lines, Math.ceil(CELLS_A_BATCH / (lines[0]?.cells.length ?? 1)));
+  return { name, batches, colouredRows: looks.colouredRows, losses: looks.losses };
 }
 
 export async function xlsxSheets(bytes: Uint8Array): Promise<Sheet[]> {

@@ -1,9 +1,10 @@
 import { walkingOrder, type Floor } from '@emberseal/domain/inspections/walk/walkingOrder';
-import { sortItems } from '@emberseal/domain/items/listing';
+import { sortingItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
-import { atOnce } from '@emberseal/domain/lists/steps';
+import { filtering, visiting, type Steps } from '@emberseal/domain/lists/steps';
 
+import { paced } from '../paced';
 import type { Filters } from '../request';
 import type { RowSource, SiteRows, Source } from '../source';
 import { dayOf, placeOf } from '../wording';
@@ -31,16 +32,24 @@ export interface Entry {
 export const admits = (chosen: string | undefined, value: string | null | undefined) =>
   chosen === undefined || chosen === value;
 
-export function floorsOf(rows: SiteRows, items: readonly Item[]): Floor[] {
+export function* floorsOf(rows: SiteRows, items: readonly Item[]): Steps<Floor[]> {
   const groups = [...groupBy(items, ({ buildingId, level }) => `${buildingId}/${level}`).values()];
   // One item stands for each floor, since no route through the others is wanted.
   const byFirst = new Map<Item | undefined, Item[]>(groups.map((group) => [group[0], group]));
   const firsts = groups.map(([first]) => first);
-  return atOnce(walkingOrder(firsts, rows)).map((floor) => ({
-    ...floor,
-    items: sortItems(byFirst.get(floor.items[0]) ?? [], 'number'),
-  }));
+  const floors: Floor[] = [];
+  for (const floor of yield* walkingOrder(firsts, rows)) {
+    floors.push({
+      ...floor,
+      items: yield* sortingItems(byFirst.get(floor.items[0]) ?? [], 'number'),
+    });
+  }
+  return floors;
 }
+
+/** By building, level and number, which is how a reader looks an item up. */
+export const inReadingOrder = async (source: RowSource, items: readonly Item[]) =>
+  (await paced(floorsOf(source, items), source.progress)).flatMap((floor) => floor.items);
 
 function isWithin(rows: SiteRows, filters: Filters, standing: Standing): boolean {
   return (
@@ -106,11 +115,17 @@ export async function select(source: RowSource, filters: Filters): Promise<Selec
       if (judged) weigh(dossier.item, judged.standing, judged.works.length > 0);
     }
   } else {
-    for (const item of candidates) weigh(item, standingOf(item), true);
+    await paced(
+      visiting(candidates, (item) => weigh(item, standingOf(item), true)),
+      source.progress,
+    );
   }
 
-  const kept = candidates.filter(({ id }) => chosen.has(id));
-  const items = floorsOf(source, kept).flatMap((floor) => floor.items);
+  const kept = await paced(
+    filtering(candidates, ({ id }) => chosen.has(id)),
+    source.progress,
+  );
+  const items = await inReadingOrder(source, kept);
   return { filters, items, leftOut, defectsElsewhere: defectsElsewhere.sort() };
 }
 

@@ -25,8 +25,8 @@ async function drawCover(pages: Pages, selection: Selection, title: string): Pro
   figures(pages, statusCounts(items));
   heading(pages, 'Contents');
   const columns = [
-    { title: 'Number', share: 15 },
-    { title: 'Location', share: 44 },
+    { title: 'Number', share: 18 },
+    { title: 'Location', share: 41 },
     { title: 'Form', share: 25 },
     { title: 'Status', share: 16 },
   ];

@@ -1,6 +1,6 @@
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 
-import type { Source } from '../source';
+import type { Pace } from '../paced';
 
 const CELLS_AT_ONCE = 2000;
 
@@ -22,11 +22,11 @@ export const plain = (cell: Cell) =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : cell;
 
 /** A sheet's headings and rows, a few at a time, so that taps get through between them. */
-export async function* rowBatches({ headers, rows }: Sheet, progress?: Source['progress']) {
+export async function* rowBatches({ headers, rows }: Sheet, progress: Pace) {
   const size = Math.ceil(CELLS_AT_ONCE / headers.length);
   const batches = inBatches<readonly Cell[]>([headers, ...rows], size);
   for (const [done, batch] of batches.entries()) {
-    await progress?.({ message: 'Writing the spreadsheet', done, total: batches.length });
+    await progress({ message: 'Writing the spreadsheet', done, total: batches.length });
     yield batch;
   }
 }

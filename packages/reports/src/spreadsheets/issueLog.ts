@@ -5,14 +5,16 @@ import { PROGRESS_NAMES, SEVERITY_NAMES } from '@emberseal/domain/issues/wording
 import { byId } from '@emberseal/domain/lists/keyBy';
 import type { Site } from '@emberseal/domain/sites/model';
 import { present } from '@emberseal/domain/lists/present';
+import { mapping } from '@emberseal/domain/lists/steps';
 
 import { chooseIssues, isLate, issueParticulars } from '../issues/chooseIssues';
+import { paced } from '../paced';
 import type { ReportFile, SheetFormat } from '../request';
 import { admits } from '../selection/select';
 import { among, type Read, type Source } from '../source';
 import { dayOf, fileName, placeText, siteText } from '../wording';
 import { dateCell, type Cell } from './cells';
-import { aboutSheet, sheetFile } from './sheetFile';
+import { aboutSheet, sheetFile, sheetTitle } from './sheetFile';
 
 const TITLE = 'Issue log';
 const EVERY_SITE = 'All sites';
@@ -68,8 +70,10 @@ export async function issueLog(
   }
   const all = found.flat();
   const chosen = chooseIssues(source, all, filters);
-  const rows = chosen.map((issue) => Object.values(COLUMNS).map((cell) => cell(issue, source)));
-  const name = fileName(source, TITLE, format, filters.siteId ? undefined : EVERY_SITE);
+  const rowOf = (issue: Located) => Object.values(COLUMNS).map((cell) => cell(issue, source));
+  const rows = await paced(mapping(chosen, rowOf), source.progress);
+  const title = sheetTitle(TITLE, format, all.length - chosen.length);
+  const name = fileName(source, title, format, filters.siteId ? undefined : EVERY_SITE);
   const issues = { name: 'Issues', headers: Object.keys(COLUMNS), rows };
   const about = aboutSheet(source, TITLE, [
     ['Site', filters.siteId ? siteText(source) : EVERY_SITE],

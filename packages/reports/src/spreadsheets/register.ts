@@ -1,6 +1,8 @@
 import { groupBy } from '@emberseal/domain/lists/groupBy';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 
+import { paced } from '../paced';
 import type { ReportFile, SheetFormat } from '../request';
 import { particularsOf } from '../selection/describe';
 import { entriesOf, type Selection } from '../selection/select';
@@ -9,7 +11,7 @@ import { fileName, placeText } from '../wording';
 import { AnswerColumns, type Cells } from './answerColumns';
 import { dateCell, type Cell, type Sheet } from './cells';
 import { ITEM_HEADERS, itemCells } from './itemColumns';
-import { aboutSheet, sheetFile } from './sheetFile';
+import { aboutSheet, sheetFile, sheetTitle } from './sheetFile';
 import { countedIn, totalsSheet, type Counted } from './totals';
 
 /** Its answers find their columns only once every record has been read. */
@@ -70,8 +72,9 @@ export async function register(
     );
   }
   sheets.push(
-    totalsSheet(counted),
+    await paced(totalsSheet(counted), source.progress),
     aboutSheet(source, 'Register', particularsOf(source, selection)),
   );
-  return sheetFile(fileName(source, 'Register', format), format, sheets, source.progress);
+  const title = sheetTitle('Register', format, sumOf(Object.values(selection.leftOut), Number));
+  return sheetFile(fileName(source, title, format), format, sheets, source.progress);
 }

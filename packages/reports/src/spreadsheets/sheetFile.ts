@@ -1,5 +1,8 @@
 import Papa from 'papaparse';
 
+import { figure } from '@emberseal/domain/text/counting';
+
+import type { Pace } from '../paced';
 import type { ReportFile, SheetFormat } from '../request';
 import type { Source } from '../source';
 import { syncNotes, type Particular } from '../wording';
@@ -14,7 +17,7 @@ const TYPES: Record<SheetFormat, string> = {
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Without the mark, Excel would misread every accented letter. */
-async function* csvContent(sheet: Sheet, progress?: Source['progress']) {
+async function* csvContent(sheet: Sheet, progress: Pace) {
   const encoder = new TextEncoder();
   yield encoder.encode(BYTE_ORDER_MARK);
   for await (const some of rowBatches(sheet, progress)) {
@@ -23,12 +26,16 @@ async function* csvContent(sheet: Sheet, progress?: Source['progress']) {
   }
 }
 
+/** A CSV file has no About sheet, and a line of notes would pass for a row, so its name tells. */
+export const sheetTitle = (title: string, format: SheetFormat, leftOut: number) =>
+  format === 'csv' && leftOut > 0 ? `${title} (${figure(leftOut)} left out)` : title;
+
 /** A CSV file holds the first sheet alone. */
 export function sheetFile(
   name: string,
   format: SheetFormat,
   sheets: [Sheet, ...Sheet[]],
-  progress?: Source['progress'],
+  progress: Pace,
 ): ReportFile {
   const content = format === 'csv' ? csvContent(sheets[0], progress) : workbookOf(sheets, progress);
   return { name, type: TYPES[format], content };

@@ -1,10 +1,11 @@
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import type { Steps } from '@emberseal/domain/lists/steps';
 
 import type { Entry } from '../selection/select';
 import { endOf } from '../selection/standing';
 import type { Source } from '../source';
 import { placeText } from '../wording';
-import type { Sheet } from './cells';
+import type { Cell, Sheet } from './cells';
 
 const BREAKDOWNS = ['Level', 'Form', 'Installer'] as const;
 
@@ -28,11 +29,13 @@ function sums(rows: readonly Counted[]): number[] {
   return [rows.length, approved, rows.length - approved];
 }
 
-export function totalsSheet(counted: readonly Counted[]): Sheet {
-  const blocks = BREAKDOWNS.flatMap((by) => [
-    [],
-    ...[...groupBy(counted, (row) => row[by])].map(([name, rows]) => [by, name, ...sums(rows)]),
-  ]);
+export function* totalsSheet(counted: readonly Counted[]): Steps<Sheet> {
+  const blocks: Cell[][] = [];
+  for (const by of BREAKDOWNS) {
+    const groups = [...groupBy(counted, (row) => row[by])];
+    blocks.push([], ...groups.map(([name, rows]) => [by, name, ...sums(rows)]));
+    yield;
+  }
   return {
     name: 'Totals',
     headers: ['Total by', 'Name', 'Records', 'Approved', 'Not approved'],

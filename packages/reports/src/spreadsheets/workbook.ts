@@ -6,7 +6,7 @@ import { inBatches } from '@emberseal/domain/lists/inBatches';
 
 import { inLargeChunks } from '../chunks';
 import { INKS } from '../pdf/look';
-import type { Source } from '../source';
+import type { Pace } from '../paced';
 import { distinctNames } from '../wording';
 import { zipStream } from '../zip/zipStream';
 import { FORMULA_LIKE, plain, rowBatches, type Cell, type Sheet } from './cells';
@@ -38,7 +38,7 @@ const wholeOf = ({ headers, rows }: Sheet) => ({
 });
 
 /** Every part of the workbook, with the specimens in place of each sheet's rows. */
-async function frameOf(sheets: readonly Sheet[]) {
+async function frameOf(sheets: readonly Sheet[], progress: Pace) {
   const tabName = distinctNames(['History']);
   const tabs = sheets.map((sheet, index) => ({
     sheet: tabName(sheet.name.replace(/[^\p{L}\p{N} -]/gu, '').slice(0, NAME_CHARACTERS) || 'Rows'),
@@ -49,7 +49,10 @@ async function frameOf(sheets: readonly Sheet[]) {
     stickyRowsCount: 1,
     ...(index === 0 && { stickyColumnsCount: 1, autoFilter: wholeOf(sheet) }),
   }));
-  return unzipSync(new Uint8Array(await writeExcelFile(tabs).toArrayBuffer()));
+  await progress();
+  const packed = await writeExcelFile(tabs).toArrayBuffer();
+  await progress();
+  return unzipSync(new Uint8Array(packed));
 }
 
 const columnLetters = (column: number): string =>
@@ -59,7 +62,7 @@ const columnLetters = (column: number): string =>
 /** Each text is stored once, and cells give its place. */
 type Texts = Map<string, number>;
 
-async function* sheetXml(frame: string, sheet: Sheet, texts: Texts, progress?: Source['progress']) {
+async function* sheetXml(frame: string, sheet: Sheet, texts: Texts, progress: Pace) {
   const [start = '', specimens = '', end = ''] = frame.split(/<\/?sheetData>/);
   const [heading = '', date = '', guarded = ''] = specimens.match(/ s="\d+"/g) ?? [];
 
@@ -92,10 +95,10 @@ function textXml(text: string): string {
   return `<si><t xml:space="preserve">${escaped}</t></si>`;
 }
 
-async function* textsXml(frame: string, texts: Texts, progress?: Source['progress']) {
+async function* textsXml(frame: string, texts: Texts, progress: Pace) {
   yield strToU8(frame.slice(0, frame.indexOf('<si>')));
   for (const some of inBatches([...texts.keys()], TEXTS_AT_ONCE)) {
-    await progress?.({ message: 'Finishing the spreadsheet', done: 1, total: 1 });
+    await progress({ message: 'Finishing the spreadsheet', done: 1, total: 1 });
     yield strToU8(some.map(textXml).join(''));
   }
   yield strToU8('</sst>');
@@ -105,8 +108,8 @@ async function* textsXml(frame: string, texts: Texts, progress?: Source['progres
  * An .xlsx file. The library takes all of a workbook's rows in one step, which would freeze the
  * screen for seconds, so it makes the frame and the rows are poured in a few at a time.
  */
-export async function* workbookOf(sheets: readonly Sheet[], progress?: Source['progress']) {
-  const { [TEXTS_PART]: textsFrame = new Uint8Array(), ...parts } = await frameOf(sheets);
+export async function* workbookOf(sheets: readonly Sheet[], progress: Pace) {
+  const { [TEXTS_PART]: textsFrame = new Uint8Array(), ...parts } = await frameOf(sheets, progress);
   const texts: Texts = new Map();
   const entries = Object.entries(parts).map(([path, bytes]) => {
     const sheet = sheets.find((_, index) => path === `xl/worksheets/sheet${index + 1}.xml`);

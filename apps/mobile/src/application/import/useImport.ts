@@ -4,6 +4,7 @@ import { Refusal } from '@emberseal/domain/commands/define';
 import type { Preview } from '@emberseal/reports/register/mapping/preview';
 import type { Register } from '@emberseal/reports/register/Register';
 
+import { Cancelled } from '../reports/pacing';
 import { useWorkspace } from '../session';
 import { useLongJob } from '../useLongJob';
 import { importRows } from './importRows';
@@ -27,14 +28,13 @@ export function useImport(siteId: string) {
   async function pick() {
     let fileName = '';
     try {
-      const register = await pickRegister((name) =>
-        setStep({ name: 'reading', fileName: (fileName = name) }),
-      );
+      const onPicked = (name: string) => setStep({ name: 'reading', fileName: (fileName = name) });
+      const register = await runJob(({ signal }) => pickRegister(onPicked, signal));
       if (register) setStep({ name: 'match', register });
     } catch (error) {
       const refusal = error instanceof Refusal ? { fileName, reason: error.message } : undefined;
       setStep({ name: 'choose', refusal });
-      if (!refusal) throw error;
+      if (!refusal && !(error instanceof Cancelled)) throw error;
     }
   }
 

@@ -1,14 +1,19 @@
 import { useMemo, useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
-import { templateIdInUse } from '@emberseal/domain/forms/model';
+import { templateIdInUse, type Template } from '@emberseal/domain/forms/model';
 import { inOrder } from '@emberseal/domain/sites/buildings';
-import { NO_CHOICES, type Choices } from '@emberseal/reports/register/mapping/model';
+import {
+  NO_CHOICES,
+  type Choices,
+  type Destination,
+} from '@emberseal/reports/register/mapping/model';
 import type { Way } from '@emberseal/reports/register/notation';
 import type { Extent, Register } from '@emberseal/reports/register/Register';
 
 import { useFormLibrary, useFormsOnOffer } from '../forms/library';
 import { useRows } from '../rows';
+import { useWorkedOut } from '../useWorkedOut';
 
 function useTemplatesOnOffer() {
   const forms = useFormsOnOffer();
@@ -33,34 +38,44 @@ function useSiteAsItIs(siteId: string) {
   }, [siteId, listOptions, systems, buildings, plans, items]);
 }
 
+type Asked = Readonly<{ register: Register; formId?: string; choices: Choices }>;
+
+function* previewing(asked: Asked, site: Omit<Destination, 'template'>, templates: Template[]) {
+  const { register, formId, choices } = asked;
+  const template =
+    templates.find((one) => one.formId === formId) ??
+    (yield* register.likeliestForm(templates, site.items));
+  return template && { asked, preview: yield* register.preview({ ...site, template }, choices) };
+}
+
 /** What importing a register would do, kept up to date with the manager's choices and the site. */
 export function usePreview(siteId: string, opened: Register) {
-  const [register, setRegister] = useState(opened);
+  const [extent, setExtent] = useState(opened.extent);
   const [formId, setFormId] = useState<string>();
   const [given, setGiven] = useState(NO_CHOICES);
   const templates = useTemplatesOnOffer();
   const site = useSiteAsItIs(siteId);
-  const template = useMemo(
-    () =>
-      site &&
-      templates &&
-      (templates.find((one) => one.formId === formId) ??
-        register.likeliestForm(templates, site.items)),
-    [site, templates, formId, register],
-  );
+  const register = useWorkedOut(useMemo(() => opened.with(extent), [opened, extent])) ?? opened;
   const onlyBuilding = site?.buildings.length === 1 ? site.buildings[0]?.id : undefined;
   const choices = useMemo(() => ({ buildingId: onlyBuilding, ...given }), [onlyBuilding, given]);
-  const preview = useMemo(
-    () => site && template && register.preview({ ...site, template }, choices),
-    [site, template, register, choices],
+  const asked = useMemo(() => ({ register, formId, choices }), [register, formId, choices]);
+  const answer = useWorkedOut(
+    useMemo(
+      () => site && templates && previewing(asked, site, templates),
+      [asked, site, templates],
+    ),
   );
-  if (!preview || !templates) return templates?.length === 0 ? 'noForms' : 'loading';
+  if (!answer || !templates) return templates?.length === 0 ? 'noForms' : 'loading';
 
+  const { preview } = answer;
   const choose = (change: Partial<Choices>) => setGiven({ ...given, ...change });
   return {
     register,
+    extent,
     templates,
     preview,
+    /** The preview is of earlier choices, and must not be imported. */
+    behind: answer.asked !== asked || register.extent !== extent,
     choices,
     /** Columns that read two ways, until each has its answer. */
     unanswered: preview.rows.columns.filter(
@@ -68,7 +83,7 @@ export function usePreview(siteId: string, opened: Register) {
     ),
     choose,
     setFormId,
-    setExtent: (change: Partial<Extent>) => setRegister(register.with(change)),
+    setExtent: (change: Partial<Extent>) => setExtent({ ...extent, ...change }),
     setWay: (column: string, way: Way) => choose({ ways: new Map(given.ways).set(column, way) }),
     setTerm: (key: string, choice: string) =>
       choose({ terms: new Map(given.terms).set(key, choice) }),

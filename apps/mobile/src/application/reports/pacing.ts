@@ -1,4 +1,4 @@
-import type { Progress } from '@emberseal/reports/source';
+import type { Pace, Progress } from '@emberseal/reports/paced';
 
 import { nextSlice, sliceIsSpent } from '../../db/slices';
 
@@ -6,15 +6,15 @@ const SHOWN_EVERY_MS = 100;
 
 export class Cancelled extends Error {}
 
-/** A report's `progress`: it lets taps through, and now and then tells the screen. */
-export function pacing(signal: AbortSignal, show?: (progress: Progress) => void) {
+/** Lets taps through while a file is read or made, and now and then tells the screen. */
+export function pacing(signal?: AbortSignal, show?: (progress: Progress) => void): Pace {
   let shownAt = performance.now();
-  return async (progress?: Progress) => {
-    if (progress && !signal.aborted && performance.now() - shownAt > SHOWN_EVERY_MS) {
+  return async (progress) => {
+    if (progress && !signal?.aborted && performance.now() - shownAt > SHOWN_EVERY_MS) {
       shownAt = performance.now();
       show?.(progress);
     }
     if (sliceIsSpent()) await nextSlice();
-    if (signal.aborted) throw new Cancelled();
+    if (signal?.aborted) throw new Cancelled();
   };
 }

@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 
+import { paced } from '@emberseal/reports/paced';
 import type { ReportRequest } from '@emberseal/reports/request';
 import type { Source } from '@emberseal/reports/source';
 
@@ -47,7 +48,8 @@ export async function shareReport(
   progress: Source['progress'],
 ): Promise<Shared> {
   const { account, services, store, transfers } = workspace;
-  const { makeReport } = (await import('./fileFormats')).reportWriter();
+  const { loadingReportWriter } = await import('./fileFormats');
+  const { makeReport } = await paced(loadingReportWriter(), progress);
   const files = new ReportFiles(transfers.library);
   const source: Source = {
     ...(await siteRows(store.view, siteId)),

@@ -1,4 +1,4 @@
-import { File, type Directory } from 'expo-file-system';
+import { File, FileMode, type Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { MINUTE } from '@emberseal/domain/calendar/dates';
@@ -27,14 +27,22 @@ function sharingFolder(): Directory {
   return folder;
 }
 
+/** Through a handle, because on iOS `File.write` appends by a call that crashes on a full disk. */
+async function fill(file: File, content: Content): Promise<void> {
+  const handle = file.open(FileMode.Append);
+  try {
+    for await (const chunk of chunksOf(content)) handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 /** Writes the file a chunk at a time, and opens the system's share sheet on it. */
 export async function shareFile({ name, type, content }: SharedFile): Promise<void> {
   const file = new File(sharingFolder(), safeFileName(name));
   file.create({ overwrite: true });
   try {
-    for await (const chunk of chunksOf(content)) {
-      file.write(chunk, { append: true });
-    }
+    await fill(file, content);
   } catch (error) {
     erase(file);
     throw error;

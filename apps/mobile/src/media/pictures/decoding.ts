@@ -21,7 +21,11 @@ export async function openFootage({ uri }: LocalFile): Promise<Footage> {
   const player = createVideoPlayer({ uri });
   try {
     const seconds = await new Promise<number>((resolve, reject) => {
-      player.addListener('sourceLoad', ({ duration }) => resolve(duration));
+      player.addListener('sourceLoad', ({ duration }) => {
+        // An unknown length is negative on Android, and not a number on iOS.
+        if (duration > 0) resolve(duration);
+        else reject(new Error('The video does not say how long it is.'));
+      });
       player.addListener('statusChange', ({ status, error }) => {
         if (status === 'error') reject(error);
       });

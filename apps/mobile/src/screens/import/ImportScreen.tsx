@@ -1,6 +1,7 @@
 import { useCan } from '../../application/commands';
 import { useImport } from '../../application/import/useImport';
 import { useRow } from '../../application/rows';
+import { Button } from '../../components/Button';
 import { Loading } from '../../components/Loading';
 import { NoWriteAccess } from '../../components/NoWriteAccess';
 import { Screen } from '../../components/Screen';
@@ -9,6 +10,7 @@ import { ChooseRegister } from './ChooseRegister';
 import { ImportEnded } from './ImportEnded';
 import { ImportProgress } from './ImportProgress';
 import { Matching, TITLE } from './Matching';
+import { PastImports } from './PastImports';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { siteId } = route.params;
@@ -22,7 +24,13 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   return (
     <Screen title={TITLE} subtitle={site?.name}>
       {step.name === 'choose' && <ChooseRegister refusal={step.refusal} onPick={importing.pick} />}
-      {step.name === 'reading' && <Loading label={`Reading ${step.fileName}`} />}
+      {step.name === 'choose' && <PastImports siteId={siteId} />}
+      {step.name === 'reading' && (
+        <>
+          <Loading label={`Reading ${step.fileName}`} />
+          <Button variant="text" label="Cancel" onPress={importing.cancel} />
+        </>
+      )}
       {step.name === 'importing' && <ImportProgress run={step} onCancel={importing.cancel} />}
       {step.name === 'ended' && <ImportEnded {...{ siteId, importing }} run={step} />}
     </Screen>

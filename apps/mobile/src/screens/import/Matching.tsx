@@ -27,6 +27,8 @@ const STEPS = [
   { value: 'preview', label: 'Preview' },
 ] as const;
 
+const CHECKING = { label: 'Checking the rows', busy: true, onPress: () => undefined };
+
 type Step = (typeof STEPS)[number]['value'];
 type Props = Readonly<{ siteId: string; opened: Register; importing: Importing }>;
 
@@ -43,15 +45,16 @@ export function Matching({ siteId, opened, importing }: Props) {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const { register, preview, unanswered } = previewing;
+  const { register, preview, unanswered, behind } = previewing;
   const step = wide && chosen === 'preview' ? 'values' : chosen;
   const next = STEPS[STEPS.findIndex(({ value }) => value === step) + 1];
-  const start: Action | false = preview.fresh.length > 0 &&
+  const ready: Action | false = preview.fresh.length > 0 &&
     unanswered.length === 0 && {
       label: `Import ${counted(preview.fresh.length, 'item')}`,
       icon: 'tray-arrow-down',
       onPress: () => importing.start(register, preview),
     };
+  const start = behind ? CHECKING : ready;
   const onward: Action | false = next
     ? { label: 'Next', icon: 'arrow-right', onPress: () => setStep(next.value) }
     : start;
@@ -89,7 +92,7 @@ function NotReady({ why }: Readonly<{ why: 'loading' | 'noForms' }>) {
   return (
     <Screen title={TITLE}>
       {why === 'loading' ? (
-        <Loading label="Opening the site" />
+        <Loading label={CHECKING.label} />
       ) : (
         <EmptyState
           icon="form-select"

@@ -7,8 +7,9 @@ import { namedOption } from '../../components/options';
 import { SwitchRow } from '../../components/SwitchRow';
 
 export function SourceChoices({ previewing }: Readonly<{ previewing: Previewing }>) {
-  const { register, templates, preview, choices, choose, setExtent, setFormId } = previewing;
-  const { sheets, extent, table } = register;
+  const { register, extent, templates, preview, choices, choose, setExtent, setFormId } =
+    previewing;
+  const { sheets, table } = register;
   const { template, buildings } = preview.rows.destination;
   const lacksBuilding = preview.rows.columnFor('building')?.column.codes.includes(0) ?? true;
   return (

@@ -4,9 +4,11 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { starterFormRequests } from '@emberseal/domain/forms/starters';
 import { itemIndexes } from '@emberseal/domain/items/indexes';
 import { statusOf } from '@emberseal/domain/items/status';
+import { atOnce } from '@emberseal/domain/lists/steps';
 
+import { callsBetweenTurns } from '../../../../../test/support/callsBetweenTurns';
 import { openRegister } from '../../../../../test/support/openRegister';
-import { OLD_REGISTER } from '../../../../../test/support/registers';
+import { largeRegister, OLD_REGISTER } from '../../../../../test/support/registers';
 import { Studio } from '../../../../../test/support/reports/Studio';
 import {
   admin,
@@ -17,8 +19,12 @@ import {
   SealWorld,
 } from '../../../../../test/support/SealWorld';
 import { SITE, type World } from '../../../../../test/support/World';
+import { paced, type Pace } from '../../paced';
+import { Glossary } from '../mapping/Glossary';
 import { NO_CHOICES, type Choices } from '../mapping/model';
+import { Rows } from '../mapping/Rows';
 import { splitServices } from '../mapping/splits';
+import { Written } from '../Written';
 
 function newSite(): World {
   const world = new SealWorld();
@@ -31,8 +37,9 @@ async function previewed(
   content: string | Uint8Array,
   choices?: Partial<Choices>,
   form = 'penetration-seal',
+  pace: Pace = async () => {},
 ) {
-  const register = await openRegister(content);
+  const register = await openRegister(content, pace);
   const destination = {
     siteId: SITE,
     template: world.get('templates', `${form}_1`),
@@ -42,11 +49,12 @@ async function previewed(
     levels: world.all('plans').map(({ level }) => level),
     items: world.all('items'),
   };
-  const preview = register.preview(destination, { ...NO_CHOICES, ...choices });
+  const preview = await paced(register.preview(destination, { ...NO_CHOICES, ...choices }), pace);
   const run = (by = manager) => {
     for (const payload of register.payloads(preview)) world.run(by, 'item.import', payload);
   };
-  return { ...preview, run, toMend: () => buffer(register.rowsToMend(preview).content) };
+  const toMend = async () => buffer((await register.rowsToMend(preview, async () => {})).content);
+  return { ...preview, run, toMend };
 }
 
 const numbersOn = (world: World) => world.all('items').map(({ number }) => number);
@@ -55,7 +63,9 @@ const valuesOn = (world: World) => world.all('records').map(({ values }) => valu
 test('an old register comes in split, matched and unverified, with nothing dropped', async () => {
   const world = newSite();
   const register = await openRegister(OLD_REGISTER);
-  expect(register.likeliestForm(world.all('templates', SHARED), [])?.name).toBe('Penetration seal');
+  expect(atOnce(register.likeliestForm(world.all('templates', SHARED), []))?.name).toBe(
+    'Penetration seal',
+  );
   const { run, unreadable, warnings, remarks } = await previewed(world, OLD_REGISTER);
   expect(() => run(fitter)).toThrow('role does not allow');
   run();
@@ -211,9 +221,26 @@ test('of forms that fit equally, the most used on the site is suggested, else Pe
   const content = 'Ref,Level,Location\n001,Ground,Riser\n002,Ground,Lobby';
   const register = await openRegister(content);
   const suggested = (from = register) =>
-    from.likeliestForm(world.all('templates', SHARED), world.all('items'))?.name;
+    atOnce(from.likeliestForm(world.all('templates', SHARED), world.all('items')))?.name;
   expect(suggested()).toBe('Penetration seal');
   (await previewed(world, content, {}, 'cavity-barrier')).run();
   expect(suggested()).toBe('Cavity barrier');
   expect(suggested(await openRegister(OLD_REGISTER))).toBe('Penetration seal');
+});
+
+test('a long register is read and previewed a little at a time, even with its columns mismatched', async () => {
+  const { pace, counts } = callsBetweenTurns({
+    cells: [Written.prototype, 'set'],
+    values: [Glossary.prototype, 'read'],
+    namesakes: [Rows.prototype, 'placeKey'],
+    answers: [Rows.prototype, 'text'],
+  });
+  const targets = new Map(Object.entries({ Status: 'number', Ref: 'level' }));
+  const { fresh } = await previewed(newSite(), largeRegister(4000), { targets }, undefined, pace);
+  expect(fresh).toHaveLength(4000);
+  expect(counts.cells.most).toBeLessThan(6000);
+  expect(counts.values.most).toBeLessThanOrEqual(50);
+  expect(counts.namesakes.most).toBeLessThanOrEqual(250);
+  expect(counts.answers.most).toBeLessThanOrEqual(1000);
+  for (const { all } of Object.values(counts)) expect(all).toBeGreaterThanOrEqual(4000);
 });

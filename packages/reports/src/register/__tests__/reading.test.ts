@@ -1,10 +1,12 @@
 import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile, { type SheetData } from 'write-excel-file/universal-single-thread';
 
+import { atOnce } from '@emberseal/domain/lists/steps';
+
 import { openRegister } from '../../../../../test/support/openRegister';
+import { inRealFiles } from '../../../../../test/support/realFiles';
 import { Register } from '../Register';
 import { typedTable, type Answers } from '../typedTable';
 
@@ -153,10 +155,18 @@ test('a formula’s error is named, not taken for an empty cell', async () => {
 });
 
 test('a long file’s quoted cells are whole, wherever the parser’s chunks end', async () => {
-  const notes = Array.from({ length: 40_000 }, (_, row) => `"${'a'.repeat(row % 7)}\n${row % 3}"`);
+  const notes = Array.from({ length: 40_000 }, (_, row) => `"${'é'.repeat(row % 7)}\n${row % 3}"`);
   const rows = notes.map((note, row) => `S${row},"${note.replaceAll('"', '""')}"`);
   const { table } = await openRegister(['Ref,Notes', ...rows].join('\r\n'));
-  expect(table.lines.map(({ cells }) => cells[1])).toEqual(notes);
+  expect(typedTable(table).rows.map(([, note]) => note)).toEqual(notes);
+  expect(table.lines.at(-1)?.row).toBe(40_001);
+});
+
+test('a line’s end that falls between two pieces of a file is still one end', async () => {
+  for (const title of ['a', 'ab']) {
+    const { table } = await openRegister(`Ref,${title}${'\r\n'.repeat(140_000)}S1,2`);
+    expect(table.lines).toEqual([{ row: 140_001 }]);
+  }
 });
 
 test('a tab for each floor is read as one table, by heading', async () => {
@@ -172,7 +182,9 @@ test('a tab for each floor is read as one table, by heading', async () => {
       ],
     }),
   );
-  expect(typedTable(register.with({ sheetNames: ['GF', 'L01'] }).table).rows).toEqual([
+  expect(
+    typedTable(atOnce(register.with({ ...register.extent, sheetNames: ['GF', 'L01'] })).table).rows,
+  ).toEqual([
     ['GF', 1, 'Lobby'],
     ['L01', 2, 'Riser'],
   ]);
@@ -204,11 +216,13 @@ test.each<[string, string | Uint8Array, string]>([
 
 test('a file over 20 MB is refused unread', async () => {
   const file = { size: 21 * 1024 * 1024, read: jest.fn() };
-  await expect(Register.open('Huge.csv', file)).rejects.toThrow('limit of 20 MB');
+  await expect(
+    Register.open('Huge.csv', file, { pace: jest.fn(), workbook: jest.fn() }),
+  ).rejects.toThrow('limit of 20 MB');
   expect(file.read).not.toHaveBeenCalled();
 });
 
-const REAL = path.resolve(process.env.REAL_FILES || '../shared/files', 'registers');
+const REAL = inRealFiles('registers');
 
 (existsSync(REAL) ? describe : describe.skip)('real registers', () => {
   test('42,861 buildings keep their zeros, accents and empty cells', async () => {

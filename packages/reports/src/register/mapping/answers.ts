@@ -1,5 +1,5 @@
 import type { Field, Questions, Value, Values } from '@emberseal/domain/forms/model';
-import { problemsIn } from '@emberseal/domain/forms/validation';
+import { findingProblems, problemsIn } from '@emberseal/domain/forms/validation';
 
 import type { Reading } from './model';
 
@@ -12,6 +12,10 @@ function soloOf(field: Field): Questions {
   solos.set(field, solo);
   return solo;
 }
+
+/** A field's rules are compiled when they are first used, which must not be all in one step. */
+export const readying = (field: Field, value: Value) =>
+  findingProblems(soloOf(field), { [field.key]: value });
 
 export function checkedAnswer(field: Field, value: Value): Reading {
   const values = { [field.key]: value };

@@ -1,5 +1,6 @@
 import type { Field, Value } from '@emberseal/domain/forms/model';
 import { LIMITS } from '@emberseal/domain/limits';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import { choiceOf, systemName } from '@emberseal/domain/systems/model';
 import type { SystemChoice, TestedSystem } from '@emberseal/domain/systems/model';
 import { readRating } from '@emberseal/domain/systems/ratings';
@@ -111,7 +112,7 @@ function systemReader(field: Field, setting: Setting): Reader {
   return { read, glossary };
 }
 
-export function fieldReader(field: Field, setting: Setting): Reader {
+export function* fieldReader(field: Field, setting: Setting): Steps<Reader> {
   const { table, column, destination } = setting;
   const way = setting.choices.ways.get(column.name);
   const options = () => glossaryFor(optionVocabulary(field, destination), setting);
@@ -119,7 +120,7 @@ export function fieldReader(field: Field, setting: Setting): Reader {
     case 'number': {
       const unit = unitIn(column.name) ?? field.unit;
       return notationReader(
-        amountNotation(table, column, { unit, answer: way }),
+        yield* amountNotation(table, column, { unit, answer: way }),
         (amount) => lengthAnswer(field, amount, column),
         `Write one number${unit ? ` in ${unit}` : ''}, such as 12 or 1.5.`,
       );
@@ -127,7 +128,7 @@ export function fieldReader(field: Field, setting: Setting): Reader {
     case 'date': {
       const fault = 'This is not a date. Write one such as 8 Jan 2027.';
       return notationReader(
-        dateNotation(column, way),
+        yield* dateNotation(column, way),
         (day) => ({ values: { [field.key]: day } }),
         fault,
       );

@@ -1,7 +1,7 @@
 import { plainCode } from '@emberseal/domain/items/labels';
 import type { Item } from '@emberseal/domain/items/model';
-import { groupBy } from '@emberseal/domain/lists/groupBy';
 import { byId } from '@emberseal/domain/lists/keyBy';
+import { mapping, visiting, type Steps } from '@emberseal/domain/lists/steps';
 
 import { levelKey } from './levels';
 import type { Identified, Rows } from './Rows';
@@ -32,11 +32,16 @@ function asWritten(rows: Rows, index: number): Numbered {
 
 interface Numbers {
   onSite: ReadonlyMap<string, Item>;
-  inFile: ReadonlySet<string>;
+  /** The first row with each. */
+  inFile: ReadonlyMap<string, Numbered>;
 }
 
 /** Rows that share a number find themselves among the items that have it, or take a suffix. */
-function settle(rows: Rows, namesakes: readonly [Numbered, ...Numbered[]], numbers: Numbers): void {
+function* settle(
+  rows: Rows,
+  namesakes: readonly [Numbered, ...Numbered[]],
+  numbers: Numbers,
+): Steps<void> {
   const [first] = namesakes;
   const suffixed = (number: string, count: number) => (count > 1 ? `${number}-${count}` : number);
   const unclaimed = new Set<Item>();
@@ -51,38 +56,53 @@ function settle(rows: Rows, namesakes: readonly [Numbered, ...Numbered[]], numbe
     }
   }
   // An unreadable row may have left a gap among the suffixes, so look as far as all could reach.
-  const free = namesakes.map(nextFree).reverse();
+  const free = (yield* mapping(namesakes, nextFree)).reverse();
 
-  for (const alike of groupBy(namesakes, ({ index }) => rows.placeKey(index)).values()) {
-    alike.forEach((row, repeat) => (row.repeat = repeat));
-  }
+  const seenAt = new Map<string, number>();
+  yield* visiting(namesakes, (row) => {
+    const place = rows.placeKey(row.index);
+    row.repeat = seenAt.get(place) ?? 0;
+    seenAt.set(place, row.repeat + 1);
+  });
   const unclaimedById = byId(unclaimed);
-  for (const row of unclaimedById.size ? namesakes : []) {
+  yield* visiting(unclaimedById.size ? namesakes : [], (row) => {
     row.present = unclaimedById.get(rows.itemId(row));
     if (row.present) unclaimed.delete(row.present);
-  }
-  for (const row of namesakes) {
+  });
+  yield* visiting(namesakes, (row) => {
     row.present ??= [...unclaimed].find((item) => isAt(rows, row, item));
     if (row.present) unclaimed.delete(row.present);
     const number = row.present?.number ?? suffixed(row.number, free.pop() ?? 1);
     if (!row.present && number !== row.number) row.rival = row === first ? 'site' : first.index;
     row.number = number;
-  }
+  });
 }
 
 /** Gives each row its own number, or that with the first free suffix, as the server would. */
-export function numberRows(rows: Rows, indexes: readonly number[]): Numbered[] {
-  const numbered = indexes.map((index) => asWritten(rows, index));
-  const [inFile, repeated] = [new Set<string>(), new Set<string>()];
-  for (const { identity } of numbered) (inFile.has(identity) ? repeated : inFile).add(identity);
-  const onSite = new Map(rows.destination.items.map((item) => [plainCode(item.number), item]));
-  const shared = numbered.filter(({ identity }) => repeated.has(identity) || onSite.has(identity));
-  groupBy(shared, ({ identity }) => identity).forEach((namesakes, identity) => {
+export function* numberRows(rows: Rows, indexes: readonly number[]): Steps<Numbered[]> {
+  const onSite = new Map<string, Item>();
+  yield* visiting(rows.destination.items, (item) => onSite.set(plainCode(item.number), item));
+
+  const inFile = new Map<string, Numbered>();
+  const shared = new Map<Numbered, [Numbered, ...Numbered[]]>();
+  const numbered = yield* mapping(indexes, (index) => {
+    const row = asWritten(rows, index);
+    const first = inFile.get(row.identity);
+    if (!first) inFile.set(row.identity, row);
+    const namesakes = first && shared.get(first);
+    if (namesakes) namesakes.push(row);
+    else if (first) shared.set(first, [first, row]);
+    else if (onSite.has(row.identity)) shared.set(row, [row]);
+    return row;
+  });
+
+  for (const namesakes of shared.values()) {
     const [only, second] = namesakes;
-    const item = onSite.get(identity);
+    const item = onSite.get(only.identity);
     // The usual second import needs no hashing.
     if (item && !second && isAt(rows, only, item)) only.present = item;
-    else if (item || second) settle(rows, namesakes, { onSite, inFile });
-  });
+    else yield* settle(rows, namesakes, { onSite, inFile });
+    yield;
+  }
   return numbered;
 }

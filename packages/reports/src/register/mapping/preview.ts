@@ -1,3 +1,4 @@
+import { filtering, visiting, type Steps } from '@emberseal/domain/lists/steps';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { topicOf } from '../headings';
@@ -18,6 +19,8 @@ export interface Preview {
   fresh: Numbered[];
   present: Numbered[];
   unreadable: (Numbered & { problems: Problem[] })[];
+  /** Those of every unreadable row. */
+  faults: Problem[];
   /** About rows that will be imported, or that are not items. */
   warnings: Problem[];
   /** About the register as a whole. */
@@ -48,13 +51,13 @@ function columnRemarks({ columns, destination }: Rows): string[] {
   ];
 }
 
-function rowRemarks(rows: Rows, fresh: readonly Numbered[], otherForms: number): string[] {
+function* rowRemarks(rows: Rows, fresh: readonly Numbered[], otherForms: number): Steps<string[]> {
   const buildings = new Set<string | undefined>();
   let unnumbered = 0;
-  for (const { index } of fresh) {
+  yield* visiting(fresh, ({ index }) => {
     buildings.add(rows.text('building', index));
     if (!rows.text('number', index)) unnumbered++;
-  }
+  });
   for (const { name } of rows.destination.buildings) buildings.delete(name);
   const added = [...buildings].filter((name) => name !== undefined);
   return [
@@ -66,48 +69,57 @@ function rowRemarks(rows: Rows, fresh: readonly Numbered[], otherForms: number):
   ].filter((remark) => typeof remark === 'string');
 }
 
-function rowsOnForm(rows: Rows): number[] {
+function* rowsOnForm(rows: Rows): Steps<number[]> {
   const all = rows.table.lines.map((_, index) => index);
   if (!rows.columnFor('form')) return all;
   const { name } = rows.destination.template;
-  return all.filter((index) => spelling(rows.text('form', index) ?? name) === spelling(name));
+  return yield* filtering(
+    all,
+    (index) => spelling(rows.text('form', index) ?? name) === spelling(name),
+  );
 }
 
-export function previewOf(table: Table, destination: Destination, choices: Choices): Preview {
+export function* previewOf(
+  table: Table,
+  destination: Destination,
+  choices: Choices,
+): Steps<Preview> {
   const targets = targetsFor(destination.template, table.columns);
   const setting = { table, destination, choices, ownRegister: isOwnRegister(table) };
-  const columns = matchColumns(table, targets, choices.targets).map(({ column, target }) =>
-    readColumn(target, { ...setting, column }),
-  );
+  const columns: ReadColumn[] = [];
+  for (const { column, target } of matchColumns(table, targets, choices.targets)) {
+    columns.push(yield* readColumn(target, { ...setting, column }));
+  }
   const rows = new Rows(table, columns, destination, choices);
   const [faultsAt, warningsAt] = [cellProblems(rows, 'fault'), cellProblems(rows, 'warning')];
-  const faultOf = rowFaults(rows);
+  const faultOf = yield* rowFaults(rows);
 
-  const numbered = numberRows(rows, rowsOnForm(rows));
+  const numbered = yield* numberRows(rows, yield* rowsOnForm(rows));
   const fresh: Numbered[] = [];
+  const present: Numbered[] = [];
+  const faults: Problem[] = [];
   const unreadable: Preview['unreadable'] = [];
   const warnings = table.problems.filter(({ row }) => row);
-  for (const row of numbered) {
-    if (row.present) continue;
+  yield* visiting(numbered, (row) => {
+    if (row.present) return present.push(row);
     const message = faultOf(row);
     const problems = message
       ? [{ ...spotOf(table.lines[row.index]), message }]
       : faultsAt(row.index);
     if (problems.length) {
-      unreadable.push({ ...row, problems });
-      continue;
+      faults.push(...problems);
+      return unreadable.push({ ...row, problems });
     }
-    fresh.push(row);
     if (row.rival !== undefined) warnings.push(suffixWarning(rows, row));
-    warnings.push(...warningsAt(row.index));
-  }
+    for (const warning of warningsAt(row.index)) warnings.push(warning);
+    return fresh.push(row);
+  });
 
   const remarks = [
     ...new Set(table.problems.flatMap(({ row, message }) => (row ? [] : message))),
-    ...rowRemarks(rows, fresh, table.lines.length - numbered.length),
+    ...(yield* rowRemarks(rows, fresh, table.lines.length - numbered.length)),
     ...columnRemarks(rows),
   ];
   warnings.sort(byRow);
-  const present = numbered.filter((row) => row.present);
-  return { rows, targets, fresh, present, unreadable, warnings, remarks };
+  return { rows, targets, fresh, present, unreadable, faults, warnings, remarks };
 }

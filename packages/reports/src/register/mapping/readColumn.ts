@@ -1,10 +1,12 @@
 import { fieldsOf } from '@emberseal/domain/forms/fields';
 import type { Field } from '@emberseal/domain/forms/model';
 import { LIMITS } from '@emberseal/domain/limits';
+import { present } from '@emberseal/domain/lists/present';
+import type { Steps } from '@emberseal/domain/lists/steps';
 
 import { isUnknown, type Column, type Filled } from '../model';
 import { referenceWarnings } from '../references';
-import { checkedAnswer, groupRow, together } from './answers';
+import { checkedAnswer, groupRow, readying, together } from './answers';
 import { fieldReader, glossaryFor, lengthAnswer, NOT_KNOWN } from './fieldReaders';
 import type { Reader, Setting } from './fieldReaders';
 import { NAME_TOO_LONG, type Vocabulary } from './Glossary';
@@ -18,7 +20,12 @@ export interface ReadColumn extends Omit<Reader, 'read'> {
   target: Target;
   /** One for each of the column's values. */
   readings: Reading[];
+  /** Whether any of them has one. */
+  has: Record<'fault' | 'warning', boolean>;
 }
+
+/** Matching one value to a long list of options is itself much work. */
+const VALUES_A_STEP = 50;
 
 const NOTHING: Reading = {};
 const KEPT: Reading = { keep: true };
@@ -48,23 +55,22 @@ function readSize(cell: Filled, { destination, column }: Setting): Reading {
 }
 
 /** A split is only a proposal, so the words that it came from are always kept. */
-function servicesReader(group: Field, setting: Setting): Reader {
+function* servicesReader(group: Field, setting: Setting): Steps<Reader> {
   const { fields } = group;
-  const kinds = fieldReader(fieldMeaning(fields, 'service') ?? group, setting);
+  const kinds = yield* fieldReader(fieldMeaning(fields, 'service') ?? group, setting);
   const quantityField = fields?.find(
     ({ type, whole, unit }) => type === 'number' && whole && !unit,
   );
+  const sizeField = fieldMeaning(fields, 'serviceSize');
+  for (const field of present([quantityField, sizeField])) yield* readying(field, 1);
+  yield* readying(group, [groupRow({}, 0)]);
   const given = (field?: Field, amount?: number) =>
     field && amount !== undefined ? checkedAnswer(field, amount) : NOTHING;
 
   function read(cell: Filled): Reading {
     if (isUnknown(cell) || /^(none|nil|blank|no services?)$/i.test(`${cell}`)) return KEPT;
     const rows = splitServices(`${cell}`).map(({ kind, size, quantity }) =>
-      together([
-        kinds.read(kind),
-        given(fieldMeaning(fields, 'serviceSize'), size),
-        given(quantityField, quantity),
-      ]),
+      together([kinds.read(kind), given(sizeField, size), given(quantityField, quantity)]),
     );
     const answered = rows.map(({ values = {} }) => values).filter((row) => Object.keys(row).length);
     return (
@@ -85,14 +91,14 @@ function inGroup(reader: Reader, { group, index }: { group: Field; index: number
   return { ...reader, read };
 }
 
-function readerFor(target: Target, setting: Setting): Reader {
+function* readerFor(target: Target, setting: Setting): Steps<Reader> {
   switch (target.kind) {
     case 'field': {
-      const reader = fieldReader(target.field, setting);
+      const reader = yield* fieldReader(target.field, setting);
       return target.within ? inGroup(reader, target.within) : reader;
     }
     case 'services':
-      return servicesReader(target.group, setting);
+      return yield* servicesReader(target.group, setting);
     case 'size':
       return { read: (cell) => readSize(cell, setting) };
     case 'building':
@@ -108,14 +114,25 @@ function readerFor(target: Target, setting: Setting): Reader {
   }
 }
 
-export function readColumn(target: Target, setting: Setting): ReadColumn {
-  const { column } = setting;
-  const { read, ...reader } = readerFor(target, setting);
-  const warnings = target.kind === 'number' ? referenceWarnings(column) : [];
-  const readings = column.values.map((value, code) => {
-    const reading = value === null ? NOTHING : read(value);
-    if (reading.fault && setting.choices.lenient) return { ...KEPT, warning: reading.fault };
-    return warnings[code] ? { ...reading, warning: warnings[code] } : reading;
-  });
-  return { ...reader, column, target, readings };
+export function* readColumn(target: Target, setting: Setting): Steps<ReadColumn> {
+  const { column, choices } = setting;
+  const { read, ...reader } = yield* readerFor(target, setting);
+  const warningOf = target.kind === 'number' ? referenceWarnings(column) : undefined;
+
+  function readingOf(value: Filled): Reading {
+    const reading = read(value);
+    if (reading.fault && choices.lenient) return { ...KEPT, warning: reading.fault };
+    const warning = warningOf?.(value);
+    return warning ? { ...reading, warning } : reading;
+  }
+
+  const readings: Reading[] = [];
+  const has = { fault: false, warning: false };
+  for (const value of column.values) {
+    const reading = value === null ? NOTHING : readingOf(value);
+    if (reading.fault) has.fault = true;
+    if (reading.warning) has.warning = true;
+    if (readings.push(reading) % VALUES_A_STEP === 1) yield;
+  }
+  return { ...reader, column, target, readings, has };
 }

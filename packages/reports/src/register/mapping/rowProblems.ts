@@ -1,5 +1,6 @@
 import { shapeProblem } from '@emberseal/domain/forms/validation';
 import { LIMITS } from '@emberseal/domain/limits';
+import { visiting } from '@emberseal/domain/lists/steps';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
 import { figure } from '@emberseal/domain/text/counting';
 
@@ -14,7 +15,7 @@ const TOO_MUCH_TEXT = `This row has more text to keep than the limit of ${figure
 
 /** Gives a row's faults or warnings. Only the columns that have any are looked at. */
 export function cellProblems({ table, columns }: Rows, kind: 'fault' | 'warning') {
-  const troubled = columns.filter(({ readings }) => readings.some((reading) => reading[kind]));
+  const troubled = columns.filter(({ has }) => has[kind]);
   return (index: number): Problem[] => {
     const problems: Problem[] = [];
     for (const read of troubled) {
@@ -28,20 +29,23 @@ export function cellProblems({ table, columns }: Rows, kind: 'fault' | 'warning'
 }
 
 /** Gives what is wrong with a row as a whole. Only a very long one is built to find out. */
-export function rowFaults(rows: Rows) {
+export function* rowFaults(rows: Rows) {
   const { table, destination } = rows;
   const headings = sumOf(table.columns, ({ name }) => name.length + MARGIN.cell);
   const room = LIMITS.textCharacters - MARGIN.row;
-  const longest = sumOf(table.columns, ({ values }) =>
-    values.reduce<number>((most, value) => Math.max(most, `${value}`.length), 0),
-  );
+  let longest = 0;
+  for (const { values } of table.columns) {
+    let most = 0;
+    yield* visiting(values, (value) => (most = Math.max(most, `${value}`.length)));
+    longest += most;
+  }
   return ({ index, number }: Numbered): string | undefined => {
     const line = table.lines[index];
     if (!line || line.fault) return line?.fault;
     if (number.length > LIMITS.nameCharacters) return 'Its number is too long to take a suffix.';
     if (headings + longest <= room) return undefined;
     let length = headings;
-    for (const cell of line.cells) if (typeof cell === 'string') length += cell.length;
+    for (const column of table.columns) length += `${cellAt(column, index) ?? ''}`.length;
     if (length <= room) return undefined;
     const { values, note } = rows.content(index, '');
     return note.length > room || shapeProblem(destination.template, values)

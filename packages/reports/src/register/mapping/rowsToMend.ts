@@ -1,3 +1,6 @@
+import { mapping } from '@emberseal/domain/lists/steps';
+
+import { paced, type Pace } from '../../paced';
 import type { ReportFile } from '../../request';
 import { sheetFile } from '../../spreadsheets/sheetFile';
 import { cellAt } from '../model';
@@ -8,10 +11,14 @@ import { PROBLEM_HEADING } from './suggest';
  * The rows that cannot be read, ready to import once mended. It is a workbook, in which numbers
  * keep their zeros. Each row has the number that it was to get, so it is never imported twice.
  */
-export function rowsToMend({ rows, unreadable }: Preview, fileName: string): ReportFile {
+export async function rowsToMend(
+  { rows, unreadable }: Preview,
+  fileName: string,
+  pace: Pace,
+): Promise<ReportFile> {
   const { lines } = rows.table;
   const columns = rows.columns.filter(({ column }) => column.name !== PROBLEM_HEADING);
-  const mendable = unreadable.map(({ index, number, problems }) => {
+  const mendable = mapping(unreadable, ({ index, number, problems }) => {
     const causes = problems.map(({ column, message }) =>
       column ? `${column}: ${message}` : message,
     );
@@ -24,5 +31,10 @@ export function rowsToMend({ rows, unreadable }: Preview, fileName: string): Rep
   });
   const headers = [...columns.map(({ column }) => column.name), PROBLEM_HEADING];
   const name = `${fileName.replace(/\.\w+$/, '')} - rows to mend.xlsx`;
-  return sheetFile(name, 'xlsx', [{ name: 'Rows to mend', headers, rows: mendable }]);
+  return sheetFile(
+    name,
+    'xlsx',
+    [{ name: 'Rows to mend', headers, rows: await paced(mendable, pace) }],
+    pace,
+  );
 }

@@ -1,5 +1,6 @@
 import type { Template } from '@emberseal/domain/forms/model';
 import type { Item } from '@emberseal/domain/items/model';
+import type { Steps } from '@emberseal/domain/lists/steps';
 
 import { plainHeading, topicOf } from '../headings';
 import { cellAt, type Column, type Table } from '../model';
@@ -80,19 +81,27 @@ const USUAL_FORM = 'penetration-seal';
  * The form that the register names, or else the one with a place for most of its columns. A tie
  * goes to the form that the site's items use most, and then to the usual one.
  */
-export function likeliestForm(
+export function* likeliestForm(
   table: Table,
   templates: readonly Template[],
   items: readonly Item[],
-): Template | undefined {
+): Steps<Template | undefined> {
   const names = table.columns.find(({ name }) => name === FORM_HEADING);
   const named = names && templates.find(({ name }) => name === cellAt(names, 0));
-  const scored = templates.map((template) => {
+  if (named) return named;
+  const scored = [];
+  for (const template of templates) {
     const matches = matchColumns(table, targetsFor(template, table.columns), new Map());
     const fit = matches.filter(({ target }) => !takesMany(target)).length;
     const uses = items.filter((item) => !item.deleted && item.current?.formId === template.formId);
-    return { template, fit, uses: uses.length, usual: template.formId === USUAL_FORM ? 1 : 0 };
-  });
+    scored.push({
+      template,
+      fit,
+      uses: uses.length,
+      usual: template.formId === USUAL_FORM ? 1 : 0,
+    });
+    yield;
+  }
   scored.sort((a, b) => b.fit - a.fit || b.uses - a.uses || b.usual - a.usual);
-  return named ?? scored[0]?.template;
+  return scored[0]?.template;
 }

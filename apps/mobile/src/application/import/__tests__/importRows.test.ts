@@ -1,4 +1,5 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import { NO_CHOICES } from '@emberseal/reports/register/mapping/model';
 
 import { largeRegister } from '../../../../../../test/support/registers';
@@ -16,7 +17,9 @@ async function importOn({ view, workspace }: Phone, siteId: string, stopAt = Inf
   const buildings = await view.rows(siteId, 'buildings').load();
   const items = await view.rows(siteId, 'items').load();
   const library = { listOptions: () => [], systems: [], levels: [] };
-  const preview = register.preview({ siteId, template, buildings, items, ...library }, NO_CHOICES);
+  const preview = atOnce(
+    register.preview({ siteId, template, buildings, items, ...library }, NO_CHOICES),
+  );
   const stopper = new AbortController();
   await importRows(workspace, siteId, register.payloads(preview), {
     onProgress: (imported) => imported >= stopAt && stopper.abort(),
