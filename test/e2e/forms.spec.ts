@@ -15,7 +15,7 @@ import {
   tapAnswer,
   typeAnswer,
 } from './steps/forms';
-import { addPhoto, sealPhoto } from './steps/media';
+import { addPhoto, savePhoto, sealPhoto, takePhoto } from './steps/media';
 import { longPressPlan, pinOn, planUrl, tapPlan } from './steps/plans';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
@@ -140,6 +140,17 @@ test('a seal is finished from My drafts, and the next one like it takes 10 taps 
   await submitRecord(page);
   await expect(pinOn(page, 'In progress')).toHaveCount(2);
   expect((await taps.jsonValue()).count).toBeLessThanOrEqual(10);
+
+  // A third is sealed on both faces, and one photo's Markup leads to the next camera.
+  await button(page, 'Same as last').click();
+  await tapPlan(page, { x: 0.5, y: 0.6 });
+  await button(page, 'Change copied answers: Faces sealed One').click();
+  await tapAnswer(page, 'Faces sealed', 'Both');
+  await takePhoto(page, 'After photo');
+  await pickWith(page, 'Next: Far face photo', await sealPhoto({ shade: 3 }));
+  await expect(page.getByLabel('Open photo 1: Far face photo')).toBeAttached();
+  await savePhoto(page);
+  await expect(button(page, 'After section, 3 of 3 done')).toBeVisible();
 
   await device.goOnline();
   await device.waitForSync();

@@ -6,7 +6,7 @@ const exactly = (name: string) => ({ name, exact: true });
 
 /** On a new record or new work, where the app asks which form to use. */
 export async function chooseForm(page: Page, name: string): Promise<void> {
-  await press(page, name);
+  await page.getByRole('button').getByText(name, { exact: true }).click();
   await expect(button(page, 'Submit')).toBeVisible();
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, touchTarget } from '../theme/scale';
+import { textScale } from '../theme/textScale';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -15,10 +16,12 @@ type Props = Readonly<{
   icon?: IconName;
   /** An answer to a question is a radio or a checkbox, and is drawn as large as a field. */
   role?: 'button' | 'radio' | 'checkbox';
+  /** Shares its line equally with its neighbours, however short its label. */
+  even?: boolean;
   'aria-label'?: string;
 }>;
 
-export function Chip({ label, onPress, selected, icon, role = 'button', ...props }: Props) {
+export function Chip({ label, onPress, selected, icon, even, role = 'button', ...props }: Props) {
   const { colours, tints } = useTheme();
   const answer = role !== 'button';
   const fills = !useIsWide() && answer;
@@ -29,13 +32,14 @@ export function Chip({ label, onPress, selected, icon, role = 'button', ...props
       aria-label={props['aria-label'] ?? label}
       {...(answer ? { 'aria-checked': selected === true } : toggleProps(selected))}
       onPress={onPress}
-      style={[styles.target, !answer && styles.inset, fills && styles.filling]}
+      style={[styles.target, !answer && styles.inset, fills && styles.filling, even && styles.even]}
       shadeStyle={!answer && styles.shade}
     >
       <View
         style={[
           styles.pill,
           { borderColor: colours.outline },
+          even && styles.snug,
           answer && [styles.answer, { backgroundColor: colours.field }],
           selected && { borderColor: colours.accent, backgroundColor: tints.accent },
         ]}
@@ -68,5 +72,7 @@ const styles = StyleSheet.create({
   },
   answer: { minHeight: touchTarget, minWidth: 64 },
   filling: { flexGrow: 1 },
+  even: { flexGrow: 1, maxWidth: 2 * touchTarget * textScale() },
+  snug: { paddingHorizontal: space.small },
   label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { useState, type CSSProperties } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { scalable } from '../theme/scalable';
 import { space, touchTarget, typeScale } from '../theme/scale';
@@ -17,13 +17,10 @@ export function DateField({ value, onChange, earliest, latest, ...field }: DateF
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   // The browser orders day and month by its own language, so 12/01 could be either.
-  const spelledOut = value ? (
-    <Text variant="small" tone="muted">
-      {dateText(value)}
-    </Text>
-  ) : null;
+  const spelledOut = value && !focused ? dateText(value) : undefined;
+  const ink = value ? colours.text : colours.muted;
   return (
-    <Field {...field} note={field.note ?? spelledOut}>
+    <Field {...field}>
       <View style={useFieldBox(field.error, focused)}>
         <input
           type="date"
@@ -36,12 +33,27 @@ export function DateField({ value, onChange, earliest, latest, ...field }: DateF
           onChange={(event) => onChange(event.target.value || undefined)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={{ ...inputStyle, color: value ? colours.text : colours.muted }}
+          style={{ ...inputStyle, color: spelledOut ? 'transparent' : ink }}
         />
+        {spelledOut && (
+          <View aria-hidden style={styles.over}>
+            <Text numberOfLines={1}>{spelledOut}</Text>
+          </View>
+        )}
       </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  over: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingLeft: space.large,
+    pointerEvents: 'none',
+  },
+});
 
 const inputStyle: CSSProperties = {
   flex: 1,

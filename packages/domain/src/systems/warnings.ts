@@ -15,6 +15,9 @@ export const libraryOf = (systems: readonly TestedSystem[]): Library => ({
   get: (_, id) => systems.find((system) => system.id === id),
 });
 
+export const notListedWarning = (choice: SystemChoice) =>
+  `${systemName(choice)} is not in the library of tested systems.`;
+
 export function checkChoice(
   choice: SystemChoice,
   system: TestedSystem | null | undefined,
@@ -22,12 +25,7 @@ export function checkChoice(
 ): Comparison {
   const used =
     system && [system, ...system.earlier].find(({ revision }) => revision === choice.revision);
-  if (!system || !used) {
-    return {
-      warnings: [`${systemName(choice)} is not in the library of tested systems.`],
-      compared: 0,
-    };
-  }
+  if (!system || !used) return { warnings: [notListedWarning(choice)], compared: 0 };
   const { warnings, compared } = compareWithScope(facts, used.scope);
   const { withdrawnOn } = system;
   if (withdrawnOn && facts.some(({ installedOn }) => installedOn && withdrawnOn < installedOn)) {

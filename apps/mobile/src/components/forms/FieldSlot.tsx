@@ -3,9 +3,10 @@ import { memo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Field, FieldType, Value } from '@emberseal/domain/forms/model';
-import { isAnswered } from '@emberseal/domain/forms/values';
+import { attachmentsOf, isAnswered } from '@emberseal/domain/forms/values';
 
-import { space } from '../../theme/scale';
+import { space, touchTarget } from '../../theme/scale';
+import { textScale } from '../../theme/textScale';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -42,20 +43,22 @@ export type SlotProps = Readonly<{
   onAnswer: OnAnswer;
 }>;
 
-type Props = SlotProps & Readonly<{ path: string; error?: string }>;
+type Props = SlotProps &
+  Pick<ControlProps, 'nextPhoto'> &
+  Readonly<{ path: string; error?: string }>;
 
 /** One field. None of its props changes when another is answered, so a keystroke redraws one. */
 export const FieldSlot = memo(function FieldSlot(props: Props) {
-  const { field, path, value, error, copied, earlier, destination, onAnswer } = props;
+  const { field, path, value, error, copied, earlier, destination, nextPhoto, onAnswer } = props;
   const { viewRef, inputRef } = useScrollToField(destination);
   const { type, label, required, help } = field;
   const Control = CONTROLS[type];
   const note = isAnswered(value) && dequal(value, copied) && <CopiedMark />;
   return (
-    <View ref={viewRef} style={[styles.slot, widthOf(field)]}>
+    <View ref={viewRef} style={[styles.slot, widthOf(field, value)]}>
       {Control && (
         <Control
-          {...{ field, path, value, inputRef }}
+          {...{ field, path, value, inputRef, nextPhoto }}
           frame={{ label, required, help, error, note }}
           onChange={(next) => onAnswer(path, next)}
         />
@@ -76,14 +79,18 @@ function CopiedMark() {
   );
 }
 
-function widthOf({ type, common }: Field) {
-  if (type === 'number') return common?.length ? styles.roomy : styles.narrow;
-  return type === 'photo' || type === 'video' ? styles.roomy : styles.whole;
+/** Half a phone's line holds three common sizes, or one picture and the buttons that add more. */
+const HALF_LINE = 3 * touchTarget + 2 * space.tiny;
+
+function widthOf({ type, common = [] }: Field, value: Value | undefined) {
+  if (type === 'number') return common.length % 3 === 0 ? styles.narrow : styles.roomy;
+  if (type !== 'photo' && type !== 'video') return styles.whole;
+  return attachmentsOf(value).length > 1 ? styles.roomy : styles.narrow;
 }
 
 const styles = StyleSheet.create({
   slot: { flexGrow: 1, flexShrink: 1, gap: space.tiny },
-  narrow: { flexBasis: 140 },
+  narrow: { flexBasis: HALF_LINE * textScale() },
   roomy: { flexBasis: 320 },
   whole: { flexBasis: '100%' },
 });

@@ -1,15 +1,19 @@
 import { dequal } from 'dequal';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { startTransition, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { keysIn } from '@emberseal/domain/forms/fields';
-import { sectionProgress, sectionSummary } from '@emberseal/domain/forms/filling/progress';
+import {
+  evidenceToAdd,
+  sectionProgress,
+  sectionSummary,
+} from '@emberseal/domain/forms/filling/progress';
 import type { Field, Values } from '@emberseal/domain/forms/model';
 import { isAnswered } from '@emberseal/domain/forms/values';
 
 import { space } from '../../theme/scale';
 import { Card } from '../Card';
-import { Row } from '../Row';
+import { FieldGrid } from './FieldGrid';
 import { FieldSlot } from './FieldSlot';
 import { GroupAnswer } from './GroupAnswer';
 import { SectionHeader } from './SectionHeader';
@@ -41,7 +45,17 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
       !showing.some(({ key }) => isAnswered(values[key])),
   );
   if (!open && keys.has(wantedKey)) setOpen(true);
-  const toggle = useCallback(() => setOpen((was) => !was), []);
+  // Whoever opens a section by hand has come to change something, so nothing in it stays folded.
+  const [byHand, setByHand] = useState(false);
+  const toggle = useCallback(() => {
+    startTransition(() => {
+      setOpen((was) => !was);
+      setByHand(true);
+    });
+  }, []);
+  const photosOwed = showing.filter(
+    ({ key, type, required }) => type === 'photo' && required && !isAnswered(values[key]),
+  );
 
   function slotFor(field: Field) {
     const { key } = field;
@@ -54,7 +68,13 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
       onAnswer: answer,
     };
     if (field.type === 'group') return <GroupAnswer key={key} {...props} errors={errors} />;
-    return <FieldSlot key={key} {...props} path={key} error={errors.get(key)} />;
+    const nextPhoto =
+      field.type === 'photo' && field.required
+        ? photosOwed.find((other) => showing.indexOf(other) > showing.indexOf(field))
+        : undefined;
+    return (
+      <FieldSlot key={key} {...props} path={key} error={errors.get(key)} nextPhoto={nextPhoto} />
+    );
   }
 
   return (
@@ -62,6 +82,7 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
       <SectionHeader
         {...{ title, open, needed, done }}
         summary={open ? '' : sectionSummary(form, showing, values)}
+        optional={open ? '' : evidenceToAdd(showing, values).join(', ')}
         copied={
           !open &&
           showing.some(({ key }) => copied?.[key] !== undefined && dequal(copied[key], values[key]))
@@ -70,9 +91,16 @@ export function FormSection({ title, showing, answers, copied, earlier }: Props)
         onPress={toggle}
       />
       {open && (
-        <Row wrap gap="medium" align="flex-start" style={styles.fields}>
-          {showing.map(slotFor)}
-        </Row>
+        <View style={styles.fields}>
+          <FieldGrid
+            fields={showing}
+            values={values}
+            folding={byHand ? undefined : copied}
+            isWanted={({ key }) => key === wantedKey || errors.has(key)}
+          >
+            {slotFor}
+          </FieldGrid>
+        </View>
       )}
     </Card>
   );

@@ -11,6 +11,7 @@ import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useSurroundings, ValuesContext, type OnAnswer } from './controls';
+import { FieldGrid } from './FieldGrid';
 import { FieldSlot } from './FieldSlot';
 import type { Destination } from './useAnswers';
 
@@ -36,6 +37,7 @@ export function GroupRowView(props: Props) {
     (path, value) => onAnswer(path, value, blank),
     [onAnswer, blank],
   );
+  const pathTo = (field: Field) => pathOf(group.key, row.id, field.key);
   return (
     <Stack
       role="group"
@@ -56,9 +58,14 @@ export function GroupRowView(props: Props) {
           />
         )}
       </Row>
-      <Row wrap gap="medium" align="flex-start">
-        {group.fields?.filter(shown).map((field) => {
-          const path = pathOf(group.key, row.id, field.key);
+      <FieldGrid
+        fields={group.fields?.filter(shown) ?? []}
+        values={row.values}
+        folding={copied}
+        isWanted={(field) => pathTo(field) === destination?.path || errors.has(pathTo(field))}
+      >
+        {(field) => {
+          const path = pathTo(field);
           return (
             <FieldSlot
               key={field.key}
@@ -71,8 +78,8 @@ export function GroupRowView(props: Props) {
               onAnswer={answer}
             />
           );
-        })}
-      </Row>
+        }}
+      </FieldGrid>
     </Stack>
   );
 }

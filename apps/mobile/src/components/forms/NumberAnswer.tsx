@@ -47,6 +47,7 @@ export function NumberAnswer({ field, value, onChange, frame, inputRef }: Contro
         <Row wrap gap="none" style={styles.sizes}>
           {[...new Set(common)].map((size) => (
             <Chip
+              even
               key={size}
               label={String(size)}
               aria-label={`${amountText(size, unit)} for ${label}`}

@@ -29,8 +29,9 @@ export function FilesAnswer({
   value,
   onChange,
   frame,
+  nextPhoto,
 }: ControlProps) {
-  const { scope, slot } = useSurroundings();
+  const { scope, slot, shutters } = useSurroundings();
   if (!isFileType(type)) return null;
   return (
     <Field {...frame}>
@@ -39,6 +40,13 @@ export function FilesAnswer({
         kind={type}
         slot={slot && `${slot}/${path}`}
         value={attachmentsOf(value)}
+        shutterRef={(shutter) => void shutters.set(path, shutter)}
+        next={
+          nextPhoto && {
+            label: nextPhoto.label,
+            shutter: (onBack) => shutters.get(nextPhoto.key)?.(onBack),
+          }
+        }
       />
     </Field>
   );

@@ -10,6 +10,8 @@ import { Text } from '../Text';
 type Props = Readonly<{
   title: string;
   summary: string;
+  /** Names the unanswered fields that someone might come looking for. */
+  optional: string;
   open: boolean;
   needed: number;
   done: number;
@@ -20,7 +22,7 @@ type Props = Readonly<{
 }>;
 
 export const SectionHeader = memo(function SectionHeader(props: Props) {
-  const { title, summary, open, needed, done, copied, faulty, onPress } = props;
+  const { title, summary, optional, open, needed, done, copied, faulty, onPress } = props;
   const progress = needed > 0 ? `${done} of ${needed}` : '';
   const ticked = !open && needed > 0 && done === needed;
   return (
@@ -37,6 +39,11 @@ export const SectionHeader = memo(function SectionHeader(props: Props) {
         {summary ? (
           <Text variant="small" tone="muted" numberOfLines={2}>
             {summary}
+          </Text>
+        ) : null}
+        {optional ? (
+          <Text variant="small" tone="accent" numberOfLines={2}>
+            Add: {optional}
           </Text>
         ) : null}
       </Stack>

@@ -10,6 +10,7 @@ import { useGutter } from '../../theme/useIsWide';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -80,6 +81,9 @@ export function SignatureSheet({ title, onSigned, onClose }: Props) {
             paper={colours.field}
             onStrokes={setStrokes}
           />
+          <View style={[styles.line, { borderColor: colours.outline }]}>
+            <Icon name="close" tone="muted" size="small" />
+          </View>
         </View>
       </Stack>
     </Sheet>
@@ -94,5 +98,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.field,
     overflow: 'hidden',
+  },
+  line: {
+    position: 'absolute',
+    left: space.section,
+    right: space.section,
+    bottom: '35%',
+    paddingBottom: space.tiny,
+    borderBottomWidth: 1,
+    pointerEvents: 'none',
   },
 });

@@ -4,6 +4,7 @@ import { answerText } from '@emberseal/domain/forms/answers';
 import { keysIn } from '@emberseal/domain/forms/fields';
 import { systemOf } from '@emberseal/domain/forms/values';
 import { factsOf } from '@emberseal/domain/systems/facts';
+import { nowListed } from '@emberseal/domain/systems/nowListed';
 import { checkChoice, verdictText, withOnlyRow } from '@emberseal/domain/systems/warnings';
 
 import { Banner } from '../Banner';
@@ -27,6 +28,8 @@ export function SystemAnswer({ field, path, value, onChange, frame }: ControlPro
   const choice = systemOf(value);
   const system = systems?.find(({ id }) => id === choice?.systemId);
   const check = systems && choice && checkChoice(choice, system, facts);
+  // The form's footer offers the library's entry, which this warning would contradict.
+  const outdated = systems && nowListed(form, values, systems)?.warning;
 
   return (
     <Field {...frame}>
@@ -36,7 +39,7 @@ export function SystemAnswer({ field, path, value, onChange, frame }: ControlPro
         error={frame.error}
         onPress={() => setSheet('picker')}
       />
-      {check && (
+      {check && verdictText(check) !== outdated && (
         <Banner
           tone={check.warnings.length > 0 ? 'waiting' : 'neutral'}
           message={verdictText(check)}

@@ -9,13 +9,16 @@ import {
   type SystemChoice,
   type TestedSystem,
 } from '@emberseal/domain/systems/model';
+import { warningName } from '@emberseal/domain/systems/warningName';
 import { rankSystems, verdictText } from '@emberseal/domain/systems/warnings';
 
+import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { EmptyState } from '../EmptyState';
 import { List } from '../List';
 import { OptionRow } from '../OptionRow';
+import { Row } from '../Row';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
@@ -69,10 +72,14 @@ export function SystemPicker({ title, systems, facts, choice, onChange, onClose 
   return (
     <Sheet
       title={title}
-      subtitle="Best matches for your answers come first."
+      subtitle={systems.length > 0 ? 'Best matches for your answers come first.' : undefined}
       scroll={false}
       onClose={onClose}
-      toolbar={<SearchBox label="Search tested systems" value={query} onChangeText={setQuery} />}
+      toolbar={
+        systems.length > 0 && (
+          <SearchBox label="Search tested systems" value={query} onChangeText={setQuery} />
+        )
+      }
       footer={
         <ButtonRow>
           {choice && <Button variant="outlined" label="Clear" onPress={() => pick(undefined)} />}
@@ -91,10 +98,23 @@ export function SystemPicker({ title, systems, facts, choice, onChange, onClose 
           <OptionRow
             role="radio"
             label={systemName(system)}
-            description={[system.description, verdictText(check)].filter(Boolean).join('\n')}
+            description={system.description}
             checked={system.id === choice?.systemId}
             onPress={() => pick(choiceOf(system))}
-          />
+          >
+            <Row wrap gap="tiny">
+              {check.warnings.length === 0 && (
+                <Badge
+                  tone={check.compared > 0 ? 'accent' : 'neutral'}
+                  icon="information-outline"
+                  label={verdictText(check)}
+                />
+              )}
+              {[...new Set(check.warnings.map(warningName))].map((name) => (
+                <Badge key={name} tone="waiting" icon="alert-outline" label={name} />
+              ))}
+            </Row>
+          </OptionRow>
         )}
         empty={
           <EmptyState

@@ -5,6 +5,7 @@ import type { Field, Questions, Value, Values } from '@emberseal/domain/forms/mo
 
 import type { FormLibrary } from '../../application/forms/library';
 import type { FieldProps } from '../Field';
+import type { Shutter } from '../media/AddAttachment';
 
 export type Surroundings = Readonly<{
   form: Questions;
@@ -14,6 +15,8 @@ export type Surroundings = Readonly<{
   /** The same across restarts, so that Android can hand a photo back to the field that asked. */
   slot?: string;
   scrollRef?: RefObject<ScrollView | null>;
+  /** The camera of each photo field that is showing, by path. */
+  shutters: Map<string, Shutter | null>;
 }>;
 
 export const SurroundingsContext = createContext<Surroundings | null>(null);
@@ -37,4 +40,6 @@ export type ControlProps = Readonly<{
   /** The label, help and error to put around the control. */
   frame: FieldProps;
   inputRef: RefObject<TextInput | null>;
+  /** The next photo that its section still needs. */
+  nextPhoto?: Field;
 }>;

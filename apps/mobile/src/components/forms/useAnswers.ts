@@ -6,7 +6,7 @@ import type { Questions, Values } from '@emberseal/domain/forms/model';
 import { problemsIn } from '@emberseal/domain/forms/validation';
 
 import { haptic } from '../haptics';
-import { notifyError } from '../notices';
+import { dismissNotice, notifyError } from '../notices';
 import type { OnAnswer } from './controls';
 
 /** A field to open, scroll to and put the cursor in. */
@@ -43,6 +43,7 @@ export function useAnswers({ form, initialValues, startAt, onChange, onSubmit }:
 
   // A photo can finish storing between two renders, or after the form has closed.
   const latest = useRef(values);
+  const complained = useRef(false);
   const show = useCallback(
     (next: Values) => {
       latest.current = next;
@@ -52,6 +53,9 @@ export function useAnswers({ form, initialValues, startAt, onChange, onSubmit }:
   );
   const change = useCallback(
     (work: (current: Values) => Values, path?: string) => {
+      // What Submit found missing may be the very thing that is being answered.
+      if (complained.current) dismissNotice();
+      complained.current = false;
       show(work(latest.current));
       onChange?.(latest.current, path);
     },
@@ -68,6 +72,7 @@ export function useAnswers({ form, initialValues, startAt, onChange, onSubmit }:
     if (first) {
       goTo(first.path);
       haptic('warning');
+      complained.current = true;
       notifyError(
         `${first.label}: ${first.message}${others.length ? ` Then ${others.length} more to do.` : ''}`,
       );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 
 import type { Attachment, AttachmentKind } from '@emberseal/domain/media/model';
 import { isPhoto, type Photo } from '@emberseal/domain/media/pictures';
@@ -11,15 +11,27 @@ import { Markup } from './Markup';
 import { PermissionSheet } from './PermissionSheet';
 import { useCapture } from './useCapture';
 
-type Props = Readonly<{
-  scope: string;
-  kind: AttachmentKind;
-  label: string;
-  slot?: string;
-  room: number;
-  onAdd: (added: Attachment[]) => unknown;
-  onReplace: (attachment: Attachment) => unknown;
+/** Opens a field's camera. `onBack` is called as the camera closes. */
+export type Shutter = (onBack: () => void) => unknown;
+
+/** Lets one field's Markup lead straight to the camera of the next. */
+export type Relay = Readonly<{
+  shutterRef?: Ref<Shutter>;
+  next?: Readonly<{ label: string; shutter: Shutter }>;
 }>;
+
+type Props = Relay &
+  Readonly<{
+    scope: string;
+    kind: AttachmentKind;
+    label: string;
+    slot?: string;
+    room: number;
+    /** The field already holds something, so adding is the lesser job. */
+    compact: boolean;
+    onAdd: (added: Attachment[]) => unknown;
+    onReplace: (attachment: Attachment) => unknown;
+  }>;
 
 const SHOTS = {
   photo: { icon: 'camera-outline', words: 'Take photo' },
@@ -27,7 +39,7 @@ const SHOTS = {
 } as const;
 
 /** The ways to add to a field. A photo is attached, and so safe, before it opens in Markup. */
-export function AddAttachment({ onAdd, onReplace, ...field }: Props) {
+export function AddAttachment({ compact, shutterRef, next, onAdd, onReplace, ...field }: Props) {
   const { scope, kind, label, room } = field;
   const capture = useCapture();
   const [fresh, setFresh] = useState<Photo>();
@@ -41,9 +53,9 @@ export function AddAttachment({ onAdd, onReplace, ...field }: Props) {
     },
   });
 
-  async function shoot(shot: Shot) {
+  async function shoot(shot: Shot, onBack?: () => void) {
     try {
-      await addFrom(() => capture.open(shot));
+      await addFrom(() => capture.open(shot).finally(onBack));
     } catch (error) {
       if (!(error instanceof PermissionDenied)) throw error;
       setDenied(error);
@@ -53,12 +65,16 @@ export function AddAttachment({ onAdd, onReplace, ...field }: Props) {
     }
   }
 
+  useImperativeHandle(shutterRef, () => (onBack) => shoot('photo', onBack));
+
+  const closeMarkup = () => setFresh(undefined);
   const named = (words: string) => ({ words, 'aria-label': `${words}: ${label}` });
   const ways =
     kind === 'document' ? (
       <AddTile wide icon="paperclip" {...named('Add document')} onPress={choose} />
     ) : (
       <AddTile
+        compact={compact}
         icon={SHOTS[kind].icon}
         {...named(SHOTS[kind].words)}
         onPress={() => shoot(kind)}
@@ -91,7 +107,8 @@ export function AddAttachment({ onAdd, onReplace, ...field }: Props) {
           photo={fresh}
           onChange={onReplace}
           onAnother={room > 0 ? () => shoot('photo') : undefined}
-          onClose={() => setFresh(undefined)}
+          next={next && { label: `Next: ${next.label}`, onPress: () => next.shutter(closeMarkup) }}
+          onClose={closeMarkup}
         />
       )}
       {denied && <PermissionSheet denied={denied} onClose={() => setDenied(undefined)} />}

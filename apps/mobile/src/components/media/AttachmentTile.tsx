@@ -16,14 +16,20 @@ import { Thumbnail } from './Thumbnail';
 
 export const TILE_SIZE = 96;
 
-type Props = Readonly<{ scope: string; attachment: Attachment; label: string; onPress(): void }>;
+type Props = Readonly<{
+  scope: string;
+  attachment: Attachment;
+  label: string;
+  size?: number;
+  onPress(): void;
+}>;
 
-export function AttachmentTile({ scope, attachment, label, onPress }: Props) {
+export function AttachmentTile({ scope, attachment, label, size = TILE_SIZE, onPress }: Props) {
   const { thumbnail, seconds } = attachment;
   const { state } = useFileUri(scope, thumbnail);
   return (
     <Tappable aria-label={`Open ${label}`} onPress={onPress} style={styles.tile}>
-      <Thumbnail scope={scope} file={thumbnail} label={label} size={TILE_SIZE} />
+      <Thumbnail scope={scope} file={thumbnail} label={label} size={size} />
       {seconds !== undefined && state === 'ready' && (
         <View style={styles.corner}>
           <Badge icon="play" label={lengthText(seconds)} />

@@ -60,7 +60,7 @@ function Zoomable({ scope, label, photo, viewUri, frame, onStep }: ZoomableProps
 }
 
 function Player({ uri }: Readonly<{ uri: string }>) {
-  const player = useVideoPlayer({ uri });
+  const player = useVideoPlayer({ uri }, (opened) => opened.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   return status === 'error' ? (
     <EmptyState

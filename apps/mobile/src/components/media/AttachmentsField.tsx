@@ -6,38 +6,41 @@ import useLatestCallback from 'use-latest-callback';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
-import { AddAttachment } from './AddAttachment';
+import { AddAttachment, type Relay } from './AddAttachment';
 import { AttachmentTile, DocumentRow } from './AttachmentTile';
 import { Gallery } from './Gallery';
 
-type Props = Readonly<{
-  scope: string;
-  kind: AttachmentKind;
-  /** Names the controls and the upload. To show it, wrap this in a `Field`. */
-  label: string;
-  value: readonly Attachment[] | undefined;
-  /** With none, the field is read-only. */
-  onChange?: (value: Attachment[]) => unknown;
-  max?: number;
-  /** False for those who may add but not remove. */
-  removable?: boolean;
-  /** The same after a restart, so that a photo finds this field if Android ended the app. */
-  slot?: string;
-}>;
+type Props = Relay &
+  Readonly<{
+    scope: string;
+    kind: AttachmentKind;
+    /** Names the controls and the upload. To show it, wrap this in a `Field`. */
+    label: string;
+    value: readonly Attachment[] | undefined;
+    /** With none, the field is read-only. */
+    onChange?: (value: Attachment[]) => unknown;
+    max?: number;
+    /** The side of each picture. */
+    size?: number;
+    /** False for those who may add but not remove. */
+    removable?: boolean;
+    /** The same after a restart, so that a photo finds this field if Android ended the app. */
+    slot?: string;
+  }>;
 
 /** Photos, videos or documents: to add, open, mark up and remove. */
 export function AttachmentsField({ scope, kind, label, value = [], onChange, ...props }: Props) {
-  const { max = Infinity, removable = true, slot } = props;
+  const { max = Infinity, removable = true, size, slot, shutterRef, next } = props;
   const [openId, setOpenId] = useState<string>();
 
   // A colleague's photo may arrive while the camera is open.
-  const change = useLatestCallback((next: (now: readonly Attachment[]) => Attachment[]) =>
-    onChange?.(next(value)),
+  const change = useLatestCallback((work: (now: readonly Attachment[]) => Attachment[]) =>
+    onChange?.(work(value)),
   );
   const add = (added: Attachment[]) => change((now) => [...now, ...added]);
   const remove = (gone: Attachment) => change((now) => now.filter(({ id }) => id !== gone.id));
-  const replace = (next: Attachment) =>
-    change((now) => now.map((other) => (other.id === next.id ? next : other)));
+  const replace = (changed: Attachment) =>
+    change((now) => now.map((other) => (other.id === changed.id ? changed : other)));
 
   const isDocument = kind === 'document';
   const Layout = isDocument ? Stack : Row;
@@ -47,14 +50,15 @@ export function AttachmentsField({ scope, kind, label, value = [], onChange, ...
       {value.map((attachment, index) => (
         <Entry
           key={attachment.id}
-          {...{ scope, attachment }}
+          {...{ scope, attachment, size }}
           label={`${kind} ${index + 1}: ${label}`}
           onPress={() => setOpenId(attachment.id)}
         />
       ))}
       {onChange && (
         <AddAttachment
-          {...{ scope, kind, label, slot }}
+          {...{ scope, kind, label, slot, shutterRef, next }}
+          compact={value.length > 0}
           room={max - value.length}
           onAdd={add}
           onReplace={replace}

@@ -15,12 +15,13 @@ import { AnswersView } from '../../components/forms/AnswersView';
 import { IconButton } from '../../components/IconButton';
 import { RecordThumbnail } from '../../components/items/RecordThumbnail';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useGo } from '../../navigation/useGo';
 import { draftPlace } from './draftPlace';
 
-const MOST_NAMED = 3;
+const MOST_NAMED = 2;
 
 export const DraftCard = memo(function DraftCard({ draft }: Readonly<{ draft: Draft }>) {
   const { id, siteId, unsaved, touchedAt, number = 'New record' } = draft;
@@ -60,9 +61,14 @@ export const DraftCard = memo(function DraftCard({ draft }: Readonly<{ draft: Dr
           )
         }
         onPress={() => open(problems[0]?.path)}
-      />
+      >
+        {unsaved && (
+          <Row>
+            <Badge tone="waiting" icon="cellphone" label="Only on this device" />
+          </Row>
+        )}
+      </ListRow>
       <ChipRow wrap>
-        {unsaved && <Badge tone="waiting" icon="cellphone" label="Only on this device" />}
         {problems.slice(0, MOST_NAMED).map(({ path, label, missing }) => (
           <Chip
             key={path}

@@ -5,6 +5,7 @@ import { issueWording } from '@emberseal/domain/forms/outcome';
 import type { Item } from '@emberseal/domain/items/model';
 import { statusOf } from '@emberseal/domain/items/status';
 import type { ItemRecord } from '@emberseal/domain/records/model';
+import { isLocked } from '@emberseal/domain/records/rules';
 
 import { useCan } from '../../application/commands';
 import { useConcerns } from '../../application/items/concerns';
@@ -17,8 +18,10 @@ import { Button } from '../../components/Button';
 import { AnswersView } from '../../components/forms/AnswersView';
 import { IconButton } from '../../components/IconButton';
 import { ItemActions } from '../../components/items/ItemActions';
+import { PhotoPair } from '../../components/items/PhotoPair';
 import { StageHeader } from '../../components/items/StageHeader';
 import { StatusBadge } from '../../components/items/StatusBadge';
+import { SystemWarnings } from '../../components/items/SystemWarnings';
 import { TransitionButtons } from '../../components/items/TransitionButtons';
 import { NotOnDevice } from '../../components/NotOnDevice';
 import { Row } from '../../components/Row';
@@ -114,11 +117,16 @@ function RecordBody({ siteId, item, record, template }: BodyProps) {
           </Text>
         </Trailed>
       </Row>
+      <PhotoPair {...{ siteId, template }} values={record.values} />
       {failing && (
         <Banner
           tone="bad"
           title="Failing answers"
-          message={failing.description}
+          message={
+            current && isLocked(record) && statusOf(item) === 'defective'
+              ? `${failing.description}\nThe item stays Defective until a follow-up records new work.`
+              : failing.description
+          }
           action={
             mayRaise && {
               label: 'Raise issue',
@@ -127,9 +135,7 @@ function RecordBody({ siteId, item, record, template }: BodyProps) {
           }
         />
       )}
-      {warnings.length > 0 && (
-        <Banner tone="waiting" title="Tested system" message={warnings.join(' ')} />
-      )}
+      <SystemWarnings {...{ siteId, record, warnings }} />
       <AnswersView {...{ siteId, template }} values={record.values} />
       <Text variant="small" tone="muted">
         Recorded on version {template.version} of {template.name}

@@ -30,6 +30,7 @@ function OpenedRecord({ field, onClose, onSaved, ...request }: Props) {
   if (opening === 'chooseForm') {
     return (
       <FormChooser
+        {...{ siteId, itemId }}
         title={intent === 'new' ? 'New record' : 'New work'}
         onPick={(formId) => reopen({ formId })}
         onClose={onClose}

@@ -24,11 +24,12 @@ import { Loading } from '../../components/Loading';
 import { PlanExtract } from '../../components/plans/PlanExtract';
 import { Screen } from '../../components/Screen';
 import { ItemActions } from '../../components/items/ItemActions';
+import { PhotoPair } from '../../components/items/PhotoPair';
 import { StageBadge } from '../../components/items/StageBadge';
 import { StageSteps } from '../../components/items/StageSteps';
+import { SystemWarnings } from '../../components/items/SystemWarnings';
 import { Text } from '../../components/Text';
 import { FollowUpNote } from './FollowUpNote';
-import { PhotoPair } from './PhotoPair';
 
 const EXTRACT_HEIGHT = 180;
 
@@ -108,7 +109,7 @@ function Concerns({ siteId, record }: Subject) {
   const { warnings, filesToCome } = useConcerns(siteId, record);
   return (
     <>
-      {warnings.length > 0 && <Banner tone="waiting" message={warnings.join(' ')} />}
+      <SystemWarnings {...{ siteId, record, warnings }} />
       {filesToCome > 0 && (
         <Banner
           tone="neutral"

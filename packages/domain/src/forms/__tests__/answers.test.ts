@@ -4,7 +4,8 @@ import { answersOf, attachmentsIn } from '../answers';
 import { digestOf } from '../digest';
 import { fieldsOf } from '../fields';
 import { carriedValues, withDefaults, withoutSignatures } from '../filling/carry';
-import { copiesFor, countCopied, withoutCopied } from '../filling/copying';
+import { copiesFor, countCopied, stillCopied, withoutCopied } from '../filling/copying';
+import { evidenceToAdd, sectionSummary } from '../filling/progress';
 import { drawingOf } from '../filling/signatures';
 import { valuesToSave, withAnswerAt } from '../filling/typing';
 import { Signature } from '../model';
@@ -13,6 +14,33 @@ import { STARTER_FORMS } from '../starters';
 
 const { 'penetration-seal': seal, 'fire-door': door } = STARTER_FORMS;
 const TODAY = '2027-03-01';
+
+describe('a folded section', () => {
+  const section = (title: string) => seal.sections.find((one) => one.title === title)?.fields ?? [];
+
+  test('names its photos, and any answer that says little by itself', () => {
+    const pipe = { service: 'Steel pipe', serviceSize: 22, insulation: 'None' };
+    const values = { ...sealedBundle, services: [{ id: 'row', values: pipe }] };
+    expect(sectionSummary(seal, section('After'), values)).toBe('After photo · Faces sealed: One');
+    expect(sectionSummary(seal, section('Services'), values)).toMatch(
+      /^Steel pipe, 22\smm, Insulation: None$/,
+    );
+  });
+
+  test('lists the evidence that could still be added', () => {
+    expect(evidenceToAdd(section('Sign-off'), { notes: 'Dusty' })).toEqual([
+      'Clip',
+      'Attachment',
+      'Signed',
+    ]);
+  });
+
+  test('hides only the copies that nobody has changed', () => {
+    const copied = { orientation: 'Wall', thickness: 100 };
+    const folded = stillCopied(section('Before'), { ...copied, thickness: 140 }, copied);
+    expect(folded.map(({ key }) => key)).toEqual(['orientation']);
+  });
+});
 
 describe('reading a record', () => {
   test('answers read as words, and a hidden one is never reported', () => {

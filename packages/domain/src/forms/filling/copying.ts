@@ -12,6 +12,14 @@ export function copiesFor(fields: readonly Field[], values: Values, carried: Val
   return Object.fromEntries(Object.entries(carried).filter(([key]) => free.has(key)));
 }
 
+/** The fields, repeating groups aside, whose answers still stand as they were copied. */
+export function stillCopied(fields: readonly Field[], values: Values, copied: Values): Field[] {
+  return fields.filter(
+    ({ key, type }) =>
+      type !== 'group' && isAnswered(copied[key]) && dequal(values[key], copied[key]),
+  );
+}
+
 /** How many answers still stand as they were copied. */
 export function countCopied(values: Values, copied: Values): number {
   let count = 0;

@@ -4,6 +4,7 @@ import type { Values } from '../../forms/model';
 import { STARTER_FORMS } from '../../forms/starters';
 import { factsOf } from '../facts';
 import type { ScopeRow, SystemDetails } from '../model';
+import { nowListed } from '../nowListed';
 import { readRating } from '../ratings';
 import { rankSystems, verdictText, warningsFor } from '../warnings';
 
@@ -56,6 +57,20 @@ const through = (...rows: Values[]) => ({
 beforeEach(() => {
   world = new World();
   save({}, 0);
+});
+
+test('a system that was typed in is offered once the library has it, however it was spelt', () => {
+  const systems = [world.find('systems', 'batt')].flatMap((system) => system ?? []);
+  const typed = (reference: string) => ({
+    ...sealedBundle,
+    detail: { systemId: null, maker: 'test MAKER', reference, revision: '' },
+  });
+  const listed = nowListed(seal, typed('Test 1'), systems);
+  expect([listed?.warning]).toEqual(warnings(typed('Test 1')));
+  expect(listed?.values.detail).toMatchObject({ systemId: 'batt', revision: 'A' });
+  expect(warnings({ ...listed?.values })).toEqual([]);
+  expect(nowListed(seal, typed('TEST-10'), systems)).toBeUndefined();
+  expect(nowListed(seal, { ...typed('TEST-1'), basis: 'Unknown' }, systems)).toBeUndefined();
 });
 
 test('services that each fit a row of their own raise no warning', () => {
