@@ -8,8 +8,10 @@ import { oncePer } from '@emberseal/domain/lists/oncePer';
 import { isDue, type Queued } from '../db/Outbox';
 import type { Activity } from '../sync/Scheduler';
 import { countChanges } from '../sync/Workspace';
+import { useAnyUploadFailed } from './media/useUploads';
 import { useIndex } from './rows';
 import { useMe, useSessionDetails, useWorkspace } from './session';
+import { useStrandedTyping } from './sync/queuedWork';
 import { useFollowed, useWatched } from './watching';
 
 export type SyncPhase = Exclude<Activity, 'idle'> | 'attention' | 'pending' | 'synced';
@@ -19,11 +21,12 @@ interface Counts {
   uploads: number;
   refused: number;
   conflicts: number;
+  uploadFailed: boolean;
 }
 
 function syncPhase(activity: Activity, counts: Counts): SyncPhase {
   if (activity !== 'idle') return activity;
-  if (counts.refused || counts.conflicts) return 'attention';
+  if (counts.refused || counts.conflicts || counts.uploadFailed) return 'attention';
   return counts.changes || counts.uploads ? 'pending' : 'synced';
 }
 
@@ -57,10 +60,13 @@ export function useSyncState() {
   const { scheduler, store, transfers } = useWorkspace();
   const activity = useWatched(scheduler.activity);
   const { lastSyncAt } = useSessionDetails();
+  const { changes, refused } = overall(useFollowed(store.outbox));
   const counts = {
-    ...overall(useFollowed(store.outbox)),
+    changes,
+    refused: refused + useStrandedTyping().length,
     uploads: useWatched(transfers.pendingCount),
     conflicts: useMyConflicts()?.length ?? 0,
+    uploadFailed: useAnyUploadFailed(),
   };
   return { ...counts, phase: syncPhase(activity, counts), lastSyncAt };
 }

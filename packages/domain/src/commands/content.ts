@@ -41,7 +41,8 @@ function plainText(value: unknown): string {
 
 function plainLine(key: string, value: unknown): ContentLine {
   const attachments = attachmentsWithin(value);
-  return { label: capitalised(keyWords(key)), text: plainText(value), attachments };
+  const text = key === 'severity' ? capitalised(plainText(value)) : plainText(value);
+  return { label: capitalised(keyWords(key)), text, attachments };
 }
 
 function editLine(template: Template | null, edit: Edit): ContentLine {

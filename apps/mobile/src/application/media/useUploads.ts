@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { FileRef } from '@emberseal/domain/media/model';
 
 import { isDue } from '../../db/Outbox';
@@ -26,6 +28,19 @@ export interface ListedUpload extends Pick<Upload, 'id' | 'scope' | 'kind'> {
 
 const FIRST: readonly UploadState[] = ['failed', 'sending'];
 
+const hasFailed = (upload: Upload) => waitBefore(upload, upload.failedAt) === Infinity;
+
+/** Whether any upload has used up its tries, and so waits for someone to press Retry. */
+export function useAnyUploadFailed(): boolean {
+  const { shelf } = useWorkspace().transfers.queue;
+  return useFollowed(
+    useMemo(() => {
+      const get = () => shelf.get().some((upload) => hasFailed(upload) && isPending(upload));
+      return { subscribe: shelf.subscribe, get };
+    }, [shelf]),
+  );
+}
+
 /** The pending uploads, with those under way and those that need the user at the top. */
 export function useUploads() {
   const { transfers, store, scheduler, services } = useWorkspace();
@@ -42,7 +57,7 @@ export function useUploads() {
       return 'refused';
     if (activity === 'idle' && uploader.lacksAccess(upload)) return 'noAccess';
     if (!services.mediaStore) return 'noStore';
-    if (waitBefore(upload, upload.failedAt) === Infinity) return 'failed';
+    if (hasFailed(upload)) return 'failed';
     if (activity === 'offline') return 'noSignal';
     if (uploader.waitsForWifi(upload)) return 'noWifi';
     return upload.failures ? 'retrying' : 'queued';

@@ -9,6 +9,9 @@ import type { QueuedWork } from './queuedWork';
 
 const REASON = 'This cannot be saved until your administrator gives you write access again.';
 
+// Every sync badge follows this list, and must not be redrawn by each keystroke.
+const NONE: QueuedWork[] = [];
+
 type Typed = Pick<KeptForm, 'id' | 'siteId' | 'title' | 'touchedAt'> & {
   shelf: string;
   payload: Record<string, unknown>;
@@ -60,7 +63,10 @@ export function strandedTyping(workspace: Workspace): Watchable<QueuedWork[]> {
     })),
   ];
   return {
-    get: () => typed().flatMap((one) => workOf(workspace, one)),
+    get() {
+      const stranded = typed().flatMap((one) => workOf(workspace, one));
+      return stranded.length > 0 ? stranded : NONE;
+    },
     subscribe(listener) {
       const sources = [records, forms, store.view.summaries, account.session];
       const stops = sources.map((source) => source.subscribe(listener));

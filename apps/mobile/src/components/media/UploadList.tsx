@@ -72,7 +72,7 @@ function UploadRow({ upload, onRetry }: Readonly<{ upload: ListedUpload; onRetry
     <ListRow
       title={title}
       leading={<Thumbnail scope={scope} file={thumbnail} label={title} icon={ICONS[kind]} />}
-      after={
+      trailing={
         failed && (
           <Button
             variant="outlined"

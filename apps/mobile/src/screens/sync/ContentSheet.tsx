@@ -1,8 +1,10 @@
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import { groupBy } from '@emberseal/domain/lists/groupBy';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import type { QueuedWork } from '../../application/sync/queuedWork';
 import { useContentOf } from '../../application/sync/useRefusedWork';
+import { Card } from '../../components/Card';
 import { KeyValue } from '../../components/KeyValue';
 import { Loading } from '../../components/Loading';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
@@ -11,7 +13,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
 export function whereAndWhen({ site, commands }: QueuedWork): string {
-  return [site, dateTimeText(commands[0].at)].filter(Boolean).join(' · ');
+  return dotted(site, dateTimeText(commands[0].at));
 }
 
 type Props = Readonly<{ work: QueuedWork; onClose(): void }>;
@@ -20,19 +22,19 @@ type Props = Readonly<{ work: QueuedWork; onClose(): void }>;
 export function ContentSheet({ work, onClose }: Props) {
   const lines = useContentOf(work);
   return (
-    <Sheet title={work.title} onClose={onClose}>
-      <Text variant="small" tone="muted">
-        {whereAndWhen(work)}
-      </Text>
-      {!lines && <Loading />}
-      {lines?.map(({ label, text, attachments }, index) => (
-        <Stack key={index} gap="tiny">
-          <KeyValue label={label} value={text} />
-          {[...groupBy(attachments, ({ kind }) => kind)].map(([kind, value]) => (
-            <AttachmentsField key={kind} scope={work.scope} {...{ kind, label, value }} />
-          ))}
-        </Stack>
-      ))}
+    <Sheet title={work.title} subtitle={whereAndWhen(work)} onClose={onClose}>
+      <Card gap="small">
+        {!lines && <Loading />}
+        {lines?.map(({ label, text, attachments }, index) => (
+          <Stack key={index} gap="tiny">
+            <KeyValue label={label} value={text} />
+            {[...groupBy(attachments, ({ kind }) => kind)].map(([kind, value]) => (
+              <AttachmentsField key={kind} scope={work.scope} {...{ kind, label, value }} />
+            ))}
+          </Stack>
+        ))}
+        {lines?.length === 0 && <Text tone="muted">It holds no answers or files.</Text>}
+      </Card>
     </Sheet>
   );
 }
