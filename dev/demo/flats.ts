@@ -1,5 +1,7 @@
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 
+import type { Exhibit } from '../seed/art/Files';
+import { takeFilm } from '../seed/art/film';
 import { nth, times } from '../seed/dice';
 import { drawFloor } from '../seed/floors/sheet';
 import {
@@ -39,12 +41,14 @@ function install(works: Works): Spot[] {
   });
 }
 
-function putRight(works: Works, faults: readonly Fault[], daysAgo: number): void {
+/** The first of the repairs gets the `film`. */
+function putRight(works: Works, faults: readonly Fault[], daysAgo: number, film?: Exhibit): void {
   const { company, ledger } = works;
   ledger.daysAgo(daysAgo);
-  for (const { spot, issueId } of faults) {
+  for (const [index, { spot, issueId }] of faults.entries()) {
     ledger.run(company.inspector, 'issue.start', { issueId });
-    repair(works, company.inspector, spot);
+    const clip = film && index === 0 && [ledger.attach(company.inspector, film)];
+    repair(works, company.inspector, spot, clip ? { clip } : {});
   }
   ledger.daysAgo(daysAgo - 1);
   for (const fault of faults) {
@@ -87,7 +91,8 @@ export async function tellFlats(works: Works): Promise<void> {
 
   ledger.daysAgo(722);
   const failedFirst = [storied, find('collar', 0.2), find('tray', 0.5), find('damper', 0.7)];
-  putRight(works, carryOut(works, schedule(works, 5), failedFirst), 717);
+  const film = await takeFilm(company.files, storied.kind, storied.take % company.takes);
+  putRight(works, carryOut(works, schedule(works, 5), failedFirst), 717, film);
 
   ledger.daysAgo(400);
   const titles = { site: FLATS.name, building: 'Block A', revision: 'B' };

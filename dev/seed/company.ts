@@ -83,6 +83,7 @@ export async function foundCompany(backend: Backend, takes: number, founding: Fo
     teams,
     shared,
     files,
+    takes,
     photo: await photos,
     judgement: await writeJudgement(files),
     nextNumber({ code }: Hand): string {

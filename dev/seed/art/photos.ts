@@ -10,27 +10,27 @@ import { momentsOf, SCENES, type Moment } from './scenes';
 import { gradientStops, MATERIALS } from './surfaces';
 import { BOLD, box, line, moved, pen, ROUNDED, svgFile, tag, words } from './svg';
 
-const SIZE = { width: 1024, height: 768 };
+export const PHOTO_SIZE = { width: 1024, height: 768 };
 
 /** Faint noise, stretched over a whole photo: blotches from a few cells, and grain from many. */
 function noise(width: number, strength: number) {
   const { whole } = diceFrom('noise', width);
   const raw = { width, height: width * 0.75, channels: 1 as const };
   const cells = Uint8Array.from(times(width * raw.height, () => 255 - whole(0, strength)));
-  return sharp(cells, { raw }).resize(SIZE).png({ compressionLevel: 0 }).toBuffer();
+  return sharp(cells, { raw }).resize(PHOTO_SIZE).png({ compressionLevel: 0 }).toBuffer();
 }
 
 /** A torch's beam, dirt and a sensor's grain, in one layer to lay over a scene. */
 async function drawLight(glow: string): Promise<Buffer> {
   const { between } = diceFrom(glow);
   const beam = svgFile(
-    SIZE,
+    PHOTO_SIZE,
     tag(
       'radialGradient',
       { id: 'torch', cx: between(0.4, 0.58), cy: between(0.34, 0.5), r: 0.8 },
       gradientStops([0, glow, 1], [0.45, '#e9e8e6', 1], [1, '#66666e', 1]),
     ),
-    box(0, 0, SIZE.width, SIZE.height, 'url(#torch)'),
+    box(0, 0, PHOTO_SIZE.width, PHOTO_SIZE.height, 'url(#torch)'),
   );
   const dirt = await Promise.all([noise(16, 14), noise(88, 8), noise(640, 16)]);
   const layers = dirt.map((input) => ({ input, blend: 'multiply' as const }));
@@ -40,10 +40,10 @@ async function drawLight(glow: string): Promise<Buffer> {
 let lights: Promise<Buffer[]> | undefined;
 
 /** A scene as a phone would catch it: a little askew, and lit by a torch. */
-async function expose(kind: Kind, take: number, moment: Moment): Promise<Buffer> {
+export async function expose(kind: Kind, take: number, moment: Moment): Promise<Buffer> {
   const { between, pick } = diceFrom(kind, take, moment);
   const picture = svgFile(
-    SIZE,
+    PHOTO_SIZE,
     MATERIALS,
     moved(
       `translate(${between(485, 535)} ${between(355, 385)}) scale(${between(1.02, 1.14)})
@@ -54,7 +54,7 @@ async function expose(kind: Kind, take: number, moment: Moment): Promise<Buffer>
   lights ??= Promise.all(['#fff8e8', '#ffffff', '#f3f8ff'].map(drawLight));
   const input = pick(await lights);
   return sharp(picture)
-    .composite([{ input, raw: { ...SIZE, channels: 4 }, blend: 'multiply' }])
+    .composite([{ input, raw: { ...PHOTO_SIZE, channels: 4 }, blend: 'multiply' }])
     .jpeg()
     .toBuffer();
 }
@@ -68,7 +68,7 @@ export async function keepPhoto(files: Files, name: string, jpeg: Buffer) {
 }
 
 function flatten(jpeg: Buffer, marks: Mark[]): Promise<Buffer> {
-  const coats = coatsOf(marks, SIZE).map(({ colour, width, ...coat }) =>
+  const coats = coatsOf(marks, PHOTO_SIZE).map(({ colour, width, ...coat }) =>
     'path' in coat
       ? line(coat.path, colour, width, ROUNDED)
       : words(coat.x, coat.y, coat.size, coat.text, {
@@ -79,7 +79,7 @@ function flatten(jpeg: Buffer, marks: Mark[]): Promise<Buffer> {
         }),
   );
   return sharp(jpeg)
-    .composite([{ input: svgFile(SIZE, coats) }])
+    .composite([{ input: svgFile(PHOTO_SIZE, coats) }])
     .toBuffer();
 }
 

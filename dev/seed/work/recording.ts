@@ -145,8 +145,12 @@ export function installAndApprove(
   return sentBack;
 }
 
-export function repair(works: Works, hand: Hand, spot: Spot): void {
-  const values = { ...answersAt(works, hand, spot), notes: 'Put right after the inspection.' };
+export function repair(works: Works, hand: Hand, spot: Spot, more?: Values): void {
+  const values = {
+    ...answersAt(works, hand, spot),
+    ...more,
+    notes: 'Put right after the inspection.',
+  };
   works.ledger.run(hand, 'record.followUp', {
     itemId: spot.itemId,
     recordId: currentRecord(works, spot).id,
