@@ -5,8 +5,10 @@ import { lengthText } from '@emberseal/domain/media/wording';
 
 import { openCamera, Webcam } from '../../application/media/capture';
 import type { PickedFile } from '../../application/media/pickFiles';
+import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
 import { Text } from '../Text';
 import { FullScreen } from './FullScreen';
 import type { Capture } from './useCapture';
@@ -59,9 +61,15 @@ function Viewfinder({ webcam, onDone }: Take) {
       onClose={recording ? stop : () => onDone([])}
       footer={
         <>
-          <Text role="timer" variant="title" align="center" tabular>
-            {lengthText(seconds ?? 0)}
-          </Text>
+          <Row>
+            <Text role="timer" variant="title" tabular>
+              {lengthText(seconds ?? 0)}
+            </Text>
+            {recording && <Badge tone="bad" icon="record" label="Recording" />}
+            <Text grow variant="small" tone="muted" align="right" tabular>
+              {lengthText(Math.max(0, LIMITS.videoSeconds - (seconds ?? 0)))} left
+            </Text>
+          </Row>
           <ProgressBar
             label="Time used"
             segments={[{ value: seconds ?? 0, tone: 'accent' }]}

@@ -59,11 +59,13 @@ export function useDeskInput(
       move();
     };
 
-    // A lifted finger would otherwise click whatever the press has just opened beneath it.
-    const onTouchEnd = (event: TouchEvent) => event.cancelable && event.preventDefault();
+    // A lifted finger would otherwise click whatever the press has just opened beneath it. And
+    // Chrome takes a quick stroke for a fling, then spends the next tap on stopping it.
+    const onTouch = (event: TouchEvent) => event.cancelable && event.preventDefault();
 
     const listening = new AbortController();
-    element.addEventListener('touchend', onTouchEnd, { signal: listening.signal });
+    element.addEventListener('touchmove', onTouch, { passive: false, signal: listening.signal });
+    element.addEventListener('touchend', onTouch, { signal: listening.signal });
     element.addEventListener('wheel', onWheel, { passive: false, signal: listening.signal });
     element.addEventListener('keydown', onKeyDown, { signal: listening.signal });
     element.addEventListener('pointerdown', onPointerDown, { signal: listening.signal });

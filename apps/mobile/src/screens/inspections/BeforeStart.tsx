@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { itemsToInspect } from '@emberseal/domain/inspections/extent';
 import type { Inspection } from '@emberseal/domain/inspections/model';
 import { TYPE_NAMES } from '@emberseal/domain/inspections/wording';
-import { figure } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
 import { useInspectionCommands } from '../../application/inspections/useInspectionCommands';
@@ -12,8 +11,8 @@ import { useRows, useSiteSummary } from '../../application/rows';
 import { useWorkedOut } from '../../application/useWorkedOut';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { DueBadge } from '../../components/inspections/DueBadge';
-import { KeyValue } from '../../components/KeyValue';
 import { ReadyOffline } from '../../components/media/ReadyOffline';
 import { Menu } from '../../components/Menu';
 import { Row } from '../../components/Row';
@@ -22,6 +21,7 @@ import { Text } from '../../components/Text';
 import { useGo } from '../../navigation/useGo';
 import { InspectionFacts } from './InspectionFacts';
 import { useManagerActions } from './useManagerActions';
+import { Workload } from './Workload';
 
 type Props = Readonly<{ siteId: string; inspection: Inspection }>;
 
@@ -64,19 +64,14 @@ export function BeforeStart({ siteId, inspection }: Props) {
         )
       }
     >
-      <Row wrap gap="tiny">
-        <DueBadge inspection={inspection} />
-      </Row>
+      <Card>
+        <Row>
+          <DueBadge inspection={inspection} />
+        </Row>
+        {items && <Workload items={items} />}
+      </Card>
       <ReadyOffline siteId={siteId} />
-      <InspectionFacts siteId={siteId} inspection={inspection}>
-        {items && <KeyValue label="Items to check" value={figure(items.length)} />}
-        {items && (
-          <KeyValue
-            label="With open issues"
-            value={figure(items.filter(({ openIssueIds }) => openIssueIds.length > 0).length)}
-          />
-        )}
-      </InspectionFacts>
+      <InspectionFacts siteId={siteId} inspection={inspection} />
       {canStart && downloading && (
         <Banner
           tone="waiting"
@@ -85,8 +80,8 @@ export function BeforeStart({ siteId, inspection }: Props) {
       )}
       {canStart && (
         <Text variant="small" tone="muted">
-          Starting fixes the checklist. Several people can work on it at once with no signal, and
-          their results merge when they sync.
+          Starting puts these items on a checklist, in walking order. Several people can share it
+          with no signal, and their results merge when they sync.
         </Text>
       )}
     </Screen>

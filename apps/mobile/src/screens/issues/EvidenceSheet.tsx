@@ -1,3 +1,4 @@
+import { dateText } from '@emberseal/domain/calendar/dates';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { EVIDENCE_NEEDED, isEvidence } from '@emberseal/domain/issues/resolving';
 
@@ -9,6 +10,7 @@ import { notify } from '../../components/notices';
 import { TextField } from '../../components/TextField';
 import { useKeptForm } from '../../components/useKeptForm';
 import { sheetKeeping } from './issueSheets';
+import { useWorkOn } from './useWorkOn';
 
 const WORDING = {
   evidence: { title: 'Add evidence', button: 'Save evidence', done: 'Evidence added' },
@@ -22,9 +24,15 @@ export function EvidenceSheet({ purpose, siteId: scope, issue, onClose }: Props)
   const { runAll } = useCommands();
   const { title, button, done } = WORDING[purpose];
   const optional = purpose !== 'evidence' && issue.evidence.length > 0;
+  const work = useWorkOn(scope, issue);
+  // Whoever has just recorded the repair, with its photos, need not describe it again.
+  const note =
+    purpose === 'ready' && !optional && work?.record.status === 'submitted'
+      ? `See the ${work.digest.formName} record of ${dateText(work.record.createdAt)}.`
+      : '';
   const keeping = { ...sheetKeeping(purpose, scope, issue), onEnd: onClose };
   const form = useKeptForm<Proof>(keeping, {
-    initial: { note: '', photos: [] },
+    initial: { note, photos: [] },
     problems: (proof) => ({ note: !optional && !isEvidence(proof) && EVIDENCE_NEEDED }),
     async onSubmit(proof) {
       await runAll(evidenceRequests(purpose, scope, issue.id, proof));

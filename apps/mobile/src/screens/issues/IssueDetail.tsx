@@ -20,6 +20,8 @@ import { Resolution } from './Resolution';
 import { StillFailing } from './StillFailing';
 import { WorkRecorded } from './WorkRecorded';
 
+const PHOTO_SIDE = 168;
+
 type Props = Readonly<{ siteId: string; issueId: string }>;
 
 export function IssueDetail({ siteId, issueId }: Props) {
@@ -56,7 +58,13 @@ export function IssueDetail({ siteId, issueId }: Props) {
       )}
       {description ? <Text selectable>{description}</Text> : null}
       {photos && (
-        <AttachmentsField scope={siteId} kind="photo" label="Issue photos" value={photos} />
+        <AttachmentsField
+          scope={siteId}
+          kind="photo"
+          label="Issue photos"
+          value={photos}
+          size={PHOTO_SIDE}
+        />
       )}
       <IssueFacts siteId={siteId} issue={issue} canAssign={workable} />
       <WorkRecorded siteId={siteId} issue={issue} />

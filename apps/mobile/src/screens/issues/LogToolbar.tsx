@@ -30,7 +30,7 @@ export function LogToolbar({ view, acrossSites, onFilter }: Props) {
     go.to('Reports', { ...rest, ...across, issueStatus, kind: 'issues' });
   }
 
-  if (view.all?.length === 0 && !filters.siteId) return null;
+  if (view.all?.length === 0 && !(acrossSites && filters.siteId)) return null;
   return (
     <>
       <Row gap="tiny">

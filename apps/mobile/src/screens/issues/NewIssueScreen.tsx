@@ -8,7 +8,7 @@ import { dotted } from '@emberseal/domain/text/dotted';
 import { useCan, useClock } from '../../application/commands';
 import { useRow, useSiteSummary } from '../../application/rows';
 import { LoadingScreen } from '../../components/LoadingScreen';
-import { NotForYouScreen } from '../../navigation/NotForYouScreen';
+import { NoWriteAccess } from '../../components/NoWriteAccess';
 import { pinIn } from '../../navigation/pinIn';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewIssueForm } from './NewIssueForm';
@@ -27,7 +27,8 @@ export function NewIssueScreen({ route }: ScreenProps<'NewIssue'>) {
   );
   const failing = useRow(siteId, 'records', item?.current?.failing ? item.current.recordId : null);
   const template = useRow(SHARED, 'templates', failing?.templateId);
-  if (!canRaise) return <NotForYouScreen />;
+  if (!canRaise)
+    return <NoWriteAccess title="New issue" refusal="You cannot raise issues on this site" />;
   if (item === undefined || result === undefined || [failing, template].includes(undefined)) {
     return <LoadingScreen title="New issue" />;
   }

@@ -5,6 +5,7 @@ import { useSites } from '../../application/rows';
 import type { Action } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { Stack } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -38,7 +39,7 @@ export function PortfolioScreen() {
         hasSites && { label: 'Scan label', icon: 'qrcode-scan', onPress: () => go.to('Scan') }
       }
       toolbar={
-        <>
+        <Stack>
           <SessionWarning />
           {hasSites && (
             <SearchBox
@@ -47,7 +48,7 @@ export function PortfolioScreen() {
               onChangeText={setTyped}
             />
           )}
-        </>
+        </Stack>
       }
     >
       {!hasSites && <NoSites create={create} />}

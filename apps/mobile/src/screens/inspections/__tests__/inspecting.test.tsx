@@ -54,6 +54,19 @@ it('carries on and finishes when the item that is showing is deleted elsewhere',
   await waitFor(async () => expect((await stored()).status).toBe('completed'));
 });
 
+it('withdraws the Undo of a pass once the next item has failed', async () => {
+  const { url, ...site } = await scheduled();
+  await renderApp(memoryServices(site.backend), { as: site.inspector, url });
+  await screen.findByRole('group', { name: '3 to check' });
+  await press(/Start inspection/);
+  await press('Pass');
+  await screen.findByText('A1 passed');
+  await heading('A2');
+  await press('Fail');
+  await heading('A2 failed');
+  expect(screen.queryByText('A1 passed', { includeHiddenElements: true })).toBeNull();
+});
+
 it('offers to add a scanned item that the checklist lacks', async () => {
   const { siteId, url, ...site } = await scheduled();
   await site.inspector.run('inspection.start', siteId, { inspectionId, page: 0, itemIds: ['A1'] });

@@ -35,9 +35,9 @@ export function ItemPane({ checklist, onMode }: PaneProps) {
       {stop ? (
         <StopCard checklist={checklist} stop={stop} onShowPlan={() => onMode('plan')} />
       ) : (
-        <NothingShowing checklist={checklist} />
+        <NothingShowing checklist={checklist} onList={wide ? undefined : () => onMode('list')} />
       )}
-      <Ahead checklist={checklist} onMode={onMode} />
+      {(stop ?? checklist.counts.pending > 0) && <Ahead checklist={checklist} onMode={onMode} />}
     </Screen>
   );
 }

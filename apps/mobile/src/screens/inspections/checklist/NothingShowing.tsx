@@ -1,9 +1,13 @@
+import { countsText } from '@emberseal/domain/inspections/wording';
 import { counted } from '@emberseal/domain/text/counting';
 
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { PartProps } from './useChecklist';
 
-export function NothingShowing({ checklist: { walk, counts, working } }: PartProps) {
+type Props = PartProps & Readonly<{ onList?: () => void }>;
+
+export function NothingShowing({ checklist: { walk, counts, working }, onList }: Props) {
   if (walk.stops.length === 0) {
     return (
       <EmptyState
@@ -27,7 +31,11 @@ export function NothingShowing({ checklist: { walk, counts, working } }: PartPro
       icon="check-all"
       tone="good"
       title="Every item has a result"
-      message={working ? 'Look over the list if you wish, then finish.' : 'Choose one to see it.'}
-    />
+      message={working ? countsText(counts) : 'Choose one to see it.'}
+    >
+      {onList && (
+        <Button variant="outlined" icon="format-list-bulleted" label="All items" onPress={onList} />
+      )}
+    </EmptyState>
   );
 }

@@ -24,6 +24,7 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
   const pins = usePlanPins(checklist, shown?.value);
   const [choosing, setChoosing] = useState(false);
   const [found, setFound] = useState<Pin>();
+  const [closeUp] = useState(stop && { id: stop.itemId });
   const back = wide ? undefined : () => onMode('item');
   return (
     <Screen
@@ -62,6 +63,7 @@ export function PlanPane({ checklist, onMode }: PaneProps) {
           planId={shown.value}
           pins={pins}
           selectedId={stop?.itemId}
+          closeUp={closeUp}
           onPressPin={checklist.jumpTo}
           onLongPressSpot={
             working ? ({ x, y }) => setFound({ planId: shown.value, x, y }) : undefined

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { isItemId } from '@emberseal/domain/items/labels';
 import type { Item } from '@emberseal/domain/items/model';
 import { LIMITS } from '@emberseal/domain/limits';
+import { byName } from '@emberseal/domain/text/compareText';
 
 import { useCommands } from '../../../application/commands';
 import { useItemsToDownload } from '../../../application/items/downloads';
@@ -52,7 +53,8 @@ function BlankLabel({ code, siteId: here, inspectionId }: Props) {
   const bindLabel = useBindLabel();
   const sites = useWorkSites()
     .map(({ site }) => site)
-    .filter(({ id, archived }) => (here ? id === here : !archived));
+    .filter(({ id, archived }) => (here ? id === here : !archived))
+    .sort(byName);
   const [chosenId, setChosenId] = useState<string>();
   const [choosingItem, setChoosingItem] = useState(false);
   const siteId = sites.length === 1 ? sites[0]?.id : chosenId;

@@ -40,7 +40,9 @@ export function PlanBar({ viewer }: Props) {
   return (
     <Bar
       title="Press and hold to add a pin"
-      message="Tap a pin to open its record."
+      message={
+        viewer.items?.length === 0 ? 'Zoom in first to be exact.' : 'Tap a pin to open its record.'
+      }
       leading={<IconDisc icon="gesture-tap-hold" tone="neutral" />}
     >
       <Button
