@@ -25,6 +25,14 @@ export function stopsIn<Scene>() {
   ): Stop<Scene> => ({ name, route, steps, url: (scene) => urlOf(route, params?.(scene) ?? {}) });
 }
 
+/** A stop that is reached from the one before it, which saves opening the screen again. */
+export type NextStop<Scene> = Pick<Stop<Scene>, 'name' | 'steps'> & Partial<Stop<Scene>>;
+
+export const onFrom = <Scene>(name: string, ...steps: Step<Scene>[]): NextStop<Scene> => ({
+  name,
+  steps,
+});
+
 function urlOf(route: RouteName, params: object): string {
   const query = new URLSearchParams(Object.entries(params));
   const path = routes[route].path.replace(/:(\w+)/g, (_, name: string) => {
@@ -50,6 +58,9 @@ export const type = (label: string, text: string) => (page: Page) =>
 
 export const see = (text: string | RegExp) => (page: Page) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** Closes a menu, which at a desk has no Close button. */
+export const escape = (page: Page) => page.keyboard.press('Escape');
 
 export const loseSignal: Step<unknown> = (_page, _scene, device) => device.goOffline();
 

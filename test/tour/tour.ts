@@ -2,20 +2,21 @@ import type { Device, DeviceOptions } from '../e2e/support/Device';
 import { test } from '../e2e/support/fixtures';
 import { findLandmarks } from './landmarks';
 import { adminStops } from './legs/admin';
-import { longNameStops, refusalStops, seedAwkwardSite } from './legs/awkward';
+import { longNameStops, seedAwkwardSite } from './legs/awkward';
 import { installerStops, offlineStops } from './legs/installer';
 import { managerStops } from './legs/manager';
+import { mishapStops, seedNewSite } from './legs/mishaps';
 import { newcomerStops, signedOutStops } from './legs/newcomer';
 import { viewerStops } from './legs/viewer';
 import type { Size } from './looks';
-import type { Stop } from './stop';
+import type { NextStop } from './stop';
 
-/** Takes a device round some stops. `usual` are the sizes at which they matter most. */
+/** Takes a device round some stops, once at each size. */
 export type Guide = <Scene>(
   device: Device,
   scene: Scene,
-  stops: readonly Stop<Scene>[],
-  usual: readonly Size[],
+  stops: readonly NextStop<Scene>[],
+  sizes: readonly Size[],
 ) => Promise<void>;
 
 const DEMO_LEGS = [
@@ -29,37 +30,46 @@ export const EVERY_STOP = [
   ...signedOutStops,
   ...newcomerStops,
   ...longNameStops,
-  ...refusalStops,
+  ...mishapStops,
   ...DEMO_LEGS.flatMap(({ stops }) => stops),
 ];
 
 const BROWSER: DeviceOptions = { reducedMotion: 'reduce' };
 
-/** Declares the tests that between them visit every screen and sheet. Each person signs in once. */
-export function tour(guide: Guide): void {
+/**
+ * Declares the tests that between them visit every screen and sheet. Without `sizes`, each stop is
+ * seen at those where it matters most.
+ */
+export function tour(guide: Guide, sizes?: readonly Size[]): void {
   test('in the demo, as each role', async ({ demo, openDevice }) => {
     test.slow();
     const landmarks = await findLandmarks(demo);
     for (const { role, stops, size } of DEMO_LEGS) {
       const device = await openDevice(null, BROWSER);
       await device.signIn(demo[role], { timeout: 120_000 });
-      await guide(device, landmarks, stops, [size]);
+      await guide(device, landmarks, stops, sizes ?? [size]);
       await device.close();
     }
   });
 
   test('signed out, then in an empty organisation', async ({ organisation, openDevice }) => {
     const device = await openDevice(null, BROWSER);
-    await guide(device, null, signedOutStops, ['phone']);
+    await guide(device, null, signedOutStops, sizes ?? ['phone']);
     await device.page.goto('/sign-in');
     await device.signIn(await organisation.addPerson({ role: 'admin' }));
-    await guide(device, null, newcomerStops, ['phone']);
+    await guide(device, null, newcomerStops, sizes ?? ['phone']);
   });
 
   test('with long names, a conflict and a refusal', async ({ organisation, openDevice }) => {
     const site = await seedAwkwardSite(organisation);
     const device = await openDevice(site.manager, BROWSER);
-    await guide(device, site, longNameStops, ['narrow', 'large-text']);
-    await guide(device, site, refusalStops, ['phone']);
+    await guide(device, site, longNameStops, sizes ?? ['narrow', 'large-text']);
   });
+
+  for (const size of sizes ?? (['phone'] as const)) {
+    test(`on a new site where things go wrong: ${size}`, async ({ organisation, openDevice }) => {
+      const site = await seedNewSite(organisation);
+      await guide(await openDevice(site.inspector, BROWSER), site, mishapStops, [size]);
+    });
+  }
 }

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Device } from '../e2e/support/Device';
-import { control, type Stop } from './stop';
+import { control, escape, type NextStop } from './stop';
 
-/** Moves as the browser's Back does, and reloads only if a question or notice was left behind. */
+/** Moves as the browser's Back does, and reloads only if something was left behind. */
 async function jump(page: Page, url: string) {
   await page.evaluate((address) => {
     // The address that is showing would keep its screen as it is, so each differs in its last "&".
@@ -11,6 +11,8 @@ async function jump(page: Page, url: string) {
     dispatchEvent(new PopStateEvent('popstate'));
   }, url);
   await settle(page);
+  // A question outlives its screen.
+  if (await page.getByRole('dialog').count()) await escape(page).then(() => settle(page));
   const leftOver = page.locator('[role=dialog], [role=alert]:not([role=main] *)');
   if ((await leftOver.count()) === 0 && (await page.locator('[role=main]').isVisible())) return;
   await page.goto(url);
@@ -39,7 +41,7 @@ export async function settle(page: Page): Promise<void> {
 export async function walk<Scene>(
   device: Device,
   scene: Scene,
-  stops: readonly Stop<Scene>[],
+  stops: readonly NextStop<Scene>[],
   inspect: (name: string) => Promise<void>,
 ): Promise<void> {
   const { page } = device;
@@ -48,7 +50,7 @@ export async function walk<Scene>(
   for (const { name, url, steps } of stops) {
     const logged = device.consoleProblems().length;
     try {
-      await jump(page, url(scene));
+      if (url) await jump(page, url(scene));
       for (const step of steps) {
         await (typeof step === 'function'
           ? step(page, scene, device)

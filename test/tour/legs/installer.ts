@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { draw, takePhoto } from '../../e2e/steps/media';
+import { denyCameraOnce, pointCameraAtSeal } from '../../e2e/steps/camera';
+import { draw, savePhoto, takePhoto } from '../../e2e/steps/media';
+import { planOn, pointIn } from '../../e2e/steps/plans';
 import type { Landmarks } from '../landmarks';
-import { loseSignal, onPhone, see, stopsIn, type } from '../stop';
+import { escape, loseSignal, onFrom, onPhone, see, stopsIn, type } from '../stop';
 
 const stop = stopsIn<Landmarks>();
+const next = onFrom<Landmarks>;
 
 const newSeal = ({ plan }: Landmarks) => ({
   ...plan,
@@ -19,13 +22,13 @@ const sameAsLast = (at: Landmarks) => ({ ...newSeal(at), sameAs: at.approved.ite
 
 const atClip = (at: Landmarks) => ({ ...newSeal(at), field: 'clip' });
 
-const denyCameraOnce = (page: Page) =>
-  page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      Reflect.deleteProperty(navigator.mediaDevices, 'getUserMedia');
-      throw new DOMException('Permission denied', 'NotAllowedError');
-    };
-  });
+async function holdPlan(page: Page) {
+  const { x, y } = await pointIn(planOn(page));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
 
 async function markUpPhoto(page: Page) {
   await takePhoto(page, 'Before photo');
@@ -38,7 +41,10 @@ async function markUpPhoto(page: Page) {
 export const installerStops = [
   stop('plan', 'Plan', (at) => at.plan),
   stop('plan-menu', 'Plan', (at) => at.plan, 'Plan actions'),
+  next('plan-revisions', 'Revisions'),
+  next('plan-earlier', /Revision 1/),
   stop('plan-list', 'Plan', (at) => at.plan, 'Plan actions', 'List of pins'),
+  next('plan-find-nothing', 'Close', 'Find by number', type('Number, label or room', 'zzzz')),
   stop('plan-levels', 'Plan', (at) => at.plan, 'Switch plan'),
   stop('plan-aiming', 'Plan', (at) => at.plan, 'Add pin'),
   stop(
@@ -51,12 +57,33 @@ export const installerStops = [
   stop('form-choose', 'NewRecord', (at) => ({ ...at.site, itemId: 'unstarted' })),
   stop('form', 'NewRecord', newSeal),
   stop('form-copied', 'NewRecord', sameAsLast),
-  stop('form-problems', 'NewRecord', newSeal, 'Submit'),
+  next('form-menu', 'More actions'),
+  next('form-change', 'Change form'),
+  next('form-change-loses', 'Fire door check'),
+  next('form-system-details', 'Cancel', 'System section', 'Details'),
+  next('form-system', 'Close', 'Tested system:'),
+  next('form-remove-row', 'Close', 'Add service', 'Remove Service 2'),
+  next('form-discard', 'Remove', 'More actions', 'Discard record'),
   stop('form-options', 'NewRecord', newSeal, 'Substrate:'),
-  stop('form-system', 'NewRecord', newSeal, 'Tested', 'Tested system:'),
+  next('form-problems', 'Close', 'Submit'),
   stop('form-signature', 'NewRecord', (at) => ({ ...newSeal(at), field: 'signed' }), 'Signed:'),
   stop('markup', 'NewRecord', newSeal, markUpPhoto),
+  next('markup-text', (page) => draw(page, 'Text', [[0.3, 0.2]])),
+  next('markup-discard', 'Cancel', 'Close'),
+  next('photo-marked', 'Keep drawing', savePhoto, 'Open photo 1'),
+  next('photo-remove', 'Remove'),
   stop('drafts', 'MyDrafts'),
+  next('drafts-discard', 'Discard'),
+  stop(
+    'video',
+    'Record',
+    (at) => at.repaired,
+    'Open video',
+    (page) =>
+      page.waitForFunction(
+        () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+      ),
+  ),
   stop('sent-back', 'SentBack'),
   stop('record-follow-up', 'Record', (at) => at.approved, 'Follow up'),
   stop('record-new-work', 'Record', (at) => ({
@@ -65,16 +92,37 @@ export const installerStops = [
     formId: 'penetration-seal',
   })),
   stop('camera-denied', 'NewRecord', atClip, denyCameraOnce, 'Record video', see('Allow the')),
-  stop('scan-no-camera', 'Scan', null, see('The camera is not available')),
+  next('video-camera', 'OK', pointCameraAtSeal, 'Record video', see('Start recording')),
+  stop('scan-no-camera', 'Portfolio', null, denyCameraOnce, 'Scan label', see('Try again')),
+  next('scan', pointCameraAtSeal, 'Try again', (page) => page.locator('video').waitFor()),
+  stop('scan-sticker', 'Scan', ({ approved }) => ({
+    siteId: approved.siteId,
+    bindItemId: approved.itemId,
+  })),
   stop('label-unknown', 'Label', () => ({ code: 'FS-20417' })),
+  next('label-bind', 'Alder Court', 'Bind to an item'),
+  stop('records-sort', 'Site', (at) => ({ ...at.site, tab: 'records' }), 'Sort'),
+  next('records-share', 'Close', 'Share as a report'),
+  next('records-no-match', escape, type('Search records', 'zzzz'), see('No records match')),
+  stop('issues-no-match', 'Issues', null, type('Search issues', 'zzzz'), see('No issues match')),
+  next('issue-which-site', type('Search issues', ''), 'Raise an issue'),
+  stop('issue-note', 'Issue', (at) => at.issue, 'Add note'),
   stop('issue-new', 'NewIssue', (at) => ({ ...at.plan, x: 0.4, y: 0.5 })),
+  next('issue-defect', 'Defect:'),
   stop('inspection-before', 'Inspection', (at) => at.scheduled),
   stop('audit', 'Inspection', (at) => at.audit),
-  stop('audit-list', 'Inspection', (at) => at.audit, onPhone('All items')),
-  stop('audit-plan', 'Inspection', (at) => at.audit, 'Show the plan'),
+  next('audit-menu', 'More actions'),
+  next('audit-list', escape, onPhone('All items')),
+  next('audit-select', 'Select many', 'Select all'),
+  next('audit-no-match', type('Find by number or room', 'zzzz'), see('No items to show')),
+  next('audit-plan', 'Show the plan'),
+  next('audit-plans', 'Plan:'),
+  next('audit-found', 'Close', holdPlan),
   stop('audit-reason', 'Inspection', (at) => at.audit, 'Not accessible$'),
   stop('audit-note', 'Inspection', (at) => at.audit, 'Note and photos'),
   stop('storage', 'Storage'),
+  next('storage-free', 'Free up space'),
+  stop('settings-name', 'Settings', null, 'Your name'),
 ];
 
 /** These save work, so they come last. */

@@ -1,4 +1,4 @@
-import { see, stopsIn, type } from '../stop';
+import { onFrom, see, stopsIn, type } from '../stop';
 
 const stop = stopsIn<unknown>();
 
@@ -37,6 +37,7 @@ export const newcomerStops = [
   stop('reports-empty', 'Reports'),
   stop('systems-empty', 'Systems'),
   stop('people-empty', 'People'),
+  onFrom('teams-empty', 'Teams'),
   stop('drafts-empty', 'MyDrafts'),
   stop('sent-back-empty', 'SentBack'),
   stop('sync-empty', 'Sync'),
@@ -45,5 +46,6 @@ export const newcomerStops = [
   stop('plan-missing', 'Plan', () => ({ siteId, planId: 'gone' })),
   stop('record-missing', 'Record', () => ({ siteId, itemId: 'gone' })),
   stop('history-missing', 'History', () => ({ siteId, itemId: 'gone' })),
+  stop('inspection-missing', 'Inspection', () => ({ siteId, inspectionId: 'gone' })),
   stop('issue-missing', 'Issue', () => ({ siteId, issueId: 'gone' })),
 ];

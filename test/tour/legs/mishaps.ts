@@ -1,0 +1,189 @@
+import { expect } from '@playwright/test';
+
+import { DAY } from '@emberseal/domain/calendar/dates';
+import { SHARED } from '@emberseal/domain/commands/collections';
+
+import type { SeededOrganisation } from '../../../dev/seed/organisation';
+import { seedSite } from '../../../dev/seed/site';
+import { testStack, urlOf } from '../../../dev/stack/address';
+import { seedInspection } from '../../e2e/steps/inspections';
+import { savePhoto, takePhoto } from '../../e2e/steps/media';
+import { linkMailedTo } from '../../e2e/steps/people';
+import { pointIn, planOn } from '../../e2e/steps/plans';
+import { seedPlan } from '../../e2e/support/plan';
+import { seedRecord } from '../../e2e/support/records';
+import { loseSignal, onFrom, see, stopsIn, type, type Step } from '../stop';
+
+/** A site with a plan and no work. The rest of what it names is added along the way. */
+export async function seedNewSite(organisation: SeededOrganisation) {
+  const site = await seedSite(organisation);
+  const { siteId } = site;
+  return {
+    ...site,
+    site: { siteId },
+    plan: { siteId, planId: await seedPlan(site) },
+    item: { siteId, itemId: 'unpinned' },
+    issue: { siteId, issueId: 'gap' },
+    audit: { siteId, inspectionId: 'audit' },
+  };
+}
+
+type NewSite = Awaited<ReturnType<typeof seedNewSite>>;
+
+const stop = stopsIn<NewSite>();
+const next = onFrom<NewSite>;
+
+const newSeal = (itemId: string) => (at: NewSite) => ({
+  ...at.site,
+  itemId,
+  formId: 'penetration-seal',
+});
+
+const addSystem: Step<NewSite> = (_page, { manager }) => {
+  const name = { maker: 'Test maker', reference: 'TEST-1', revision: 'A' };
+  const details = { ...name, evidence: [], drawings: [], scope: [] };
+  return manager.run('system.save', SHARED, { systemId: 'batt', basedOn: 0, details });
+};
+
+const addWork: Step<NewSite> = async (_page, at) => {
+  const pin = { planId: at.plan.planId, x: 0.5, y: 0.5 };
+  for (const itemId of ['first', 'second']) await seedRecord(at, { itemId, pin });
+  await seedRecord(at, { itemId: 'unpinned', recordId: 'unpinned' });
+  const values = { title: 'Gap around new cable', severity: 'high' } as const;
+  const issue = { issueId: 'gap', itemId: 'unpinned', inspectionId: null, values };
+  await at.inspector.run('issue.raise', at.siteId, issue);
+  await seedInspection(at, { inspectionId: 'audit' });
+};
+
+const pressRing: Step<NewSite> = async (page) => {
+  const { x, y } = await pointIn(planOn(page).getByRole('button', { name: /^2 pins/ }));
+  await page.mouse.click(x, y);
+};
+
+const damageRecord: Step<NewSite> = async (_page, { organisation, siteId }, device) => {
+  device.allowConsole(/Cannot read properties of undefined \(reading 'name'\)/);
+  const record = await organisation.row(siteId, 'records', 'unpinned');
+  Reflect.deleteProperty(record, 'createdBy');
+  await organisation.put(siteId, 'records', record);
+};
+
+const breakUploads: Step<NewSite> = async (page, _at, device) => {
+  device.allowConsole(/status of 503/);
+  await page.clock.install();
+  await page.reload();
+  await device.context.route(`${urlOf(testStack, 'media')}/**`, (route) =>
+    route.request().method() === 'PUT' ? route.fulfill({ status: 503 }) : route.continue(),
+  );
+};
+
+const waitOutRetries: Step<NewSite> = async (page) => {
+  for (const wait of ['00:30', '02:00', '10:00']) {
+    await see('Trying again soon')(page);
+    const tried = page.waitForRequest((request) => request.method() === 'PUT');
+    await page.clock.fastForward(wait);
+    await tried;
+  }
+  await see('Failed. Safe on this device.')(page);
+  await see('Needs a look')(page);
+};
+
+const withdrawAccess: Step<NewSite> = async (page, { organisation, siteId, teamId }, device) => {
+  await organisation.setSiteTeams(siteId, { [teamId]: 'read' });
+  await device.goOnline();
+  await see(/Not saved$/)(page);
+  await expect(page.getByText('Waiting to send', { exact: true })).toBeHidden();
+};
+
+const retireThisVersion: Step<NewSite> = (_page, _at, device) =>
+  device.context.route(`${urlOf(testStack, 'functions')}/**/{checkIn,sync}`, (route) =>
+    route.fulfill({ json: { result: { denied: 'updateRequired' } } }),
+  );
+
+const openAfter =
+  (days: number): Step<NewSite> =>
+  async (page) => {
+    await page.clock.setSystemTime(Date.now() + days * DAY);
+    await page.reload();
+  };
+
+const followResetLink: Step<NewSite> = async (page, { inspector }) =>
+  page.goto(await linkMailedTo(inspector.email, /password/));
+
+/** An installer's first days on a new site, where everything then goes wrong, in this order. */
+export const mishapStops = [
+  stop('site-unstarted', 'Site', (at) => at.site),
+  next('site-records-empty', 'Records'),
+  next('site-issues-empty', 'Issues'),
+  next('site-inspections-empty', 'Inspections'),
+  next('site-documents-empty', 'Documents'),
+  stop('form-system-empty', 'NewRecord', newSeal('typed'), 'Tested', 'Tested system:'),
+  next('form-not-listed', 'Not listed', 'Use this system'),
+  next(
+    'form-now-listed',
+    type('Maker', 'Test maker'),
+    type('Reference', 'test 1'),
+    'Use this system',
+    addSystem,
+    see('The library now has'),
+  ),
+  next('form-system-checked', 'Use it', see(/^Not checked$/)),
+  stop('plan-empty', 'Plan', (at) => at.plan),
+  next('plan-list-empty', 'Plan actions', 'List of pins'),
+  next('plan-same-spot', 'Close', addWork, pressRing, see('2 pins here')),
+  next('plan-placing', 'Close', 'Plan actions', 'Place on plan'),
+  stop('record-level', 'Record', (at) => at.item, 'More actions', 'Set building and level'),
+  stop(
+    'audit-fixed',
+    'Inspection',
+    (at) => at.audit,
+    'Start inspection',
+    'Pass$',
+    see('1 of 3'),
+    'Pass$',
+    see('Still present'),
+    'Pass$',
+    see('Fixed?'),
+  ),
+  next('audit-known-issue', 'Not fixed', 'Fail$', see('already logged')),
+  next('audit-done', 'Still present', see('Every item has a result')),
+  next('audit-finish', 'Finish inspection'),
+  stop('issue-evidence', 'Issue', (at) => at.issue, 'Add evidence', 'Save evidence'),
+  stop('crash', 'Record', (at) => at.item, damageRecord, see('could not be shown')),
+  stop('markup-next', 'NewRecord', newSeal('saved'), breakUploads, 'Both', (page) =>
+    takePhoto(page, 'After photo'),
+  ),
+  next('form-photos', savePhoto),
+  next('draft-saved', 'Save draft', see(/ saved$/)),
+  stop('upload-retrying', 'Sync', null, see('Trying again soon')),
+  next('upload-failed', waitOutRetries),
+  stop(
+    'issue-raised',
+    'NewIssue',
+    (at) => at.site,
+    loseSignal,
+    type('Title', 'Loose collar'),
+    'Save issue',
+    see('Issue raised'),
+  ),
+  stop('sync-refused', 'Sync', null, withdrawAccess),
+  next('sync-refused-content', 'Loose collar'),
+  next('sync-refused-discard', 'Close', 'Discard$'),
+  next('sync-stranded-files', 'Cancel', 'Discard files'),
+  stop('drafts-withdrawn', 'MyDrafts', null, /Penetration seal/),
+  stop('form-withdrawn', 'NewIssue', (at) => at.site),
+  stop('sync-too-old', 'Sync', null, retireThisVersion, 'Sync now', see('too old to sync')),
+  stop('portfolio-too-old', 'Portfolio'),
+  next('portfolio-locking', loseSignal, openAfter(27), see('Find a signal within')),
+  next('locked', openAfter(31), see('Locked after 30 days')),
+  next('sign-in-offline', type('Password', 'any'), 'Sign in', (page) =>
+    page.getByRole('alert').waitFor(),
+  ),
+  next(
+    'forgot-password-sent',
+    (_page, _at, device) => device.goOnline(),
+    'Forgotten',
+    'Send link',
+    see('Check your e-mail'),
+  ),
+  next('password-link', followResetLink, see('New password')),
+];
