@@ -10,20 +10,24 @@ import { lazyServer } from './src/sync/firebase/lazyServer';
 
 const { settings, missing } = readSettings();
 
-const buildServices = () =>
-  deviceServices({
-    reportError: startCrashReports(settings.EXPO_PUBLIC_BUGSNAG_API_KEY),
+function buildServices() {
+  const reportError = startCrashReports(settings.EXPO_PUBLIC_BUGSNAG_API_KEY);
+  const project = {
+    apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  };
+  return deviceServices({
+    reportError,
     appUrl: settings.EXPO_PUBLIC_APP_URL,
     // A deployment hands its own MediaStore in here. Until then, files stay on the device.
     mediaStore: null,
     server: lazyServer(async () => {
-      const { FirebaseServer } = await import('./src/sync/firebase/FirebaseServer');
-      return new FirebaseServer({
-        apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
-        projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-      });
+      const { laterFirebase } = await import('./src/sync/firebase/laterFirebase');
+      const { FirebaseServer } = await laterFirebase();
+      return new FirebaseServer(project, reportError);
     }),
   });
+}
 
 const root =
   missing.length > 0

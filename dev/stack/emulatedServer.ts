@@ -9,7 +9,8 @@ import { portOf, urlOf, type StackAddress } from './address';
 
 /** The app's real Firebase adapter, pointed at a stack's emulators. */
 export function emulatedServer(stack: StackAddress, name?: string): FirebaseServer {
-  const server = new FirebaseServer({ projectId: stack.projectId, apiKey: 'emulated' }, name);
+  const project = { projectId: stack.projectId, apiKey: 'emulated' };
+  const server = new FirebaseServer(project, console.error, name);
   const { auth, functions, live, lite } = server.firebase;
   connectAuthEmulator(auth, urlOf(stack, 'auth'), { disableWarnings: true });
   connectFunctionsEmulator(functions, stack.host, portOf(stack, 'functions'));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteApp, getApps, setLogLevel } from 'firebase/app';
+import { deleteApp, getApps } from 'firebase/app';
 
 import { testStack } from '../../../dev/stack/address';
 import { emulatedServer } from '../../../dev/stack/emulatedServer';
@@ -8,8 +8,6 @@ import { emulatedServer } from '../../../dev/stack/emulatedServer';
 // Node has neither AsyncStorage nor IndexedDB to keep a session in.
 jest.mock('@emberseal/mobile/src/sync/firebase/persistence', () => ({ persistence: [] }));
 
-// The SDK logs each request that the rules deny, and these tests ask for many.
-setLogLevel('silent');
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** The app's own Firebase adapter on the test stack, with nobody signed in. */

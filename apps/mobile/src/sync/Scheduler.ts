@@ -33,10 +33,14 @@ export class Scheduler {
   ) {}
 
   start(): void {
+    const { connection } = this.services;
     const doubt = () => void this.syncNow();
     this.subscriptions.every(CHECK_IN_MS, doubt);
     this.subscriptions.add(
-      this.services.connection.subscribe(doubt),
+      connection.subscribe(() => {
+        if (connection.get() === 'none') this.unwatch();
+        doubt();
+      }),
       this.services.onForeground(doubt),
     );
     doubt();

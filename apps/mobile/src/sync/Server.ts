@@ -36,8 +36,9 @@ export interface Server {
   setPassword(password: string): Promise<void>;
   /** Throws `Unreachable`, or `TokenLost` where the call needs a user and Firebase has none. */
   call<N extends keyof Calls>(name: N, request: Calls[N]['request']): Promise<Calls[N]['reply']>;
-  /** In `(seq, id)` order. It throws rather than give fewer rows than there are. */
+  /** In `(seq, id)` order. A reply that fails part-way can end early with no error. */
   readRows(query: RowQuery): Promise<StoredRow[]>;
+  /** Stop one watch before starting another. */
   watch(access: Access, watcher: Watcher): Unsubscribe;
   /** Null deletes the document. */
   writeOwned<N extends OwnedName>(

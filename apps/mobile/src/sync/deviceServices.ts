@@ -1,11 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 
 import { claimStore } from '../db/claimStore';
 import { Observable } from '../db/Observable';
 import { openFiles } from '../media/files/openFiles';
+import { sha256 } from '../media/files/sha256';
+import { onConnectionHint } from './onConnectionHint';
 import type { Connection, Services } from './Services';
 
 type Chosen = Pick<Services, 'server' | 'mediaStore' | 'appUrl' | 'reportError'>;
@@ -24,6 +26,7 @@ function watchConnection(): Observable<Connection> {
     clearTimeout(asking);
     if (isConnected === false) asking = setTimeout(() => void NetInfo.refresh(), ASK_AGAIN_MS);
   });
+  onConnectionHint(() => void NetInfo.refresh());
   return connection;
 }
 
@@ -33,8 +36,7 @@ export function deviceServices(chosen: Chosen): Services {
     ...chosen,
     openStorage: createAsyncStorage,
     openFiles,
-    sha256: async (bytes) =>
-      new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+    sha256,
     claimStore,
     connection: watchConnection(),
     onForeground(listener) {

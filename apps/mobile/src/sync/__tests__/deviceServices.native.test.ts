@@ -32,12 +32,15 @@ test('a phone tells Wi-Fi from mobile data, and keeps asking while it has neithe
   jest.useRealTimers();
 });
 
-test('coming back to the app is heard, and leaving it is not', () => {
+test('coming back to the app is heard and checks the connection, and leaving it does neither', () => {
   const onReturn = jest.fn();
   services.onForeground(onReturn);
-  const [, hear] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
-  for (const state of ['inactive', 'background', 'active'] as const) hear?.(state);
+  jest.mocked(NetInfo.refresh).mockClear();
+  for (const [, hear] of jest.mocked(AppState.addEventListener).mock.calls) {
+    for (const state of ['inactive', 'background', 'active'] as const) hear(state);
+  }
   expect(onReturn).toHaveBeenCalledTimes(1);
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('wiping a site leaves no copy of its files that was shared or decoded', async () => {

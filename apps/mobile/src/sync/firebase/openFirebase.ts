@@ -1,7 +1,10 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
-import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import {
+  getFirestore as getLiteFirestore,
+  setLogLevel as setLiteLogLevel,
+} from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import { persistence } from './persistence';
@@ -9,6 +12,9 @@ import { persistence } from './persistence';
 export type Firebase = ReturnType<typeof openFirebase>;
 
 export function openFirebase(options: FirebaseOptions, name: string) {
+  // Both log a lost signal as an error, and on site that is normal. `Faults` reports real ones.
+  setLogLevel('silent');
+  setLiteLogLevel('silent');
   const app = initializeApp(options, name);
   return {
     app,

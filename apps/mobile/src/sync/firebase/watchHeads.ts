@@ -1,7 +1,9 @@
 import { dequal } from 'dequal';
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   onSnapshot,
   query,
   where,
@@ -17,39 +19,55 @@ import { headOf, inFilterGroups, LAYOUT, type HeadDocument } from '@emberseal/do
 import type { Unsubscribe } from '../../db/Observable';
 import { headTracker } from '../headTracker';
 import type { Watcher } from '../Server';
+import type { Faults } from './Faults';
+
+interface Watch {
+  firestore: Firestore;
+  access: Access;
+  watcher: Watcher;
+  faults: Faults;
+}
 
 /** Without this, no event says that the server has confirmed what the cache showed. */
 const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Passes on only what the server has confirmed. Falling back to the cache is a lost connection. */
 function confirmed<S extends DocumentSnapshot | QuerySnapshot>(
-  watcher: Watcher,
+  { watcher, faults }: Watch,
+  listener: string,
   take: (snapshot: S) => void,
 ) {
   let connected = false;
   return {
     next(snapshot: S) {
-      if (!snapshot.metadata.fromCache) take(snapshot);
-      else if (connected) watcher.onDoubt();
+      const wasConnected = connected;
       connected = !snapshot.metadata.fromCache;
+      if (connected) {
+        faults.answered(listener);
+        take(snapshot);
+      } else if (wasConnected) watcher.onDoubt();
     },
-    error: () => watcher.onDoubt(),
+    error(error: Error) {
+      faults.failed(listener, error);
+      watcher.onDoubt();
+    },
   };
 }
 
-function watchReachable(firestore: Firestore, access: Access, watcher: Watcher): Unsubscribe[] {
+function watchReachable(watch: Watch): Unsubscribe[] {
+  const { firestore, access, watcher } = watch;
   const heads = collection(firestore, LAYOUT.heads(access.orgId));
   const ofTeams = (ids: string[]) => query(heads, where('teamIds', 'array-contains-any', ids));
   const queries = access.role === 'admin' ? [heads] : inFilterGroups(access.teamIds).map(ofTeams);
   const track = headTracker(watcher, queries.length + 1);
   const headIn = (document: DocumentSnapshot) => headOf(document.data() as HeadDocument);
-  const shared = confirmed(watcher, (head: DocumentSnapshot) =>
+  const shared = confirmed(watch, SHARED, (head: DocumentSnapshot) =>
     track(queries.length, [headIn(head)]),
   );
   return [
     onSnapshot(doc(heads, SHARED), WITH_METADATA, shared),
     ...queries.map((sites, index) => {
-      const observer = confirmed(watcher, ({ docs }: QuerySnapshot) =>
+      const observer = confirmed(watch, `sites ${index}`, ({ docs }: QuerySnapshot) =>
         track(index, docs.map(headIn)),
       );
       return onSnapshot(sites, WITH_METADATA, observer);
@@ -58,13 +76,19 @@ function watchReachable(firestore: Firestore, access: Access, watcher: Watcher):
 }
 
 /** Listens to the heads that a user reaches, and to the access that decides which those are. */
-export function watchHeads(firestore: Firestore, access: Access, watcher: Watcher): Unsubscribe {
-  const observer = confirmed(watcher, (current: DocumentSnapshot) => {
+export function watchHeads(watch: Watch): Unsubscribe {
+  const { firestore, access, watcher } = watch;
+  const observer = confirmed(watch, LAYOUT.access, (current: DocumentSnapshot) => {
     if (!dequal(current.data(), access)) watcher.onDoubt();
   });
+  void enableNetwork(firestore);
   const stops = [
     onSnapshot(doc(firestore, LAYOUT.access, access.id), WITH_METADATA, observer),
-    ...watchReachable(firestore, access, watcher),
+    ...watchReachable(watch),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    // With no listeners the SDK would still keep its stream, and go on testing a dead network.
+    void disableNetwork(firestore);
+    for (const stop of stops) stop();
+  };
 }

@@ -1,4 +1,4 @@
-import { deleteApp, setLogLevel } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 
 import { WIRE_FORMAT } from '@emberseal/domain/sync/wire';
 
@@ -35,6 +35,8 @@ const BAD_NETWORKS: Trouble[] = [
 ];
 
 const owner = { orgId: 'org', id: 'user' };
+const reportError = jest.fn();
+const complaints = [reportError, jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
 let server: FirebaseServer;
 const checkIn = () => server.call('checkIn', { format: WIRE_FORMAT, userId: 'user', device: null });
 const readRows = () =>
@@ -65,11 +67,11 @@ async function failureOf(request: Promise<unknown>): Promise<unknown> {
 /** The SDK keeps a session under the app's name, so each test has its own. */
 function launch() {
   const options = { projectId: 'demo-scripted', apiKey: 'key' };
-  server = new FirebaseServer(options, expect.getState().currentTestName);
+  server = new FirebaseServer(options, reportError, expect.getState().currentTestName);
 }
 
 beforeEach(() => {
-  setLogLevel('silent');
+  for (const complaint of complaints) complaint.mockClear();
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   launch();
 });
@@ -94,6 +96,13 @@ describe.each([...BAD_NETWORKS, OUTAGE])('%s', (_, answer) => {
     expect(network).toHaveBeenCalledTimes(4);
   });
 
+  test('is neither logged nor reported, however long it lasts', async () => {
+    await signedIn();
+    network.mockImplementation(answer);
+    for (let attempt = 0; attempt < 4; attempt++) await failureOf(readRows());
+    expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
+  });
+
   test('in a token refresh sends no call, and keeps the user signed in', async () => {
     await signedIn();
     expireToken();
@@ -107,6 +116,22 @@ describe.each([...BAD_NETWORKS, OUTAGE])('%s', (_, answer) => {
     expect(await checkIn()).toEqual({ now: 1 });
     expect(network.mock.lastCall?.[1]?.headers).toMatchObject({ Authorization: 'Bearer fresh' });
   });
+});
+
+test('a read that Firestore keeps denying is reported once, and a passing denial is not', async () => {
+  await signedIn();
+  const denial = answering({ error: { status: 'PERMISSION_DENIED' } }, 403);
+  async function reading(...answers: (() => Promise<Response>)[]) {
+    for (const answer of answers) {
+      network.mockImplementation(answer);
+      await failureOf(readRows());
+    }
+  }
+
+  await reading(denial, denial, answering([]), denial, denial);
+  expect(reportError).not.toHaveBeenCalled();
+  await reading(denial, denial);
+  expect(reportError.mock.calls.map(([{ name }]) => name)).toEqual(['Firestore permission-denied']);
 });
 
 describe('a restart', () => {

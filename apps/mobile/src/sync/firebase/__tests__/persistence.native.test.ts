@@ -11,12 +11,12 @@ test('on a phone the session is kept in AsyncStorage, survives a restart and goe
   globalThis.fetch = jest.fn().mockResolvedValue({ ok: true, json });
   const storage = createAsyncStorage('emberseal-auth');
 
-  const first = new FirebaseServer(OPTIONS);
+  const first = new FirebaseServer(OPTIONS, jest.fn());
   await first.signIn('user@emberseal.test', 'password');
   await deleteApp(first.firebase.app);
   expect(await storage.getAllKeys()).toEqual([expect.stringContaining('authUser')]);
 
-  const second = new FirebaseServer(OPTIONS);
+  const second = new FirebaseServer(OPTIONS, jest.fn());
   await second.firebase.auth.authStateReady();
   expect(second.firebase.auth.currentUser?.uid).toBe('user');
   await second.signOut();

@@ -1,9 +1,11 @@
-import { getFirestore, onSnapshot } from 'firebase/firestore';
+import { FirebaseError } from 'firebase/app';
+import { disableNetwork, getFirestore, onSnapshot } from 'firebase/firestore';
 
 import type { Access } from '@emberseal/domain/access/model';
 import { SHARED } from '@emberseal/domain/commands/collections';
 
 import { person } from '../../../../../../test/support/World';
+import { Faults } from '../Faults';
 import { lazyServer } from '../lazyServer';
 import { watchHeads } from '../watchHeads';
 
@@ -15,24 +17,27 @@ jest.mock('firebase/firestore', () => ({
   where: (...filter: unknown[]) => filter.at(-1),
   query: (_: unknown, teamIds: string[]) => `sites of ${teamIds.length} teams`,
   onSnapshot: jest.fn(),
+  enableNetwork: jest.fn(),
+  disableNetwork: jest.fn(),
 }));
 
 interface Observer {
   next(snapshot: object): void;
+  error(error: Error): void;
 }
 
 const head = (siteId: string, seq = 1) => ({ data: () => ({ siteId, seq, collections: {} }) });
 const CONFIRMED = { metadata: { fromCache: false } };
 const CACHED = { metadata: { fromCache: true } };
 
-function watching(access: Access) {
+function watching(access: Access, faults = new Faults(jest.fn())) {
   const listeners = new Map<unknown, Observer>();
   (onSnapshot as jest.Mock).mockImplementation((target, _, observer) => {
     listeners.set(target, observer);
     return () => listeners.delete(target);
   });
   const watcher = { scopes: [SHARED, 'flats'], onHeads: jest.fn(), onDoubt: jest.fn() };
-  const stop = watchHeads(getFirestore(), access, watcher);
+  const stop = watchHeads({ firestore: getFirestore(), access, watcher, faults });
   const send = (target: string, snapshot: object) => listeners.get(target)?.next(snapshot);
   return { ...watcher, listeners, send, stop };
 }
@@ -69,6 +74,18 @@ test('a change of role is noticed at once, and stopping leaves nothing listening
   expect(onDoubt).toHaveBeenCalledTimes(1);
   stop();
   expect(listeners.size).toBe(0);
+  expect(disableNetwork).toHaveBeenCalledTimes(1);
+});
+
+test('a listener that is denied raises doubt, and is reported if no check-in puts it right', () => {
+  const reportError = jest.fn();
+  const faults = new Faults(reportError);
+  for (const reports of [0, 0, 1]) {
+    const { listeners, onDoubt } = watching(person('admin'), faults);
+    listeners.get('every site')?.error(new FirebaseError('permission-denied', 'Denied'));
+    expect(onDoubt).toHaveBeenCalledTimes(1);
+    expect(reportError).toHaveBeenCalledTimes(reports);
+  }
 });
 
 test('a watch that cannot begin, because the SDK would not load, raises doubt', async () => {
