@@ -43,7 +43,7 @@ export function serverContract(backend: Backend, newDevice: () => Server): void 
     });
   });
 
-  test('rows that were sent come back in pages, by commit and then by id', async () => {
+  test('rows that were sent come back in pages, by commit and then by id, each commit’s last marked', async () => {
     const { inspector, siteId } = site;
     const { server } = await signedInAs(inspector);
     for (const ids of [['c', 'B', 'd'], ['a']]) {
@@ -51,11 +51,13 @@ export function serverContract(backend: Backend, newDevice: () => Server): void 
       await server.call('sync', await inspector.syncRequest(commands));
     }
     const idsAfter = async (after: Cursor) =>
-      (await server.readRows(itemsAfter(after))).map(({ id, seq }) => `${seq}${id}`);
+      (await server.readRows(itemsAfter(after))).map(
+        ({ id, seq, endsCommit }) => `${seq}${id}${endsCommit ? '.' : ''}`,
+      );
 
     expect(await idsAfter(START)).toEqual(['2B', '2c']);
-    expect(await idsAfter({ seq: 2, id: 'c' })).toEqual(['2d', '3a']);
-    expect(await idsAfter({ seq: 2, id: null })).toEqual(['3a']);
+    expect(await idsAfter({ seq: 2, id: 'c' })).toEqual(['2d.', '3a.']);
+    expect(await idsAfter({ seq: 2, id: null })).toEqual(['3a.']);
     expect(await idsAfter({ seq: 3, id: null })).toEqual([]);
   });
 

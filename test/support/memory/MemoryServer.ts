@@ -3,7 +3,13 @@ import { dequal } from 'dequal';
 import type { Access } from '@emberseal/domain/access/model';
 import { levelOn } from '@emberseal/domain/access/permissions';
 import { COLLECTIONS, SHARED } from '@emberseal/domain/commands/collections';
-import { headOf, LAYOUT, type HeadDocument, type RowDocument } from '@emberseal/domain/sync/layout';
+import {
+  headOf,
+  LAYOUT,
+  rowOf,
+  type HeadDocument,
+  type RowDocument,
+} from '@emberseal/domain/sync/layout';
 import type { OwnedDocuments, Owner } from '@emberseal/domain/sync/owned';
 import type { Cursor, StoredRow } from '@emberseal/domain/sync/wire';
 import { BadCall } from '@emberseal/functions/calls';
@@ -88,7 +94,7 @@ export class MemoryServer implements Server {
         throw new Unreachable();
       return database
         .peekAll<RowDocument>(LAYOUT.rows(orgId, scope, collection))
-        .map(([id, { seq, json }]) => ({ id, seq, json }))
+        .map(([id, document]) => rowOf(id, document))
         .filter((row) => isPast(row, after))
         .sort((a, b) => (isPast(a, b) ? 1 : -1))
         .slice(0, limit);

@@ -48,7 +48,9 @@ async function readPage(source: Source, { scope, gap }: Need): Promise<Arrival> 
   const isFull = rows.length === limit;
   if (isFull) pageSizes.filled(collection, rows);
   if (isFull || last.seq >= latest) {
-    const cursor = { seq: last.seq, id: isFull ? last.id : null };
+    // A reply can end early with no error, so only the server's mark or an empty page ends a commit.
+    const isWhole = rows.length === 0 || rows.at(-1)?.endsCommit;
+    const cursor = { seq: last.seq, id: isWhole ? null : last.id };
     return { collection, rows, cursor };
   }
 

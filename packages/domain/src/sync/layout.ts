@@ -32,6 +32,10 @@ export function headOf({ siteId, seq, collections }: HeadDocument): Head {
   return { scope: siteId, seq, collections };
 }
 
+export function rowOf(id: string, { seq, json, endsCommit }: RowDocument): StoredRow {
+  return { id, seq, json, endsCommit };
+}
+
 const VALUES_A_FILTER = 30;
 
 /** Splits ids into as many as one `array-contains-any` filter takes. */

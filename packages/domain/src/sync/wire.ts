@@ -57,6 +57,8 @@ export interface StoredRow {
   id: string;
   seq: number;
   json: string | null;
+  /** It is the last, in id order, of the rows that its commit wrote to this collection. */
+  endsCommit?: true;
 }
 
 /** A place in a collection's `(seq, id)` order. With no id, it is past all rows of that `seq`. */

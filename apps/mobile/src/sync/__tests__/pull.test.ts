@@ -27,6 +27,16 @@ async function withBuildingsToFetch(count: number) {
   return { phone, stored: () => phone.view.rows(site.siteId, 'buildings').load() };
 }
 
+test('a page that is cut short inside the newest commit carries on from its last row', async () => {
+  const { phone, stored } = await withBuildingsToFetch(12);
+  const { server } = phone.services;
+  const readRows = server.readRows.bind(server);
+  server.readRows = async (query) => (await readRows(query)).slice(0, 5);
+  await phone.setOnline(true);
+
+  expect(await stored()).toHaveLength(13);
+});
+
 test('pages grow while they keep arriving, but never past what can be read in a moment', async () => {
   const { phone, stored } = await withBuildingsToFetch(1500);
   const reading = jest.spyOn(phone.services.server, 'readRows');
