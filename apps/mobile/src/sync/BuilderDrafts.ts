@@ -4,30 +4,16 @@ import { addressKey, SHARED } from '@emberseal/domain/commands/collections';
 import { subjectKey } from '@emberseal/domain/commands/ordering';
 import type { Payload } from '@emberseal/domain/commands/registry';
 import { LIMITS } from '@emberseal/domain/limits';
-import type { BuilderDraft } from '@emberseal/domain/sync/owned';
 import { byteLength } from '@emberseal/domain/text/counting';
 
+import { Observable, type Unsubscribe } from '../db/Observable';
 import { isDue, type Queued } from '../db/Outbox';
 import type { Shelf } from '../db/Shelf';
+import { draftId, reconciled, rootsOf, type DraftKind, type Kept } from './keptDrafts';
 import { Subscriptions } from './Subscriptions';
 import type { Workspace } from './Workspace';
 
-export type DraftKind = BuilderDraft['kind'];
-
-interface Kept {
-  id: string;
-  kind: DraftKind;
-  updatedAt: number;
-  /** Null once it is discarded or published, until the server's copy has gone too. */
-  json: string | null;
-  mirrored: boolean;
-  /** The command that is on its way to publish it. */
-  publishing?: string;
-}
-
 const PAUSE_MS = 2000;
-
-const draftId = (kind: DraftKind, subjectId: string) => `${kind}_${subjectId}`;
 
 /** The JSON of each draft that can be edited, by the id of its form or workflow. */
 export function openDrafts(kept: readonly Kept[], wanted: DraftKind): Map<string, string> {
@@ -46,15 +32,13 @@ export function stoppedPublishes(outbox: readonly Queued[], kind: DraftKind, id:
     .filter(({ command }) => command.type === `${kind}.publish` && subjectKey(command) === subject);
 }
 
-/**
- * Unpublished forms and workflows: kept on the device as they are typed, and mirrored to their
- * owner's account. Where two devices changed one draft, the later change stands.
- */
+/** Unpublished forms and workflows: kept as they are typed, and mirrored to their owner's account. */
 export class BuilderDrafts {
   readonly shelf: Shelf<Kept>;
   private readonly storing = new Mutex();
   private readonly mirroring = new Mutex();
   private readonly newest = new Map<string, object | null>();
+  private readonly replaced = new Observable<readonly Kept[]>([]);
   private pause: ReturnType<typeof setTimeout> | undefined;
   private readonly subscriptions = new Subscriptions();
 
@@ -92,11 +76,25 @@ export class BuilderDrafts {
     return this.storing.runExclusive(async () => {
       const newest = this.newest.get(id);
       if (newest === undefined) return;
-      const after = (this.shelf.find(id)?.updatedAt ?? 0) + 1;
-      const updatedAt = Math.max(after, this.workspace.account.now());
+      const before = this.shelf.find(id);
+      const updatedAt = Math.max((before?.updatedAt ?? 0) + 1, this.workspace.account.now());
       const json = newest && JSON.stringify(newest);
-      await this.shelf.put({ id, kind, updatedAt, json, mirrored: false });
+      await this.shelf.put({
+        id,
+        kind,
+        updatedAt,
+        json,
+        mirrored: false,
+        grewFrom: rootsOf(before),
+      });
       if (this.newest.get(id) === newest) this.newest.delete(id);
+    });
+  }
+
+  /** Tells an open builder that another device's work has taken the place of its own. */
+  onReplaced(kind: DraftKind, subjectId: string, listener: () => void): Unsubscribe {
+    return this.replaced.subscribe(() => {
+      if (this.replaced.get().some(({ id }) => id === draftId(kind, subjectId))) listener();
     });
   }
 
@@ -118,30 +116,36 @@ export class BuilderDrafts {
   /** Exchanges drafts with the owner's account. What fails is tried again after the next sync. */
   mirror(): Promise<void> {
     return this.mirroring
-      .runExclusive(() => this.fetch().then(() => this.send()))
+      .runExclusive(async () => {
+        if (await this.fetch()) await this.send();
+      })
       .catch(() => undefined);
   }
 
   private mirrorSoon(): void {
     clearTimeout(this.pause);
-    const online = this.workspace.scheduler.activity.get() !== 'offline';
-    if (online && this.shelf.get().some(({ mirrored }) => !mirrored)) {
+    const { scheduler, account } = this.workspace;
+    const maySend = scheduler.activity.get() !== 'offline' && account.access.get().role === 'admin';
+    if (maySend && this.shelf.get().some(({ mirrored }) => !mirrored)) {
       this.pause = setTimeout(() => void this.mirror(), PAUSE_MS);
     }
   }
 
-  private async fetch(): Promise<void> {
+  /** Says whether the device now knows all that sending would overwrite. */
+  private async fetch(): Promise<boolean> {
     const { services, account } = this.workspace;
     const held = await services.server.readOwned(account.access.get(), 'drafts');
-    await this.storing.runExclusive(async () => {
-      const later = held.filter(
-        ({ id, updatedAt }) => updatedAt > (this.shelf.find(id)?.updatedAt ?? 0),
-      );
+    return this.storing.runExclusive(async () => {
+      const news = held.flatMap((draft) => reconciled(this.shelf.find(draft.id), draft));
+      // Typing that is not stored yet must be weighed too. Storing it starts another exchange.
+      if (news.some(({ id }) => this.newest.has(id))) return false;
       const gone = this.shelf
         .get()
         .filter(({ id, mirrored }) => mirrored && !held.some((one) => one.id === id));
-      await this.shelf.put(...later.map((draft) => ({ ...draft, mirrored: true })));
+      await this.shelf.put(...news);
+      this.replaced.set(news.filter(({ mirrored }) => mirrored));
       await this.shelf.remove(...gone.map(({ id }) => id));
+      return true;
     });
   }
 
@@ -150,11 +154,18 @@ export class BuilderDrafts {
     for (const { id, kind, updatedAt, json, mirrored } of this.shelf.get()) {
       if (mirrored || byteLength(json ?? '') > LIMITS.rowBytes) continue;
       const document = json === null ? null : { kind, updatedAt, json };
+      // Noted first, so that after a lost reply this copy is not taken for another device's.
+      await this.storing.runExclusive(async () => {
+        const kept = this.shelf.find(id);
+        if (!kept || rootsOf(kept).includes(updatedAt)) return;
+        await this.shelf.put({ ...kept, grewFrom: [...rootsOf(kept), updatedAt] });
+      });
       await services.server.writeOwned(account.access.get(), 'drafts', id, document);
       await this.storing.runExclusive(async () => {
         const kept = this.shelf.find(id);
         if (kept?.updatedAt !== updatedAt) return;
-        await (document ? this.shelf.put({ ...kept, mirrored: true }) : this.shelf.remove(id));
+        const sent = { ...kept, mirrored: true, grewFrom: undefined };
+        await (document ? this.shelf.put(sent) : this.shelf.remove(id));
       });
     }
   }
@@ -165,7 +176,7 @@ export class BuilderDrafts {
         if (!publishing) continue;
         const queued = this.workspace.store.outbox.get().find(({ id }) => id === publishing);
         const spent = { ...kept, json: null, updatedAt: kept.updatedAt + 1, mirrored: false };
-        if (!queued) await this.shelf.put(spent);
+        if (!queued) await this.shelf.put({ ...spent, grewFrom: rootsOf(kept) });
         else if (!isDue(queued)) await this.shelf.put(kept);
       }
     });

@@ -4,7 +4,8 @@ import type { FormDesign } from '@emberseal/domain/forms/model';
 import { byName } from '@emberseal/domain/text/compareText';
 import type { WorkflowDesign } from '@emberseal/domain/workflows/model';
 
-import { openDrafts, type DraftKind } from '../../sync/BuilderDrafts';
+import { openDrafts } from '../../sync/BuilderDrafts';
+import type { DraftKind } from '../../sync/keptDrafts';
 import { useWorkspace } from '../session';
 import { useIsOffline } from '../syncState';
 import { useFollowed } from '../watching';

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Payload } from '@emberseal/domain/commands/registry';
@@ -23,6 +23,10 @@ export function useDrafting<K extends DraftKind>(kind: K, id: string, published?
   const steps = taken ?? (start && firstStep(start));
   const [stopped] = stoppedPublishes(useFollowed(store.outbox), kind, id);
   const differs = ({ design }: Draft<K>) => !dequal(design, published?.design);
+  useEffect(
+    () => builderDrafts.onReplaced(kind, id, () => setTaken(undefined)),
+    [builderDrafts, kind, id],
+  );
 
   function take(next: Steps<Draft<K>>) {
     setTaken(next);

@@ -1,17 +1,19 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { blankWorkflow } from '@emberseal/domain/workflows/editing';
 
+import { DEAD, WORKING } from '../../../../../test/support/memory/MemoryServer';
 import { memorySite } from '../../../../../test/support/memory/memorySite';
 import { Phone } from '../../../../../test/support/memory/Phone';
 import { openDrafts } from '../BuilderDrafts';
 
 const named = (name: string) => blankWorkflow('trial', name);
 const drafts = (phone: Phone) => phone.workspace.builderDrafts;
-const type = (phone: Phone, name: string) => drafts(phone).save('workflow', 'trial', named(name));
+const type = (phone: Phone, name: string) =>
+  drafts(phone).save('workflow', 'trial', { basedOn: 0, design: named(name) });
 const shown = (phone: Phone) =>
-  [...openDrafts(drafts(phone).shelf.get(), 'workflow').values()].map(
-    (json) => JSON.parse(json).name,
-  );
+  [...openDrafts(drafts(phone).shelf.get(), 'workflow').values()]
+    .map((json) => JSON.parse(json).design.name)
+    .sort();
 
 async function mirror(...phones: Phone[]) {
   for (const phone of phones) await drafts(phone).mirror();
@@ -56,6 +58,55 @@ test('typing while a draft is on its way to the server is still owed to it', asy
   server.network = working;
   await mirror(phone, desk);
   expect(shown(desk)).toEqual(['Second']);
+});
+
+test.each(['earlier', 'later'])(
+  'a draft changed on two devices keeps both, when the %s change syncs first',
+  async (first) => {
+    const { site, desk, phone } = await twoDevices();
+    await type(desk, 'Snags');
+    await mirror(desk, phone);
+    await type(phone, 'On the train');
+    site.backend.clock.time += 60_000;
+    await type(desk, 'At the desk');
+    const replaced = jest.fn();
+    drafts(phone).onReplaced('workflow', 'trial', replaced);
+
+    await mirror(first === 'earlier' ? phone : desk, desk, phone, desk);
+    for (const device of [desk, phone]) {
+      const open = openDrafts(drafts(device).shelf.get(), 'workflow');
+      expect(shown(device)).toEqual(['At the desk', 'On the train (earlier edit)']);
+      expect(open.get('trial')).toContain('At the desk');
+      for (const [id, json] of open) expect(JSON.parse(json).design.id).toBe(id);
+    }
+    expect(replaced).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('a draft whose reply was lost is not taken for another device’s', async () => {
+  const { phone } = await twoDevices();
+  const { server } = phone.services;
+  await type(phone, 'First');
+  server.network = (name, send) =>
+    name === 'writeOwned' ? send().then(() => DEAD(name, send)) : send();
+  await mirror(phone);
+
+  server.network = WORKING;
+  await type(phone, 'Second');
+  await mirror(phone);
+  expect(shown(phone)).toEqual(['Second']);
+});
+
+test('discarding a draft never takes with it work that this device has not seen', async () => {
+  const { site, desk, phone } = await twoDevices();
+  await type(desk, 'Snags');
+  await mirror(desk, phone);
+  await type(desk, 'A morning’s work');
+  await mirror(desk);
+  site.backend.clock.time += 60_000;
+  await drafts(phone).discard('workflow', 'trial');
+  await mirror(phone, desk);
+  expect(shown(desk)).toEqual(['A morning’s work']);
 });
 
 test('a discarded draft leaves every device, unless it was worked on afterwards', async () => {
