@@ -146,6 +146,8 @@ export interface OptionList {
   id: string;
   name: string;
   options: string[];
+  /** The forms that have been published with a rule that names one of its options. */
+  namedBy?: string[];
 }
 
 /** As a `listId`, this offers the names in the defect library. */

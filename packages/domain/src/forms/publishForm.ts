@@ -8,6 +8,7 @@ import { Id, Shape } from '../schema/primitives';
 import { designChanges } from './design/changes';
 import { combineDesigns } from './design/combine';
 import { designOf } from './design/file';
+import { signLists } from './design/listUsers';
 import { designProblems } from './design/problems';
 import { everyFieldOf } from './fields';
 import { DEFECTS_LIST, FormDesign, templateId } from './model';
@@ -79,6 +80,7 @@ export const publishForm = defineCommand({
       retired: form?.retired ?? false,
       ...(arrivedAt === null && { unsent: (form?.unsent ?? 0) + 1 }),
     });
+    signLists(docs, formId, design);
     docs.log(ORGANISATION, {
       action: 'form.publish',
       title: `Form “${name}” published as version ${version}`,

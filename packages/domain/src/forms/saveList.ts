@@ -8,6 +8,7 @@ import { ORGANISATION } from '../organisation/model';
 import { Id, Name, Shape } from '../schema/primitives';
 import { figure } from '../text/counting';
 import { firstRepeated } from './design/fieldProblems';
+import { lostOptionProblem, signatoriesOf } from './design/listUsers';
 import { DEFECTS_LIST, Options } from './model';
 
 /** Keeps what someone else added or removed since this author saw the list. */
@@ -47,10 +48,12 @@ export const saveList = defineCommand({
     if (options.length === 0) refuse('A list needs at least one option.');
     if (options.length > LIMITS.fieldOptions)
       refuse(`There are more than ${figure(LIMITS.fieldOptions)} options.`);
+    const lost = list && lostOptionProblem(list, options, signatoriesOf(docs, list), []);
+    if (lost) refuse(lost);
 
     const changes = list ? changesBetween(list, { name, options }) : [];
     if (list && changes.length === 0) return;
-    docs.put('lists', { id: listId, name, options });
+    docs.put('lists', { ...list, id: listId, name, options });
     docs.log(ORGANISATION, {
       action: 'list.save',
       title: `List “${name}” ${list ? 'changed' : 'added'}`,

@@ -157,6 +157,30 @@ test('the changes between two versions are listed in plain words', () => {
   ]);
 });
 
+describe('an admin who rewords an option offline, while a colleague publishes a form', () => {
+  const seen = ['Sound', 'Torn'];
+  const save = (...options: string[]) =>
+    world.run(admin, 'list.save', { listId: 'state', name: 'State', options, seen });
+  const state = (rule: Partial<Field> = {}) =>
+    field('State', 'select', { listId: 'state', ...rule });
+  const ifTorn: Field = { ...notes, showIf: [{ field: 'State', test: 'is', values: ['Torn'] }] };
+
+  test.each([
+    ['a failing answer', [state({ failing: ['Torn'] })]],
+    ['a default', [state({ default: 'Torn' })]],
+    ['a condition', [state(), ifTorn]],
+  ])('is refused for as long as %s names it', (_, fields) => {
+    world.run(admin, 'list.save', { listId: 'state', name: 'State', options: seen });
+    publish(0, formWith(...fields));
+    save('Whole', 'Torn');
+    expect(() => save('Whole', 'Ripped')).toThrow(/^“Torn” cannot be removed.*: Trial form/);
+
+    publish(1, formWith(state()));
+    save('Whole', 'Ripped');
+    expect(world.get('lists', 'state').options).toEqual(['Whole', 'Ripped']);
+  });
+});
+
 describe('form files', () => {
   const listOptions = (id: string) => world.find('lists', id)?.options;
 

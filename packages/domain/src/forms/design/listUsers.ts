@@ -1,7 +1,8 @@
+import type { Documents, RowReader } from '../../commands/define';
 import { systemName, type TestedSystem } from '../../systems/model';
 import { SCOPE_NAMES } from '../../systems/wording';
 import { everyFieldOf, fieldsByKey } from '../fields';
-import type { FormDesign, OptionList } from '../model';
+import { templateId, type FormDesign, type OptionList } from '../model';
 
 function optionsNamedBy(form: FormDesign, listId: string): unknown[] {
   return everyFieldOf(form).flatMap((field) => [
@@ -10,6 +11,24 @@ function optionsNamedBy(form: FormDesign, listId: string): unknown[] {
       fieldsByKey(form).get(key)?.listId === listId ? values : [],
     ),
   ]);
+}
+
+/** A command cannot list forms, so each one signs the lists that its rules depend on. */
+export function signLists(docs: Documents, formId: string, design: FormDesign): void {
+  for (const listId of new Set(everyFieldOf(design).flatMap((field) => field.listId ?? []))) {
+    const list = docs.get('lists', listId);
+    const named = optionsNamedBy(design, listId);
+    if (list?.options.some((one) => named.includes(one)) && !list.namedBy?.includes(formId)) {
+      docs.put('lists', { ...list, namedBy: [...(list.namedBy ?? []), formId] });
+    }
+  }
+}
+
+/** The newest version of each form that has signed the list. */
+export function signatoriesOf(docs: RowReader, { namedBy = [] }: OptionList): FormDesign[] {
+  return namedBy
+    .flatMap((formId) => docs.get('forms', formId) ?? [])
+    .flatMap(({ id, version }) => docs.get('templates', templateId(id, version)) ?? []);
 }
 
 export const formsUsing = (listId: string, forms: readonly FormDesign[]) =>
