@@ -11,6 +11,7 @@ import { CENSUS } from '../sites/model';
 import { siteIn } from '../sites/siteIn';
 import { counted } from '../text/counting';
 import { listedIn, markAt, pagesOf } from './checklist';
+import { itemsDue } from './coverage';
 import { aboutInspection, saveInspection } from './inspectionIn';
 import { dropGone, startedIn } from './listing';
 import type { Inspection } from './model';
@@ -34,11 +35,10 @@ function withoutStragglers(docs: Documents, inspection: Inspection): Inspection 
   return dropGone(docs, inspection, itemIds);
 }
 
-/** An item recorded after the start is not owed a result, and nor is one that has since gone. */
 function checkCoversSite(docs: Documents, audit: Inspection): void {
   const { checked } = totalsOf(audit.counts);
   if (checked === 0) refuse('An annual audit with no items cannot be finished.');
-  const missing = Math.min(audit.itemsOwed, censusOf(docs).auditable) - checked;
+  const missing = itemsDue(audit, censusOf(docs)) - checked;
   if (missing > 0) {
     refuse(
       `An annual audit covers the whole site, and this one lacks ${counted(missing, 'item')}. ` +

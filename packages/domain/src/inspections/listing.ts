@@ -3,12 +3,14 @@ import { Type } from '@sinclair/typebox';
 import { siteWriters } from '../access/permissions';
 import type { Named } from '../commands/collections';
 import { defineCommand, refuse, type Documents } from '../commands/define';
+import { itemIn } from '../items/itemIn';
 import { isStanding } from '../items/status';
 import { Id, Shape } from '../schema/primitives';
 import { censusOf } from '../sites/census';
 import { CENSUS } from '../sites/model';
 import { counted } from '../text/counting';
 import { listedIn, markAt, PAGE_ITEMS, PageHint, pagesOf, withListed, withMark } from './checklist';
+import { withNewcomers } from './coverage';
 import { aboutInspection, inspectionIn, saveInspection } from './inspectionIn';
 import { pageId, type Inspection } from './model';
 
@@ -39,7 +41,7 @@ export const startInspection = defineCommand({
     inspectionId: Id,
     page: PageHint,
     itemIds: Type.Array(Id, { maxItems: PAGE_ITEMS }),
-    /** The site's count of items on the device. What colleagues have added since is not owed. */
+    /** The site's count of items on the device. `itemsDue` adds those that it had missed. */
     seenItems: Type.Optional(Type.Integer({ minimum: 0 })),
   }),
   allow: siteWriters,
@@ -60,6 +62,7 @@ export const startInspection = defineCommand({
         status: inspection.status === 'cancelled' ? 'cancelled' : 'in_progress',
         startedAt: stamp.at,
         itemsOwed: Math.min(seenItems, censusOf(docs).auditable),
+        newcomers: 0,
       },
       { action: 'inspection.start', title: 'Started' },
     );
@@ -74,12 +77,13 @@ export const addItems = defineCommand({
   reads: namedItems,
   apply(docs, { inspectionId, itemIds }) {
     const inspection = startedIn(docs, inspectionId);
-    if (itemIds.some((id) => !docs.get('items', id))) refuse('That item is not on this site.');
+    const items = [...new Set(itemIds)].map((id) => itemIn(docs, id));
     if (inspection.status === 'completed') return;
-    const longer = withListed(docs, inspection, itemIds);
-    const added = longer.counts.pending - inspection.counts.pending;
-    if (added === 0) return;
-    const title = `${counted(added, 'item')} added to the checklist`;
+    const listed = new Set(pagesOf(docs, inspection).flat());
+    const added = items.filter(({ id }) => !listed.has(id));
+    if (added.length === 0) return;
+    const longer = withNewcomers(withListed(docs, inspection, itemIds), added, 1);
+    const title = `${counted(added.length, 'item')} added to the checklist`;
     saveInspection(docs, longer, { action: 'inspection.add', title, detail: { itemIds } });
   },
 });
@@ -96,9 +100,10 @@ export function dropGone(docs: Documents, inspection: Inspection, itemIds: reado
     (listed) => gone.has(listed.itemId) && markAt(inspection.marks, listed) !== 'gone',
   );
   if (leaving.length === 0) return inspection;
-  const real = leaving.filter(({ itemId }) => docs.get('items', itemId));
+  const real = leaving.flatMap(({ itemId }) => docs.get('items', itemId) ?? []);
+  const marked = leaving.reduce((soFar, slot) => withMark(soFar, slot, 'gone'), inspection);
   const shorter = {
-    ...leaving.reduce((soFar, slot) => withMark(soFar, slot, 'gone'), inspection),
+    ...withNewcomers(marked, real, -1),
     itemsOwed: inspection.itemsOwed - real.length,
   };
   saveInspection(docs, shorter, {

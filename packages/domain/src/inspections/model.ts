@@ -41,6 +41,8 @@ export interface Inspection extends Chained {
   completedBy: Author | null;
   /** How many items the site had at the start, less those on the checklist that have gone. */
   itemsOwed: number;
+  /** Items added to the checklist that are no older than it. Absent if release 1.0 started it. */
+  newcomers?: number;
   /** A letter for each item of each checklist page, so that a result rewrites no page of ids. */
   marks: string[];
   counts: Counts;

@@ -12,7 +12,8 @@ function holdersOf(item: Item | null) {
 }
 
 function keepCensus(docs: Documents, before: Item | null, item: Item): void {
-  countAuditable(docs, Number(isStanding(item)) - Number(before !== null && isStanding(before)));
+  const change = Number(isStanding(item)) - Number(before !== null && isStanding(before));
+  countAuditable(docs, item.createdAt, change);
   for (const collection of ['plans', 'buildings'] as const) {
     const was = holdersOf(before)[collection];
     const is = holdersOf(item)[collection];

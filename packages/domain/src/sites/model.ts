@@ -31,6 +31,8 @@ export interface Census {
   id: string;
   /** Items that belong on an annual audit: not deleted, removed or void. */
   auditable: number;
+  /** Those of them first recorded on each day, counted from 1970. Release 1.0 kept no such count. */
+  recordedOn?: Record<string, number>;
   /** For each building or plan id, how many items (and, for a building, plans) it holds. */
   holds: Record<string, number>;
 }

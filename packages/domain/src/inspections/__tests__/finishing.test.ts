@@ -1,5 +1,6 @@
 import { ann, AuditedSite, bob, manager } from '../../../../../test/support/AuditedSite';
 import { SITE } from '../../../../../test/support/World';
+import { DAY } from '../../calendar/dates';
 
 const inspectionId = 'audit';
 
@@ -129,4 +130,40 @@ test('an audit done offline finishes though colleagues added items, and says how
   expect(site.all('events').find(({ action }) => action === 'site.audited')?.note).toBe(
     'The site has 1 item that the checklist did not list.',
   );
+});
+
+describe('an audit begun on a phone that had missed yesterday’s seal', () => {
+  function begun(...known: string[]) {
+    const site = new AuditedSite(...known, 'missed').schedule('audit');
+    site.now += DAY;
+    const start = { inspectionId, page: 0, itemIds: known, seenItems: known.length };
+    site.run(ann, 'inspection.start', start);
+    site.give(ann, 'a', 'pass');
+    return site;
+  }
+
+  test('finishes only once that seal has a result, and is owed none for today’s', () => {
+    const site = begun('a');
+    site.record('today');
+    expect(() => site.finish()).toThrow('lacks 1 item');
+    site.give(ann, 'missed', 'pass');
+    site.finish();
+    expect(site.get('sites', SITE).lastAudit).toMatchObject({ seen: 2, total: 2 });
+  });
+
+  test('cannot make up the number with seals that were found on the way, or have gone', () => {
+    const site = begun('a', 'gone');
+    for (const itemId of ['found', 'added', 'twice']) site.record(itemId);
+    site.run(ann, 'inspection.add', { inspectionId, itemIds: ['added', 'twice'] });
+    for (const itemId of ['found', 'added']) site.give(ann, itemId, 'pass');
+    for (const itemId of ['gone', 'twice']) remove(site, itemId);
+    expect(() => site.finish()).toThrow('lacks 1 item');
+  });
+
+  test('still finishes if release 1.0 began it', () => {
+    const site = begun('a');
+    site.put('inspections', { ...site.inspection, newcomers: undefined });
+    site.finish();
+    expect(site.inspection.status).toBe('completed');
+  });
 });

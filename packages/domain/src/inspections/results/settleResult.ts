@@ -5,6 +5,7 @@ import { saveItem } from '../../items/saveItem';
 import { isStanding } from '../../items/status';
 import { withCells } from '../../merge/cells';
 import { markAt, slotOf, withListed, withMark } from '../checklist';
+import { withNewcomers } from '../coverage';
 import type { Addendum, Finding, Inspection, LastResult, Result } from '../model';
 import { latestOfEachDevice, standingFinding } from './findings';
 
@@ -33,7 +34,7 @@ function markChecklist(docs: Documents, { inspection, item, page }: Settling, st
   let listing = inspection;
   let slot = slotOf(docs, listing, item.id, page);
   if (!slot && isStanding(item)) {
-    listing = withListed(docs, inspection, [item.id]);
+    listing = withNewcomers(withListed(docs, inspection, [item.id]), [item], 1);
     slot = slotOf(docs, listing, item.id, listing.marks.length - 1);
   }
   if (!slot || (markAt(listing.marks, slot) === 'gone' && !isStanding(item))) return;

@@ -73,7 +73,7 @@ it('brings back a removed plan and its building when a pin placed offline arrive
   world.run(manager, 'building.remove', { buildingId: 'A' });
 
   countHeld(docs, 'plans', 'plan', 1);
-  countAuditable(docs, 1);
+  countAuditable(docs, world.now, 1);
 
   expect(world.get('plans', 'plan').removed).toBe(false);
   expect(shown()).toEqual(['Block A', 'Block B']);
