@@ -7,6 +7,9 @@ export interface AwaitedFiles {
   marks: string[];
 }
 
+/** With no media store nothing ever arrives. The oldest give way, so that saves always fit a commit. */
+const MOST_MARKS = 2_000;
+
 export const awaitedRowId = (hash: string) => hash.charAt(0);
 
 /** Enough of a hash to tell a site's files apart, at a quarter of the size. */
@@ -24,7 +27,9 @@ export function setAwaited(docs: Documents, hashes: readonly string[], awaited: 
     const marks = docs.get('awaited', id)?.marks ?? [];
     docs.put('awaited', {
       id,
-      marks: awaited ? [...marks, mark] : marks.filter((other) => other !== mark),
+      marks: awaited
+        ? [...marks, mark].slice(-MOST_MARKS)
+        : marks.filter((other) => other !== mark),
     });
   }
 }
