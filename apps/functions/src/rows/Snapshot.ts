@@ -1,6 +1,7 @@
 import { addressKey, SHARED, type Address, type Row } from '@emberseal/domain/commands/collections';
-import { keyBy } from '@emberseal/domain/lists/keyBy';
+import { distinctBy } from '@emberseal/domain/lists/keyBy';
 import type { HeadDocument, RowDocument } from '@emberseal/domain/sync/layout';
+import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 import type { Backend } from '../Backend';
 import { Contended, type Stored } from '../database/Database';
@@ -46,23 +47,13 @@ export class Snapshot {
 
   /** Reads the rows that it lacks in one round trip, and says whether any of those exists. */
   async fetch(addresses: readonly Address[]): Promise<boolean> {
-    const wanted = [...keyBy(addresses, addressKey).values()].filter(
-      (address) => this.known(address) === undefined && isDocumentId(address.id),
+    const lacking = distinctBy(addresses, addressKey).filter(
+      (address) => !this.fetched.has(addressKey(address)) && isDocumentId(address.id),
     );
-    if (wanted.length === 0) return false;
-
-    const { database, sharedRows } = this.backend;
-    const found = await database.read(wanted.map((address) => rowPath(this.orgId, address)));
-    for (const [index, address] of wanted.entries()) {
-      const document = found[index]?.data;
-      const head = this.head(address.scope);
-      // Judged on a mixture of two moments, a command could be refused for its own twin's work.
-      if (document && document.seq > (head?.data.seq ?? 0)) throw new Contended();
-      const fetched = document ? parsed(address.id, document) : null;
-      this.fetched.set(addressKey(address), fetched);
-      if (head && address.scope === SHARED) sharedRows.keep(head, address, fetched);
-    }
-    return found.some(Boolean);
+    const unread = lacking.filter((address) => this.known(address) === undefined);
+    if (unread.length) await this.read(unread);
+    // Another call may have read one of them since it was guessed to be absent.
+    return lacking.some((address) => this.known(address));
   }
 
   /**
@@ -76,6 +67,20 @@ export class Snapshot {
       if (await this.fetch(this.guessed)) continue;
       if (run.status === 'rejected') throw run.reason;
       return run.value;
+    }
+  }
+
+  private async read(addresses: readonly Address[]): Promise<void> {
+    const { database, sharedRows } = this.backend;
+    const found = await database.read(addresses.map((address) => rowPath(this.orgId, address)));
+    for (const [index, address] of addresses.entries()) {
+      const document = found[index]?.data;
+      const head = this.head(address.scope);
+      // Judged on a mixture of two moments, a command could be refused for its own twin's work.
+      if (document && document.seq > (head?.data.seq ?? 0)) throw new Contended();
+      const fetched = document ? parsed(address.id, document) : null;
+      this.fetched.set(addressKey(address), fetched);
+      if (head && address.scope === SHARED) sharedRows.keep(head, address, fetched);
     }
   }
 

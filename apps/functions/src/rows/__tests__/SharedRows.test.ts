@@ -36,6 +36,15 @@ test('a form that changes after it was read is read again', async () => {
   expect(await formAsRead()).toMatchObject({ retired: true });
 });
 
+test('a form that another call reads at the same moment is never left as absent', async () => {
+  const { backend, admin } = site;
+  const snapshot = await Snapshot.open(backend, admin.orgId);
+  await formAsRead();
+  jest.spyOn(backend.sharedRows, 'recall').mockReturnValueOnce(undefined);
+
+  expect(await snapshot.evaluate(() => snapshot.row(FORM))).toMatchObject({ id: FORM.id });
+});
+
 test('nothing outlives a restore from backup, though its sequence number comes round again', async () => {
   const { database } = site.backend;
   const backup = database.everything().map(([path, data]) => ({ path, data }));
