@@ -11,10 +11,17 @@ import { Handset } from './Handset';
 
 export const SITES = ['harbour', 'mill'] as const;
 export const TEAMS = ['day', 'night'] as const;
-export const AUDIT = 'audit';
-export const PLAN = 'plan';
+export const LIST = 'states';
 export const PICTURE = { hash: 'a'.repeat(64), type: 'image/jpeg', bytes: 1 } as const;
 export const NOWHERE = { labelCode: null, buildingId: null, level: '', pin: null };
+
+export const drawingCalled = (id: string) => ({
+  id,
+  fileName: 'Ground.png',
+  tileSize: 256,
+  layers: [{ width: 100, height: 100, tiles: [PICTURE] }],
+  thumbnail: PICTURE,
+});
 
 const formOf = (name: string, keys: string[]): FormDesign => ({
   name,
@@ -36,11 +43,18 @@ const formOf = (name: string, keys: string[]): FormDesign => ({
 
 /** The two forms share one text field, so that an answer can arrive with no field to go to. */
 export const TEXT_FIELDS: Record<string, string[]> = {
-  seal_1: ['room', 'notes'],
-  repair_1: ['room', 'method'],
+  seal: ['room', 'notes'],
+  repair: ['room', 'method'],
 };
 
-export const FAULTS = ['lostRequest', 'lostReply', 'twice', 'lateRequest', 'slowReply'] as const;
+export const FAULTS = [
+  'lostRequest',
+  'lostReply',
+  'twice',
+  'lateRequest',
+  'slowReply',
+  'cutShort',
+] as const;
 export type Fault = (typeof FAULTS)[number] | null;
 
 /** Words that were typed once and nowhere else, so they can be looked for in history. */
@@ -77,24 +91,18 @@ export class Scene {
     const inspector = await organisation.addPerson({ role: 'inspector', teamIds: ['night'] });
 
     await admin.runAll(starterWorkflowRequests);
-    for (const [id, keys] of Object.entries(TEXT_FIELDS)) {
-      const formId = id.replace('_1', '');
+    const list = { listId: LIST, name: 'States', options: ['Sound', 'Torn'] };
+    await admin.run('list.save', SHARED, list);
+    for (const [formId, keys] of Object.entries(TEXT_FIELDS)) {
       await admin.run('form.publish', SHARED, { formId, basedOn: 0, design: formOf(formId, keys) });
     }
     for (const site of SITES) {
       await admin.run('site.create', site, { name: site, reference: '', teamId: null });
       await organisation.setSiteTeams(site, { day: 'write', night: 'write' });
       const building = { buildingId: 'block', name: 'Block A', order: 0 };
-      const layers = [{ width: 100, height: 100, tiles: [PICTURE] }];
-      const drawing = {
-        id: 'drawing',
-        fileName: 'Ground.png',
-        tileSize: 256,
-        layers,
-        thumbnail: PICTURE,
-      };
+      const drawing = drawingCalled('drawing');
       await admin.run('building.add', site, { ...building, floors: null });
-      await admin.run('plan.add', site, { ...building, planId: PLAN, level: 'Ground', drawing });
+      await admin.run('plan.add', site, { ...building, planId: 'plan', level: 'Ground', drawing });
       await admin.run('record.create', site, {
         ...NOWHERE,
         itemId: 'first',
@@ -105,7 +113,7 @@ export class Scene {
         submit: true,
       });
       await admin.run('inspection.schedule', site, {
-        inspectionId: AUDIT,
+        inspectionId: 'audit',
         type: 'annual_audit',
         teamId: 'day',
         dueDate: '2027-02-01',
@@ -121,7 +129,7 @@ export class Scene {
     return new Scene(backend, organisation, handsets);
   }
 
-  /** A network on which the next requests meet these faults in turn, and later ones none. */
+  /** The next requests meet these faults in turn, and later ones none. `cutShort` cuts every page. */
   network(faults: readonly Fault[] = []): Network {
     const coming = [...faults];
     return async (_, request) => {
@@ -132,6 +140,8 @@ export class Scene {
       const [reply] = await Promise.all([send(), fault === 'twice' && send()]);
       if (fault === 'lostReply') throw new Unreachable();
       if (fault === 'slowReply') await new Promise<void>((arrive) => this.delayed.push(arrive));
+      const isCutPage = Array.isArray(reply) && faults.includes('cutShort');
+      if (isCutPage) reply.splice(Math.ceil(reply.length / 2));
       return reply;
     };
   }

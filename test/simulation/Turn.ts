@@ -1,8 +1,12 @@
-import type { Collection, Rows } from '@emberseal/domain/commands/collections';
+import { addressOf, type Collection, type Rows } from '@emberseal/domain/commands/collections';
+import type { CommandType, Payload } from '@emberseal/domain/commands/registry';
 import type { Attachment } from '@emberseal/domain/media/model';
 
 import type { Handset } from './Handset';
 import { PICTURE, type Typed } from './Scene';
+
+/** What people do. Each gives the payload that the app's own screen would. */
+export type Deeds = { [T in CommandType]?: (turn: Turn) => Promise<Payload<T>> };
 
 /** The device showed nothing to do this to. */
 export class NothingToChoose extends Error {}
@@ -27,7 +31,8 @@ export class Turn {
   }
 
   rows<C extends Collection>(collection: C): Promise<readonly Rows[C][]> {
-    return this.handset.workspace.store.view.rows(this.scope, collection).load();
+    const { scope } = addressOf(this.scope, [collection, '']);
+    return this.handset.workspace.store.view.rows(scope, collection).load();
   }
 
   async any<C extends Collection>(collection: C, suits = (_: Rows[C]) => true): Promise<Rows[C]> {

@@ -18,6 +18,9 @@ export const MISHAPS = {
   changeClock(_, turn) {
     turn.handset.services.clock.error = turn.pick([0, -730 * DAY, 400 * DAY, 90_000, -90_000]);
   },
+  nightFalls({ backend }) {
+    backend.clock.time += DAY;
+  },
   backUp(_, { handset }) {
     handset.backup = handset.storage.copy();
   },
@@ -37,7 +40,9 @@ export const MISHAPS = {
   },
   changeRole({ organisation }, turn) {
     const { id, role } = turn.handset.person;
-    return organisation.changePerson(id, { role: turn.pick([role, role, 'manager', 'viewer']) });
+    return organisation.changePerson(id, {
+      role: turn.pick([role, role, 'admin', 'manager', 'viewer']),
+    });
   },
   async deliverDelayed({ delayed }, turn) {
     const deliver = turn.pick(delayed);

@@ -2,15 +2,20 @@ import { setImmediate as quiet } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
-import type { Request } from '@emberseal/domain/commands/registry';
+import { SHARED } from '@emberseal/domain/commands/collections';
+import { COMMANDS, type Request } from '@emberseal/domain/commands/registry';
 
-import { DEEDS, EVERYDAY, type DeedName } from './deeds';
 import { MISHAPS, type MishapName } from './mishaps';
+import { OFFICE_DEEDS } from './officeDeeds';
 import { locksHold, ownWorkShows, promisesHold } from './promises';
 import { FAULTS, Scene, SITES, type Fault } from './Scene';
+import { EVERYDAY, SITE_DEEDS } from './siteDeeds';
 import { NothingToChoose, Turn } from './Turn';
 
-type Happening = { deed: DeedName } | { mishap: MishapName } | { sync: Fault[] };
+export const DEEDS = { ...SITE_DEEDS, ...OFFICE_DEEDS };
+
+type Happening =
+  { deed: keyof typeof DEEDS; phone?: number } | { mishap: MishapName } | { sync: Fault[] };
 type Step = Happening & { phone: number; site: string; picks: number[] };
 
 const oneOf = <T>(options: readonly T[]) => fc.noBias(fc.constantFrom(...options));
@@ -19,7 +24,12 @@ const faults = fc.array(oneOf<Fault>([null, null, null, null, null, ...FAULTS]),
 
 const happening: fc.Arbitrary<Happening> = fc.oneof(
   { weight: 6, arbitrary: fc.record({ deed: oneOf(EVERYDAY) }) },
-  { weight: 6, arbitrary: fc.record({ deed: oneOf(namesIn(DEEDS)) }) },
+  { weight: 6, arbitrary: fc.record({ deed: oneOf(namesIn(SITE_DEEDS)) }) },
+  // Mostly on the admin's phone, since the others refuse most of these at once.
+  {
+    weight: 4,
+    arbitrary: fc.record({ deed: oneOf(namesIn(OFFICE_DEEDS)), phone: oneOf([2, 2, 1]) }),
+  },
   { weight: 5, arbitrary: fc.record({ sync: faults }) },
   { weight: 3, arbitrary: fc.record({ mishap: oneOf(namesIn(MISHAPS)) }) },
   {
@@ -35,12 +45,12 @@ const circumstances = fc.record({
 });
 
 const story = fc.array(
-  fc.tuple(happening, circumstances).map(([what, where]): Step => ({ ...what, ...where })),
+  fc.tuple(happening, circumstances).map(([what, where]): Step => ({ ...where, ...what })),
   { maxLength: 150, size: 'max' },
 );
 
 async function perform(scene: Scene, turn: Turn, step: Step): Promise<void> {
-  const { handset, scope } = turn;
+  const { handset } = turn;
   try {
     if ('mishap' in step) return await MISHAPS[step.mishap](scene, turn);
     if ('sync' in step) {
@@ -48,6 +58,7 @@ async function perform(scene: Scene, turn: Turn, step: Step): Promise<void> {
       return await handset.sync();
     }
     const payload = await DEEDS[step.deed](turn);
+    const scope = COMMANDS[step.deed].scope === 'shared' ? SHARED : turn.scope;
     const id = await handset.save({ type: step.deed, scope, payload } as Request);
     if (id) scene.saved.set(id, { handset, type: step.deed, typed: turn.typed });
   } catch (error) {

@@ -1,5 +1,4 @@
-import { DEEDS } from './deeds';
-import { simulate } from './simulate';
+import { DEEDS, simulate } from './simulate';
 
 it('breaks no promise in 200 seeded stories, in which every kind of deed takes effect', async () => {
   const applied = await simulate(2027, 200);
