@@ -1,11 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, ScrollView, TextInput } from 'react-native';
+import { PixelRatio, Platform, ScrollView, StyleSheet, TextInput } from 'react-native';
 
+import { textScale } from '../../theme/textScale';
 import { Button } from '../Button';
+import { Chip } from '../Chip';
 import { Choice } from '../Choice';
 import { DateField } from '../DateField';
 import { ErrorBoundary } from '../ErrorBoundary';
+import { keypadFor } from '../forms/NumberAnswer';
+import { SignaturePad } from '../forms/SignaturePad';
 import { Menu } from '../Menu';
 import { NoticeHost } from '../NoticeHost';
 import { Sheet } from '../Sheet';
@@ -131,6 +135,35 @@ it('runs a menu’s action once another sheet can be presented', async () => {
     await act(onDismiss);
   }
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('hands on a signature’s strokes each time the pen lifts', async () => {
+  const onStrokes = jest.fn();
+  await render(<SignaturePad ink="black" paper="white" onStrokes={onStrokes} />);
+  const [canvas] = screen.container.queryAll(({ type }) => type === 'SignatureCanvas');
+  const strokes = [{ points: [{ x: 1, y: 2 }] }];
+  const { ref, onEnd, onGetData } = canvas?.props ?? {};
+  ref.current = { getData: () => onGetData(JSON.stringify(strokes)) };
+  onEnd();
+  expect(onStrokes).toHaveBeenCalledWith(strokes);
+});
+
+it('offers a minus sign wherever a number may be negative', () => {
+  expect([{}, { min: 0 }, { min: 0, whole: true }].map(keypadFor)).toEqual([
+    Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+    'decimal-pad',
+    'number-pad',
+  ]);
+});
+
+it('tells a screen reader which chip is on, and leaves text for the phone to enlarge', async () => {
+  await render(<Chip selected label="Overdue" onPress={jest.fn()} />);
+  expect(screen.getByRole('button', { name: 'Overdue' })).toBeSelected();
+  expect(StyleSheet.flatten(screen.getByText('Overdue').props.style).fontSize).toEqual(
+    expect.any(Number),
+  );
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValueOnce(1.5);
+  expect(textScale()).toBe(1.5);
 });
 
 it('reports a screen that fails to draw, and lets it be tried again', async () => {

@@ -1,3 +1,4 @@
+import { passwordLink } from '@emberseal/domain/access/passwords';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
 import { labelUrl } from '@emberseal/domain/items/labels';
 import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
@@ -108,6 +109,14 @@ test('a label read by the phone’s own camera opens its record', async () => {
   await renderApp(services, { as: site.viewer });
   await follow(labelUrl(services.appUrl, 'STICKER'));
   expect(await screen.findByRole('heading', { name: 'A1' })).toBeOnTheScreen();
+});
+
+test('a password link is taken to the server, though nobody is signed in', async () => {
+  const { services } = await furnishedSite();
+  await renderApp(services, {});
+  await screen.findByRole('button', { name: 'Sign in' });
+  await follow(passwordLink('emberseal:/', 'spent'));
+  expect(await screen.findByText(/has been used already/)).toBeOnTheScreen();
 });
 
 test('each result is felt through a glove', async () => {

@@ -16,6 +16,7 @@ jest.mock('expo-asset', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => mockShared.push(uri) }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
+  FileMode: {},
   Directory: class {
     create() {}
     list = () => [];
@@ -27,7 +28,10 @@ jest.mock('expo-file-system', () => ({
       this.uri = parts.at(-1) ?? '';
     }
     create = () => mockDisk.set(this.uri, []);
-    write = (chunk: Uint8Array) => mockDisk.get(this.uri)?.push(chunk);
+    open = () => ({
+      writeBytes: (chunk: Uint8Array) => mockDisk.get(this.uri)?.push(chunk),
+      close() {},
+    });
     delete = () => mockDisk.delete(this.uri);
     bytes = async () => {
       const font = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');

@@ -40,6 +40,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const PIPE = { width: 4032, height: 3024, shows: 'a pipe through a wall '.repeat(9) };
+const ANDROID_UNKNOWN_LENGTH = -9.2e15;
 const PATIENCE = { timeout: 10_000 };
 
 const mock = (call: unknown) => call as jest.Mock;
@@ -125,7 +126,7 @@ test('a disk that fills at capture attaches nothing, says so, and spares earlier
   expect(await submit()).toHaveLength(1);
 });
 
-test('a six-minute video is refused although the picker allowed it; five is attached', async () => {
+test('a video of six minutes or no known length is refused; one of five is attached', async () => {
   const { submit, site } = await openForm();
   async function film(duration: number) {
     mock(createVideoPlayer).mockReturnValueOnce({
@@ -140,6 +141,8 @@ test('a six-minute video is refused although the picker allowed it; five is atta
   }
   await film(360);
   await told(/runs for 6:00. A video can be up to 5 minutes/);
+  await film(ANDROID_UNKNOWN_LENGTH);
+  await told(/in a form that this device cannot open/);
   await film(300.2);
   await find('Open video 1: Clip');
   expect(await submit()).toMatchObject([{ seconds: 300 }]);

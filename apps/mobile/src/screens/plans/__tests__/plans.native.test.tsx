@@ -1,6 +1,7 @@
 import type { FileRef } from '@emberseal/domain/media/model';
 import { layerSizes, TILE_SIZE, tilesIn } from '@emberseal/domain/plans/tiles';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 import { Gesture, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -18,6 +19,8 @@ type Sent = { uid?: string; result?: unknown; error?: Error; props?: { job: Job 
 /** What Expo's bridge has sent into the web view. */
 const mockSent: Sent[] = [];
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-haptics');
 jest.mock('../../../media/capture/pickFiles');
 jest.mock('../../record/RecordPane', () => ({}));
 jest.mock('../../record/NewRecordScreen', () => ({ NewRecordScreen: jest.fn(() => null) }));
@@ -123,11 +126,13 @@ test('huge bitmap: a 7,200 px plan opens with its pin, and a long press starts a
   let canvas = (await screen.findByText(/not been uploaded yet/)).parent;
   while (canvas && !canvas.props.onLayout) canvas = canvas.parent;
   await act(() => canvas?.props.onLayout({ nativeEvent: { layout } }));
-  expect(await screen.findByRole('button', { name: 'Pin A1, Draft' })).toBeOnTheScreen();
+  const marker = await screen.findByRole('button', { name: 'Pin A1, Draft' });
+  expect(marker).toHaveProp('accessibilityActions', [{ name: 'activate' }]);
 
   const hold = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 100, y: 400 }));
   await act(() => fireGestureHandler(holds.mock.results.at(-1)?.value, hold));
   await waitFor(() => expect(NewRecordScreen).toHaveBeenCalled());
   const opened = jest.mocked(NewRecordScreen).mock.lastCall?.[0];
   expect(opened?.route.params).toMatchObject({ planId: 'plan', x: 0.25, y: 0.75 });
+  expect(impactAsync).toHaveBeenCalledTimes(1);
 });
