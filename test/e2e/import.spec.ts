@@ -2,21 +2,21 @@ import type { Page } from '@playwright/test';
 import { readSheet } from 'read-excel-file/node';
 
 import { OLD_REGISTER } from '../support/registers';
+import { pickWith, press } from './steps/controls';
 import { pinOn, tapPlan } from './steps/plans';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function chooseRegister(page: Page, content: string) {
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, /^(Choose|Import another) file$/);
-  const file = { name: 'Old register.csv', mimeType: 'text/csv' };
-  await (await choosing).setFiles({ ...file, buffer: Buffer.from(content, 'latin1') });
+function chooseRegister(page: Page, content: string) {
+  const file = {
+    name: 'Old register.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content, 'latin1'),
+  };
+  return pickWith(page, /^(Choose|Choose another|Import another) file$/, file);
 }
 
-test('a manager imports an old register offline, mends a row, and pins what came in', async ({
+test('offline, a manager undoes a wrong import, imports the right register, mends a row, and pins what came in', async ({
   site,
   openDevice,
 }) => {
@@ -25,6 +25,13 @@ test('a manager imports an old register offline, mends a row, and pins what came
   const { page } = device;
   const shows = (text: string) => expect(page.getByText(text)).toBeVisible();
   await device.goOffline();
+
+  await chooseRegister(page, 'Ref,Block,Level,Location\n001,A,GF,Wrong riser');
+  await page.getByRole('tab', { name: 'Preview' }).click();
+  await press(page, 'Import 1 item');
+  await press(page, 'Undo');
+  await press(page, 'Delete 1 item');
+  await shows('Bring in an existing register');
 
   await chooseRegister(page, '%PDF-1.7');
   await shows('This is not a CSV file or an .xlsx workbook');
@@ -42,10 +49,13 @@ test('a manager imports an old register offline, mends a row, and pins what came
   await page.getByRole('radio', { name: '3 Apr 2024' }).click();
   const downloading = page.waitForEvent('download');
   await press(page, 'Download rows to mend');
-  const [, ...toMend] = await readSheet(await (await downloading).path());
+  const workbook = await (await downloading).path();
+  const [, ...toMend] = await readSheet(workbook);
   expect(toMend).toEqual([expect.arrayContaining(['005', 'large', '31/02/2024'])]);
   await press(page, 'Import 4 items');
   await shows('4 items imported');
+  await pickWith(page, 'Import another file', workbook);
+  await shows('· 1 row');
 
   await chooseRegister(page, OLD_REGISTER.replace('large', '600x600').replace('31/02', '28/02'));
   await page.getByRole('tab', { name: 'Preview' }).click();
@@ -61,6 +71,7 @@ test('a manager imports an old register offline, mends a row, and pins what came
   await device.goOnline();
   await device.waitForSync();
   const records = await site.organisation.rows(site.siteId, 'records');
-  expect(records.map(({ status }) => status)).toEqual(Array(5).fill('imported'));
+  const standing = records.filter(({ deleted }) => !deleted);
+  expect(standing.map(({ status }) => status)).toEqual(Array(5).fill('imported'));
   expect(records.find(({ values }) => values.room === 'Café')?.values.rating).toBe('E 60');
 });

@@ -105,6 +105,7 @@ export const COMMAND_TABLE: { [T in CommandType]: CommandRow<Payload<T>> } = {
   'item.place': [SITE_WRITERS, { itemId: 'seal', pin: { planId: 'floor', x: 0, y: 0 } }],
   'item.remove': [SITE_MANAGERS, { itemId: 'seal', removed: true, reason: 'Wall taken down' }],
   'item.locate': [SITE_WRITERS, { itemId: 'seal', buildingId: 'block', level: 'Roof' }],
+  'item.undoImport': [SITE_MANAGERS, { items: [{ itemId: 'old', number: 'old' }] }],
   'item.import': [
     SITE_MANAGERS,
     {

@@ -113,6 +113,8 @@ export async function setStage() {
     recordId: 'deleted',
     reason: 'Twice',
   });
+  const { pin, ...old } = { ...item('old'), values: {}, note: '' };
+  await admin.run('item.import', siteId, { templateId: 'form_1', buildings: [], items: [old] });
   await admin.run('issue.raise', siteId, issue('open'));
   await admin.run('issue.pin', siteId, { ...issue('closed'), ...item('defect') });
   await admin.run('issue.close', siteId, { issueId: 'closed', note: 'Sealed', photos: [] });

@@ -33,3 +33,8 @@ export function claimLabel(docs: Documents, code: string, itemId: string): Item 
 export function releaseLabel(docs: Documents, { labelCode, number }: Item): void {
   if (labelCode && codeRow(labelCode)[1] !== codeRow(number)[1]) docs.remove(...codeRow(labelCode));
 }
+
+export function releaseCodes(docs: Documents, item: Item): void {
+  releaseLabel(docs, item);
+  docs.remove(...codeRow(item.number));
+}

@@ -3,6 +3,7 @@ import { labelItem } from './labelItem';
 import { locateItem } from './locateItem';
 import { placeItem } from './placeItem';
 import { removeItem } from './removeItem';
+import { undoImport } from './undoImport';
 
 export const itemCommands = {
   'item.place': placeItem,
@@ -10,4 +11,5 @@ export const itemCommands = {
   'item.remove': removeItem,
   'item.label': labelItem,
   'item.import': importItems,
+  'item.undoImport': undoImport,
 };

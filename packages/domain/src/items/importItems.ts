@@ -16,6 +16,7 @@ import { counted } from '../text/counting';
 import { NewItem } from './createItem';
 import { codeRow } from './labels';
 import type { Item } from './model';
+import { importedRecordId, numberRange } from './pastImports';
 
 /** A command for each row would put 50,000 in the outbox. */
 export const ITEMS_AN_IMPORT = 100;
@@ -28,8 +29,6 @@ const ImportedItem = Shape({
 });
 export type ImportedItem = Static<typeof ImportedItem>;
 
-const recordIdOf = (itemId: string) => `${itemId}-imported`;
-
 /** Two devices imported one item. The first stands, and answers that differ are not lost. */
 function importAgain(
   docs: Documents,
@@ -38,7 +37,7 @@ function importAgain(
   { template, values, note }: ImportedItem & { template: Template },
 ): void {
   checkShape(template, values);
-  const record = recordIn(docs, item, recordIdOf(item.id));
+  const record = recordIn(docs, item, importedRecordId(item.id));
   const sameForm = record.templateId === template.id;
   const { by, at } = context.stamp;
   const clashes = changesFrom(sameForm ? record.values : {}, values)
@@ -76,7 +75,7 @@ export const importItems = defineCommand({
   allow: siteManagers,
   subject: ({ items: [first] }, scope) => (first ? ['items', first.itemId] : ['sites', scope]),
   describe: ({ items }) => ({
-    thing: [...new Set([items[0]?.number, items.at(-1)?.number])].join(' to '),
+    thing: numberRange(items),
     change: `${counted(items.length, 'item')} imported`,
   }),
   reads: ({ templateId, buildings, items }) => [
@@ -88,7 +87,7 @@ export const importItems = defineCommand({
   creates: ({ items }) =>
     items.flatMap(({ itemId }): Named[] => [
       ['items', itemId],
-      ['records', recordIdOf(itemId)],
+      ['records', importedRecordId(itemId)],
     ]),
   apply(docs, { templateId, buildings, items }, context) {
     const template = templateIn(docs, templateId);
@@ -105,7 +104,7 @@ export const importItems = defineCommand({
       const { item, record, changes } = firstRecord(docs, context, {
         ...given,
         pin: null,
-        recordId: recordIdOf(given.itemId),
+        recordId: importedRecordId(given.itemId),
         templateId,
         edits: editsBetween<Values>(BLANK, given.values),
         submit: false,

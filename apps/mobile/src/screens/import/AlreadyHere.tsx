@@ -12,7 +12,7 @@ export function AlreadyHere({ preview: { present, rows } }: Readonly<{ preview: 
     <Card title="Already on this site">
       <Text variant="small" tone="muted">
         These items stay as they are. If the rows are other seals with the same numbers, give them
-        their own building or level.
+        their own building or level. To replace an earlier import, undo it first.
       </Text>
       <SomeOf list={present}>
         {({ index, number, present: item }) => (

@@ -14,7 +14,7 @@ export function ChooseRegister({ refusal, onPick }: Props) {
       <EmptyState
         icon="table-arrow-left"
         title="Bring in an existing register"
-        message={`Use a CSV or .xlsx file with a row for each seal, door or damper: up to ${figure(LIMITS.importRows)} rows and ${sizeText(LIMITS.importBytes)}. You see a preview before anything changes. No signal is needed.`}
+        message={`Use a CSV or .xlsx file with a row for each seal, door or damper: up to ${figure(LIMITS.importRows)} rows and ${sizeText(LIMITS.importBytes)}. You see a preview first, and can undo it afterwards. No signal is needed.`}
         action={{ label: 'Choose file', icon: 'folder-open-outline', onPress: onPick }}
       />
     </>

@@ -5,7 +5,9 @@ import { usePlanToPinOn } from '../../application/items/places';
 import { Banner } from '../../components/Banner';
 import { Button, type Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
 import { useGo } from '../../navigation/useGo';
+import { PastImports } from './PastImports';
 import { UnreadableRows } from './UnreadableRows';
 
 type Props = Readonly<{ siteId: string; run: ImportRun; importing: Importing }>;
@@ -52,14 +54,17 @@ export function ImportEnded({ siteId, run: { register, preview, imported }, impo
         message="Imported items are safe on this device and sync like any other work. They have no pin yet, and show as Unverified until they pass an inspection."
         action={imported > 0 && next}
       >
-        <Button
-          variant="text"
-          label="See records"
-          onPress={() => go.backTo('Site', { siteId, tab: 'records' })}
-        />
-        <Button variant="text" label="Import another file" onPress={importing.pick} />
+        <Row wrap justify="center">
+          <Button
+            variant="text"
+            label="See records"
+            onPress={() => go.backTo('Site', { siteId, tab: 'records' })}
+          />
+          <Button variant="text" label="Import another file" onPress={importing.pick} />
+        </Row>
       </EmptyState>
       <UnreadableRows register={register} preview={preview} />
+      <PastImports siteId={siteId} onUndone={() => go.replace('Import', { siteId })} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { shortHash } from '@emberseal/domain/history/hashing';
 import type { ImportedItem } from '@emberseal/domain/items/importItems';
+import { wasUndone } from '@emberseal/domain/items/pastImports';
 
 import { readAmount } from '../amounts';
 import { readWrittenDate } from '../dates';
@@ -43,6 +44,7 @@ export class Rows {
   private readonly byKind: Map<Target['kind'], ReadColumn>;
   private readonly buildings = new Map<string, NewBuilding>();
   private readonly usualBuilding: string | undefined;
+  private readonly undoneIds: ReadonlySet<string>;
 
   constructor(
     readonly table: Table,
@@ -55,6 +57,7 @@ export class Rows {
       this.buildings.set(name, { buildingId: id, name, order });
     }
     this.usualBuilding = destination.buildings.find(({ id }) => id === choices.buildingId)?.name;
+    this.undoneIds = new Set(destination.items.filter(wasUndone).map(({ id }) => id));
   }
 
   columnFor(kind: Target['kind']): ReadColumn | undefined {
@@ -94,8 +97,11 @@ export class Rows {
     return `${building}\n${levelKey(written('level'))}`;
   }
 
+  /** The same on every device. A row whose import was undone comes in again as a new item. */
   itemId({ index, identity, repeat }: Identified): string {
-    return idFrom(this.destination.siteId, identity, this.placeKey(index), repeat);
+    let id = idFrom(this.destination.siteId, identity, this.placeKey(index), repeat);
+    while (this.undoneIds.has(id)) id = idFrom(id);
+    return id;
   }
 
   content(index: number, fileName: string): Omit<ImportedItem, 'itemId' | 'number'> {
