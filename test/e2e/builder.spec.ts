@@ -61,7 +61,8 @@ test('a form with every type of field is built, published, filled in offline and
   await press(page, 'Publish');
   await press(page, '“Side” has no options.');
   await expect(answerBox(page, 'Label')).toHaveValue('Side');
-  await typeAnswer(page, 'Options', 'Near\nFar');
+  await typeAnswer(page, 'Options', 'Near, Far');
+  await press(page, 'Make it 2');
   await expect(preview.getByRole('radio', { name: 'Far' })).toBeVisible();
   await page.reload();
   await publish(page, 'A new form, with 12 fields in 1 section');

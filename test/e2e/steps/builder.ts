@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { press } from './controls';
-import { typeAnswer } from './forms';
+import { answerBox, typeAnswer } from './forms';
 
 export async function startBuilding(page: Page, kind: 'form' | 'workflow', name: string) {
   await press(page, `New ${kind}`);
@@ -13,6 +13,7 @@ export async function startBuilding(page: Page, kind: 'form' | 'workflow', name:
 export async function addField(page: Page, type: string, label: string, parent = 'Details') {
   await press(page, `Add field to ${parent}`);
   await page.getByRole('dialog').getByText(type, { exact: true }).click();
+  await expect(answerBox(page, 'Label')).toBeFocused();
   await typeAnswer(page, 'Label', label);
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useReducer, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 
 export type CoverProps = Readonly<{
@@ -6,7 +6,7 @@ export type CoverProps = Readonly<{
   onClose: () => unknown;
   /** It is usually open for as long as it is rendered. */
   visible?: boolean;
-  /** Called on iOS once it has gone, which is when a system picker may be presented. */
+  /** Called once it has gone, but never on Android. */
   onDismiss?: () => void;
   /** It is rendered last in a view that fills the screen, and nothing will open above it. */
   topmost?: boolean;
@@ -26,12 +26,16 @@ export function Cover({
   // good. Answers to questions often close their sheet, so a question is no modal there.
   const inPlace = topmost === true && Platform.OS === 'ios';
   const presented = useTurn(visible && !inPlace);
+  // The web's Modal adds to the page as it renders, so a render that React abandons would leak.
+  const [mounted, mount] = useReducer(() => true, Platform.OS !== 'web');
+  useLayoutEffect(mount, [mount]);
 
   useEffect(() => {
     // A phone would give the focus back on closing, and scroll the form back to that field.
     if (visible && Platform.OS !== 'web') Keyboard.dismiss();
   }, [visible]);
 
+  if (!mounted) return null;
   return inPlace ? (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}

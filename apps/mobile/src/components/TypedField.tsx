@@ -4,6 +4,7 @@ import { useState, type ComponentProps } from 'react';
 import { readAmount, readOptions, type Reading } from '@emberseal/domain/forms/design/typed';
 import { counted } from '@emberseal/domain/text/counting';
 
+import { Banner } from './Banner';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
@@ -55,19 +56,28 @@ export function AmountField(props: Props<Amount> & Partial<Pick<Wording<Amount>,
 
 export function OptionsField({ tallest = 8, ...props }: Props<string[]> & { tallest?: number }) {
   const { length } = props.value;
+  const pieces = length === 1 ? readOptions(props.value.join().replace(/[,;]/g, '\n')).value : [];
   return (
-    <TypedField
-      multiline
-      numberOfLines={Math.min(Math.max(length + 1, 4), tallest)}
-      help="One to a line. You can paste a list, or a column from a spreadsheet."
-      note={
-        <Text variant="small" tone="muted">
-          {counted(length, 'option')}
-        </Text>
-      }
-      read={readOptions}
-      write={(options) => options.join('\n')}
-      {...props}
-    />
+    <>
+      <TypedField
+        multiline
+        numberOfLines={Math.min(Math.max(length + 1, 4), tallest)}
+        help="One to a line. You can paste a list, or a column from a spreadsheet."
+        note={
+          <Text variant="small" tone="muted">
+            {counted(length, 'option')}
+          </Text>
+        }
+        read={readOptions}
+        write={(options) => options.join('\n')}
+        {...props}
+      />
+      {pieces.length > 1 && (
+        <Banner
+          message="That is one option, since it is on one line."
+          action={{ label: `Make it ${pieces.length}`, onPress: () => props.onChange(pieces) }}
+        />
+      )}
+    </>
   );
 }

@@ -34,6 +34,19 @@ export function stepsFor(workflow: WorkflowDesign, key: string, role: Role): Ste
   return stepsFrom(workflow, key).filter(({ roles }) => roles.includes(role));
 }
 
+const isCrews = ({ roles }: Transition) => roles.includes('inspector');
+
+/** The steps onward that wait for a role. Work that managers have handed to the crew is not theirs. */
+export function stepsAwaiting(workflow: WorkflowDesign, key: string, role: Role): Step[] {
+  const handedOver =
+    role !== 'inspector' &&
+    key !== workflow.stages[0]?.key &&
+    !workflow.transitions.some((way) => way.to === key && isCrews(way));
+  return stepsFor(workflow, key, role).filter(
+    (step) => isOnward(step) && !(handedOver && step.direction === 'forward' && isCrews(step)),
+  );
+}
+
 /** The shortest route to each stage that can be reached from one, nearest first. */
 export function routesFrom(workflow: WorkflowDesign, start: string): Map<string, string[]> {
   const routes = new Map([[start, [start]]]);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { levelOn } from '@emberseal/domain/access/permissions';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { draftsTally, reviewTally, sentBackTally } from '@emberseal/domain/items/indexes';
-import { isOnward, stepsFor, type Step } from '@emberseal/domain/workflows/stages';
+import { stepsAwaiting, type Step } from '@emberseal/domain/workflows/stages';
 
 import { useIndex, useRows, useSiteSummaries } from '../rows';
 import { useMe } from '../session';
@@ -26,7 +26,7 @@ export function useMyStages(): ReadonlyMap<string, Step[]> | undefined {
   return useMemo(() => {
     const stages = workflows?.flatMap((workflow) =>
       workflow.stages.map(({ key }) => {
-        const steps = stepsFor(workflow, key, role).filter(isOnward);
+        const steps = stepsAwaiting(workflow, key, role);
         return [reviewTally(workflow.id, key), steps] as const;
       }),
     );

@@ -8,6 +8,7 @@ import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
+import { Unhurried } from '../Unhurried';
 import { Column } from './Column';
 import { ColumnHeading } from './ColumnHeading';
 
@@ -46,7 +47,9 @@ export function SettingsPanel({ title, tools, onMove, onClose, children }: Props
   return (
     <View role="region" aria-label={title} style={[styles.panel, { borderColor: colours.divider }]}>
       <ColumnHeading title={title} />
-      <Column>{children}</Column>
+      <Column>
+        <Unhurried>{children}</Unhurried>
+      </Column>
       <Divider />
       <View style={styles.footer}>{footer}</View>
     </View>

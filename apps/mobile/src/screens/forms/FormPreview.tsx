@@ -1,14 +1,17 @@
-import { memo, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { memo, startTransition, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
+import { withEveryFieldLabelled } from '@emberseal/domain/forms/design/editing';
 import { excerptAround } from '@emberseal/domain/forms/design/outline';
 import { structureProblem } from '@emberseal/domain/forms/design/problems';
 import { everyFieldOf, fieldsOf } from '@emberseal/domain/forms/fields';
 import { withDefaults } from '@emberseal/domain/forms/filling/carry';
 import type { FormDesign } from '@emberseal/domain/forms/model';
+import { findingProblems } from '@emberseal/domain/forms/validation';
 
 import type { FormLibrary } from '../../application/forms/library';
+import { useWorkedOut } from '../../application/useWorkedOut';
 import { Banner } from '../../components/Banner';
 import { Column } from '../../components/builder/Column';
 import { Button } from '../../components/Button';
@@ -16,24 +19,34 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormView } from '../../components/forms/FormView';
 import { useAnswers } from '../../components/forms/useAnswers';
 import { notify } from '../../components/notices';
+import { UNTITLED_FIELD } from './outline/lineWords';
 
 type Props = Readonly<{ design: FormDesign; library: FormLibrary; selected: string | undefined }>;
 
 /** Each new design compiles a schema, which is too much work for every keystroke. */
 const PAUSE_MS = 200;
 
+const previewOf = (design: FormDesign, selected: string | undefined) => ({
+  design: withEveryFieldLabelled(design, UNTITLED_FIELD),
+  selected,
+});
+
 export function FormPreview({ design, library, selected }: Props) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [settled, setSettled] = useState({ design, selected });
+  const [settled, setSettled] = useState(() => previewOf(design, selected));
   const [whole, setWhole] = useState(false);
   useEffect(() => {
-    const pause = setTimeout(() => setSettled({ design, selected }), PAUSE_MS);
+    const settle = () => setSettled(previewOf(design, selected));
+    const pause = setTimeout(() => startTransition(settle), PAUSE_MS);
     return () => clearTimeout(pause);
   }, [design, selected]);
 
   const excerpt = useMemo(() => excerptAround(settled.design, settled.selected), [settled]);
   const form = whole ? settled.design : excerpt;
   const unsound = useMemo(() => structureProblem(form), [form]);
+  const compiled = useWorkedOut(
+    useMemo(() => (unsound ? undefined : findingProblems(form, {})), [form, unsound]),
+  );
   const fields = everyFieldOf(form);
   const conditional = fields.some(
     ({ key, showIf, fields: inner = [] }) =>
@@ -64,7 +77,7 @@ export function FormPreview({ design, library, selected }: Props) {
           }
         />
       ) : (
-        <Trial key={shape} {...{ form, library, scrollRef }} />
+        compiled && <Trial key={shape} {...{ form, library, scrollRef }} />
       )}
     </Column>
   );

@@ -5,18 +5,20 @@ import { formsUsing } from '@emberseal/domain/forms/design/listUsers';
 import type { OptionList } from '@emberseal/domain/forms/model';
 import { byName } from '@emberseal/domain/text/compareText';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useNewestTemplates } from '../../application/builder/forms';
 import { useCommands } from '../../application/commands';
 import { useRows } from '../../application/rows';
+import { Library } from '../../components/builder/Library';
+import { LibraryCard } from '../../components/builder/LibraryCard';
+import { UsedByBadge } from '../../components/builder/UsedByBadge';
 import { EmptyState } from '../../components/EmptyState';
-import { IconDisc } from '../../components/IconDisc';
-import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Loading } from '../../components/Loading';
-import { Screen } from '../../components/Screen';
 import { UnsentBadge } from '../../components/SyncBadge';
+import { Text } from '../../components/Text';
 import { ListSheet } from './ListSheet';
+
+const OPTIONS_GLIMPSED = 30;
 
 export function ListsScreen() {
   const { newId } = useCommands();
@@ -26,47 +28,40 @@ export function ListsScreen() {
   const [editing, setEditing] = useState<OptionList>();
   const add = () => setEditing({ id: newId(), name: '', options: [] });
   return (
-    <Screen
+    <Library
       title="Shared lists"
-      subtitle="Options that forms and tested systems have in common"
-      scroll={false}
+      subtitle="Options that several forms have in common"
       mainAction={{ label: 'New list', icon: 'plus', onPress: add }}
-    >
-      {lists && forms && systems ? (
-        <>
-          <List
-            data={[...lists].sort(byName)}
-            keyExtractor={({ id }) => id}
-            separator="line"
-            renderItem={({ item: list }) => (
-              <ListRow
-                chevron
-                title={list.name}
-                subtitle={`${counted(list.options.length, 'option')} · used by ${counted(formsUsing(list.id, forms).length, 'form')}`}
-                leading={<IconDisc icon="format-list-bulleted" />}
-                trailing={<UnsentBadge scope={SHARED} collection="lists" id={list.id} />}
-                onPress={() => setEditing(list)}
-              />
-            )}
-            empty={
-              <EmptyState
-                icon="format-list-bulleted"
-                title="No shared lists yet"
-                message="Type a list once, such as your substrates, and any form can offer it."
-              />
-            }
-          />
-          {editing && (
-            <ListSheet
-              list={editing}
-              {...{ forms, systems }}
-              onClose={() => setEditing(undefined)}
-            />
-          )}
-        </>
-      ) : (
-        <Loading />
+      entries={lists && forms && [...lists].sort(byName)}
+      card={(list) => (
+        <LibraryCard
+          icon="format-list-bulleted"
+          title={list.name}
+          subtitle={counted(list.options.length, 'option')}
+          badges={
+            <>
+              <UsedByBadge forms={formsUsing(list.id, forms ?? []).length} />
+              <UnsentBadge scope={SHARED} collection="lists" id={list.id} />
+            </>
+          }
+          onPress={() => setEditing(list)}
+        >
+          <Text variant="small" tone="muted" numberOfLines={3}>
+            {dotted(...list.options.slice(0, OPTIONS_GLIMPSED))}
+          </Text>
+        </LibraryCard>
       )}
-    </Screen>
+      empty={
+        <EmptyState
+          icon="format-list-bulleted"
+          title="No shared lists yet"
+          message="Type a list once, such as your substrates, and any form can offer it."
+        />
+      }
+    >
+      {editing && forms && systems && (
+        <ListSheet list={editing} {...{ forms, systems }} onClose={() => setEditing(undefined)} />
+      )}
+    </Library>
   );
 }

@@ -9,9 +9,9 @@ import { Badge } from '../../components/Badge';
 import { ChangeList } from '../../components/builder/ChangeList';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { List } from '../../components/List';
 import { notify } from '../../components/notices';
 import { Sheet } from '../../components/Sheet';
+import { SomeOf } from '../../components/SomeOf';
 import { Text } from '../../components/Text';
 
 type Props = Readonly<{ drafting: Drafting<'form'>; onClose: () => void }>;
@@ -29,17 +29,20 @@ export function VersionsSheet({ drafting: { id, published, edit }, onClose }: Pr
     <Sheet
       title="Versions"
       subtitle="A published version never changes."
-      scroll={false}
+      gap="medium"
       onClose={onClose}
     >
-      <List
-        data={Array.from({ length: newest }, (_, age) => newest - age)}
-        keyExtractor={String}
-        separator="medium"
-        renderItem={({ item }) => (
-          <VersionCard formId={id} version={item} newest={item === newest} onRestore={restore} />
+      <SomeOf list={Array.from({ length: newest }, (_, age) => newest - age)}>
+        {(version) => (
+          <VersionCard
+            key={version}
+            formId={id}
+            version={version}
+            newest={version === newest}
+            onRestore={restore}
+          />
         )}
-      />
+      </SomeOf>
     </Sheet>
   );
 }

@@ -4,7 +4,6 @@ import type { Stage } from '@emberseal/domain/workflows/model';
 import { stageOf } from '@emberseal/domain/workflows/stages';
 
 import { NameField } from '../../components/builder/NameField';
-import { OwnProblems } from '../../components/builder/OwnProblems';
 import { SettingsPanel } from '../../components/builder/SettingsPanel';
 import { Choice } from '../../components/Choice';
 import { Field } from '../../components/Field';
@@ -13,6 +12,7 @@ import { notify } from '../../components/notices';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { stageName } from './stageLooks';
+import { StagePlaces } from './StagePlaces';
 import { Transitions } from './Transitions';
 import type { WorkflowBuilder } from './useWorkflowBuilder';
 
@@ -23,7 +23,7 @@ const KINDS = [
 ] as const;
 
 export function StageSettings({ builder }: Readonly<{ builder: WorkflowBuilder }>) {
-  const { design, published, problems, change, selected, select } = builder;
+  const { design, published, change, selected, select } = builder;
   const index = design.stages.findIndex(({ key }) => key === selected);
   const stage = design.stages[index];
   if (!stage) return null;
@@ -54,7 +54,7 @@ export function StageSettings({ builder }: Readonly<{ builder: WorkflowBuilder }
         value={stage.label}
         onChangeText={(label) => set({ label }, stage.key)}
       />
-      <OwnProblems problems={problems} of={stage.key} />
+      <StagePlaces {...{ builder, stage }} />
       {inUse ? (
         <>
           <Field

@@ -25,7 +25,7 @@ export function Transitions({ builder: { design, change }, stage }: Props) {
   const add = (key: string) =>
     keep([
       ...all,
-      ...open.filter((to) => to.key === key).map((to) => blankTransition(stage.key, to)),
+      ...open.filter((to) => to.key === key).map((to) => blankTransition(design, stage, to)),
     ]);
   if (stage.final && exits.length === 0) return null;
 

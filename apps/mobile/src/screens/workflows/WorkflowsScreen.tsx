@@ -2,28 +2,15 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { copyName } from '@emberseal/domain/forms/design/editing';
 import { blankWorkflow } from '@emberseal/domain/workflows/editing';
 import type { WorkflowDesign } from '@emberseal/domain/workflows/model';
-import { journeyThrough } from '@emberseal/domain/workflows/stages';
 
 import { useListed, useStartDraft } from '../../application/builder/drafts';
 import { useCommands } from '../../application/commands';
 import { useRows } from '../../application/rows';
 import { askName } from '../../components/builder/askName';
-import { DraftBadge } from '../../components/builder/DraftBadge';
+import { Library } from '../../components/builder/Library';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { IconDisc } from '../../components/IconDisc';
-import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Loading } from '../../components/Loading';
-import { Screen } from '../../components/Screen';
-import { UnsentBadge } from '../../components/SyncBadge';
 import { useGo } from '../../navigation/useGo';
-import { stageName } from './stageLooks';
-
-const journeyText = (workflow: WorkflowDesign) =>
-  journeyThrough(workflow, workflow.stages[0]?.key ?? '')
-    .map(stageName)
-    .join(' → ');
+import { WorkflowCard } from './WorkflowCard';
 
 export function WorkflowsScreen() {
   const go = useGo();
@@ -41,54 +28,20 @@ export function WorkflowsScreen() {
   }
 
   return (
-    <Screen
+    <Library
       large
       title="Workflows"
-      subtitle="The stages that a record goes through, and who moves it on"
-      scroll={false}
+      subtitle="A record’s stages, and who moves it on"
       mainAction={{ label: 'New workflow', icon: 'plus', onPress: () => create() }}
-    >
-      {workflows ? (
-        <List
-          data={workflows}
-          keyExtractor={({ id }) => id}
-          separator="line"
-          renderItem={({ item: { id, name, published, draft } }) => {
-            const design = published ?? draft;
-            return (
-              <ListRow
-                title={name}
-                subtitle={design && journeyText(design)}
-                leading={<IconDisc icon="sitemap-outline" />}
-                trailing={
-                  <>
-                    {draft && <DraftBadge />}
-                    <UnsentBadge scope={SHARED} collection="workflows" id={id} />
-                  </>
-                }
-                after={
-                  <IconButton
-                    icon="content-copy"
-                    tone="muted"
-                    label={`Make a copy of ${name}`}
-                    onPress={() => create(design)}
-                  />
-                }
-                onPress={() => go.to('WorkflowBuilder', { workflowId: id })}
-              />
-            );
-          }}
-          empty={
-            <EmptyState
-              icon="sitemap-outline"
-              title="No workflows yet"
-              message="Each form needs one, to say who approves its records."
-            />
-          }
+      entries={workflows}
+      card={(workflow) => <WorkflowCard workflow={workflow} onCopy={create} />}
+      empty={
+        <EmptyState
+          icon="sitemap-outline"
+          title="No workflows yet"
+          message="Each form needs one, to say who approves its records."
         />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
+      }
+    />
   );
 }

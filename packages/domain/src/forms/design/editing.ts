@@ -62,6 +62,12 @@ function withinLimit(design: FormDesign): FormDesign {
 export const withField = (design: FormDesign, field: Field) =>
   reworked(design, (fields) => fields.map((one) => (one.key === field.key ? field : one)));
 
+/** For a preview, in which a field that is still to be named needs a name all the same. */
+export const withEveryFieldLabelled = (design: FormDesign, label: string) =>
+  everyFieldOf(design)
+    .filter((field) => !field.label.trim())
+    .reduce((form, field) => withField(form, { ...field, label }), design);
+
 /** A section or group, and the field in it to go ahead of. With none, the place is its end. */
 export interface Place {
   parentKey: string;

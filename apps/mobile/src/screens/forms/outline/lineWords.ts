@@ -9,8 +9,10 @@ import { FIELD_LOOKS } from '../fieldLooks';
 
 export type LineWords = Readonly<{ title: string; detail?: string; icon?: IconName }>;
 
+export const UNTITLED_FIELD = 'Untitled field';
+
 export const partName = (part: Field | Section) =>
-  'title' in part ? part.title.trim() || 'Untitled section' : part.label.trim() || 'Untitled field';
+  'title' in part ? part.title.trim() || 'Untitled section' : part.label.trim() || UNTITLED_FIELD;
 
 export function lineWords({ field, group, section }: Line): LineWords {
   if (!field)

@@ -44,7 +44,7 @@ export function FieldSettings({ builder, field, parentKey }: Props) {
         value={field.label}
         onChangeText={(label) => type({ label })}
       />
-      <OwnProblems problems={builder.problems} of={field.key} />
+      {field.label !== '' && <OwnProblems problems={builder.problems} of={field.key} />}
       {!isGroup && (
         <Choice
           label="Type"

@@ -52,7 +52,7 @@ export function PartSettings({ builder }: Readonly<{ builder: FormBuilder }>) {
             value={section.title}
             onChangeText={(title) => edit((form) => withSection(form, { ...section, title }), key)}
           />
-          <OwnProblems problems={problems} of={key} />
+          {section.title !== '' && <OwnProblems problems={problems} of={key} />}
         </>
       )}
     </SettingsPanel>
