@@ -44,6 +44,15 @@ export function beforeAndAfter(
   return { before, after };
 }
 
+/** Every photo with the label of its field, that pair first. */
+export function labelledPhotos(form: Questions, values: Values) {
+  const answers = everyAnswerOf(form, values);
+  const pair = Object.values(beforeAndAfter(form, values, answers));
+  return answers
+    .flatMap((answer) => photosIn([answer]).map((photo) => ({ label: answer.label, photo })))
+    .sort((a, b) => Number(pair.includes(b.photo)) - Number(pair.includes(a.photo)));
+}
+
 const thumbnailOf = (photo?: Attachment) =>
   photo?.thumbnail ?? photo?.view ?? photo?.original ?? null;
 

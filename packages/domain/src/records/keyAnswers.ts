@@ -12,6 +12,7 @@ function inBrief(answer: Answer): Answer {
   if (answer.field.type !== 'group') return answer;
   const rows = answer.rows.map((row) =>
     row
+      .filter(({ field }) => row.length === 1 || !isFileType(field.type))
       .filter(({ field, value }) => row.length === 1 || value !== 1 || field.default !== 1)
       .map((one) =>
         one.field.meaning === 'insulation' ? `${one.label}: ${one.text}` : briefText(one),

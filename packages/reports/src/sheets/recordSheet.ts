@@ -1,6 +1,5 @@
-import { answersOf, everyAnswerOf } from '@emberseal/domain/forms/answers';
-import { beforeAndAfter } from '@emberseal/domain/forms/digest';
-import { attachmentsOf } from '@emberseal/domain/forms/values';
+import { answersOf } from '@emberseal/domain/forms/answers';
+import { labelledPhotos } from '@emberseal/domain/forms/digest';
 import type { Area, Drawing as PlanDrawing } from '@emberseal/domain/plans/model';
 
 import { heading, paragraph } from '../pdf/blocks';
@@ -46,15 +45,7 @@ async function drawExtract(pages: Pages, standing: Standing, drawings: Drawings,
   return window.height + CAPTION_HEIGHT;
 }
 
-/** The before and after photos come first. */
-function photosOf({ template, record }: Work) {
-  const answers = everyAnswerOf(template, record.values);
-  const pair = Object.values(beforeAndAfter(template, record.values, answers));
-  return answers
-    .filter(({ field }) => field.type === 'photo')
-    .flatMap(({ label, value }) => attachmentsOf(value).map((photo) => ({ label, photo })))
-    .sort((a, b) => Number(pair.includes(b.photo)) - Number(pair.includes(a.photo)));
-}
+const photosOf = ({ template, record }: Work) => labelledPhotos(template, record.values);
 
 /** Passes entries on a little late, so that their photos load while earlier sheets are drawn. */
 export async function* readingAhead({ pictures }: Pages, entries: AsyncIterable<Entry>) {

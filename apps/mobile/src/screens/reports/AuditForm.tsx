@@ -3,9 +3,11 @@ import type { Inspection } from '@emberseal/domain/inspections/model';
 import { progressText, TYPE_NAMES } from '@emberseal/domain/inspections/wording';
 
 import { useRows } from '../../application/rows';
-import { Choice } from '../../components/Choice';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
+import { OptionRow } from '../../components/OptionRow';
+import { SomeOf } from '../../components/SomeOf';
 import { Coverage } from './Coverage';
 import { FORMAT_NAMES } from './formats';
 import type { FormProps } from './kinds';
@@ -43,12 +45,20 @@ export function AuditForm(props: FormProps) {
             detail={progressText(inspection.counts)}
           />
           {started.length > 1 && (
-            <Choice
-              label="Inspection"
-              options={started.map((each) => ({ value: each.id, label: nameOf(each) }))}
-              value={inspection.id}
-              onChange={(inspectionId) => choose({ inspectionId })}
-            />
+            <Card rows title="Inspection">
+              <SomeOf list={started}>
+                {(each) => (
+                  <OptionRow
+                    key={each.id}
+                    role="radio"
+                    label={nameOf(each)}
+                    description={progressText(each.counts)}
+                    checked={each === inspection}
+                    onPress={() => choose({ inspectionId: each.id })}
+                  />
+                )}
+              </SomeOf>
+            </Card>
           )}
         </>
       )}

@@ -1,29 +1,35 @@
+import type { ReactNode } from 'react';
+
 import { counted } from '@emberseal/domain/text/counting';
 import { leftOutText } from '@emberseal/reports/selection/describe';
 import type { Selection } from '@emberseal/reports/selection/select';
 
 import { Card } from '../../components/Card';
-import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../theme/useIsWide';
 import { KINDS, type KindName } from './kinds';
+import { PageSketch } from './PageSketch';
 
-type Props = Readonly<{ kind: KindName; title: string; detail: string }>;
+type Props = Readonly<{ kind: KindName; title: string; detail: string; children?: ReactNode }>;
 
 /** What the report will hold, before it is made. */
-export function Coverage({ kind, title, detail }: Props) {
+export function Coverage({ kind, title, detail, children }: Props) {
+  const cramped = useIsCramped();
   return (
     <Card>
-      <Row gap="medium">
-        <IconDisc icon={KINDS[kind].icon} />
-        <Stack grow gap="none" aria-live="polite">
+      <Row gap="large">
+        {!cramped && <PageSketch kind={kind} />}
+        <Stack grow gap="tiny" aria-live="polite">
           <Text variant="title">{title}</Text>
+          <Text variant="small">{detail}</Text>
           <Text variant="small" tone="muted">
-            {detail}
+            {KINDS[kind].purpose}
           </Text>
         </Stack>
       </Row>
+      {children}
     </Card>
   );
 }

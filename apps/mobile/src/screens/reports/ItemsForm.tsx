@@ -7,12 +7,14 @@ import { Coverage, coverageOf } from './Coverage';
 import { FORMAT_NAMES, formatChoice } from './formats';
 import { ItemFilterFields } from './ItemFilterFields';
 import type { FormProps } from './kinds';
+import { PackContents } from './PackContents';
 import { ReportPage } from './ReportPage';
+import { StatusCounts } from './StatusCounts';
 import { useItemChoices } from './useItemChoices';
 
 /** Record sheets, the numbered plan, the register and the handover pack. */
 export function ItemsForm(props: FormProps) {
-  const { kind, choices, choose } = props;
+  const { kind, site, choices, choose } = props;
   const { filters, selection } = useItemChoices(props);
   const offline = useIsOffline();
   const sheet = formatChoice(['xlsx', 'csv'], choices.format);
@@ -36,9 +38,12 @@ export function ItemsForm(props: FormProps) {
           message="With no signal, the pack holds only the original photos and videos that are on this device. It lists the rest."
         />
       )}
-      <Coverage kind={kind} {...coverageOf(selection)} />
+      <Coverage kind={kind} {...coverageOf(selection)}>
+        {kind === 'pack' && selection && <StatusCounts items={selection.items} />}
+      </Coverage>
       {kind === 'register' && <Choice {...sheet} onChange={(format) => choose({ format })} />}
       <ItemFilterFields {...props} filters={filters} />
+      {kind === 'pack' && <PackContents site={site} />}
     </ReportPage>
   );
 }

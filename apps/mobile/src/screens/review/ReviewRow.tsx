@@ -1,6 +1,7 @@
 import { warningName } from '@emberseal/domain/systems/warningName';
 import { dequal } from 'dequal';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { shortDateText } from '@emberseal/domain/calendar/dates';
 import { counted } from '@emberseal/domain/text/counting';
@@ -28,8 +29,14 @@ type Props = Readonly<{
 
 export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, onTick }: Props) {
   const wide = useIsWide();
-  const photo = { scope: entry.siteId, size: THUMBNAIL_SIZE };
-  const badges = <ReviewBadges entry={entry} />;
+  // A door check has no before photo, and must not look as if it had lost one.
+  const photoOrSpace = (file: Waiting['before'], label: string) =>
+    file ? (
+      <Thumbnail scope={entry.siteId} size={THUMBNAIL_SIZE} {...{ file, label }} />
+    ) : (
+      <View style={styles.space} />
+    );
+  const badges = <ReviewBadges {...{ entry, wide }} />;
   return (
     <ListRow
       title={entry.number}
@@ -46,8 +53,8 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
       }
       leading={
         <Row gap={wide ? 'medium' : 'tiny'}>
-          <Thumbnail {...photo} file={entry.before} label="Before" />
-          <Thumbnail {...photo} file={entry.after} label="After" />
+          {photoOrSpace(entry.before, 'Before')}
+          {photoOrSpace(entry.after, 'After')}
         </Row>
       }
       trailing={wide && badges}
@@ -68,8 +75,9 @@ function Warnings({ entry: { siteId, recordId, warnings: count } }: Pick<Props, 
   return <Badge tone="waiting" icon="alert-outline" label={label} />;
 }
 
-function ReviewBadges({ entry }: Pick<Props, 'entry'>) {
-  const { warnings, filesToCome, failing, at } = entry;
+function ReviewBadges({ entry, wide }: Pick<Props, 'entry'> & { wide: boolean }) {
+  const { warnings, filesToCome, failing, at, step } = entry;
+  const clear = warnings + filesToCome === 0 && !failing;
   return (
     <>
       {warnings > 0 && <Warnings entry={entry} />}
@@ -77,12 +85,19 @@ function ReviewBadges({ entry }: Pick<Props, 'entry'>) {
         <Badge icon="cloud-upload-outline" label={`${counted(filesToCome, 'file')} to come`} />
       )}
       {failing && <Badge tone="bad" icon="exclamation-thick" label="Failing" />}
-      {warnings + filesToCome === 0 && !failing && (
-        <Badge tone="good" icon="check-bold" label="Complete" />
+      {clear &&
+        (step.direction === 'approve' ? (
+          <Badge tone="good" icon="check-bold" label="Complete" />
+        ) : (
+          <Badge tone="accent" icon="arrow-right" label={step.label} />
+        ))}
+      {(clear || wide) && (
+        <Text variant="small" tone="muted" tabular>
+          {shortDateText(at)}
+        </Text>
       )}
-      <Text variant="small" tone="muted" tabular>
-        {shortDateText(at)}
-      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({ space: { width: THUMBNAIL_SIZE } });
