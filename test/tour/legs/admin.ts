@@ -1,35 +1,46 @@
 import type { Landmarks } from '../landmarks';
-import { loseSignal, onPhone, stopsIn } from '../stop';
+import { loseSignal, onFrom, stopsIn, type } from '../stop';
+import { builderStops } from './builders';
 
 const stop = stopsIn<Landmarks>();
-
-const form = () => ({ formId: 'penetration-seal' });
-const workflow = () => ({ workflowId: 'installation' });
 
 export const adminStops = [
   stop('more', 'More'),
   stop('settings', 'Settings'),
-  stop('settings-password', 'Settings', null, 'Change password'),
+  onFrom('settings-password', 'Change password'),
+  onFrom('settings-organisation', 'Close', 'Organisation name'),
+  onFrom('settings-logo-remove', 'Close', 'Remove logo'),
   stop('people', 'People'),
-  stop('people-invite', 'People', null, 'Invite people'),
+  onFrom('people-invite', 'Invite people', 'Send'),
+  onFrom('people-no-match', 'Close', type('Search people', 'zzzz')),
+  onFrom('person-invited', 'Show everyone', /Demo Apprentice/),
+  onFrom('person-uninvite', 'Cancel invitation'),
   stop('person', 'Person', (at) => at.person),
-  stop('person-deactivate', 'Person', (at) => at.person, 'Deactivate'),
+  onFrom('person-role', 'Manager'),
+  onFrom('person-teams', 'Close', 'Add to teams'),
+  onFrom('person-deactivate', 'Close', 'Deactivate'),
+  stop('person-missing', 'Person', () => ({ userId: 'gone' })),
   stop('teams', 'People', () => ({ tab: 'teams' })),
+  onFrom('team-new', 'Create team', 'Create team'),
   stop('team', 'Team', (at) => at.team),
-  stop('site-access', 'SiteAccess', (at) => at.site),
+  onFrom('team-members', 'Add members'),
+  onFrom('team-menu', 'Close', 'Team actions'),
+  onFrom('team-remove', 'Remove team'),
+  stop('team-missing', 'Team', () => ({ teamId: 'gone' })),
+  stop('site-access', 'SiteAccess', (at) => ({ siteId: at.warned.siteId })),
+  onFrom('site-access-level', 'Write access'),
+  onFrom('site-access-give', 'Close', 'Give access', 'Give access'),
   stop('activity', 'Activity'),
-  stop('forms', 'Forms'),
-  stop('builder', 'FormBuilder', form),
-  stop('builder-field', 'FormBuilder', form, 'Substrate '),
-  stop('builder-add', 'FormBuilder', form, 'Add field'),
-  stop('builder-versions', 'FormBuilder', form, /actions$/, 'Versions'),
-  stop('lists', 'Lists'),
-  stop('list-edit', 'Lists', null, 'Substrates'),
-  stop('workflows', 'Workflows'),
-  stop('workflow', 'WorkflowBuilder', workflow, onPhone('Diagram')),
-  stop('workflow-stage', 'WorkflowBuilder', workflow, 'Recorded'),
+  onFrom('activity-no-match', type('Search activity', 'zzzz')),
+  ...builderStops,
   stop('systems', 'Systems'),
+  onFrom('system-new', 'Add system', 'Save system'),
   stop('system', 'Systems', (at) => at.system),
-  stop('system-edit', 'Systems', (at) => at.system, 'Edit'),
+  onFrom('system-menu', /actions$/),
+  onFrom('system-withdraw', 'Withdraw'),
+  onFrom('system-edit', 'Close', 'Edit', (page) =>
+    page.getByLabel('Integrity (E)').scrollIntoViewIfNeeded(),
+  ),
   stop('person-offline', 'Person', (at) => at.person, loseSignal),
+  stop('people-invite-offline', 'People', null, loseSignal, 'Invite people'),
 ];

@@ -3,10 +3,10 @@ import sharp from 'sharp';
 
 import { FLATS, REVISED_ENTRANCE_FLOOR } from '../../../dev/demo/premises';
 import { sheetOf } from '../../../dev/seed/floors/sheet';
-import { pickWith } from '../../e2e/steps/controls';
 import { choosePlanFiles } from '../../e2e/steps/plans';
 import type { Landmarks } from '../landmarks';
-import { onPhone, see, stopsIn, type } from '../stop';
+import { loseSignal, onFrom, see, stopsIn, type } from '../stop';
+import { importStops } from './importing';
 
 const stop = stopsIn<Landmarks>();
 
@@ -16,16 +16,12 @@ async function chooseDrawing(page: Page) {
   await choosePlanFiles(page, { name: 'Ground floor.png', mimeType: 'image/png', buffer });
 }
 
-const REGISTER = `Ref,Block,Level,Location,Substrate,FR,Date
-OLD-1,Block A,GF,Riser 1,Blockwork,60,14/03/2019
-OLD-2,Block A,GF,Bin store,Concrete,1hr,15/03/2019
-OLD-3,Block A,L01,Lobby,Plasterboard,EI 60,31/02/2019`;
-
-async function chooseRegister(page: Page) {
-  const file = { name: 'Old register.csv', mimeType: 'text/csv', buffer: Buffer.from(REGISTER) };
-  await pickWith(page, 'Choose file', file);
-  await see('Where each column goes')(page);
-}
+const chooseNoDrawing = (page: Page) =>
+  choosePlanFiles(page, {
+    name: 'Notes.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('Notes'),
+  });
 
 async function selectThree(page: Page) {
   for (const row of [2, 3, 5]) await page.getByRole('checkbox').nth(row).click();
@@ -38,17 +34,21 @@ export const managerStops = [
   stop('search', 'Portfolio', null, type('Search sites, items and issues', 'riser')),
   stop('search-empty', 'Portfolio', null, type('Search sites, items and issues', 'zzzz')),
   stop('site', 'Site', (at) => at.site),
-  stop('site-menu', 'Site', (at) => at.site, 'Site actions'),
-  stop('site-edit', 'Site', (at) => at.site, 'Site actions', 'Edit site'),
-  stop('site-audit-date', 'Site', (at) => at.site, 'Site actions', 'Set next audit'),
-  stop('site-building', 'Site', (at) => at.site, 'Add building'),
+  onFrom('site-menu', 'Site actions'),
+  onFrom('site-edit', 'Edit site'),
+  onFrom('site-audit-date', 'Close', 'Site actions', 'Set next audit'),
+  onFrom('site-building', 'Close', 'Add building'),
+  onFrom('site-building-menu', 'Close', 'Actions for Block A'),
+  onFrom('site-plan-menu', (page) => page.keyboard.press('Escape'), 'Actions for Ground floor'),
+  onFrom('site-plan-rename', 'Rename'),
   stop('site-records', 'Site', (at) => ({ ...at.site, tab: 'records' })),
   stop('site-records-dates', 'Site', (at) => ({ ...at.site, tab: 'records' }), 'Date'),
   stop('site-issues', 'Site', (at) => ({ ...at.site, tab: 'issues' })),
   stop('site-inspections', 'Site', (at) => ({ ...at.site, tab: 'inspections' })),
   stop('site-documents', 'Site', (at) => ({ ...at.site, tab: 'documents' })),
   stop('plan-upload', 'UploadPlan', (at) => at.building),
-  stop('plan-upload-chosen', 'UploadPlan', (at) => at.building, chooseDrawing, see('Plan name')),
+  onFrom('plan-upload-refused', chooseNoDrawing, see('Notes.pdf')),
+  onFrom('plan-upload-chosen', chooseDrawing, see('Plan name')),
   stop(
     'plan-replace',
     'UploadPlan',
@@ -57,12 +57,18 @@ export const managerStops = [
   ),
   stop('review', 'Review', null, selectThree),
   stop('review-record', 'Review', (at) => ({ open: at.warned.itemId })),
-  stop('review-send-back', 'Review', (at) => ({ open: at.warned.itemId }), 'Send back'),
+  onFrom('review-send-back', 'Send back'),
+  onFrom('review-approve-warned', 'Close', /^Approve$/),
+  stop('review-no-match', 'Review', () => ({ level: 'Roof' })),
   stop('record-waiting', 'Record', (at) => at.warned),
   stop('record-menu', 'Record', (at) => at.approved, 'More actions'),
-  stop('record-label', 'Record', (at) => at.approved, 'More actions', 'Label'),
+  onFrom('record-label', 'Label'),
+  onFrom('record-remove', 'Close', 'More actions', 'Mark as removed'),
+  onFrom('record-delete', 'Close', 'More actions', 'Delete record'),
   stop('inspections', 'Inspections'),
   stop('inspection-new', 'ScheduleInspection', (at) => ({ ...at.site, type: 'periodic' })),
+  stop('inspection-menu', 'Inspection', (at) => at.scheduled, /actions$/),
+  onFrom('inspection-change', 'Change details'),
   stop('inspection-summary', 'InspectionSummary', (at) => at.finished),
   stop('issues', 'Issues'),
   stop('issues-filter', 'Issues', null, 'Severity'),
@@ -70,16 +76,22 @@ export const managerStops = [
   stop('issue', 'Issue', (at) => at.issue),
   stop('issue-assign', 'Issue', (at) => at.issue, 'Assignee'),
   stop('issue-close', 'Issue', (at) => at.issue, 'Close issue', 'Close issue'),
-  stop('defects', 'Defects'),
+  stop(
+    'issue-reopen',
+    'Issues',
+    () => ({ status: 'closed' as const }),
+    /Closed \d/,
+    'Reopen issue',
+  ),
   // An issue reopens the sheet that was left open on it, so another stop comes between two.
   stop('issue-edit', 'Issue', (at) => at.issue, 'Edit issue'),
-  stop('defect-edit', 'Defects', null, 'Unsealed penetration'),
+  stop('defects', 'Defects'),
+  onFrom('defect-edit', 'Unsealed penetration'),
   stop('reports', 'Reports'),
   ...['sheets', 'plan', 'audit', 'issues', 'register', 'labels', 'pack'].map((kind) =>
     stop(`report-${kind}`, 'Reports', (at) => ({ siteId: at.finished.siteId, kind })),
   ),
-  stop('import', 'Import', (at) => at.site),
-  stop('import-columns', 'Import', (at) => at.site, chooseRegister),
-  stop('import-values', 'Import', (at) => at.site, chooseRegister, 'Values'),
-  stop('import-preview', 'Import', (at) => at.site, chooseRegister, onPhone('Preview')),
+  stop('report-audit-none', 'Reports', (at) => ({ siteId: at.warned.siteId, kind: 'audit' })),
+  ...importStops,
+  stop('report-pack-offline', 'Reports', (at) => ({ ...at.site, kind: 'pack' }), loseSignal),
 ];

@@ -5,6 +5,8 @@ const stop = stopsIn<Landmarks>();
 
 export const viewerStops = [
   stop('portfolio-viewer', 'Portfolio'),
+  stop('site-viewer', 'Site', (at) => at.site),
+  stop('issue-viewer', 'Issue', (at) => at.issue),
   stop('record', 'Record', (at) => at.repaired),
   stop('photo', 'Record', (at) => at.repaired, 'Open photo 1: After'),
   stop(
