@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, touchTarget } from '../theme/scale';
+import { radius, space } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
-import { Stack } from './Stack';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { ToggleRow } from './ToggleRow';
 
 type Props = Readonly<{
   label: string;
@@ -13,46 +11,28 @@ type Props = Readonly<{
   onChange: (value: boolean) => unknown;
 }>;
 
-/** The whole row is the switch, since the track alone is too small for a glove. */
 export function SwitchRow({ label, description, value, onChange }: Props) {
   const { colours } = useTheme();
   const track = value
     ? { backgroundColor: colours.accent, borderColor: colours.accent }
     : { backgroundColor: colours.field, borderColor: colours.outline };
+  const thumb = { backgroundColor: value ? colours.onAccent : colours.outline };
   return (
-    <Tappable
+    <ToggleRow
       role="switch"
-      aria-checked={value}
+      {...{ label, description }}
+      checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <Stack grow gap="none">
-        <Text>{label}</Text>
-        {description ? (
-          <Text variant="small" tone="muted">
-            {description}
-          </Text>
-        ) : null}
-      </Stack>
-      <View style={[styles.track, value && styles.on, track]}>
-        <View
-          style={[styles.thumb, { backgroundColor: value ? colours.onAccent : colours.outline }]}
-        />
-      </View>
-    </Tappable>
+      trailing={
+        <View style={[styles.track, value && styles.on, track]}>
+          <View style={[styles.thumb, thumb]} />
+        </View>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    minHeight: touchTarget,
-    marginHorizontal: -space.small,
-    padding: space.small,
-    borderRadius: radius.field,
-  },
   track: { width: 52, padding: space.tiny, borderRadius: radius.pill, borderWidth: 1 },
   on: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.pill },

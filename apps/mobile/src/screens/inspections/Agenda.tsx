@@ -16,8 +16,9 @@ import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { AuditBadge } from '../../components/sites/AuditBadge';
 import { Text } from '../../components/Text';
-import { useOpenFirst } from '../../components/useOpenFirst';
+import { useOpening } from '../../components/useOpening';
 import { useGo } from '../../navigation/useGo';
+import { useIsWide } from '../../theme/useIsWide';
 import { InspectionCard } from './InspectionCard';
 
 const HEADINGS = {
@@ -32,23 +33,25 @@ const HEADINGS = {
 type Props = Readonly<{
   siteId?: string;
   openId?: string;
-  /** Shows it beside the list, instead of on its own screen. */
-  onOpen?: (entry: InspectionEntry) => void;
+  /** Shows it beside the list, at a desk. */
+  onOpen: (entry: InspectionEntry) => void;
 }>;
 
 export function Agenda({ siteId, openId, onOpen }: Props) {
   const go = useGo();
   const rows = useAgenda(siteId);
-  const first = rows?.find((row) => row.kind === 'inspection');
-  useOpenFirst(openId, first, ({ entry }) => onOpen?.(entry));
+  const wide = useIsWide();
+  const open = useOpening({
+    opened: openId,
+    first: rows?.find((row) => row.kind === 'inspection')?.entry,
+    beside: onOpen,
+    alone: ({ id, status, ...entry }) =>
+      go.to(status === 'completed' ? 'InspectionSummary' : 'Inspection', {
+        siteId: entry.siteId,
+        inspectionId: id,
+      }),
+  });
   if (!rows) return <Loading label="Loading inspections" />;
-
-  function open(entry: InspectionEntry) {
-    const place = { siteId: entry.siteId, inspectionId: entry.id };
-    if (onOpen) onOpen(entry);
-    else if (entry.status === 'completed') go.to('InspectionSummary', place);
-    else go.to('Inspection', place);
-  }
 
   function renderItem({ item: row }: { item: AgendaRow }) {
     if (row.kind === 'heading') return <SectionHeading title={HEADINGS[row.id]} />;
@@ -57,7 +60,7 @@ export function Agenda({ siteId, openId, onOpen }: Props) {
       <InspectionCard
         entry={row.entry}
         namesSite={!siteId}
-        selected={row.id === openId}
+        selected={wide && row.id === openId}
         onPress={() => open(row.entry)}
       />
     );

@@ -7,14 +7,12 @@ import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
-import { useIsWide } from '../../theme/useIsWide';
 import { Agenda } from './Agenda';
 import { InspectionDetail } from './InspectionDetail';
 
 export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspections'>) {
   const { siteId, inspectionId } = route.params ?? {};
   const go = useGo();
-  const wide = useIsWide();
   const { due, overdue } = useInspectionWork();
   const schedules = useManagedSites().length > 0;
   return (
@@ -38,11 +36,9 @@ export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspection
           }
         >
           <Agenda
-            openId={wide ? inspectionId : undefined}
-            onOpen={
-              wide
-                ? (entry) => navigation.setParams({ siteId: entry.siteId, inspectionId: entry.id })
-                : undefined
+            openId={inspectionId}
+            onOpen={(entry) =>
+              navigation.setParams({ siteId: entry.siteId, inspectionId: entry.id })
             }
           />
         </Screen>

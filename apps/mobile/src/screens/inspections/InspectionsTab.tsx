@@ -11,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { SplitView } from '../../components/SplitView';
 import { TabFrame } from '../../components/TabFrame';
 import { useGo } from '../../navigation/useGo';
-import { useIsWide } from '../../theme/useIsWide';
 import { AuditDateSheet } from '../sites/AuditDateSheet';
 import { Agenda } from './Agenda';
 import { InspectionDetail } from './InspectionDetail';
@@ -20,7 +19,6 @@ export function InspectionsTab({ siteId }: Readonly<{ siteId: string }>) {
   const go = useGo();
   const site = useSiteSummary(siteId)?.site;
   const schedules = useCan('inspection.schedule', siteId) && !site?.archived;
-  const wide = useIsWide();
   const [openId, setOpenId] = useState<string>();
   const schedule = () => go.to('ScheduleInspection', { siteId });
   const list = (
@@ -28,7 +26,7 @@ export function InspectionsTab({ siteId }: Readonly<{ siteId: string }>) {
       toolbar={site && <NextAudit site={site} />}
       mainAction={schedules && { label: 'New inspection', icon: 'plus', onPress: schedule }}
     >
-      <Agenda siteId={siteId} {...(wide && { openId, onOpen: ({ id }) => setOpenId(id) })} />
+      <Agenda siteId={siteId} openId={openId} onOpen={({ id }) => setOpenId(id)} />
     </TabFrame>
   );
   const detail = openId && <InspectionDetail key={openId} siteId={siteId} inspectionId={openId} />;

@@ -1,10 +1,10 @@
-import { ROLE_NAMES } from '@emberseal/domain/access/model';
 import { UNASSIGNED } from '@emberseal/domain/issues/log';
 import { counted } from '@emberseal/domain/text/counting';
 
 import { useAssigning, type IssuePlace } from '../../application/issues/assigning';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { notify } from '../../components/notices';
+import { personOption } from '../../components/options';
 
 type Props = Readonly<{
   issues: readonly IssuePlace[];
@@ -27,14 +27,7 @@ export function AssignSheet({ issues, assigneeId, onAssigned, onClose }: Props) 
   return (
     <ChoiceSheet
       title="Assign to"
-      options={[
-        ...people.map(({ id, name, role }) => ({
-          value: id,
-          label: name,
-          description: ROLE_NAMES[role],
-        })),
-        { value: UNASSIGNED, label: 'Nobody' },
-      ]}
+      options={[...people.map(personOption), { value: UNASSIGNED, label: 'Nobody' }]}
       selected={assigneeId ? [assigneeId] : []}
       onPick={pick}
       onClose={onClose}

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { inLibraryOrder } from '@emberseal/domain/issues/defects';
 import { DEADLINE_DAYS, type Defect } from '@emberseal/domain/issues/model';
-import { defectText } from '@emberseal/domain/issues/wording';
+import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useCommands } from '../../application/commands';
 import { useRows } from '../../application/rows';
 import { EmptyState } from '../../components/EmptyState';
-import { IconDisc } from '../../components/IconDisc';
-import { SEVERITY_LOOKS } from '../../components/issues/issueLooks';
+import { SeverityBadge } from '../../components/issues/SeverityBadge';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
@@ -44,8 +44,9 @@ export function DefectsScreen() {
           renderItem={({ item: defect }) => (
             <ListRow
               title={defect.name}
-              subtitle={defectText(defect)}
-              leading={<IconDisc {...SEVERITY_LOOKS[defect.severity]} />}
+              subtitle={dotted(defect.remedy, `due in ${counted(defect.days, 'day')}`)}
+              trailing={<SeverityBadge severity={defect.severity} />}
+              chevron
               onPress={() => setEditing(defect)}
             />
           )}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import type { IssueEntry } from '@emberseal/domain/issues/log';
 import { counted, figure } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
-import { useOpenFirst } from '../../components/useOpenFirst';
+import { useOpening } from '../../components/useOpening';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -36,9 +35,12 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
   const shown = issueId ? view.all?.find(({ id }) => id === issueId) : undefined;
   const sites = view.writableSites.filter(({ archived }) => !archived);
 
-  const open = ({ siteId, id }: IssueEntry) =>
-    wide ? navigation.setParams({ issueId: id }) : go.to('Issue', { siteId, issueId: id });
-  useOpenFirst(shown, view.found?.[0], open);
+  const open = useOpening({
+    opened: shown,
+    first: view.found?.[0],
+    beside: ({ id }) => navigation.setParams({ issueId: id }),
+    alone: ({ siteId, id }) => go.to('Issue', { siteId, issueId: id }),
+  });
   const raiseOn = (siteId: string) => go.to('NewIssue', { siteId });
   const raise = () => (sites[0] && !sites[1] ? raiseOn(sites[0].id) : setChoosingSite(true));
 

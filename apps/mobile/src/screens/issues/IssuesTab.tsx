@@ -5,7 +5,7 @@ import type { IssueFilters } from '@emberseal/domain/issues/log';
 import { useCan } from '../../application/commands';
 import { SplitView } from '../../components/SplitView';
 import { TabFrame } from '../../components/TabFrame';
-import { useOpenFirst } from '../../components/useOpenFirst';
+import { useOpening } from '../../components/useOpening';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { AssignBar } from './AssignBar';
@@ -21,9 +21,12 @@ export function IssuesTab({ siteId }: Readonly<{ siteId: string }>) {
   const view = useLogView({ ...filters, siteId });
   const wide = useIsWide();
   const [openId, setOpenId] = useState<string>();
-  const open = ({ id }: { id: string }) =>
-    wide ? setOpenId(id) : go.to('Issue', { siteId, issueId: id });
-  useOpenFirst(openId, view.found?.[0], open);
+  const open = useOpening({
+    opened: openId,
+    first: view.found?.[0],
+    beside: ({ id }) => setOpenId(id),
+    alone: ({ id }) => go.to('Issue', { siteId, issueId: id }),
+  });
   const raise = () => go.to('NewIssue', { siteId });
   const list = (
     <TabFrame

@@ -1,9 +1,11 @@
 import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { dateTimeText } from '@emberseal/domain/calendar/dates';
+import { dateText, timeText } from '@emberseal/domain/calendar/dates';
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { counted } from '@emberseal/domain/text/counting';
+import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useSearched } from '../../application/useSearched';
 import { useRows } from '../../application/rows';
@@ -12,11 +14,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterChip } from '../../components/FilterChip';
 import { IconDisc } from '../../components/IconDisc';
 import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { space } from '../../theme/scale';
 
 /** Each value is the first part of an event's action. */
 const KINDS = [
@@ -34,6 +39,8 @@ const KINDS = [
 const kindOf = ({ action }: HistoryEvent) =>
   KINDS.find(({ value }) => action.startsWith(`${value}.`));
 const textOf = ({ title, note = '', by }: HistoryEvent) => `${title} ${note} ${by.name}`;
+const dayOf = (event?: HistoryEvent) =>
+  event && (event.arrivedAt === null ? 'Waiting to sync' : dateText(event.arrivedAt));
 
 export function ActivityScreen() {
   const events = useRows(SHARED, 'activity');
@@ -65,9 +72,10 @@ export function ActivityScreen() {
       {events?.length ? (
         <List
           data={found}
-          separator="line"
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ActivityRow event={item} />}
+          renderItem={({ item, index }) => (
+            <ActivityRow event={item} startsDay={dayOf(item) !== dayOf(found[index - 1])} />
+          )}
           empty={
             <EmptyState
               icon="history"
@@ -83,15 +91,24 @@ export function ActivityScreen() {
   );
 }
 
-const ActivityRow = memo(function ActivityRow({ event }: Readonly<{ event: HistoryEvent }>) {
+type RowProps = Readonly<{ event: HistoryEvent; startsDay: boolean }>;
+
+const ActivityRow = memo(function ActivityRow({ event, startsDay }: RowProps) {
   const { title, note, by, arrivedAt } = event;
   return (
-    <ListRow
-      leading={<IconDisc icon={kindOf(event)?.icon ?? 'history'} />}
-      title={title}
-      subtitle={`${by.name} · ${arrivedAt === null ? 'Waiting to sync' : dateTimeText(arrivedAt)}`}
-    >
-      {note ? <Text variant="small">{note}</Text> : null}
-    </ListRow>
+    <Stack style={styles.entry}>
+      {startsDay && <SectionHeading title={dayOf(event) ?? ''} />}
+      <Row gap="medium" align="flex-start">
+        <IconDisc icon={kindOf(event)?.icon ?? 'history'} />
+        <Stack grow gap="none">
+          <Text>{title}</Text>
+          <Text variant="small" tone="muted">
+            {dotted(by.name, arrivedAt !== null && timeText(arrivedAt), note)}
+          </Text>
+        </Stack>
+      </Row>
+    </Stack>
   );
 });
+
+const styles = StyleSheet.create({ entry: { paddingVertical: space.small } });

@@ -12,6 +12,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
+import { useIsWide } from '../../theme/useIsWide';
 import { STATUS_LOOKS } from './looks';
 
 export type PeopleFilter = Readonly<{ query: string; role?: Role; status?: PersonStatus }>;
@@ -63,7 +64,15 @@ export function PeopleList({ people, filter, openId, onOpen, onClear }: Props) {
 type RowProps = Opening & Readonly<{ person: User; selected: boolean }>;
 
 const PersonRow = memo(function PersonRow({ person, selected, onOpen }: RowProps) {
+  const wide = useIsWide();
   const status = personStatus(person, useClock().now());
+  const seesNothing = person.active && person.role !== 'admin' && person.teamIds.length === 0;
+  const badges = (status !== 'active' || seesNothing) && (
+    <>
+      {seesNothing && <Badge tone="waiting" icon="alert-outline" label="No team" />}
+      {status !== 'active' && <Badge {...STATUS_LOOKS[status]} />}
+    </>
+  );
   return (
     <ListRow
       brief
@@ -72,14 +81,12 @@ const PersonRow = memo(function PersonRow({ person, selected, onOpen }: RowProps
       }
       title={person.name}
       subtitle={`${ROLE_NAMES[person.role]} · ${person.email}`}
+      trailing={wide && badges}
+      chevron
       selected={selected}
       onPress={() => onOpen(person.id)}
     >
-      {status !== 'active' && (
-        <Row>
-          <Badge {...STATUS_LOOKS[status]} />
-        </Row>
-      )}
+      {!wide && badges && <Row wrap>{badges}</Row>}
     </ListRow>
   );
 });

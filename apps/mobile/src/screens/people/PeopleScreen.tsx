@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { Directory } from '../../application/people/directory';
 import { Screen } from '../../components/Screen';
@@ -6,7 +6,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
 import { Stack } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
-import { useOpenFirst } from '../../components/useOpenFirst';
+import { useOpening } from '../../components/useOpening';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -46,16 +46,12 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
     setClosed(true);
     navigation.setParams({ openId: undefined });
   }
-  const open = useCallback(
-    (id: string) => {
-      if (wide) navigation.setParams({ openId: id });
-      else if (onTeams) go.to('Team', { teamId: id });
-      else go.to('Person', { userId: id });
-    },
-    [wide, onTeams, go, navigation],
-  );
-  const listed = onTeams ? teams : people;
-  useOpenFirst(openId ?? closed, listed[0]?.id, open);
+  const open = useOpening({
+    opened: openId ?? closed,
+    first: (onTeams ? teams : people)[0]?.id,
+    beside: (id) => navigation.setParams({ openId: id }),
+    alone: (id) => (onTeams ? go.to('Team', { teamId: id }) : go.to('Person', { userId: id })),
+  });
   const opening = { openId: wide ? openId : undefined, onOpen: open };
 
   const toolbar = (
@@ -71,11 +67,13 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
           navigation.setParams({ tab: next, openId: undefined });
         }}
       />
-      <SearchBox
-        label={onTeams ? 'Search teams' : 'Search people'}
-        value={filter.query}
-        onChangeText={(query) => narrow({ query })}
-      />
+      {(!onTeams || teams.length > 0) && (
+        <SearchBox
+          label={onTeams ? 'Search teams' : 'Search people'}
+          value={filter.query}
+          onChangeText={(query) => narrow({ query })}
+        />
+      )}
       {!onTeams && <PeopleChips filter={filter} onChange={narrow} />}
     </Stack>
   );

@@ -36,7 +36,11 @@ export function PersonDetail({ directory, userId, onClose }: Props) {
   if (!person) {
     return (
       <Screen title="Person" onBack={onClose}>
-        <EmptyState icon="account-off-outline" title="This person is not in the organisation" />
+        <EmptyState
+          icon="account-off-outline"
+          title="This person is not in the organisation"
+          message="Their invitation may have been cancelled. You can invite them again."
+        />
       </Screen>
     );
   }

@@ -30,7 +30,7 @@ export function PersonSites({ directory: { teams, sites }, person }: Props) {
               key={site.id}
               icon="domain"
               title={site.name}
-              subtitle={`Through ${through.map(({ id, name }) => `${name} (${site.teams[id]})`).join(', ')}`}
+              subtitle={`Through ${through.map(({ id, name }) => (site.teams[id] === level ? name : `${name} (${site.teams[id]})`)).join(', ')}`}
               trailing={<Badge {...LEVEL_LOOKS[level]} />}
             />
           )}

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { Grants } from './Grants';
+import { SitePeople } from './SitePeople';
 import { WithDirectory } from './WithDirectory';
 
 export function SiteAccessScreen({ route }: ScreenProps<'SiteAccess'>) {
@@ -42,6 +43,7 @@ function SiteAccess({ directory, siteId }: Readonly<{ directory: Directory; site
         message="Admins reach every site. Someone in two teams gets the higher level."
         action={{ label: 'Manage teams', onPress: () => go.to('People', { tab: 'teams' }) }}
       />
+      <SitePeople site={site} people={directory.people} />
     </Screen>
   );
 }

@@ -18,7 +18,11 @@ export function TeamDetail({ directory, teamId, onClose }: Props) {
   if (!team) {
     return (
       <Screen title="Team" onBack={onClose}>
-        <EmptyState icon="account-group-outline" title="This team no longer exists" />
+        <EmptyState
+          icon="account-group-outline"
+          title="This team no longer exists"
+          message="Its members and their records are still here. The activity log says who removed it."
+        />
       </Screen>
     );
   }

@@ -20,8 +20,8 @@ export const LEVEL_LOOKS: Record<Level, BadgeLook> = {
 export const ROLE_DUTIES: Record<Role, string> = {
   admin: 'Manages people, access, forms and workflows, and reaches every site.',
   manager: 'Sets up sites and inspections, approves records and closes issues.',
-  inspector: 'Records items, carries out inspections and raises issues.',
-  viewer: 'Reads records, issues and reports, and changes nothing.',
+  inspector: 'An installer or auditor. Records items, inspects and raises issues.',
+  viewer: 'A client. Reads records, issues and reports, and changes nothing.',
 };
 
 export const ROLE_OPTIONS = labelledOptions(ROLES, ROLE_NAMES);

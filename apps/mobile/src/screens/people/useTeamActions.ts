@@ -20,6 +20,7 @@ export function useTeamActions({ teams, people, sites }: Directory) {
       label: 'Team name',
       initial: taken ?? team?.name,
       maxLength: LIMITS.nameCharacters,
+      missing: 'Give the team a name.',
       confirmLabel: team ? 'Save' : 'Create team',
     });
     const namesake = name && teams.find((other) => fold(other.name) === fold(name));
@@ -42,7 +43,7 @@ export function useTeamActions({ teams, people, sites }: Directory) {
       const name = await askName(team);
       if (name) await run('team.rename', SHARED, { teamId: team.id, name });
     },
-    async takeOut(team: Team, person: User) {
+    async takeOut(team: Team, person: Pick<User, 'id' | 'name'>) {
       await setMember(team.id, person.id, false);
       const undo = () => setMember(team.id, person.id, true);
       notify(`${person.name} removed from ${team.name}`, { undo });

@@ -1,12 +1,15 @@
+import { useCan } from '../../application/commands';
 import { useSyncState } from '../../application/syncState';
 import type { Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { useGo } from '../../navigation/useGo';
+import { SetUpSteps } from './SetUpSteps';
 
 /** Says that there are no sites only once the server has said so. */
 export function NoSites({ create }: Readonly<{ create: Action | false }>) {
   const go = useGo();
+  const setsUp = useCan('team.create');
   const { phase, lastSyncAt } = useSyncState();
   if (lastSyncAt !== null) {
     return (
@@ -19,7 +22,9 @@ export function NoSites({ create }: Readonly<{ create: Action | false }>) {
             : 'Sites appear here once an administrator gives your team access to them.'
         }
         action={create}
-      />
+      >
+        {setsUp && <SetUpSteps />}
+      </EmptyState>
     );
   }
   if (phase === 'syncing' || phase === 'synced') return <Loading label="Fetching your sites" />;

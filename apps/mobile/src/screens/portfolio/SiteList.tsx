@@ -1,14 +1,13 @@
 import { counted } from '@emberseal/domain/text/counting';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSitesByName } from '../../application/sites/siteLists';
 import { Button, type Action } from '../../components/Button';
+import { CardGrid } from '../../components/CardGrid';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
 import { Row } from '../../components/Row';
-import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/scale';
 import { useIsWide } from '../../theme/useIsWide';
@@ -16,27 +15,17 @@ import { MyWork } from './MyWork';
 import { Overview } from './Overview';
 import { SiteCard } from './SiteCard';
 
-function useColumns(): number[] {
-  const { width } = useWindowDimensions();
-  if (width >= 1380) return [0, 1, 2];
-  return width >= 720 ? [0, 1] : [0];
-}
-
 export function SiteList({ create }: Readonly<{ create: Action | false }>) {
   const { active, archived } = useSitesByName();
   const [wantsArchive, setWantsArchive] = useState(false);
   const inArchive = wantsArchive && archived.length > 0;
   const sites = inArchive ? archived : active;
   const wide = useIsWide();
-  const columns = useColumns();
-  const lineStarts = sites.filter((_, index) => index % columns.length === 0);
 
   return (
-    <List
-      data={lineStarts}
-      extraData={sites}
-      keyExtractor={({ site }) => site.id}
-      separator="medium"
+    <CardGrid
+      data={sites}
+      keyOf={({ site }) => site.id}
       header={
         <>
           <MyWork />
@@ -56,18 +45,6 @@ export function SiteList({ create }: Readonly<{ create: Action | false }>) {
           </Row>
         </>
       }
-      renderItem={({ index }) => (
-        <Row gap="medium" align="stretch">
-          {columns.map((column) => {
-            const summary = sites[index * columns.length + column];
-            return (
-              <Stack key={column} grow>
-                {summary && <SiteCard summary={summary} />}
-              </Stack>
-            );
-          })}
-        </Row>
-      )}
       empty={
         <EmptyState
           icon="archive-outline"
@@ -76,7 +53,9 @@ export function SiteList({ create }: Readonly<{ create: Action | false }>) {
           message="Their records are all still there, under Archived."
         />
       }
-    />
+    >
+      {(summary) => <SiteCard summary={summary} />}
+    </CardGrid>
   );
 }
 

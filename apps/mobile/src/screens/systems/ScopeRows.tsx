@@ -20,6 +20,7 @@ import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../theme/useIsWide';
 import { useAnswersOffered } from './useAnswersOffered';
 
 const BLANK: ScopeRow = { substrates: [], orientations: [], services: [], insulations: [] };
@@ -66,6 +67,7 @@ type CardProps = Readonly<{
 }>;
 
 const RowCard = memo(function RowCard({ row, index, offered, replace }: CardProps) {
+  const wide = useIsWide();
   const title = `Scope row ${index + 1}`;
   const set = (limits: Partial<ScopeRow>) => replace(index, { ...row, ...limits });
   const applies = (limit: object) => !(row.noServices && 'ofService' in limit);
@@ -109,7 +111,7 @@ const RowCard = memo(function RowCard({ row, index, offered, replace }: CardProp
         </Row>
         <Row wrap gap="medium" align="flex-start">
           {SCOPE_AMOUNTS.filter(applies).map(({ key, label, unit }) => (
-            <View key={key} style={styles.amount}>
+            <View key={key} style={[styles.amount, wide && styles.quarter]}>
               <AmountField
                 {...{ label, unit }}
                 value={row[key]}
@@ -126,4 +128,5 @@ const RowCard = memo(function RowCard({ row, index, offered, replace }: CardProp
 const styles = StyleSheet.create({
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
   amount: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  quarter: { maxWidth: '23.75%' },
 });

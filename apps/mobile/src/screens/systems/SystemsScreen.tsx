@@ -7,6 +7,7 @@ import { compareText } from '@emberseal/domain/text/compareText';
 
 import { useCan, useCommands } from '../../application/commands';
 import { useRows } from '../../application/rows';
+import type { Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconDisc } from '../../components/IconDisc';
 import { List } from '../../components/List';
@@ -15,7 +16,7 @@ import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
-import { useOpenFirst } from '../../components/useOpenFirst';
+import { useOpening } from '../../components/useOpening';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -33,12 +34,21 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
   const [addingId, setAddingId] = useState<string>();
   const opened = systems?.find(({ id }) => id === route.params?.systemId);
   const entry = opened && <SystemEntry key={opened.id} system={opened} />;
-  const open = (systemId: string) =>
-    wide ? navigation.setParams({ systemId }) : go.push('Systems', { systemId });
   const found = systemsMatching(systems ?? [], query).sort((a, b) =>
     compareText(systemName(a), systemName(b)),
   );
-  useOpenFirst(route.params?.systemId, found[0]?.id, open);
+  const open = useOpening({
+    opened: route.params?.systemId,
+    first: found[0]?.id,
+    beside: (systemId) => navigation.setParams({ systemId }),
+    alone: (systemId) => go.push('Systems', { systemId }),
+  });
+  const stocked = Boolean(systems?.length);
+  const add: Action | false = mayEdit && {
+    label: 'Add system',
+    icon: 'plus',
+    onPress: () => setAddingId(newId()),
+  };
   if (entry && !wide) return entry;
 
   const list = (
@@ -47,10 +57,10 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
       title="Tested systems"
       subtitle="Records are checked against the scope of each"
       scroll={false}
-      toolbar={<SearchBox label="Search tested systems" value={query} onChangeText={setQuery} />}
-      mainAction={
-        mayEdit && { label: 'Add system', icon: 'plus', onPress: () => setAddingId(newId()) }
+      toolbar={
+        stocked && <SearchBox label="Search tested systems" value={query} onChangeText={setQuery} />
       }
+      mainAction={stocked && add}
     >
       {systems ? (
         <List
@@ -69,7 +79,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
             />
           )}
           empty={
-            systems.length > 0 ? (
+            stocked ? (
               <EmptyState
                 icon="book-search-outline"
                 title="Nothing matches"
@@ -80,6 +90,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
                 icon="book-check-outline"
                 title="No tested systems yet"
                 message={`${mayEdit ? 'Add' : 'A manager adds'} the details that you build to, and forms warn when work falls outside them.`}
+                action={add}
               />
             )
           }

@@ -9,9 +9,10 @@ import { byName } from '@emberseal/domain/text/compareText';
 
 import { useLevels } from '../../../application/items/places';
 import { useRows } from '../../../application/rows';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
 import { MultiChoice } from '../../../components/Choice';
 import { namedOption } from '../../../components/options';
-import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import type { ScheduleFormState } from './useScheduleForm';
@@ -35,8 +36,10 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
   ] as const;
 
   return (
-    <>
-      <SectionHeading title="What it covers" />
+    <Card
+      title="What it covers"
+      trailing={items && <Badge tone="accent" label={counted(covered, 'item')} />}
+    >
       <Text variant="small" tone="muted">
         Leave a choice empty to include them all.
       </Text>
@@ -60,6 +63,6 @@ export function ExtentFields({ form }: Readonly<{ form: ScheduleFormState }>) {
         help={`Of ${counted(covered, 'item')}. Those that failed or were not reached last time are always added.`}
         {...form.text('sample')}
       />
-    </>
+    </Card>
   );
 }

@@ -1,11 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { ItemFilters, Order } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 
 import { useCan } from '../../../application/commands';
 import { useItemSurvey, useSiteItems } from '../../../application/items/siteItems';
-import { useOpenFirst } from '../../../components/useOpenFirst';
+import { useOpening } from '../../../components/useOpening';
 import { useGo } from '../../../navigation/useGo';
 import { useIsWide } from '../../../theme/useIsWide';
 import { deletedRecordId } from './DeletedRow';
@@ -23,18 +23,17 @@ export function useRecordsTab(siteId: string) {
   const mayRestore = useCan('record.restore', siteId);
   const { deleted } = filters;
 
-  const open = useCallback(
-    (item: Item) => {
-      const recordId = deleted ? deletedRecordId(item) : undefined;
-      if (wide) setOpened({ itemId: item.id, recordId });
-      else go.to('Record', { siteId, itemId: item.id, recordId });
-    },
-    [wide, go, siteId, deleted],
-  );
-
-  // A draft opens as a form, which nobody should find themselves in unasked.
-  const first = shown?.find(({ current }) => current?.state !== 'draft');
-  useOpenFirst(opened !== undefined, first, open);
+  const recordOf = (item: Item) => ({
+    itemId: item.id,
+    recordId: deleted ? deletedRecordId(item) : undefined,
+  });
+  const open = useOpening({
+    opened: opened !== undefined,
+    // A draft opens as a form, which nobody should find themselves in unasked.
+    first: shown?.find(({ current }) => current?.state !== 'draft'),
+    beside: (item) => setOpened(recordOf(item)),
+    alone: (item) => go.to('Record', { siteId, ...recordOf(item) }),
+  });
 
   return {
     total: survey?.total,
