@@ -66,6 +66,10 @@ export class World {
     this.rows.set(addressKey(addressOf(scope, [collection, row.id])), frozen(row));
   }
 
+  remove(collection: Collection, id: string, scope = SITE): void {
+    this.rows.delete(addressKey(addressOf(scope, [collection, id])));
+  }
+
   find<C extends Collection>(collection: C, id: string, scope = SITE): Rows[C] | null {
     return (this.rows.get(addressKey(addressOf(scope, [collection, id]))) as Rows[C]) ?? null;
   }

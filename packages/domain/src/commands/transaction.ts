@@ -1,5 +1,6 @@
 import { eventHash } from '../history/hashing';
 import { eventId, type ChainHead, type Happening, type HistoryEvent } from '../history/model';
+import { organisationIn } from '../organisation/organisationIn';
 import {
   addressKey,
   addressOf,
@@ -61,7 +62,7 @@ export class Transaction implements Documents {
     const chains = new Map<string, ChainHead>();
     for (const [subject, happening] of this.happenings) {
       const address = addressOf(this.context.scope, subject);
-      const row = this.get(...subject);
+      const row = address.scope === SHARED ? organisationIn(this) : this.get(...subject);
       if (!row) throw new Error(`An event was logged on a missing row of ${address.collection}.`);
 
       const before = this.stored(address);

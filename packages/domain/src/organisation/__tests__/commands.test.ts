@@ -17,6 +17,14 @@ it('lets only an admin change the organisation, and logs what changed', () => {
   ]);
 });
 
+it('tells a newly made admin to wait, while their device is still fetching the organisation', () => {
+  const world = new World();
+  world.remove(...ORGANISATION);
+  expect(() =>
+    world.run(admin, 'team.create', { teamId: 'night', name: 'Night' }, { arrivedAt: null }),
+  ).toThrow('has not downloaded yet');
+});
+
 it('refuses a time zone that does not exist', () => {
   expect(() => new World().run(admin, 'organisation.edit', { timeZone: 'Leeds' })).toThrow(
     'Leeds is not a time zone',
