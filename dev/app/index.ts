@@ -21,7 +21,8 @@ const stack = chooseStack();
 let server: FirebaseServer | undefined;
 
 async function loadServer() {
-  const { emulatedServer } = await import('../stack/emulatedServer');
+  const { laterServer } = await import('./laterServer');
+  const { emulatedServer } = await laterServer();
   return (server ??= emulatedServer(stack));
 }
 

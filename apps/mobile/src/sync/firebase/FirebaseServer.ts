@@ -19,6 +19,7 @@ import { LAYOUT, rowOf, type RowDocument } from '@emberseal/domain/sync/layout';
 import type { OwnedDocuments, Owner } from '@emberseal/domain/sync/owned';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
+import { nextSlice } from '../../db/slices';
 import type { Calls, RowQuery, Server, Watcher } from '../Server';
 import { ensureToken, setPassword, signIn } from './authentication';
 import { bounded, BRIEF_MS, BULK_MS } from './bounded';
@@ -68,6 +69,8 @@ export class FirebaseServer implements Server {
       limit(wanted.limit),
     );
     const { docs } = await this.asUser(path, () => getDocs(page));
+    // The SDK has just read the whole reply in one piece.
+    await nextSlice();
     return docs.map((document) => rowOf(document.id, document.data() as RowDocument));
   }
 

@@ -15,7 +15,12 @@ jest.mock('firebase/firestore', () => ({
   collection: () => 'every site',
   doc: (...path: unknown[]) => path.at(-1),
   where: (...filter: unknown[]) => filter.at(-1),
-  query: (_: unknown, teamIds: string[]) => `sites of ${teamIds.length} teams`,
+  documentId: jest.fn(),
+  orderBy: jest.fn(),
+  startAt: (id: string) => `from ${id}`,
+  endBefore: (id: string) => `before ${id}`,
+  query: (_: unknown, teamIds?: string[], ...bounds: string[]) =>
+    teamIds ? `sites of ${teamIds.length} teams` : bounds.join(' '),
   onSnapshot: jest.fn(),
   enableNetwork: jest.fn(),
   disableNetwork: jest.fn(),
@@ -30,17 +35,19 @@ const head = (siteId: string, seq = 1) => ({ data: () => ({ siteId, seq, collect
 const CONFIRMED = { metadata: { fromCache: false } };
 const CACHED = { metadata: { fromCache: true } };
 
-function watching(access: Access, faults = new Faults(jest.fn())) {
+function watching(access: Access, faults = new Faults(jest.fn()), scopes = [SHARED, 'flats']) {
   const listeners = new Map<unknown, Observer>();
   (onSnapshot as jest.Mock).mockImplementation((target, _, observer) => {
     listeners.set(target, observer);
     return () => listeners.delete(target);
   });
-  const watcher = { scopes: [SHARED, 'flats'], onHeads: jest.fn(), onDoubt: jest.fn() };
+  const watcher = { scopes, onHeads: jest.fn(), onDoubt: jest.fn() };
   const stop = watchHeads({ firestore: getFirestore(), access, watcher, faults });
   const send = (target: string, snapshot: object) => listeners.get(target)?.next(snapshot);
   return { ...watcher, listeners, send, stop };
 }
+
+afterEach(() => jest.clearAllMocks());
 
 test('an empty cache is never taken for the loss of a site, but falling back to it raises doubt', () => {
   const { send, onHeads, onDoubt } = watching(person('admin'));
@@ -63,6 +70,18 @@ test('someone in 31 teams loses a site only when none of them reaches it', () =>
   expect(onDoubt).not.toHaveBeenCalled();
   send('sites of 1 teams', { ...CONFIRMED, docs: [] });
   expect(onDoubt).toHaveBeenCalledTimes(1);
+});
+
+test('fifty sites are listened to twenty at a time, each range once the last has answered', () => {
+  const scopes = Array.from({ length: 50 }, (_, index) => `s${10 + index}`);
+  const { send, listeners, stop } = watching(person('admin'), undefined, scopes);
+  for (const range of ['before s30', 'from s30 before s50', 'from s50']) {
+    expect([...listeners.keys()].at(-1)).toBe(range);
+    send(range, { ...CONFIRMED, docs: [] });
+  }
+  expect(listeners.size).toBe(5);
+  stop();
+  expect(listeners.size).toBe(0);
 });
 
 test('a change of role is noticed at once, and stopping leaves nothing listening', () => {
