@@ -104,8 +104,9 @@ export class Overlay {
     copy: Copy,
     earlier?: Overlay,
   ): Promise<void> {
+    // Several commands share one read of what they name. One alone asks for it as it runs.
     const named: Address[] = [];
-    await eachInSlices(commands, (command) => {
+    await eachInSlices(commands.length > 1 ? commands : [], (command) => {
       if (!earlier?.runs.has(command.id)) named.push(...addressesIn([command]));
     });
     await copy.fetch(named);
@@ -122,7 +123,6 @@ export class Overlay {
     for (const command of commands) {
       if (this.runs.has(command.id)) continue;
       if (written >= WRITES_A_STRETCH) return true;
-      await copy.fetch(addressesIn([command]));
       const run = await this.run(command, sender, copy);
       this.take(run);
       written += writesOf(run).length;

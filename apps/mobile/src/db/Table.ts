@@ -1,6 +1,7 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
+import { atOnce } from '@emberseal/domain/lists/steps';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 import type { Disk, Entry } from './Disk';
@@ -8,16 +9,18 @@ import {
   NO_CONTENTS,
   PAGE_SIZE,
   pageKey,
+  pagesHolding,
   readParts,
   type Contents,
   type Page,
   type Parsed,
   type Part,
   type Slot,
+  type Wanted,
 } from './pages';
 import { entriesOf, indexesOn, recount, type Indexed } from './projections';
 import { shareAlikeParts } from './sharing';
-import { eachInSlices } from './slices';
+import { eachInSlices, inSlices } from './slices';
 
 /** What one read gives arrives in one piece. */
 const PAGES_A_READ = 12;
@@ -34,14 +37,6 @@ export interface Staged {
   contents: Contents;
   changed: Slot[];
   adopt(): void;
-}
-
-export type Wanted = (id: string) => boolean;
-
-function pagesHolding(directory: Map<string, number>, wanted: Wanted): number[] {
-  const numbers = new Set<number>();
-  directory.forEach((number, id) => wanted(id) && numbers.add(number));
-  return [...numbers];
 }
 
 /** One collection of one scope, as the server last gave it, in pages that load on demand. */
@@ -76,7 +71,7 @@ export class Table {
   /** The rows whose ids pass a test, once their pages have been fetched. */
   peekSome(wanted: Wanted): Row[] | undefined {
     if (!this.directory) return this.contents().pages ? undefined : [];
-    return this.rowsOn(pagesHolding(this.directory, wanted), wanted);
+    return this.rowsOn(atOnce(pagesHolding(this.directory, wanted)), wanted);
   }
 
   peekIndex(name: IndexName): Iterable<Indexed[]> | undefined {
@@ -90,7 +85,7 @@ export class Table {
   }
 
   async fetchSome(wanted: Wanted): Promise<void> {
-    await this.fetchPages(pagesHolding(await this.fetchDirectory(), wanted));
+    await this.fetchPages(await this.findPages(wanted));
   }
 
   async fetchAll(): Promise<void> {
@@ -104,9 +99,8 @@ export class Table {
 
   /** The rows whose ids pass a test. Pages that are read for them do not stay in memory. */
   async borrow(wanted: Wanted): Promise<Row[]> {
-    const numbers = pagesHolding(await this.fetchDirectory(), wanted);
     const rows: Row[] = [];
-    for (const some of inBatches(numbers, PAGES_A_READ)) {
+    for (const some of inBatches(await this.findPages(wanted), PAGES_A_READ)) {
       const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
       const missing = some.filter((number) => !this.pages.has(number));
       const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
@@ -231,6 +225,10 @@ export class Table {
     });
     this.directory = directory;
     return directory;
+  }
+
+  private async findPages(wanted: Wanted): Promise<number[]> {
+    return inSlices(pagesHolding(await this.fetchDirectory(), wanted));
   }
 
   private async fetchPages(numbers: number[]): Promise<void> {

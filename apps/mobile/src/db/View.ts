@@ -19,10 +19,10 @@ import { Backlog } from './Backlog';
 import type { Copy } from './Copy';
 import type { Watchable } from './Observable';
 import type { Overlay } from './Overlay';
+import type { Wanted } from './pages';
 import { indexesOn, type Indexed } from './projections';
 import { BLANK_COVER } from './ScopeCopy';
 import { summarise, type SiteSummary } from './summaries';
-import type { Wanted } from './Table';
 import { Topics } from './Topics';
 
 /** `get` gives undefined until the answer has been loaded from storage. */

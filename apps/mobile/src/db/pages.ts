@@ -1,5 +1,6 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import type { Cursor } from '@emberseal/domain/sync/wire';
 
 import type { Disk } from './Disk';
@@ -40,6 +41,21 @@ export const scopePrefix = (scope: string) => `scope/${scope}/`;
 
 export function pageKey(scope: string, collection: Collection, part: Part, page: number): string {
   return `${scopePrefix(scope)}${collection}/${part}/${page}`;
+}
+
+export type Wanted = (id: string) => boolean;
+
+const IDS_A_STEP = 2000;
+
+/** `directory` gives the page that each id is on. */
+export function* pagesHolding(directory: Map<string, number>, wanted: Wanted): Steps<number[]> {
+  const numbers = new Set<number>();
+  let seen = 0;
+  for (const id of directory.keys()) {
+    if (wanted(id)) numbers.add(directory.get(id) ?? 0);
+    if (++seen % IDS_A_STEP === 0) yield;
+  }
+  return [...numbers];
 }
 
 export interface Parsed<T> {

@@ -1,48 +1,52 @@
+import type { Value } from '@emberseal/domain/forms/model';
+import type { ItemRecord } from '@emberseal/domain/records/model';
+
 import type { Slot } from './pages';
 
-type Fields = Record<string, unknown>;
+type Person = ItemRecord['createdBy'];
 
-/** A file is never the same as its neighbour's, so no time is spent on comparing one. */
-const isFields = (value: unknown): value is Fields =>
-  typeof value === 'object' && value !== null && !Array.isArray(value) && !('bytes' in value);
+/** The copy that is already held, where the two say the same. */
+const once = <T>(value: T, held: T | undefined): T => (value === held ? (held as T) : value);
 
-function shareMembers(list: unknown[], model: readonly unknown[]): boolean {
-  let same = list.length === model.length;
-  for (let place = 0; place < list.length && place < model.length; place++) {
-    if (share(list[place], model[place])) list[place] = model[place];
-    else same = false;
+function personIn(people: Person[], person: Person): Person {
+  for (const known of people) {
+    if (known.id === person.id && known.name === person.name) return known;
   }
-  return same;
+  people.push(person);
+  return person;
 }
 
-function shareFields(fields: Fields, model: Fields): boolean {
-  let same = true;
-  for (const key in fields) {
-    const part = model[key];
-    if (share(fields[key], part)) fields[key] = part;
-    else same = false;
+function shareAuthors(answer: Value | undefined, people: Person[]): void {
+  if (!Array.isArray(answer)) return;
+  for (const member of answer) {
+    if (typeof member !== 'object' || !('by' in member)) return;
+    member.by = personIn(people, member.by);
   }
-  return same && shareMembers(Object.keys(fields), Object.keys(model));
 }
 
-/** Gives whether the two are equal, having swapped each equal part of `value` for the model's. */
-function share(value: unknown, model: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return value === model;
-  if (Array.isArray(value)) return Array.isArray(model) && shareMembers(value, model);
-  return isFields(value) && isFields(model) && shareFields(value, model);
+function shareRecord(record: ItemRecord, previous: ItemRecord | undefined, people: Person[]) {
+  record.templateId = once(record.templateId, previous?.templateId);
+  record.workflowId = once(record.workflowId, previous?.workflowId);
+  record.createdBy = personIn(people, record.createdBy);
+  if (record.moved) record.moved.by = personIn(people, record.moved.by);
+  for (const stamp of record.stamps) stamp.by = personIn(people, stamp.by);
+  const { values } = record;
+  for (const field in values) shareAuthors(values[field], people);
 }
 
 /**
- * Neighbouring rows mostly have one author, one form and many of the same answers. In a page that
- * has just been parsed, this leaves one copy of each in memory.
+ * In a page that has just been parsed, leaves one copy of each id, and of the form and the people
+ * that records name over and over. Comparing every part of every row would cost as much as parsing.
  */
 export function shareAlikeParts(slots: Slot[]): void {
-  let previous: unknown;
+  const people: Person[] = [];
+  let previous: ItemRecord | undefined;
   for (const slot of slots) {
     const row = slot[2];
     if (!row) continue;
-    if (slot[0] === row.id) slot[0] = row.id;
-    share(row, previous);
+    slot[0] = once(slot[0], row.id);
+    if (!('follows' in row)) continue;
+    shareRecord(row, previous, people);
     previous = row;
   }
 }

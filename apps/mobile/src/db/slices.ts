@@ -3,6 +3,8 @@ import {
   unstable_scheduleCallback as schedule,
 } from 'scheduler';
 
+import type { Steps } from '@emberseal/domain/lists/steps';
+
 /** Short enough that a slow phone still answers a tap at once, with a step or two of overrun. */
 const SLICE_MS = 6;
 
@@ -39,5 +41,13 @@ export async function eachInSlices<T>(things: Iterable<T>, visit: (thing: T) => 
   for (const thing of things) {
     while (sliceIsSpent()) await nextSlice();
     visit(thing);
+  }
+}
+
+export async function inSlices<T>(steps: Steps<T>): Promise<T> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await giveWay();
   }
 }

@@ -4,8 +4,8 @@ import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 const FIRST_ROWS = 250;
 // The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
-const MOST_ROWS = 700;
-const MOST_CHARACTERS = 1_200_000;
+const MOST_ROWS = 1300;
+const MOST_CHARACTERS = 3_500_000;
 const STEP = 4;
 
 /**

@@ -141,6 +141,23 @@ describe('the copy', () => {
     expect(await phone.view.rows(siteId, 'records').load()).toHaveLength(60);
   });
 
+  it('keeps nothing in memory of a download that nobody is looking at', async () => {
+    const { phone, siteId } = await offlineWith(3);
+
+    expect(phone.workspace.store.arrived.get()).toBeNull();
+    expect(phone.view.row(siteId, 'records', 's2-record').get()).toBeUndefined();
+    expect(phone.view.row(siteId, 'events', 'unheard-of').get()).toBeUndefined();
+  });
+
+  it('holds one copy of the author of a page of records, and each record just as it came', async () => {
+    const { phone, siteId, organisation } = await offlineWith(20);
+    const records = await phone.view.rows(siteId, 'records').load();
+    const authors = records.flatMap(({ createdBy, stamps }) => [createdBy, stamps[0]?.by]);
+
+    expect(new Set(authors).size).toBe(1);
+    expect(new Set(records)).toEqual(new Set(await organisation.rows(siteId, 'records')));
+  });
+
   it('frees the rows of sites that nothing shows any more', async () => {
     const { phone, manager, siteId, teamId } = await offlineWith(5);
     const others = ['b', 'c', 'd'];

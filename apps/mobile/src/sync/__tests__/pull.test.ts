@@ -42,7 +42,7 @@ test('pages grow while they keep arriving, but never past what can be read in a 
   const reading = jest.spyOn(phone.services.server, 'readRows');
   await phone.setOnline(true);
 
-  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([250, 700, 700]);
+  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([250, 1000, 1300]);
   expect(await stored()).toHaveLength(1501);
 });
 
@@ -56,4 +56,20 @@ test('on a signal too weak for a whole page, the download finishes in smaller on
   for (let retry = 0; retry < 3; retry++) await phone.sync();
 
   expect(await stored()).toHaveLength(301);
+});
+
+test('each page is asked for before the last is stored, which is kept even if the signal then goes', async () => {
+  const { phone, stored } = await withBuildingsToFetch(300);
+  const { server } = phone.services;
+  const readRows = server.readRows.bind(server);
+  const onStored = jest.fn();
+  phone.workspace.store.arrived.subscribe(onStored);
+  const losing = jest.fn(() => Promise.reject(new Unreachable()));
+  server.readRows = (query) => (query.after.id === null ? readRows(query) : losing());
+  await phone.setOnline(true);
+
+  expect(losing.mock.invocationCallOrder[0]).toBeLessThan(
+    onStored.mock.invocationCallOrder[0] ?? 0,
+  );
+  expect(await stored()).toHaveLength(251);
 });

@@ -31,6 +31,8 @@ export class Stocktake {
   noted: boolean;
   private readonly nextPage = new Map<Collection, number>();
   private heard: { collection: Collection; json: string }[] = [];
+  /** Files known to be here. Asking after each of thousands leaves much for a browser to collect. */
+  private present: Set<string> | undefined;
   private reading = false;
   private awaitedChanges = 0;
 
@@ -74,6 +76,7 @@ export class Stocktake {
 
   downloaded(hash: string): void {
     this.tried.delete(hash);
+    this.present?.add(hash);
     if (this.missing.delete(hash)) this.noted = false;
   }
 
@@ -106,12 +109,16 @@ export class Stocktake {
         found = await this.readPage(collection);
       }
     }
+    if (this.nextPage.size === 0) this.present = undefined;
     this.reading = false;
   }
 
   private async readPage(collection: Collection): Promise<boolean> {
     const number = this.nextPage.get(collection) ?? 0;
     this.nextPage.set(collection, number + 1);
+    if (number > 1) {
+      this.present ??= new Set((await this.files.list(this.scope)).map(({ hash }) => hash));
+    }
     const rows = await this.store.storedPage(this.scope, collection, number);
     // Back at page 0, it was started again while this page was being read.
     if (!rows && this.nextPage.get(collection) !== 0) this.nextPage.delete(collection);
@@ -120,7 +127,8 @@ export class Stocktake {
 
   private async look(wanted: readonly WantedFile[]): Promise<boolean> {
     const lacking: WantedFile[] = [];
-    for (const some of inBatches(wanted, FILES_A_LOOK)) {
+    const unknown = wanted.filter(({ file }) => !this.present?.has(file.hash));
+    for (const some of inBatches(unknown, FILES_A_LOOK)) {
       await giveWay();
       const held = await Promise.all(some.map(({ file }) => this.files.has(this.scope, file)));
       lacking.push(...some.filter((_, index) => !held[index]));
