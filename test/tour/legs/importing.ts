@@ -32,5 +32,11 @@ export const importStops = [
   onFrom('import-preview', onPhone('Preview')),
   onFrom('import-ended', 'Import 2 items', see('2 items imported')),
   onFrom('import-undo', 'Undo'),
-  onFrom('import-refused', 'Delete 2 items', choose(' '), see('Old register.csv')),
+  onFrom(
+    'import-refused',
+    'Delete 2 items',
+    choose(' '),
+    see('Old register.csv'),
+    (_page, _scene, device) => device.waitForSync(),
+  ),
 ];

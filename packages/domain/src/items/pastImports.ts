@@ -1,4 +1,6 @@
 import { groupBy } from '../lists/groupBy';
+import { sortingBy } from '../lists/sortedBy';
+import { filtering, visiting, type Steps } from '../lists/steps';
 import type { Item, RecordDigest } from './model';
 
 export const importedRecordId = (itemId: string) => `${itemId}-imported`;
@@ -25,24 +27,31 @@ export interface PastImport extends Pick<RecordDigest, 'by' | 'at' | 'formName'>
 /** An import saves its rows without a break, and nobody can start another this quickly. */
 const BREAK_MS = 3000;
 
-/** The imports that can still be undone, the latest first. */
-export function pastImports(items: readonly Item[]): PastImport[] {
-  const imported = items.filter(({ id, recordIds }) => recordIds[0] === importedRecordId(id));
-  const saves = [...groupBy(imported, ({ createdAt }) => createdAt)].sort(([a], [b]) => a - b);
+function* inSittings(items: readonly Item[]): Steps<Item[][]> {
   const sittings: Item[][] = [];
   let last = -Infinity;
-  for (const [at, saved] of saves) {
-    if (at - last > BREAK_MS) sittings.unshift([]);
-    sittings[0]?.push(...saved);
-    last = at;
-  }
-  return sittings.flatMap((sitting) => {
-    const present = sitting.filter(({ deleted }) => !deleted);
-    const untouched = present.filter(isAsImported);
-    const kept = present.length - untouched.length;
-    const byAuthor = groupBy(untouched, ({ current }) => `${current?.by.id} ${current?.formId}`);
-    return [...byAuthor.values()].flatMap((own) =>
-      own[0].current ? { ...own[0].current, items: own, kept } : [],
-    );
+  yield* visiting(yield* sortingBy(items, ({ createdAt }) => createdAt), (item) => {
+    if (item.createdAt - last > BREAK_MS) sittings.unshift([]);
+    if (!item.deleted) sittings[0]?.push(item);
+    last = item.createdAt;
   });
+  return sittings;
+}
+
+/** The imports that can still be undone, the latest first. */
+export function* pastImports(items: readonly Item[]): Steps<PastImport[]> {
+  const imported = yield* filtering(
+    items,
+    ({ id, recordIds }) => recordIds[0] === importedRecordId(id),
+  );
+  const imports: PastImport[] = [];
+  for (const sitting of yield* inSittings(imported)) {
+    const untouched = yield* filtering(sitting, isAsImported);
+    const kept = sitting.length - untouched.length;
+    // Two people may have been importing at once.
+    for (const own of groupBy(untouched, ({ current }) => current?.by.id).values()) {
+      if (own[0].current) imports.push({ ...own[0].current, items: own, kept });
+    }
+  }
+  return imports;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/palette';
 import { space } from '../../theme/scale';
+import { useIsCramped } from '../../theme/useIsWide';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconDisc } from '../IconDisc';
@@ -36,11 +37,12 @@ export function LibraryCard({
   onPress,
   children,
 }: Props) {
+  const cramped = useIsCramped();
   return (
     <View style={styles.grow}>
       <Card onPress={onPress} style={styles.grow}>
         <Row gap="medium" style={Boolean(control) && styles.clearOfControl}>
-          <IconDisc {...{ icon, tone }} />
+          {!cramped && <IconDisc {...{ icon, tone }} />}
           <Stack grow gap="none">
             <Text variant="strong">{title}</Text>
             <Text variant="small" tone="muted">

@@ -6,6 +6,7 @@ import { FieldButton } from '../../components/FieldButton';
 import type { Option } from '../../components/options';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../theme/useIsWide';
 
 type Props = Readonly<{
   /** As the file has it. */
@@ -21,9 +22,10 @@ type Props = Readonly<{
 /** Something in the file, beside what it will become. */
 export function MatchRow({ written, detail, options, value, onChange, open }: Props) {
   const [choosing, setChoosing] = useState(false);
+  const cramped = useIsCramped();
   return (
     <Row wrap>
-      <View style={styles.written}>
+      <View style={[styles.written, cramped && styles.ownLine]}>
         <Text variant="strong">{written}</Text>
         {detail ? (
           <Text variant="small" tone={value ? 'muted' : 'bad'} numberOfLines={1}>
@@ -55,5 +57,6 @@ export function MatchRow({ written, detail, options, value, onChange, open }: Pr
 
 const styles = StyleSheet.create({
   written: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  ownLine: { flexBasis: '100%' },
   choice: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
 });

@@ -9,6 +9,7 @@ import { undoRows } from '../../application/import/undoRows';
 import { useRows } from '../../application/rows';
 import { useWorkspace } from '../../application/session';
 import { useLongJob } from '../../application/useLongJob';
+import { useWorkedOut } from '../../application/useWorkedOut';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { confirm } from '../../components/dialogs';
@@ -57,8 +58,8 @@ type ListProps = Readonly<{ siteId: string; onUndo: (past: PastImport) => unknow
 
 function ImportList({ siteId, onUndo }: ListProps) {
   const items = useRows(siteId, 'items');
-  const imports = useMemo(() => pastImports(items ?? []), [items]);
-  if (imports.length === 0) return null;
+  const imports = useWorkedOut(useMemo(() => items && pastImports(items), [items]));
+  if (!imports?.length) return null;
   return (
     <Card rows title="Imports on this site">
       <SomeOf list={imports}>

@@ -26,7 +26,7 @@ export function PreviewPane({ previewing }: Readonly<{ previewing: Previewing }>
       )}
       <Questions previewing={previewing} />
       <Card>
-        <Row wrap>
+        <Row wrap align="flex-start">
           <Figure value={fresh.length} label="to import" />
           <Figure value={present.length} label="already here" />
           <Figure

@@ -21,7 +21,7 @@ async function atDesk() {
   return {
     ...site,
     desk,
-    past: async () => pastImports(await items()),
+    past: async () => atOnce(pastImports(await items())),
     async bringIn(text: string) {
       const register = await openRegister(text);
       const template = await organisation.row(SHARED, 'templates', 'penetration-seal_1');
@@ -31,7 +31,7 @@ async function atDesk() {
       await importRows(desk.workspace, siteId, register.payloads(preview), watcher);
     },
     async undoLatest() {
-      const [latest] = pastImports(await items());
+      const [latest] = atOnce(pastImports(await items()));
       return undoRows(desk.workspace, siteId, latest?.items ?? [], watcher);
     },
     async onServer() {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { ItemFilters, Order } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
@@ -40,7 +40,7 @@ export function useRecordsTab(siteId: string) {
     shown,
     open,
     opened: wide ? opened : undefined,
-    close: () => setOpened(null),
+    close: useCallback(() => setOpened(null), []),
     search: { value: query, onChangeText: setQuery },
     sorting: { order, onChange: setOrder },
     filtering: {
