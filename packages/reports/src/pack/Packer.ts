@@ -10,7 +10,8 @@ import { Chunks } from '../chunks';
 import type { Source } from '../source';
 import { distinctNames } from '../wording';
 import type { ZipEntry } from '../zip/zipStream';
-import { MANIFEST, MANIFEST_HASH, manifestHashLine, PART_BYTES, type Manifest } from './format';
+import { MANIFEST, MANIFEST_HASH, manifestHashLine, PART_BYTES } from './format';
+import type { Manifest } from './Manifest';
 
 const encoder = new TextEncoder();
 

@@ -1,10 +1,7 @@
-import { Type, type Static } from '@sinclair/typebox';
-
 import { attachmentsIn } from '@emberseal/domain/forms/answers';
 import type { Issue } from '@emberseal/domain/issues/model';
 import { MB } from '@emberseal/domain/limits';
-import { FileRef, type Attachment } from '@emberseal/domain/media/model';
-import { Sha256 } from '@emberseal/domain/schema/primitives';
+import type { Attachment } from '@emberseal/domain/media/model';
 
 import type { ItemDossier } from '../selection/dossiers';
 
@@ -18,31 +15,6 @@ export const ITEM_DATA = 'data/items/';
 
 /** A file is hashed in parts of this size, since a phone can hash only what it holds whole. */
 export const PART_BYTES = 16 * MB;
-
-const Count = Type.Integer({ minimum: 0 });
-
-export const Manifest = Type.Object({
-  format: Type.Integer(),
-  organisation: Type.String(),
-  site: Type.Object({ id: Type.String(), name: Type.String(), reference: Type.String() }),
-  madeBy: Type.String(),
-  madeAt: Type.String(),
-  covers: Type.String(),
-  volume: Count,
-  volumes: Count,
-  files: Type.Array(
-    Type.Object({
-      path: Type.String(),
-      bytes: Count,
-      sha256: Type.Array(Sha256),
-      /** For original media: the file as the records and their history name it. */
-      original: Type.Optional(FileRef),
-    }),
-  ),
-  /** Files that the device could not supply. */
-  absent: Type.Array(Type.Object({ path: Type.String(), original: FileRef })),
-});
-export type Manifest = Static<typeof Manifest>;
 
 export type ItemData = Pick<ItemDossier, 'item' | 'records' | 'results' | 'issues' | 'events'>;
 

@@ -14,7 +14,6 @@ import {
   attachmentsOfItem,
   ITEM_DATA,
   MANIFEST,
-  Manifest,
   MANIFEST_HASH,
   manifestHashLine,
   PACK_FORMAT,
@@ -22,6 +21,7 @@ import {
   SITE_DATA,
   type ItemData,
 } from './format';
+import { Manifest } from './Manifest';
 import type { SiteData } from './siteEntries';
 
 export interface PackedFile {

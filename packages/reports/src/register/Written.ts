@@ -1,40 +1,49 @@
-import type { Cell } from './model';
+import { Codebook } from './Codebook';
+import type { Cell, Filled } from './model';
 
-const GUESSES = 4096;
+/** Odd spaces, accents typed apart, and the apostrophe that keeps text from being a formula. */
+const UNTIDY = /^[\s']|\s$|[^ -~]/;
 
-/** One column of a sheet as it is written, with one copy of each value that it repeats. */
+function tidied(cell: Filled): Cell {
+  if (typeof cell !== 'string' || !UNTIDY.test(cell)) return cell;
+  const text = cell
+    .normalize()
+    .replace(/[\r\u200b\ufeff\x1a]/g, '')
+    .replace(/[\u00a0\u202f]/g, ' ');
+  return text.trim().replace(/^'(?=[-=+@]|\d+$)/, '') || null;
+}
+
+/** One column of a sheet, with one tidy copy of each value that it repeats. */
 export class Written {
   /** The first is null. */
   readonly values: Cell[] = [null];
   /** For each row, the place of its value in `values`. It may be longer or shorter than the sheet. */
   codes = new Uint32Array(0);
-  private readonly known = new Map<Cell, number>();
-  private readonly guesses = new Uint32Array(GUESSES);
+  /** The most characters in any value. */
+  longest = 0;
+  private readonly spellings = new Codebook();
+  /** The code of each spelling. Several may tidy to one value. */
+  private readonly codesSpelt: number[] = [];
 
-  set(index: number, cell: Cell | undefined): void {
-    if (!cell && cell !== 0) return;
+  set(index: number, cell: Filled): void {
     if (index >= this.codes.length) {
       const earlier = this.codes;
-      (this.codes = new Uint32Array(2 * index + 1)).set(earlier);
+      this.codes = new Uint32Array(2 * index + 1);
+      this.codes.set(earlier);
     }
-    this.codes[index] = typeof cell === 'string' ? this.guess(cell) : this.find(cell);
+    this.codes[index] = this.codeOf(cell);
   }
 
-  /** Its length and a few characters tell most texts apart, far more cheaply than a Map's hash. */
-  private guess(text: string): number {
-    const { length } = text;
-    let mark = length * 31 + text.charCodeAt(0);
-    for (let at = Math.max(1, length - 3); at < length; at++)
-      mark = mark * 11 + text.charCodeAt(at);
-    const slot = mark % GUESSES;
-    const code = this.guesses[slot] ?? 0;
-    return code > 0 && this.values[code] === text ? code : (this.guesses[slot] = this.find(text));
+  codeOf(cell: Cell): number {
+    if (cell === null) return 0;
+    // No text has a null in it, so a number is never taken for one.
+    const spelling = this.spellings.codeOf(typeof cell === 'string' ? cell : `\0${cell}`);
+    return (this.codesSpelt[spelling] ??= this.learn(cell));
   }
 
-  private find(cell: Cell): number {
-    const known = this.known.get(cell);
-    if (known) return known;
-    this.known.set(cell, this.values.length);
-    return this.values.push(cell) - 1;
+  private learn(cell: Filled): number {
+    const value = tidied(cell);
+    this.longest = Math.max(this.longest, `${cell}`.length);
+    return value === cell ? this.values.push(value) - 1 : this.codeOf(value);
   }
 }

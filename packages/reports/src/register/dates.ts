@@ -22,6 +22,7 @@ const centuryOf = (shortYear: string) => (shortYear < '50' ? '20' : '19');
 function dayFrom(year: string, month: string, day: string): string | null {
   const century = year.length === 2 ? centuryOf(year) : '';
   const place = Number(month) || MONTHS.findIndex((name) => name.startsWith(month)) + 1;
+  if (place > MONTHS.length) return null;
   const date = `${century}${year}-${String(place).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return /^(1[89]|2[01])/.test(date) && isCalendarDate(date) ? date : null;
 }

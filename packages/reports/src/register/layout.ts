@@ -10,7 +10,8 @@ import { Written } from './Written';
 export interface LaidOut extends Pick<Sheet, 'name' | 'continental'> {
   headings: string[];
   lines: Origin[];
-  columns: Written[];
+  /** By their places on the sheet. An empty one is missing. */
+  columns: (Written | undefined)[];
   problems: Problem[];
 }
 
@@ -127,7 +128,7 @@ export function* laidOut(sheet: Sheet): Steps<LaidOut | null> {
   const headerEnd = header.at(-1)?.row ?? 0;
   const fault = `This row has more cells than the ${headings.length} headings, so its values may be in the wrong columns. Put each under its heading.`;
   const lines: Origin[] = [];
-  const columns: Written[] = [];
+  const columns: LaidOut['columns'] = [];
 
   function take(line: Line): void {
     const { row, cells } = line;
@@ -139,7 +140,8 @@ export function* laidOut(sheet: Sheet): Steps<LaidOut | null> {
     const stray = strayIn(cells);
     if (stray) return void leaveOut(line, stray);
     for (let place = 0; place < cells.length; place++) {
-      (columns[place] ??= new Written()).set(lines.length, cells[place]);
+      const cell = cells[place] ?? '';
+      if (cell !== '') (columns[place] ??= new Written()).set(lines.length, cell);
     }
     lines.push(headed && overflows(line) ? { row, fault } : { row });
   }

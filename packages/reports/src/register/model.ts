@@ -48,6 +48,8 @@ export interface Column {
   values: Cell[];
   /** For each row, the place of its value in `values`. */
   codes: Uint32Array;
+  /** No value has more characters. */
+  longest: number;
 }
 
 export interface Table {
@@ -62,8 +64,14 @@ export interface Table {
 export const cellAt = ({ values, codes }: Column, index: number): Cell =>
   values[codes[index] ?? 0] ?? null;
 
+/** Most texts are settled by their first character, which is much quicker than trimming. */
+const hasInk = (text: string) => {
+  const first = text === '' ? 0 : text.charCodeAt(0);
+  return (first > 0x20 && first < 0x80) || text.trim() !== '';
+};
+
 export const isFilled = (cell: Cell | undefined): cell is Filled =>
-  typeof cell === 'string' ? cell.trim() !== '' : typeof cell === 'number';
+  typeof cell === 'string' ? hasInk(cell) : typeof cell === 'number';
 
 export function spotOf(line: Spot | undefined): Partial<Spot> {
   return line?.sheet ? { sheet: line.sheet, row: line.row } : { row: line?.row };

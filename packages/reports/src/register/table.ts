@@ -5,7 +5,7 @@ import { topicOf, type Topic } from './headings';
 import type { LaidOut } from './layout';
 import { checkRows } from './limits';
 import { MERGED, spotOf, type Cell, type Column, type Problem, type Table } from './model';
-import type { Written } from './Written';
+import { Written } from './Written';
 
 export interface FillDown {
   /** Merged cells, and those that say "ditto". */
@@ -18,19 +18,8 @@ export interface FillDown {
 export const SHEET_COLUMN = 'Sheet';
 
 const DITTO = new RegExp(`^(ditto|do\\.|-do-|(same )?as above|["”“″${MERGED}]|'')$`, 'i');
+const saysDitto = (value: Cell) => typeof value === 'string' && DITTO.test(value);
 const PLACES: readonly (Topic | undefined)[] = ['building', 'level', 'location'];
-
-/** Odd spaces, accents typed apart, and the apostrophe that keeps text from being a formula. */
-const UNTIDY = /^[\s']|\s$|[^ -~]/;
-
-function tidied(cell: Cell): Cell {
-  if (typeof cell !== 'string' || !UNTIDY.test(cell)) return cell;
-  const text = cell
-    .normalize()
-    .replace(/[\r\u200b\ufeff\x1a]/g, '')
-    .replace(/[\u00a0\u202f]/g, ' ');
-  return text.trim().replace(/^'(?=[-=+@]|\d+$)/, '') || null;
-}
 
 export const isPlace = ({ name }: Column) => PLACES.includes(topicOf(name)?.topic);
 
@@ -38,67 +27,69 @@ export const isPlace = ({ name }: Column) => PLACES.includes(topicOf(name)?.topi
 export const holdsNames = (column: Column) =>
   isPlace(column) || topicOf(column.name)?.topic === 'number';
 
-class ColumnBuilder {
-  readonly column: Column;
-  private readonly known = new Map<Cell, number>([[null, 0]]);
+/** One sheet's share of a column. */
+interface Part {
+  written: Written;
+  first: number;
+  rows: number;
+}
 
-  constructor(name: string, rows: number) {
-    this.column = { name, values: [null], codes: new Uint32Array(rows) };
-  }
+function* columnOf(name: string, parts: readonly Part[], length: number): Steps<Column> {
+  const codes = new Uint32Array(length);
+  for (const { written, first, rows } of parts) codes.set(written.codes.subarray(0, rows), first);
+  const longest = Math.max(0, ...parts.map(({ written }) => written.longest));
+  const [only, second] = parts;
+  if (only && !second) return { name, values: [...only.written.values], codes, longest };
 
-  codeOf = (cell: Cell): number => this.known.get(cell) ?? this.learn(cell);
-
-  /** Takes one sheet's column as these rows. */
-  *take({ values, codes }: Written, first: number, rows: number): Steps<void> {
-    const own = yield* mapping(values, this.codeOf);
-    const part = this.column.codes.subarray(first, first + Math.min(rows, codes.length));
-    for (let index = 0; index < part.length; index++) part[index] = own[codes[index] ?? 0] ?? 0;
+  const joint = new Written();
+  for (const { written, first, rows } of parts) {
+    const own = yield* mapping(written.values, (value) => joint.codeOf(value));
+    for (let index = first; index < first + rows; index++)
+      codes[index] = own[codes[index] ?? 0] ?? 0;
     yield;
   }
+  return { name, values: joint.values, codes, longest };
+}
 
-  private learn(cell: Cell): number {
-    const value = tidied(cell);
-    const code = value === cell ? this.column.values.push(value) - 1 : this.codeOf(value);
-    this.known.set(cell, code);
-    return code;
-  }
+function tabsOf(sheets: readonly LaidOut[], length: number): Column {
+  const [tabs, codes] = [new Written(), new Uint32Array(length)];
+  let first = 0;
+  for (const { name, lines } of sheets)
+    codes.fill(tabs.codeOf(name), first, (first += lines.length));
+  return { name: SHEET_COLUMN, values: tabs.values, codes, longest: tabs.longest };
 }
 
 /** Columns of different sheets are joined by their headings. */
-function* columnsOf(sheets: readonly LaidOut[], rows: number): Steps<Column[]> {
-  const builders = new Map<string, ColumnBuilder>();
-  const unheaded = new Set<ColumnBuilder>();
-  function builderFor(name: string): ColumnBuilder {
-    const builder = builders.get(name.toLowerCase()) ?? new ColumnBuilder(name, rows);
-    builders.set(name.toLowerCase(), builder);
-    return builder;
-  }
-
-  const tabs = sheets.length > 1 ? builderFor(SHEET_COLUMN) : undefined;
+function* columnsOf(sheets: readonly LaidOut[], length: number): Steps<Column[]> {
+  const columns = sheets.length > 1 ? [tabsOf(sheets, length)] : [];
+  const found = new Map<string, { name: string; headed: boolean; parts: Part[] }>();
   let first = 0;
-  for (const { name, headings, lines, columns } of sheets) {
-    const distinct = distinctNames(tabs && [SHEET_COLUMN]);
-    for (let place = 0; place < Math.max(columns.length, headings.length); place++) {
-      const builder = builderFor(distinct(headings[place] || `Column ${place + 1}`));
-      const written = columns[place];
-      if (!headings[place]) unheaded.add(builder);
-      if (written) yield* builder.take(written, first, lines.length);
+  for (const { headings, lines, columns: own } of sheets) {
+    const distinct = distinctNames(columns.map(({ name }) => name));
+    for (let place = 0; place < Math.max(own.length, headings.length); place++) {
+      const [name, written] = [distinct(headings[place] || `Column ${place + 1}`), own[place]];
+      const column = found.get(name.toLowerCase()) ?? { name, headed: true, parts: [] };
+      found.set(name.toLowerCase(), column);
+      if (!headings[place]) column.headed = false;
+      if (written) column.parts.push({ written, first, rows: lines.length });
     }
-    tabs?.column.codes.fill(tabs.codeOf(name), first, first + lines.length);
     first += lines.length;
   }
-  return [...builders.values()]
-    .filter((builder) => !unheaded.has(builder) || builder.column.values.length > 1)
-    .map(({ column }) => column);
+  for (const { name, headed, parts } of found.values()) {
+    const column = yield* columnOf(name, parts, length);
+    if (headed || column.values.length > 1) columns.push(column);
+  }
+  return columns;
 }
 
 /** Gives the rows that held a ditto. */
 function* fillDown(column: Column, fill: FillDown): Steps<number[]> {
   const { values, codes } = column;
-  const isDitto = yield* mapping(values, (value) => typeof value === 'string' && DITTO.test(value));
   const blanks = fill.blanks && isPlace(column);
   const dittos: number[] = [];
-  if (!blanks && !isDitto.includes(true)) return dittos;
+  yield;
+  if (!blanks && !values.some(saysDitto)) return dittos;
+  const isDitto = yield* mapping(values, saysDitto);
   codes.forEach((code, index) => {
     if (isDitto[code]) dittos.push(index);
     if (isDitto[code] ? fill.dittos : blanks && code === 0) codes[index] = codes[index - 1] ?? 0;

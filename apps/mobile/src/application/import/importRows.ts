@@ -1,6 +1,6 @@
 import type { Payload } from '@emberseal/domain/commands/registry';
 
-import { nextSlice } from '../../db/slices';
+import { giveWay, nextSlice } from '../../db/slices';
 import type { Workspace } from '../session';
 import type { JobWatcher } from '../useLongJob';
 
@@ -12,7 +12,9 @@ export async function importRows(
   { onProgress, signal }: JobWatcher<number>,
 ): Promise<void> {
   let imported = 0;
+  await nextSlice();
   for (const payload of payloads) {
+    await giveWay();
     await workspace.run('item.import', siteId, payload);
     onProgress((imported += payload.items.length));
     await nextSlice();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { Refusal } from '@emberseal/domain/commands/define';
 import type { Preview } from '@emberseal/reports/register/mapping/preview';
@@ -21,14 +21,15 @@ type Step =
 /** The steps of an import, from choosing a file to its last row. Leaving the screen stops it. */
 export function useImport(siteId: string) {
   const workspace = useWorkspace();
-  const [step, setStep] = useState<Step>({ name: 'choose' });
+  const [step, showStep] = useState<Step>({ name: 'choose' });
+  const setStep = (next: Step) => startTransition(() => showStep(next));
   const { run: runJob, stop } = useLongJob();
   useEffect(() => stop, [stop]);
 
   async function pick() {
     let fileName = '';
     try {
-      const onPicked = (name: string) => setStep({ name: 'reading', fileName: (fileName = name) });
+      const onPicked = (name: string) => showStep({ name: 'reading', fileName: (fileName = name) });
       const register = await runJob(({ signal }) => pickRegister(onPicked, signal));
       if (register) setStep({ name: 'match', register });
     } catch (error) {

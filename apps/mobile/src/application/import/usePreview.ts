@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { templateIdInUse, type Template } from '@emberseal/domain/forms/model';
@@ -68,7 +68,9 @@ export function usePreview(siteId: string, opened: Register) {
   if (!answer || !templates) return templates?.length === 0 ? 'noForms' : 'loading';
 
   const { preview } = answer;
-  const choose = (change: Partial<Choices>) => setGiven({ ...given, ...change });
+  // Each choice redraws the whole page, which is too much to do within the tap.
+  const revise = (changeTo: (earlier: Choices) => Partial<Choices>) =>
+    startTransition(() => setGiven((earlier) => ({ ...earlier, ...changeTo(earlier) })));
   return {
     register,
     extent,
@@ -81,17 +83,19 @@ export function usePreview(siteId: string, opened: Register) {
     unanswered: preview.rows.columns.filter(
       ({ column, notation }) => notation?.doubt && !given.ways.has(column.name),
     ),
-    choose,
-    setFormId,
+    choose: (change: Partial<Choices>) => revise(() => change),
+    setFormId: (id: string) => startTransition(() => setFormId(id)),
     setExtent: (change: Partial<Extent>) => setExtent({ ...extent, ...change }),
-    setWay: (column: string, way: Way) => choose({ ways: new Map(given.ways).set(column, way) }),
+    setWay: (column: string, way: Way) =>
+      revise(({ ways }) => ({ ways: new Map(ways).set(column, way) })),
     setTerm: (key: string, choice: string) =>
-      choose({ terms: new Map(given.terms).set(key, choice) }),
-    setTarget(column: string, targetId: string) {
-      // The latest choice comes last, and so takes a field from any column that had it.
-      const others = [...given.targets].filter(([name]) => name !== column);
-      choose({ targets: new Map(others).set(column, targetId) });
-    },
+      revise(({ terms }) => ({ terms: new Map(terms).set(key, choice) })),
+    setTarget: (column: string, targetId: string) =>
+      revise(({ targets }) => {
+        // The latest choice comes last, and so takes a field from any column that had it.
+        const others = [...targets].filter(([name]) => name !== column);
+        return { targets: new Map(others).set(column, targetId) };
+      }),
   };
 }
 

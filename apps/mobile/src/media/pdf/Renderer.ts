@@ -35,10 +35,7 @@ export class Renderer {
   private given = 0;
 
   readonly bridge: Bridge = {
-    readPart: async (start, end) => {
-      if (!this.running) throw stopped();
-      return this.running.file.read(start, end);
-    },
+    readPart: async (start, end) => this.file.read(start, end),
     keepTile: async (jpeg) => {
       if (!this.running?.keepTile) throw stopped();
       return this.running.keepTile(jpeg);
@@ -50,6 +47,12 @@ export class Renderer {
       if (this.running?.id === id) this.running.reject(new Error(reason));
     },
   };
+
+  /** That of the job in hand. */
+  get file(): LocalFile {
+    if (!this.running) throw stopped();
+    return this.running.file;
+  }
 
   /** Draws nothing. It throws a sentence for a file that is damaged, locked or too large. */
   countPages(source: Source) {

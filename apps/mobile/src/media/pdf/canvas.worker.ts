@@ -3,20 +3,25 @@ import './pageGlobals.worker';
 
 import { expose } from 'comlink';
 
+import { bytesOf } from './canvas';
 import { CanvasJobs } from './CanvasJobs';
 import type { Bridge, Job } from './jobs';
 import type { Studio } from './Studio';
 
 const jobs = new CanvasJobs();
 
-const take = (job: Job, app: Bridge & Pick<Studio, 'sizeOf'>, handheld: boolean) =>
-  jobs.take(job, app, {
+function take(job: Job, file: Blob, app: Bridge & Pick<Studio, 'sizeOf'>, handheld: boolean) {
+  const { keepTile, finish, fail, sizeOf } = app;
+  const readPart = (start: number, end: number) => bytesOf(file.slice(start, end));
+  const studio: Studio = {
     handheld,
-    sizeOf: (image) => app.sizeOf(image),
+    sizeOf,
     decode: (image) => createImageBitmap(image),
     // Each lasts as long as this Worker does.
     addressOf: async (jpeg) => URL.createObjectURL(jpeg),
-  });
+  };
+  return jobs.take(job, { readPart, keepTile, finish, fail }, studio);
+}
 
 export type CanvasWorker = typeof take;
 

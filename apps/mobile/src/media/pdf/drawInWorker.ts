@@ -1,12 +1,14 @@
 import { proxy } from 'comlink';
 
 import { Background } from '../Background';
+import { blobOf } from '../files/BlobFile';
 import type { CanvasWorker } from './canvas.worker';
 import { sizeOfImage } from './imageElement';
 import type { Renderer } from './Renderer';
 
 /** Does a renderer's jobs in a Worker, which starts with the first. Gives the way to end it. */
-export function drawInWorker({ job: latest, bridge }: Renderer): () => void {
+export function drawInWorker(renderer: Renderer): () => void {
+  const { job: latest, bridge } = renderer;
   let worker: Background<CanvasWorker> | undefined;
 
   function takeJob() {
@@ -15,7 +17,9 @@ export function drawInWorker({ job: latest, bridge }: Renderer): () => void {
     const app = proxy({ ...bridge, sizeOf: sizeOfImage });
     worker ??= new Background(new Worker(new URL('./canvas.worker', window.location.href)));
     worker
-      .ask((take) => take(job, app, navigator.maxTouchPoints > 0))
+      .ask(async (take) =>
+        take(job, await blobOf(renderer.file), app, navigator.maxTouchPoints > 0),
+      )
       .catch((error: Error) => {
         endWorker();
         return bridge.fail(job.id, error.message);

@@ -3,6 +3,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { byId } from '@emberseal/domain/lists/keyBy';
 import { mapping, visiting, type Steps } from '@emberseal/domain/lists/steps';
 
+import { Codebook } from '../Codebook';
 import { levelKey } from './levels';
 import type { Identified, Rows } from './Rows';
 
@@ -32,8 +33,7 @@ function asWritten(rows: Rows, index: number): Numbered {
 
 interface Numbers {
   onSite: ReadonlyMap<string, Item>;
-  /** The first row with each. */
-  inFile: ReadonlyMap<string, Numbered>;
+  inFile: Codebook;
 }
 
 /** Rows that share a number find themselves among the items that have it, or take a suffix. */
@@ -83,17 +83,18 @@ export function* numberRows(rows: Rows, indexes: readonly number[]): Steps<Numbe
   const onSite = new Map<string, Item>();
   yield* visiting(rows.destination.items, (item) => onSite.set(plainCode(item.number), item));
 
-  const inFile = new Map<string, Numbered>();
+  const inFile = new Codebook();
+  const firsts: Numbered[] = [];
   const shared = new Map<Numbered, [Numbered, ...Numbered[]]>();
   const numbered = yield* mapping(indexes, (index) => {
     const row = asWritten(rows, index);
-    const first = inFile.get(row.identity);
-    if (!first) inFile.set(row.identity, row);
-    const namesakes = first && shared.get(first);
-    if (namesakes) namesakes.push(row);
-    else if (first) shared.set(first, [first, row]);
-    else if (onSite.has(row.identity)) shared.set(row, [row]);
+    const first = (firsts[inFile.codeOf(row.identity)] ??= row);
+    if (first !== row && !shared.get(first)?.push(row)) shared.set(first, [first, row]);
     return row;
+  });
+  yield* visiting([...onSite.keys()], (code) => {
+    const first = inFile.has(code) && firsts[inFile.codeOf(code)];
+    if (first && !shared.has(first)) shared.set(first, [first]);
   });
 
   for (const namesakes of shared.values()) {

@@ -92,7 +92,7 @@ export function* previewOf(
   }
   const rows = new Rows(table, columns, destination, choices);
   const [faultsAt, warningsAt] = [cellProblems(rows, 'fault'), cellProblems(rows, 'warning')];
-  const faultOf = yield* rowFaults(rows);
+  const faultOf = rowFaults(rows);
 
   const numbered = yield* numberRows(rows, yield* rowsOnForm(rows));
   const fresh: Numbered[] = [];

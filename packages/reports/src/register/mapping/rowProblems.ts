@@ -1,6 +1,5 @@
 import { shapeProblem } from '@emberseal/domain/forms/validation';
 import { LIMITS } from '@emberseal/domain/limits';
-import { visiting } from '@emberseal/domain/lists/steps';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
 import { figure } from '@emberseal/domain/text/counting';
 
@@ -29,16 +28,11 @@ export function cellProblems({ table, columns }: Rows, kind: 'fault' | 'warning'
 }
 
 /** Gives what is wrong with a row as a whole. Only a very long one is built to find out. */
-export function* rowFaults(rows: Rows) {
+export function rowFaults(rows: Rows) {
   const { table, destination } = rows;
   const headings = sumOf(table.columns, ({ name }) => name.length + MARGIN.cell);
   const room = LIMITS.textCharacters - MARGIN.row;
-  let longest = 0;
-  for (const { values } of table.columns) {
-    let most = 0;
-    yield* visiting(values, (value) => (most = Math.max(most, `${value}`.length)));
-    longest += most;
-  }
+  const longest = sumOf(table.columns, (column) => column.longest);
   return ({ index, number }: Numbered): string | undefined => {
     const line = table.lines[index];
     if (!line || line.fault) return line?.fault;
