@@ -1,5 +1,6 @@
 import { fold, matcher } from '@emberseal/domain/search/matching';
 import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -48,12 +49,15 @@ export function ChoiceSheet<Value extends string>(props: Props<Value>) {
     if (text !== undefined) await answer(() => onOther?.(text));
   }
 
+  // A list's rows may lag, and a quick second tick must not undo the first.
+  const pick = useLatestCallback((value: Value) => answer(() => onPick(value)));
+
   const row = ({ value, label, description }: Option<Value>) => ({
     role: multiple ? ('checkbox' as const) : ('radio' as const),
     label,
     description,
     checked: selected.includes(value),
-    onPress: () => answer(() => onPick(value)),
+    onPress: () => pick(value),
   });
 
   return (
