@@ -3,13 +3,25 @@ import { strFromU8, unzipSync } from 'fflate';
 import type { ReportRequest } from '@emberseal/reports/request';
 
 import { capture, saveSeal, settle, siteWithStore } from '../../../../../../test/support/media';
+import { memoryFile } from '../../../../../../test/support/memory/MemoryFiles';
 import type { Phone } from '../../../../../../test/support/memory/Phone';
+import { pickFiles } from '../../../media/capture/pickFiles';
+import { pickRegister } from '../../import/pickRegister';
 import { Cancelled, pacing } from '../pacing';
 import { shareReport } from '../shareReport';
 
 const mockDisk = new Map<string, Uint8Array[]>();
 const mockShared: string[] = [];
 
+jest.mock('../../../media/capture/pickFiles');
+// As it loads, this library takes Node's Buffer, which no phone has, for a sign of a full decoder.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const kept = globalThis.Buffer;
+  Reflect.set(globalThis, 'Buffer', undefined);
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Reflect.set(globalThis, 'Buffer', kept);
+  return library;
+});
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'Inter.ttf' }) }) },
 }));
@@ -70,6 +82,21 @@ test('a phone whose decoder knew only UTF-8 packs its unsent work with no signal
   expect(text('data/items/sent.json')).toContain('Draft started');
   expect(text('index.html')).toContain('Includes unsynced work: 1 change');
 });
+
+test.each(['xlsx', 'csv'] as const)(
+  'a phone reads back the %s register that it shared',
+  async (format) => {
+    const site = await siteWithStore();
+    const phone = await site.phoneOf(site.manager);
+    await saveSeal(phone, site.siteId, 'seal');
+    const request = { kind: 'register', filters: EVERYTHING, format } as const;
+    const file = memoryFile((await share(phone, site.siteId, request)).bytes);
+    jest.mocked(pickFiles).mockResolvedValue([{ name: `Register.${format}`, file }]);
+
+    const register = await pickRegister(jest.fn(), new AbortController().signal);
+    expect(register?.table.columns.flatMap(({ values }) => values)).toContain('seal');
+  },
+);
 
 test('originals are fetched with signal, and counted as lacking without', async () => {
   const site = await siteWithStore();
