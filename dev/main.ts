@@ -10,8 +10,20 @@ import { stopOnInterrupt } from './stack/interrupt';
 import { assertCanStart } from './stack/prerequisites';
 import { startStack } from './stack/stack';
 
+async function load(large: boolean, signal: AbortSignal) {
+  console.log(
+    large
+      ? 'Loading 200 sites and 50,000 items. This takes a few minutes…'
+      : 'Loading the demo organisation…',
+  );
+  const args = ['dev/demo/main.ts', ...(large ? ['--large'] : [])];
+  await runTool('tsx', args, { stdout: 'inherit', signal }).catch((error) => {
+    if (!signal.aborted) throw error;
+  });
+}
+
 async function main() {
-  const { large } = parseArgs({ options: { large: { type: 'boolean' } } }).values;
+  const { large = false } = parseArgs({ options: { large: { type: 'boolean' } } }).values;
   // Before the data is touched: another run may be using it.
   await assertCanStart(devStack);
 
@@ -27,11 +39,15 @@ async function main() {
   const listenOn = process.env.EXPO_PUBLIC_DEV_HOST ? '0.0.0.0' : devStack.host;
   const stop = await startStack(devStack, { listenOn, keepDataIn });
 
+  const interrupted = new AbortController();
+  void stopOnInterrupt(() => {
+    interrupted.abort();
+    return stop();
+  });
+
   if (!hasData) {
-    console.log('Loading the demo organisation…');
-    await runTool('tsx', ['dev/demo/main.ts', ...(large ? ['--large'] : [])], {
-      stdout: 'inherit',
-    });
+    await load(large, interrupted.signal);
+    if (interrupted.signal.aborted) return console.log('The next start loads the data afresh.');
     await writeFile(loadedMark, '');
   }
 
@@ -42,7 +58,6 @@ async function main() {
     console.log('The emulators and media store are open to everyone on your network.');
   }
   console.log('Ctrl-C stops everything and keeps your data.');
-  await stopOnInterrupt(stop);
 }
 
 main().catch(exitWith);

@@ -7,7 +7,7 @@ import { onExit } from 'signal-exit';
 
 import { buildFunctions } from '../../scripts/build/functions';
 import { inRoot } from '../../scripts/root';
-import { portOf, type Service, type StackAddress } from './address';
+import { portOf, urlOf, type Service, type StackAddress } from './address';
 import { serverEnvironment } from './environment';
 import type { Stop } from './listening';
 
@@ -45,6 +45,14 @@ async function writeProject({ stack, listenOn, directory }: EmulatorOptions) {
   await copyFile(inRoot('firestore.rules'), path.join(directory, 'firestore.rules'));
 }
 
+/** Firestore's emulator loads kept data at its first request, which can outlast a sign-in. */
+function loadKeptData(stack: StackAddress) {
+  const documents = `/v1/projects/${stack.projectId}/databases/(default)/documents`;
+  return fetch(`${urlOf(stack, 'firestore')}${documents}/access`, {
+    headers: { Authorization: 'Bearer owner' },
+  });
+}
+
 /** Starts the Auth, Firestore and Functions emulators through the Firebase CLI. */
 export async function startEmulators(options: EmulatorOptions): Promise<Stop> {
   const { stack, directory, keepDataIn } = options;
@@ -79,6 +87,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Stop> {
     }
     await pause(250);
   }
+  if (keepDataIn) await loadKeptData(stack);
   return async () => {
     interrupt();
     await ended;
