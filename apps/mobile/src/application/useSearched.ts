@@ -8,7 +8,7 @@ import { useWorkedOut } from './useWorkedOut';
 
 /** Undefined with no query, and until the search is prepared, which the first query begins. */
 export function useFound<Row>(preparing: Steps<Search<Row>> | undefined, query: string) {
-  const search = useWorkedOut(query.trim() ? preparing : undefined);
+  const search = useWorkedOut(query.trim() ? preparing : undefined, { onInput: true });
   return useMemo(() => search?.(query), [search, query]);
 }
 

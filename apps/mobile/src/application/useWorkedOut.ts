@@ -18,11 +18,12 @@ class Workbench<T> {
   private working = false;
   private onAnswer?: () => void;
 
-  answerTo(steps: Steps<T> | undefined): T | undefined {
+  answerTo(steps: Steps<T> | undefined, onInput: boolean): T | undefined {
     if (steps !== this.newest?.steps) {
       const turn = ++this.turns;
       this.newest = steps && { steps, turn };
-      if (this.newest) this.advance(this.newest);
+      // Only a first answer is worth a whole slice of a render, to save showing a spinner.
+      if (this.newest) this.advance(this.newest, onInput || this.answer.value !== undefined);
       else this.answer = { turn };
     }
     if (this.failure) throw this.failure.error;
@@ -51,10 +52,10 @@ class Workbench<T> {
     this.working = false;
   }
 
-  private advance({ steps, turn }: Job<T>) {
+  private advance({ steps, turn }: Job<T>, oneStep = false) {
     try {
       let step = this.outcomes.get(steps) ?? steps.next();
-      while (!step.done && !sliceIsSpent()) step = steps.next();
+      while (!step.done && !oneStep && !sliceIsSpent()) step = steps.next();
       if (!step.done) return;
       this.outcomes.set(steps, step);
       this.answer = { turn, value: step.value };
@@ -67,11 +68,15 @@ class Workbench<T> {
 /**
  * The outcome of long work, such as sorting a site's items. Short work is answered in the same
  * render. Longer work goes on in slices, and the last outcome stands meanwhile. Memoise `steps`.
+ * `onInput` is for work that a tap or a key begins, whose render must not wait for it.
  */
-export function useWorkedOut<T>(steps: Steps<T> | undefined): T | undefined {
+export function useWorkedOut<T>(
+  steps: Steps<T> | undefined,
+  { onInput = false } = {},
+): T | undefined {
   const [workbench] = useState(() => new Workbench<T>());
   const redraw = useRedraw();
   // After every render, since one that React threw away may have handed in other work.
   useEffect(() => workbench.carryOn(() => startTransition(redraw)));
-  return workbench.answerTo(steps);
+  return workbench.answerTo(steps, onInput);
 }

@@ -35,6 +35,7 @@ export function List<Item>(props: ListProps<Item>) {
 }
 
 function Rows<Item>({ list, wanted }: Readonly<{ list: ListProps<Item>; wanted?: Wanted }>) {
+  const { screenful = 10 } = list;
   const rows = useRef<FlatList<Item>>(null);
   useEffect(() => {
     if (!wanted || wanted.index >= (rows.current?.props.data?.length ?? 0)) return;
@@ -48,8 +49,8 @@ function Rows<Item>({ list, wanted }: Readonly<{ list: ListProps<Item>; wanted?:
       ListFooterComponent={list.footer && Footer}
       renderItem={({ item, index }) => <SteadyCell {...{ list, item, index }} />}
       tabIndex={0}
-      initialNumToRender={8}
-      maxToRenderPerBatch={3}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={Math.ceil(screenful / 4)}
       updateCellsBatchingPeriod={16}
       windowSize={3}
       onScrollToIndexFailed={({ index, averageItemLength }) =>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'
     scroll?: boolean;
     gap?: Space | 'none';
     width?: keyof typeof contentWidth;
+    /** Opens within the tap, which Safari asks of a field that is to bring up the keyboard. */
+    immediate?: boolean;
     toolbar?: ReactNode;
     footer?: ReactNode;
     children?: ReactNode;
@@ -32,7 +34,15 @@ export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'
 
 type Props = SheetFrameProps & Pick<CoverProps, 'topmost'> & Readonly<{ overlay?: ReactNode }>;
 
-export function SheetFrame({ visible, onDismiss, topmost, overlay, ...panel }: Props) {
+/** A browser draws an opening sheet in slices. A question must take the keys at once. */
+function useOpened({ visible = true, immediate, topmost }: Props): boolean {
+  const drawn = useDeferredValue(visible, false);
+  return visible && (drawn || Boolean(immediate ?? topmost) || Platform.OS !== 'web');
+}
+
+export function SheetFrame(props: Props) {
+  const { onDismiss, topmost, overlay, ...panel } = props;
+  const visible = useOpened(props);
   const { colours } = useTheme();
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();

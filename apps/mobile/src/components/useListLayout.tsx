@@ -19,6 +19,8 @@ export type ListProps<Item> = Readonly<{
   empty?: ReactElement | null;
   /** What lies between rows: a line, or space between cards. */
   separator?: 'line' | Space;
+  /** How many rows fill a screen, where they are tall. */
+  screenful?: number;
   onEndReached?: () => void;
   ref?: Ref<ListHandle>;
 }>;

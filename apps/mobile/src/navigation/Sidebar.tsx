@@ -1,6 +1,7 @@
 import type { Access } from '@emberseal/domain/access/model';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { Logo } from '../components/Logo';
 import { Row } from '../components/Row';
@@ -21,11 +22,13 @@ export function Sidebar({ person, showing, onOpen }: Props) {
   const counts = useDestinationCounts();
   const sync = useSyncLook();
   const section = showing in DESTINATIONS ? showing : (SECTIONS[showing] ?? 'Portfolio');
+  const open = useLatestCallback(onOpen);
   const link = (name: Destination) => ({
     ...DESTINATIONS[name],
     count: counts[name],
     selected: name === section,
-    onPress: () => onOpen(name),
+    name,
+    onOpen: open,
   });
   return (
     <View

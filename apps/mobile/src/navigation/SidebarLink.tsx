@@ -1,4 +1,5 @@
 import { figure } from '@emberseal/domain/text/counting';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
@@ -6,25 +7,28 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { radius, space, touchTarget } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
+import type { Destination } from './destinations';
 
 type Props = Readonly<{
+  name: Destination;
   label: string;
   /** Shown in place of the label, which then only leads the spoken name. */
   text?: string;
   icon: IconName;
   count?: number;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (name: Destination) => void;
 }>;
 
-export function SidebarLink({ label, text, icon, count, selected, onPress }: Props) {
+export const SidebarLink = memo(function SidebarLink(props: Props) {
+  const { name, label, text, icon, count, selected, onOpen } = props;
   const { tints } = useTheme();
   const tone = selected ? 'accent' : 'text';
   return (
     <Tappable
       aria-label={[label, text, count && `${count} waiting`].filter(Boolean).join(', ')}
       aria-current={selected && 'page'}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       style={[styles.link, selected && { backgroundColor: tints.accent }]}
     >
       <Icon name={icon} tone={tone} />
@@ -38,7 +42,7 @@ export function SidebarLink({ label, text, icon, count, selected, onPress }: Pro
       ) : null}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: {

@@ -1,10 +1,9 @@
-// Evaluated while the first screen is being read, so that the first tap on a plan does not wait.
-import 'react-native-gesture-handler';
-import 'react-native-reanimated';
-
 import type { ComponentType } from 'react';
 
 import type { RouteName } from './routes';
+
+// Its libraries belong in this chunk.
+export { warmUp } from '../application/warmUp';
 
 export type LaterName = Exclude<RouteName, 'SignIn' | 'Portfolio'>;
 

@@ -1,4 +1,4 @@
-import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { createElement, startTransition, useEffect, useState, type ComponentType } from 'react';
 
 import { Loading } from '../components/Loading';
 import { Unhurried } from '../components/Unhurried';
@@ -9,18 +9,24 @@ import type { RouteName, ScreenProps } from './routes';
 
 let loaded: typeof LATER_SCREENS | undefined;
 
-const load = async () => (loaded = (await import('./laterScreens')).LATER_SCREENS);
+async function load() {
+  const chunk = await import('./laterScreens');
+  loaded = chunk.LATER_SCREENS;
+  return chunk;
+}
 
 /** If this fails, the first screen that is needed tries again and shows its own failure. */
 export function preloadLaterScreens(): void {
-  load().catch(() => {});
+  load()
+    .then(({ warmUp }) => warmUp())
+    .catch(() => {});
 }
 
 function LaterScreen(props: ScreenProps<LaterName>) {
   const [screens, setScreens] = useState(loaded);
   const [failure, setFailure] = useState<unknown>();
   useEffect(() => {
-    if (!screens) load().then(setScreens, setFailure);
+    if (!screens) load().then(() => startTransition(() => setScreens(loaded)), setFailure);
   }, [screens]);
   if (failure) throw failure;
   return screens ? createElement(screens[props.route.name](), props) : <Loading />;

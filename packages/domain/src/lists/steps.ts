@@ -38,14 +38,13 @@ type Compare<T> = (a: T, b: T) => number;
 
 function* merging<T>(first: readonly T[], second: readonly T[], compare: Compare<T>): Steps<T[]> {
   const merged: T[] = [];
-  let taken = 0;
-  yield* visiting(first, (member) => {
-    while (taken < second.length && compare(second[taken] as T, member) < 0) {
-      merged.push(second[taken++] as T);
-    }
-    merged.push(member);
-  });
-  return merged.concat(second.slice(taken));
+  let [left, right] = [0, 0];
+  while (left < first.length && right < second.length) {
+    const overtakes = compare(second[right] as T, first[left] as T) < 0;
+    merged.push((overtakes ? second[right++] : first[left++]) as T);
+    if (merged.length % MEMBERS_A_STEP === 0) yield;
+  }
+  return merged.concat(first.slice(left), second.slice(right));
 }
 
 /** Gives the very order that `Array.sort` would: members that tie stay as they were. */

@@ -5,7 +5,7 @@ import type { FileRef } from '@emberseal/domain/media/model';
 import { Observable, type Watchable } from '../../db/Observable';
 import { LOADING, type ShownFile } from '../../sync/files/ShownFiles';
 import { useWorkspace } from '../session';
-import { useWatched } from '../watching';
+import { useFollowed } from '../watching';
 
 export type { ShownFile };
 
@@ -15,7 +15,7 @@ const NO_FILE = new Observable(LOADING);
 export function useFileUri(scope: string, file: FileRef | null | undefined): ShownFile {
   const { shown } = useWorkspace().transfers;
   const { hash, type, bytes } = file ?? {};
-  return useWatched(
+  return useFollowed(
     useMemo<Watchable<ShownFile>>(
       () => (hash && type && bytes ? shown.watch(scope, { hash, type, bytes }) : NO_FILE),
       [shown, scope, hash, type, bytes],

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { FileRef } from '@emberseal/domain/media/model';
 
 import { useFileUri } from '../../application/media/useFileUri';
 import { space } from '../../theme/scale';
+import { ground } from '../../theme/sharedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -28,18 +30,9 @@ export function StoredImage({ scope, file, label, style, fit = 'cover', small }:
   return (
     <View
       aria-busy={state === 'loading'}
-      style={[styles.frame, (!uri || fit === 'cover') && { backgroundColor: tints.neutral }, style]}
+      style={[styles.frame, (!uri || fit === 'cover') && ground(tints.neutral), style]}
     >
-      {uri !== null && (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={label}
-          contentFit={fit}
-          cachePolicy="memory"
-          recyclingKey={file.hash}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri !== null && <Picture {...{ uri, label, fit }} hash={file.hash} />}
       {absence && <Icon name={absence.icon} tone="neutral" label={`${label}: ${absence.title}`} />}
       {absence && !small && (
         <Text aria-hidden variant="small" tone="neutral" align="center" numberOfLines={2}>
@@ -49,6 +42,22 @@ export function StoredImage({ scope, file, label, style, fit = 'cover', small }:
     </View>
   );
 }
+
+type PictureProps = Pick<Props, 'label' | 'fit'> & Readonly<{ uri: string; hash: string }>;
+
+/** In a browser, expo-image has the whole page laid out each time that it is rendered again. */
+const Picture = memo(function Picture({ uri, label, fit, hash }: PictureProps) {
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel={label}
+      contentFit={fit}
+      cachePolicy="memory"
+      recyclingKey={hash}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center', gap: space.tiny },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { dateText } from '@emberseal/domain/calendar/dates';
 import { dotted } from '@emberseal/domain/text/dotted';
 
@@ -24,7 +26,7 @@ const PHOTO_SIDE = 168;
 
 type Props = Readonly<{ siteId: string; issueId: string }>;
 
-export function IssueDetail({ siteId, issueId }: Props) {
+export const IssueDetail = memo(function IssueDetail({ siteId, issueId }: Props) {
   const issue = useRow(siteId, 'issues', issueId);
   const site = useSiteSummary(siteId)?.site;
   const canEdit = useCan('issue.edit', siteId);
@@ -77,4 +79,4 @@ export function IssueDetail({ siteId, issueId }: Props) {
       )}
     </Screen>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { RecordRequest } from '../../application/record/openRecord';
 import { useOpening } from '../../application/record/useOpening';
 import { LoadingScreen } from '../../components/LoadingScreen';
@@ -15,10 +17,10 @@ type Props = RecordRequest &
   }>;
 
 /** An item's record in whichever mode suits it. It reads no route, so it can sit beside a plan. */
-export function RecordPane(props: Props) {
+export const RecordPane = memo(function RecordPane(props: Props) {
   const { itemId, recordId, intent, formId, field } = props;
   return <OpenedRecord key={[itemId, recordId, intent, formId, field].join()} {...props} />;
-}
+});
 
 function OpenedRecord({ field, onClose, onSaved, ...request }: Props) {
   const { siteId, itemId, recordId, intent, inspectionId } = request;

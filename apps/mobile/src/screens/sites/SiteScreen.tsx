@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { OPEN_ISSUES } from '@emberseal/domain/issues/indexes';
 
-import { useSiteSummary } from '../../application/rows';
+import { useSiteSummary, type SiteSummary } from '../../application/rows';
 import { useSyncState } from '../../application/syncState';
 import { NotOnDevice } from '../../components/NotOnDevice';
 import { Screen } from '../../components/Screen';
@@ -14,17 +14,17 @@ import { InspectionsTab } from '../inspections/InspectionsTab';
 import { IssuesTab } from '../issues/IssuesTab';
 import { DocumentsTab } from './DocumentsTab';
 import { PlansTab } from './PlansTab';
+import type { SitesParams } from './routes';
 import { SiteMenu } from './SiteMenu';
 
 export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
   const { siteId, tab = 'plans' } = route.params;
-  const shown = useDeferredValue(tab);
   const summary = useSiteSummary(siteId);
+  const shown = { tab: useDeferredValue(tab), summary: useDeferredValue(summary) };
   if (!summary) return <MissingSite />;
   const { site, tallies } = summary;
   return (
     <Screen
-      key={siteId}
       title={site.name}
       subtitle={site.reference}
       width="wide"
@@ -45,14 +45,22 @@ export function SiteScreen({ route, navigation }: ScreenProps<'Site'>) {
         />
       }
     >
-      {shown === 'plans' && <PlansTab summary={summary} />}
-      {shown === 'records' && <RecordsTab siteId={siteId} />}
-      {shown === 'inspections' && <InspectionsTab siteId={siteId} />}
-      {shown === 'issues' && <IssuesTab siteId={siteId} />}
-      {shown === 'documents' && <DocumentsTab site={site} />}
+      <SiteTab key={shown.summary?.site.id} {...shown} />
     </Screen>
   );
 }
+
+type TabProps = Readonly<{ tab: SitesParams['Site']['tab']; summary: SiteSummary | null }>;
+
+/** Follows a moment behind the tabs, so that it can be drawn in slices. */
+const SiteTab = memo(function SiteTab({ tab, summary }: TabProps) {
+  if (!summary) return null;
+  const { site } = summary;
+  if (tab === 'records') return <RecordsTab siteId={site.id} />;
+  if (tab === 'inspections') return <InspectionsTab siteId={site.id} />;
+  if (tab === 'issues') return <IssuesTab siteId={site.id} />;
+  return tab === 'documents' ? <DocumentsTab site={site} /> : <PlansTab summary={summary} />;
+});
 
 function MissingSite() {
   const { phase } = useSyncState();

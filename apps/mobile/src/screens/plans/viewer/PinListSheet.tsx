@@ -51,6 +51,7 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
       )}
       onClose={onClose}
       scroll={false}
+      immediate={finding}
       toolbar={
         <SearchBox
           label="Number, label or room"

@@ -28,7 +28,10 @@ export function useFoundPins(
   query: string,
 ) {
   const all = useRows(siteId, 'items');
-  const own = useWorkedOut(useMemo(() => items && sortingItems(items, 'number'), [items]));
+  const own = useWorkedOut(
+    useMemo(() => items && sortingItems(items, 'number'), [items]),
+    { onInput: true },
+  );
   const here = useSearched(own ?? NONE, textOf, query);
   const lookFurther = own !== undefined && here.length === 0 && query.trim() !== '';
   const others = useWorkedOut(

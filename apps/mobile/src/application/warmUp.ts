@@ -1,0 +1,21 @@
+import { Attachment } from '@emberseal/domain/media/model';
+import { Id } from '@emberseal/domain/schema/primitives';
+import { fits } from '@emberseal/domain/schema/validator';
+
+import { nextSlice } from '../db/slices';
+
+const FIRST_USES = [
+  () => require('react-native-reanimated'),
+  () => require('react-native-gesture-handler'),
+  () => require('formik'),
+  () => fits(Id, ''),
+  () => fits(Attachment, {}),
+];
+
+/** A library's first use is slow. Each has its turn while the first screen is read, not in a tap. */
+export async function warmUp(): Promise<void> {
+  for (const firstUse of FIRST_USES) {
+    await nextSlice();
+    firstUse();
+  }
+}
