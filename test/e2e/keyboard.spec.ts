@@ -50,7 +50,7 @@ test('a seal is recorded, approved, audited and put right by keyboard alone', as
   await enter(page, /^Test site/, /Ground floor Ground/, 'Add pin');
   await expect(planOn(page)).toBeFocused();
   await page.keyboard.press('Enter');
-  await enter(page, 'Quick seal');
+  await enter(page, /^Quick seal/);
   await typeIn(answerBox(page, 'Room'), 'Riser 2');
   await enter(page, 'Submit');
   await expect(page.getByText('Just saved')).toBeVisible();

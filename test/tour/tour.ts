@@ -60,7 +60,7 @@ export function tour(guide: Guide, sizes?: readonly Size[]): void {
     await guide(device, null, newcomerStops, sizes ?? ['phone']);
   });
 
-  test('with long names, a conflict and a refusal', async ({ organisation, openDevice }) => {
+  test('with long names and a conflict', async ({ organisation, openDevice }) => {
     const site = await seedAwkwardSite(organisation);
     const device = await openDevice(site.manager, BROWSER);
     await guide(device, site, longNameStops, sizes ?? ['narrow', 'large-text']);

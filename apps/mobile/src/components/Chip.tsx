@@ -45,7 +45,7 @@ export function Chip({ label, onPress, selected, icon, even, role = 'button', ..
         ]}
       >
         {icon && <Icon name={icon} size="small" tone={tone} />}
-        <Text variant={answer ? 'body' : 'label'} tone={tone} style={styles.label}>
+        <Text variant={answer ? 'body' : 'label'} tone={tone} align="center" style={styles.label}>
           {label}
         </Text>
       </View>

@@ -31,7 +31,7 @@ export function FieldGrid({ fields, values, folding = {}, isWanted, children }: 
   const folded = fields.filter((field) => copies.includes(field));
   if (folded.some(isWanted)) setCopies([]);
   return (
-    <Row wrap gap="medium" align="flex-start">
+    <Row wrap gap="medium" align="flex-start" style={styles.grid}>
       {folded.length > 0 && (
         <CopiedAnswers fields={folded} values={values} onPress={() => setCopies([])} />
       )}
@@ -68,6 +68,7 @@ function CopiedAnswers({ fields, values, onPress }: LineProps) {
 }
 
 const styles = StyleSheet.create({
+  grid: { columnGap: space.large },
   line: {
     width: '100%',
     minHeight: touchTarget,

@@ -8,7 +8,7 @@ export function NowListedBanner({ system, onUse }: Props) {
   return (
     <Banner
       tone="waiting"
-      message={`Typed in, so not checked. The library now has ${systemName(system)}.`}
+      message={`The library now has ${systemName(system)}.${onUse ? '' : ' This record was not checked against it.'}`}
       action={onUse && { label: 'Use it', onPress: onUse }}
     />
   );

@@ -40,7 +40,7 @@ export function FullScreen({ title, subtitle, onClose, actions, footer, children
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="muted" numberOfLines={2}>
+                <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                   {subtitle}
                 </Text>
               ) : null}

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { useGo } from '../../navigation/useGo';
+import { useIsCramped } from '../../theme/useIsWide';
 
 type Props = Readonly<{
   title: string;
@@ -69,11 +70,10 @@ function FormRow({ form, last, onPress }: RowProps) {
   const { icon, words } = purposeOf(useRow(SHARED, 'templates', templateIdInUse(form)));
   return (
     <ListRow
-      chevron
+      chevron={!useIsCramped()}
       leading={<IconDisc icon={icon} />}
       title={form.name}
       subtitle={last ? 'Used last time on this item' : words}
-      selected={last}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import { needsPin } from '@emberseal/domain/plans/planItems';
 import { counted } from '@emberseal/domain/text/counting';
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useCan } from '../../../application/commands';
 import { useRows } from '../../../application/rows';
@@ -13,15 +14,23 @@ import { PinListSheet } from './PinListSheet';
 import { RevisionSheet } from './Revisions';
 import type { Viewer } from './usePlanViewer';
 
+const ROOM_FOR_THREE_BUTTONS = 360;
+
 export function PlanActions({ viewer }: Readonly<{ viewer: Viewer }>) {
   const { siteId, plan, pinning } = viewer;
   const go = useGo();
   const wide = useIsWide();
+  const cramped = useWindowDimensions().width < ROOM_FOR_THREE_BUTTONS;
   const mayReplace = useCan('plan.replace', siteId);
   const items = useRows(siteId, 'items');
   const unpinned = useMemo(() => items?.filter(needsPin).length ?? 0, [items]);
   const [sheet, setSheet] = useState<'find' | 'list' | 'levels' | 'revisions'>();
   const sheetProps = { viewer, onClose: () => setSheet(undefined) };
+  const switchPlan = {
+    label: 'Switch plan',
+    icon: 'layers-outline',
+    onPress: () => setSheet('levels'),
+  } as const;
   const share = {
     label: 'Share numbered plan',
     icon: 'export-variant',
@@ -31,12 +40,13 @@ export function PlanActions({ viewer }: Readonly<{ viewer: Viewer }>) {
   return (
     <>
       <IconButton icon="magnify" label="Find by number" onPress={() => setSheet('find')} />
-      <IconButton icon="layers-outline" label="Switch plan" onPress={() => setSheet('levels')} />
+      {!cramped && <IconButton {...switchPlan} />}
       {wide && <IconButton {...share} />}
       <Menu
         title={plan.name}
         label="Plan actions"
         actions={[
+          cramped && switchPlan,
           { label: 'List of pins', icon: 'format-list-bulleted', onPress: () => setSheet('list') },
           pinning.allowed && {
             label: 'Add pin',
