@@ -46,7 +46,11 @@ export function shareAlikeParts(slots: Slot[]): void {
     if (!row) continue;
     slot[0] = once(slot[0], row.id);
     if (!('follows' in row)) continue;
-    shareRecord(row, previous, people);
-    previous = row;
+    try {
+      shareRecord(row, previous, people);
+      previous = row;
+    } catch {
+      // A row of an unforeseen shape stays as it is, or its page would count as damaged for good.
+    }
   }
 }

@@ -2,10 +2,10 @@ import type { Collection } from '@emberseal/domain/commands/collections';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
-const FIRST_ROWS = 250;
+const FIRST_ROWS = 500;
 // The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
-const MOST_ROWS = 1300;
-const MOST_CHARACTERS = 3_500_000;
+const MOST_ROWS = 1000;
+const MOST_CHARACTERS = 2_600_000;
 const STEP = 4;
 
 /**

@@ -9,7 +9,7 @@ import { Unreachable, type Server } from './Server';
 
 const REQUESTS_AT_ONCE = 6;
 /** After this many pages of one collection, the device looks again at what is most urgent. */
-const PAGES_A_PULL = 8;
+const PAGES_A_PULL = 16;
 const SHORTFALLS_BELIEVED = 3;
 
 interface Source {

@@ -192,6 +192,14 @@ describe('damage', () => {
     expect(Object.keys(await phone.rooms())).toHaveLength(601);
   });
 
+  it('does not take a row of an unforeseen shape for a damaged page', async () => {
+    const { phone, copy, siteId } = await offlineWith(3);
+    const key = `scope/${siteId}/records/rows/0`;
+    copy.set(key, copy.get(key)?.replace('"createdBy"', '"madeBy"') ?? '');
+    await phone.launch();
+    expect(Object.keys(await phone.rooms())).toHaveLength(3);
+  });
+
   it('rebuilds a lost index, and those of an older app, with no network', async () => {
     const { phone, copy, siteId } = await offlineWith(300);
     copy.delete(`scope/${siteId}/items/index-items/0`);

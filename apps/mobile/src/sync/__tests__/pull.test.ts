@@ -38,12 +38,12 @@ test('a page that is cut short inside the newest commit carries on from its last
 });
 
 test('pages grow while they keep arriving, but never past what can be read in a moment', async () => {
-  const { phone, stored } = await withBuildingsToFetch(1500);
+  const { phone, stored } = await withBuildingsToFetch(1600);
   const reading = jest.spyOn(phone.services.server, 'readRows');
   await phone.setOnline(true);
 
-  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([250, 1000, 1300]);
-  expect(await stored()).toHaveLength(1501);
+  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([500, 1000, 1000]);
+  expect(await stored()).toHaveLength(1601);
 });
 
 test('on a signal too weak for a whole page, the download finishes in smaller ones', async () => {
@@ -59,7 +59,7 @@ test('on a signal too weak for a whole page, the download finishes in smaller on
 });
 
 test('each page is asked for before the last is stored, which is kept even if the signal then goes', async () => {
-  const { phone, stored } = await withBuildingsToFetch(300);
+  const { phone, stored } = await withBuildingsToFetch(600);
   const { server } = phone.services;
   const readRows = server.readRows.bind(server);
   const onStored = jest.fn();
@@ -71,5 +71,5 @@ test('each page is asked for before the last is stored, which is kept even if th
   expect(losing.mock.invocationCallOrder[0]).toBeLessThan(
     onStored.mock.invocationCallOrder[0] ?? 0,
   );
-  expect(await stored()).toHaveLength(251);
+  expect(await stored()).toHaveLength(501);
 });
