@@ -27,10 +27,15 @@ type Host = (question: Question | undefined) => void;
 let hosts: readonly Host[] = [];
 let waiting: readonly Question[] = [];
 let asked = 0;
+let showingIn: Host | undefined;
 
 // iOS presents a modal only from the one on top, so the newest host shows the question.
 function present() {
-  for (const host of hosts) host(host === hosts.at(-1) ? waiting[0] : undefined);
+  const host = waiting[0] && hosts.at(-1);
+  // React keeps each update that changes nothing until its host is next drawn, so none is sent.
+  if (showingIn !== host) showingIn?.(undefined);
+  showingIn = host;
+  host?.(waiting[0]);
 }
 
 export function addDialogHost(host: Host): () => void {

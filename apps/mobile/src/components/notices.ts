@@ -10,20 +10,19 @@ export type Notice = Readonly<{
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 7000;
 
-let showing: { notice: Notice; until: number } | undefined;
+let showing:
+  { notice: { -readonly [Key in keyof Notice]: Notice[Key] }; until: number } | undefined;
 
-function present(notice: Notice, visibilityTime: number) {
+/** Toast keeps hold of old props, and an Undo holds all that its screen showed. */
+function letGo() {
+  delete showing?.notice.action;
+  showing = undefined;
+}
+
+function present({ ...notice }: Notice, visibilityTime: number) {
+  letGo();
   showing = { notice, until: Date.now() + visibilityTime };
-  const props = { ...notice };
-  Toast.show({
-    props,
-    visibilityTime,
-    onHide: () => {
-      showing = undefined;
-      // Toast keeps its last props, and an Undo holds all that its screen showed.
-      delete props.action;
-    },
-  });
+  Toast.show({ props: notice, visibilityTime, onHide: letGo });
 }
 
 function show(notice: Notice) {
