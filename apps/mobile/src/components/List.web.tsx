@@ -52,7 +52,7 @@ function Rows<Item>({ list, wanted }: Readonly<{ list: ListProps<Item>; wanted?:
       initialNumToRender={screenful}
       maxToRenderPerBatch={Math.ceil(screenful / 4)}
       updateCellsBatchingPeriod={16}
-      windowSize={3}
+      windowSize={2}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         rows.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
       }

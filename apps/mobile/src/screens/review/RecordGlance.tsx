@@ -12,6 +12,7 @@ import { counted } from '@emberseal/domain/text/counting';
 import { useConcerns } from '../../application/items/concerns';
 import { usePlaceText } from '../../application/items/places';
 import { useRow } from '../../application/rows';
+import { Unhurried } from '../../components/Unhurried';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { Banner } from '../../components/Banner';
@@ -74,33 +75,39 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
         )}
       </Text>
       {children}
-      <FollowUpNote {...{ siteId, record, template }} />
-      <PhotoPair {...answers} />
-      <Concerns {...subject} />
-      {facts.length > 0 && (
-        <Card gap="small">
-          {facts.map(({ label, text, failing }, index) => (
-            <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
-          ))}
-        </Card>
+      <Unhurried>
+        <FollowUpNote {...{ siteId, record, template }} />
+        <PhotoPair {...answers} />
+        <Concerns {...subject} />
+        {facts.length > 0 && (
+          <Card gap="small">
+            {facts.map(({ label, text, failing }, index) => (
+              <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
+            ))}
+          </Card>
+        )}
+        {pin && (
+          <PlanExtract
+            withNeighbours
+            {...{ siteId, pin, itemId }}
+            height={EXTRACT_HEIGHT}
+            onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
+          />
+        )}
+        <ButtonRow>
+          <Button
+            variant="text"
+            label={inFull ? 'Hide answers' : 'All answers'}
+            icon={inFull ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setInFull(!inFull)}
+          />
+        </ButtonRow>
+      </Unhurried>
+      {inFull && (
+        <Unhurried>
+          <AnswersView {...answers} />
+        </Unhurried>
       )}
-      {pin && (
-        <PlanExtract
-          withNeighbours
-          {...{ siteId, pin, itemId }}
-          height={EXTRACT_HEIGHT}
-          onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
-        />
-      )}
-      <ButtonRow>
-        <Button
-          variant="text"
-          label={inFull ? 'Hide answers' : 'All answers'}
-          icon={inFull ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setInFull(!inFull)}
-        />
-      </ButtonRow>
-      {inFull && <AnswersView {...answers} />}
     </Screen>
   );
 }
