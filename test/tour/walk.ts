@@ -11,6 +11,12 @@ async function jump(page: Page, url: string) {
     dispatchEvent(new PopStateEvent('popstate'));
   }, url);
   await settle(page);
+  // A screen with unsaved work stays where it is unless that is given up.
+  const unsaved = page.getByRole('dialog', { name: 'Discard your changes?' });
+  if (await unsaved.count())
+    await control(page, 'Discard')
+      .click()
+      .then(() => settle(page));
   // A question outlives its screen.
   if (await page.getByRole('dialog').count()) await escape(page).then(() => settle(page));
   const leftOver = page.locator('[role=dialog], [role=alert]:not([role=main] *)');

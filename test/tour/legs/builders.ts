@@ -23,6 +23,7 @@ export const builderStops = [
   onFrom('forms-menu', 'Discard', 'Actions for'),
   onFrom('forms-new', 'Make a copy'),
   stop('builder-missing', 'FormBuilder', () => ({ formId: 'gone' })),
+  stop('workflow-missing', 'WorkflowBuilder', () => ({ workflowId: 'gone' })),
   stop('lists', 'Lists'),
   onFrom('list-edit', 'Substrates'),
   stop('workflows', 'Workflows'),

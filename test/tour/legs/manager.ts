@@ -54,6 +54,7 @@ export const managerStops = [
     'UploadPlan',
     (at) => ({ ...at.building, replacePlanId: at.plan.planId }),
     chooseDrawing,
+    see('Check that the pins'),
   ),
   stop('review', 'Review', null, selectThree),
   stop('review-record', 'Review', (at) => ({ open: at.warned.itemId })),

@@ -16,7 +16,7 @@ import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { AuditBadge } from '../../components/sites/AuditBadge';
 import { Text } from '../../components/Text';
-import { useOpening } from '../../components/useOpening';
+import { useRowOpener } from '../../components/useRowOpener';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { InspectionCard } from './InspectionCard';
@@ -41,7 +41,7 @@ export function Agenda({ siteId, openId, onOpen }: Props) {
   const go = useGo();
   const rows = useAgenda(siteId);
   const wide = useIsWide();
-  const open = useOpening({
+  const open = useRowOpener({
     opened: openId,
     first: rows?.find((row) => row.kind === 'inspection')?.entry,
     beside: onOpen,

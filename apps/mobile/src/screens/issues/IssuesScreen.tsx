@@ -6,7 +6,7 @@ import { useCan } from '../../application/commands';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
-import { useOpening } from '../../components/useOpening';
+import { useRowOpener } from '../../components/useRowOpener';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -35,7 +35,7 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
   const shown = issueId ? view.all?.find(({ id }) => id === issueId) : undefined;
   const sites = view.writableSites.filter(({ archived }) => !archived);
 
-  const open = useOpening({
+  const open = useRowOpener({
     opened: shown,
     first: view.found?.[0],
     beside: ({ id }) => navigation.setParams({ issueId: id }),

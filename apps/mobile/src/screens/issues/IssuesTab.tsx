@@ -5,7 +5,7 @@ import type { IssueFilters } from '@emberseal/domain/issues/log';
 import { useCan } from '../../application/commands';
 import { SplitView } from '../../components/SplitView';
 import { TabFrame } from '../../components/TabFrame';
-import { useOpening } from '../../components/useOpening';
+import { useRowOpener } from '../../components/useRowOpener';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
 import { AssignBar } from './AssignBar';
@@ -21,7 +21,7 @@ export function IssuesTab({ siteId }: Readonly<{ siteId: string }>) {
   const view = useLogView({ ...filters, siteId });
   const wide = useIsWide();
   const [openId, setOpenId] = useState<string>();
-  const open = useOpening({
+  const open = useRowOpener({
     opened: openId,
     first: view.found?.[0],
     beside: ({ id }) => setOpenId(id),

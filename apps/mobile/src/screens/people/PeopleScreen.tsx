@@ -6,7 +6,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
 import { Stack } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
-import { useOpening } from '../../components/useOpening';
+import { useRowOpener } from '../../components/useRowOpener';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -46,7 +46,7 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
     setClosed(true);
     navigation.setParams({ openId: undefined });
   }
-  const open = useOpening({
+  const open = useRowOpener({
     opened: openId ?? closed,
     first: (onTeams ? teams : people)[0]?.id,
     beside: (id) => navigation.setParams({ openId: id }),

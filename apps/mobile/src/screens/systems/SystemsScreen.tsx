@@ -16,7 +16,7 @@ import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SplitView } from '../../components/SplitView';
-import { useOpening } from '../../components/useOpening';
+import { useRowOpener } from '../../components/useRowOpener';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -37,7 +37,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
   const found = systemsMatching(systems ?? [], query).sort((a, b) =>
     compareText(systemName(a), systemName(b)),
   );
-  const open = useOpening({
+  const open = useRowOpener({
     opened: route.params?.systemId,
     first: found[0]?.id,
     beside: (systemId) => navigation.setParams({ systemId }),

@@ -5,7 +5,7 @@ import type { Item } from '@emberseal/domain/items/model';
 
 import { useCan } from '../../../application/commands';
 import { useItemSurvey, useSiteItems } from '../../../application/items/siteItems';
-import { useOpening } from '../../../components/useOpening';
+import { useRowOpener } from '../../../components/useRowOpener';
 import { useGo } from '../../../navigation/useGo';
 import { useIsWide } from '../../../theme/useIsWide';
 import { deletedRecordId } from './DeletedRow';
@@ -27,7 +27,7 @@ export function useRecordsTab(siteId: string) {
     itemId: item.id,
     recordId: deleted ? deletedRecordId(item) : undefined,
   });
-  const open = useOpening({
+  const open = useRowOpener({
     opened: opened !== undefined,
     // A draft opens as a form, which nobody should find themselves in unasked.
     first: shown?.find(({ current }) => current?.state !== 'draft'),

@@ -14,7 +14,7 @@ type Opening<Row> = Readonly<{
 }>;
 
 /** Gives the function that opens a row of a `SplitView`'s list. */
-export function useOpening<Row>({ beside, alone, first, opened }: Opening<Row>) {
+export function useRowOpener<Row>({ beside, alone, first, opened }: Opening<Row>) {
   const wide = useIsWide();
   const empty = wide && !opened && first !== undefined;
   const openFirst = useEffectEvent(() => first !== undefined && beside(first));
