@@ -18,6 +18,8 @@ export type Drawing = AsyncGenerator<void>;
 
 type Draw = (pages: Pages) => Drawing;
 
+const USUAL_LETTERS = [' ', 'abcdefghijklmnopqrstuvwxyz', 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789'];
+
 async function openPages(source: Source, stationery: Stationery): Promise<Pages> {
   const info = {
     Title: dotted(stationery.title, source.site.name),
@@ -25,6 +27,7 @@ async function openPages(source: Source, stationery: Stationery): Promise<Pages>
     Creator: 'Emberseal',
     CreationDate: new Date(source.now),
   };
+  await source.progress();
   const doc = new PDFDocument({ autoFirstPage: false, font: '', lang: 'en-GB', info });
   for (const [name, bytes] of Object.entries(await source.fonts())) {
     // A font's tables are read as they are first needed, so each need is a step of its own.
@@ -32,8 +35,10 @@ async function openPages(source: Source, stationery: Stationery): Promise<Pages>
     await source.progress();
     doc.font(name);
     await source.progress();
-    doc.widthOfString(stationery.title);
-    await source.progress();
+    for (const letters of USUAL_LETTERS) {
+      doc.widthOfString(letters);
+      await source.progress();
+    }
   }
   const pages = new Pages(doc, source, stationery);
   const { logo } = source.organisation;

@@ -17,7 +17,8 @@ export async function pickRegister(
   if (!picked) return null;
   onPicked(picked.name);
   try {
-    const [{ registerReader }] = await Promise.all([import('../reports/fileFormats'), nextSlice()]);
+    const { registerReader } = await import('../reports/fileFormats');
+    await nextSlice();
     const pace = pacing(signal);
     const workbook = (bytes: Uint8Array) => readWorkbook(bytes, signal);
     return await registerReader().Register.open(picked.name, picked.file, { pace, workbook });

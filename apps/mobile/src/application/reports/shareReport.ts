@@ -6,6 +6,7 @@ import type { ReportRequest } from '@emberseal/reports/request';
 import type { Source } from '@emberseal/reports/source';
 
 import { isDue } from '../../db/Outbox';
+import { nextSlice } from '../../db/slices';
 import { shareFile } from '../../media/files/shareFile';
 import { fontBytes } from '../../media/reports/fontBytes';
 import { countChanges, type Workspace } from '../../sync/Workspace';
@@ -49,6 +50,8 @@ export async function shareReport(
 ): Promise<Shared> {
   const { account, services, store, transfers } = workspace;
   const { loadingReportWriter } = await import('./fileFormats');
+  // This task has already evaluated that script, or handled the tap.
+  await nextSlice();
   const { makeReport } = await paced(loadingReportWriter(), progress);
   const files = new ReportFiles(transfers.library);
   const source: Source = {

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { bytesOf } from './canvas';
 import { CanvasJobs } from './CanvasJobs';
-import { imageElement, sizeOfImage } from './imageElement';
+import { imageElement } from './imageElement';
 import type { Bridge, Job } from './jobs';
 import type { Studio } from './Studio';
 import { asBytes } from './textBridge';
@@ -15,7 +15,6 @@ type Props = Bridge<string> & Readonly<{ job: Job; dom?: DOMProps }>;
 
 const WEB_VIEW: Studio = {
   handheld: true,
-  sizeOf: sizeOfImage,
   decode: imageElement,
   addressOf: async (jpeg) => `data:${jpeg.type};base64,${fromByteArray(await bytesOf(jpeg))}`,
 };

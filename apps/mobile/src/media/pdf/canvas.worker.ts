@@ -10,12 +10,11 @@ import type { Studio } from './Studio';
 
 const jobs = new CanvasJobs();
 
-function take(job: Job, file: Blob, app: Bridge & Pick<Studio, 'sizeOf'>, handheld: boolean) {
-  const { keepTile, finish, fail, sizeOf } = app;
+function take(job: Job, file: Blob, app: Bridge, handheld: boolean) {
+  const { keepTile, finish, fail } = app;
   const readPart = (start: number, end: number) => bytesOf(file.slice(start, end));
   const studio: Studio = {
     handheld,
-    sizeOf,
     decode: (image) => createImageBitmap(image),
     // Each lasts as long as this Worker does.
     addressOf: async (jpeg) => URL.createObjectURL(jpeg),

@@ -3,7 +3,6 @@ import { proxy } from 'comlink';
 import { Background } from '../Background';
 import { blobOf } from '../files/BlobFile';
 import type { CanvasWorker } from './canvas.worker';
-import { sizeOfImage } from './imageElement';
 import type { Renderer } from './Renderer';
 
 /** Does a renderer's jobs in a Worker, which starts with the first. Gives the way to end it. */
@@ -14,7 +13,7 @@ export function drawInWorker(renderer: Renderer): () => void {
   function takeJob() {
     const job = latest.get();
     if (!job) return;
-    const app = proxy({ ...bridge, sizeOf: sizeOfImage });
+    const app = proxy({ ...bridge });
     worker ??= new Background(new Worker(new URL('./canvas.worker', window.location.href)));
     worker
       .ask(async (take) =>

@@ -1,3 +1,5 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
 import { LIMITS } from '@emberseal/domain/limits';
 import { isCutShort } from '@emberseal/domain/media/cutShort';
 import { storedSize } from '@emberseal/domain/plans/tiles';
@@ -16,15 +18,14 @@ export async function openImage(
   }
 
   if (isCutShort(bytes, type)) refuse(DAMAGED);
-  const content = new Blob([bytes], { type });
-  const size = await studio.sizeOf(content).catch(() => refuse(DAMAGED));
-  if (size.width * size.height > LIMITS.planMegapixels * 1e6) {
+  const { width = 0, height = 0 } = imageDimensionsFromData(bytes) ?? {};
+  if (width * height > LIMITS.planMegapixels * 1e6) {
     refuse(`is too large. A plan can be up to ${LIMITS.planMegapixels} megapixels.`);
   }
 
-  const image = await studio.decode(content).catch(() => refuse(DAMAGED));
+  const image = await studio.decode(new Blob([bytes], { type })).catch(() => refuse(DAMAGED));
   const page: Page = {
-    ...storedSize(size),
+    ...storedSize(image),
     async draw(context, transform) {
       context.setTransform(transform);
       context.imageSmoothingQuality = 'high';

@@ -6,7 +6,7 @@ import type { Preview } from './preview';
 /** Answers are stored twice, with their history, and a character may take three bytes. */
 const CHARACTERS_AN_IMPORT = 100_000;
 /** No tap is heard while a command is applied. */
-const ITEMS_A_TURN = ITEMS_AN_IMPORT / 2;
+const ITEMS_A_TURN = ITEMS_AN_IMPORT / 4;
 
 /** The commands that import a preview's new rows, each made only when it is asked for. */
 export function* payloadsOf({ rows, fresh }: Preview, fileName: string) {
