@@ -2,6 +2,7 @@ import { inBatches } from '../lists/inBatches';
 import { sortedBy } from '../lists/sortedBy';
 import type { Steps } from '../lists/steps';
 import { fold, foldEach, searcher } from './matching';
+import { ROWS_A_STEP, textsByItem, type RecordText } from './textsByItem';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
 type ItemLike = Readonly<{ id: string; number: string; labelCode: string | null }>;
@@ -10,23 +11,8 @@ interface Sources<Site, Item, Issue> {
   sites: readonly Site[];
   items: readonly Item[];
   /** `text` is already folded, here and in `issues`. */
-  records: readonly Readonly<{ itemId: string; text: string }>[];
+  records: readonly RecordText[];
   issues: readonly Issue[];
-}
-
-const ROWS_A_STEP = 2000;
-
-/** The folded text of all of each item's records, past ones included. */
-function* recordTextByItem(records: Sources<never, never, never>['records']) {
-  const texts = new Map<string, string>();
-  for (const some of inBatches(records, ROWS_A_STEP)) {
-    some.forEach(({ itemId, text }) => {
-      const earlier = texts.get(itemId);
-      texts.set(itemId, earlier === undefined ? text : `${earlier}\n${text}`);
-    });
-    yield;
-  }
-  return texts;
 }
 
 const nameOf = ({ number, labelCode }: ItemLike) =>
@@ -56,7 +42,7 @@ export function* portfolioSearch<
   Item extends ItemLike,
   Issue extends { text: string },
 >({ sites, items, records, issues }: Sources<Site, Item, Issue>) {
-  const answers = yield* recordTextByItem(records);
+  const answers = yield* textsByItem(records);
   const findSites = searcher(sites, ({ name, reference }) => fold(`${name}\n${reference}`));
   const byName: Find<Item>[] = [];
   const byAnything: Find<Item>[] = [];

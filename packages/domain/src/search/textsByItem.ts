@@ -1,13 +1,20 @@
-import { visiting, type Steps } from '../lists/steps';
+import { inBatches } from '../lists/inBatches';
+import type { Steps } from '../lists/steps';
 
 export type RecordText = Readonly<{ itemId: string; text: string }>;
 
-/** The text of all an item's records, as one. */
+/** So little is done with each row of a search that a step can take many. */
+export const ROWS_A_STEP = 2000;
+
+/** The text of all an item's records, past ones included, as one. */
 export function* textsByItem(records: readonly RecordText[]): Steps<Map<string | null, string>> {
   const texts = new Map<string | null, string>();
-  yield* visiting(records, ({ itemId, text }) => {
-    const soFar = texts.get(itemId);
-    texts.set(itemId, soFar ? `${soFar}\n${text}` : text);
-  });
+  for (const some of inBatches(records, ROWS_A_STEP)) {
+    some.forEach(({ itemId, text }) => {
+      const soFar = texts.get(itemId);
+      texts.set(itemId, soFar ? `${soFar}\n${text}` : text);
+    });
+    yield;
+  }
   return texts;
 }
