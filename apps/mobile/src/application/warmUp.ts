@@ -4,17 +4,11 @@ import { fits } from '@emberseal/domain/schema/validator';
 
 import { nextSlice } from '../db/slices';
 
-const FIRST_USES = [
-  () => require('react-native-reanimated'),
-  () => require('react-native-gesture-handler'),
-  () => require('formik'),
-  () => fits(Id, ''),
-  () => fits(Attachment, {}),
-];
+const FIRST_CHECKS = [() => fits(Id, ''), () => fits(Attachment, {})];
 
 /** A library's first use is slow. Each has its turn while the first screen is read, not in a tap. */
-export async function warmUp(): Promise<void> {
-  for (const firstUse of FIRST_USES) {
+export async function warmUp(libraries: readonly (() => unknown)[]): Promise<void> {
+  for (const firstUse of [...libraries, ...FIRST_CHECKS]) {
     await nextSlice();
     firstUse();
   }

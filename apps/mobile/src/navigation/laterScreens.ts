@@ -1,9 +1,14 @@
 import type { ComponentType } from 'react';
 
+import { warmUp } from '../application/warmUp';
 import type { RouteName } from './routes';
 
-// Its libraries belong in this chunk.
-export { warmUp } from '../application/warmUp';
+export const warmUpLibraries = () =>
+  warmUp([
+    () => require('react-native-reanimated'),
+    () => require('react-native-gesture-handler'),
+    () => require('formik'),
+  ]);
 
 export type LaterName = Exclude<RouteName, 'SignIn' | 'Portfolio'>;
 

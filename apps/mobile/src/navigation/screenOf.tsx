@@ -18,7 +18,7 @@ async function load() {
 /** If this fails, the first screen that is needed tries again and shows its own failure. */
 export function preloadLaterScreens(): void {
   load()
-    .then(({ warmUp }) => warmUp())
+    .then(({ warmUpLibraries }) => warmUpLibraries())
     .catch(() => {});
 }
 

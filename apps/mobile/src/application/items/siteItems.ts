@@ -14,7 +14,7 @@ import {
 import type { Item } from '@emberseal/domain/items/model';
 import { levelsOn } from '@emberseal/domain/items/place';
 import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
-import { filtering, visiting } from '@emberseal/domain/lists/steps';
+import { filtering } from '@emberseal/domain/lists/steps';
 import { fold } from '@emberseal/domain/search/matching';
 import { preparingSearch } from '@emberseal/domain/search/preparingSearch';
 import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import type { Field, Questions, Values } from '@emberseal/domain/forms/model';
 
@@ -62,6 +63,27 @@ test('a keystroke in a form of 200 fields redraws only that field and what depen
   expect(await redrawnBy('Ri')).toEqual(['f100']);
   await fireEvent.press(screen.getByText('Submit'));
   expect(await redrawnBy('Ris')).toEqual(['f100']);
+  drawn.mockRestore();
+});
+
+test('a long form mounts ten fields at a time, from the top', async () => {
+  const drawn = jest.spyOn(Frame, 'Field');
+  const sections = ['a', 'b', 'c', 'd', 'e'].map((key) => ({
+    key,
+    title: key,
+    fields: Array.from({ length: 5 }, (_, index) => field(key + index, 'text')),
+  }));
+  const turns: string[] = [];
+  function noteTurn() {
+    const labels = drawn.mock.calls.splice(0).map(([{ label }]) => label);
+    if (labels.length > 0) turns.push(`${labels[0]} to ${labels.at(-1)}`);
+  }
+  await render(
+    <Profiler id="form" onRender={noteTurn}>
+      <Form form={{ sections }} onSubmit={async () => {}} />
+    </Profiler>,
+  );
+  expect(turns).toEqual(['a0 to b4', 'c0 to d4', 'e0 to e4']);
   drawn.mockRestore();
 });
 
