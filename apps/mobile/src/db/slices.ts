@@ -29,7 +29,9 @@ export const sliceIsSpent = () => currentSlice().endsAt < performance.now();
 
 /** Lets taps and drawing through now, as before one step that is known to be long. */
 export async function nextSlice(): Promise<void> {
-  await currentSlice().over;
+  // Jobs that wait together take a slice each, in turn.
+  do await currentSlice().over;
+  while (slice);
   currentSlice();
 }
 
@@ -39,7 +41,7 @@ export const giveWay = () => (sliceIsSpent() ? nextSlice() : undefined);
 /** A loop over any number of things. They must not change meanwhile. */
 export async function eachInSlices<T>(things: Iterable<T>, visit: (thing: T) => void) {
   for (const thing of things) {
-    while (sliceIsSpent()) await nextSlice();
+    if (sliceIsSpent()) await nextSlice();
     visit(thing);
   }
 }

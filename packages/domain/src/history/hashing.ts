@@ -1,12 +1,13 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import stableJson from 'fast-json-stable-stringify';
 
+import { utf8Of } from '../text/counting';
 import type { HistoryEvent } from './model';
 
 /** SHA-256 of a value's JSON, with keys sorted and no spaces. */
 export function hashOf(value: unknown): string {
-  return bytesToHex(sha256(utf8ToBytes(stableJson(value))));
+  return bytesToHex(sha256(utf8Of(stableJson(value))));
 }
 
 /** For an id that every device works out alike from the same value. */

@@ -24,9 +24,16 @@ const ALREADY_PLAIN = /^[-\dA-Z]*$/;
 export const plainCode = (code: string) =>
   ALREADY_PLAIN.test(code) ? code : code.replace(/\s/g, '').replace(/[‐-―]/g, '-').toUpperCase();
 
+/** A command asks for each of its codes several times over. */
+const recentIds = new Map<string, string>();
+const RECENT_CODES = 500;
+
 /** Numbers and label codes share one set of rows, so that a scan finds one item on a site. */
 export function codeRow(code: string) {
-  return ['codes', shortHash(plainCode(code))] as const satisfies Named;
+  const id = recentIds.get(code) ?? shortHash(plainCode(code));
+  if (recentIds.size === RECENT_CODES) recentIds.clear();
+  recentIds.set(code, id);
+  return ['codes', id] as const satisfies Named;
 }
 
 type Labelled = Pick<Item, 'id' | 'number' | 'labelCode'>;

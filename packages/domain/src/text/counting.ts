@@ -9,7 +9,11 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 }
 
 const encoder = new TextEncoder();
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 
+export const utf8Of = (text: string) => encoder.encode(text);
+
+/** Most text needs no buffer, and thousands of those make garbage collection slow. */
 export function byteLength(text: string): number {
-  return encoder.encode(text).length;
+  return BEYOND_ASCII.test(text) ? utf8Of(text).length : text.length;
 }
