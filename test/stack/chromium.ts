@@ -19,7 +19,7 @@ export function findChromium(): string {
   throw new Error('Chromium is missing: install it, or set CHROMIUM_PATH to it or to Chrome.');
 }
 
-export const launchOptions = () => ({
+export const launchOptions = (flags: readonly string[] = []) => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
@@ -27,9 +27,13 @@ export const launchOptions = () => ({
     '--use-fake-device-for-media-stream',
     // Nothing in a test may reach beyond this machine.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ...flags,
   ],
 });
 
 /** A browser that keeps its storage on disk, in this folder, as a user's does. */
-export const launchWithProfile = (profile: string, options?: BrowserContextOptions) =>
-  chromium.launchPersistentContext(profile, { ...launchOptions(), ...options });
+export const launchWithProfile = (
+  profile: string,
+  options?: BrowserContextOptions,
+  flags?: string[],
+) => chromium.launchPersistentContext(profile, { ...launchOptions(flags), ...options });
