@@ -17,8 +17,7 @@ export function DateField({ value, onChange, earliest, latest, ...field }: DateF
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   // The browser orders day and month by its own language, so 12/01 could be either.
-  const spelledOut = value && !focused ? dateText(value) : undefined;
-  const ink = value ? colours.text : colours.muted;
+  const spelledOut = !focused && (value ? dateText(value) : 'Choose a date');
   return (
     <Field {...field}>
       <View style={useFieldBox(field.error, focused)}>
@@ -33,11 +32,13 @@ export function DateField({ value, onChange, earliest, latest, ...field }: DateF
           onChange={(event) => onChange(event.target.value || undefined)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={{ ...inputStyle, color: spelledOut ? 'transparent' : ink }}
+          style={{ ...inputStyle, color: spelledOut ? 'transparent' : colours.text }}
         />
         {spelledOut && (
           <View aria-hidden style={styles.over}>
-            <Text numberOfLines={1}>{spelledOut}</Text>
+            <Text tone={value ? undefined : 'muted'} numberOfLines={1}>
+              {spelledOut}
+            </Text>
           </View>
         )}
       </View>
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     inset: 0,
     justifyContent: 'center',
     paddingLeft: space.large,
+    paddingRight: space.page,
     pointerEvents: 'none',
   },
 });

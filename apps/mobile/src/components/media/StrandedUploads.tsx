@@ -3,8 +3,8 @@ import { counted } from '@emberseal/domain/text/counting';
 import { useRefusedWork } from '../../application/sync/useRefusedWork';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { confirm } from '../dialogs';
+import { Row } from '../Row';
 import { Stack } from '../Stack';
 
 type Props = Readonly<{ ids: readonly string[]; onDiscard: () => Promise<void> }>;
@@ -30,10 +30,10 @@ export function StrandedUploads({ ids, onDiscard }: Props) {
         tone="bad"
         message={`${uploads} cannot be sent until your administrator gives you write access again.`}
       />
-      <ButtonRow>
+      <Row wrap>
         <Button variant="outlined" label="Export files" onPress={() => shareUploads(ids)} />
         <Button variant="danger" label="Discard files" onPress={discardOnPurpose} />
-      </ButtonRow>
+      </Row>
     </Stack>
   );
 }

@@ -7,10 +7,10 @@ import type { QueuedWork } from '../../application/sync/queuedWork';
 import { useRefusedWork } from '../../application/sync/useRefusedWork';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { confirm } from '../../components/dialogs';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SomeOf } from '../../components/SomeOf';
 import { space } from '../../theme/scale';
@@ -52,14 +52,14 @@ function RefusedCard({ work }: Readonly<{ work: QueuedWork }>) {
     <Card gap="small" style={styles.card}>
       <ListRow title={work.title} subtitle={whereAndWhen(work)} onPress={() => setReading(true)} />
       <Banner tone="bad" message={`${work.refusal} Your work is kept on this device.`} />
-      <ButtonRow>
+      <Row wrap>
         {!work.shelf && <Button variant="outlined" label="Retry" onPress={() => retry(work)} />}
         {waiting.some((command) => !buildsOn(command, refused)) && (
           <Button variant="outlined" label="Send the later changes" onPress={() => skip(work)} />
         )}
         <Button variant="outlined" label="Export" onPress={() => share(work)} />
         <Button variant="danger" label="Discard" onPress={discardOnPurpose} />
-      </ButtonRow>
+      </Row>
       {reading && <ContentSheet work={work} onClose={() => setReading(false)} />}
     </Card>
   );

@@ -26,7 +26,9 @@ export const giveResult = defineCommand({
     seenFails: Type.Array(Id, { maxItems: 1000 }),
   }),
   allow: siteWriters,
-  ...aboutResult(({ verdict }: ResultNaming & { verdict: Verdict }) => RESULT_NAMES[verdict]),
+  ...aboutResult(
+    ({ verdict }: ResultNaming & { verdict: Verdict }) => `Result: ${RESULT_NAMES[verdict]}`,
+  ),
   apply(docs, { inspectionId, itemId, page, verdict, seen, seenFails, ...typed }, context) {
     const { stamp, arrivedAt } = context;
     const inspection = startedIn(docs, inspectionId);
