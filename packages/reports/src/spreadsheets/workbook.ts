@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync } from 'fflate';
+import { deflateSync, strFromU8, strToU8, unzipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 
 import { DAY } from '@emberseal/domain/calendar/dates';
@@ -49,6 +49,9 @@ async function frameOf(sheets: readonly Sheet[], progress: Pace) {
     stickyRowsCount: 1,
     ...(index === 0 && { stickyColumnsCount: 1, autoFilter: wholeOf(sheet) }),
   }));
+  await progress();
+  // The compressor builds its tables at its first use, which would lengthen the library's one step.
+  deflateSync(strToU8(TEXTS_PART));
   await progress();
   const packed = await writeExcelFile(tabs).toArrayBuffer();
   await progress();

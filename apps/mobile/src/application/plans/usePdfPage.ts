@@ -1,5 +1,5 @@
 import type { FileRef } from '@emberseal/domain/media/model';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { useWorkspace } from '../session';
 import { useRenderer, type PagePicture } from './useRenderer';
@@ -30,7 +30,7 @@ export function usePdfPage(scope: string, { hash, type, bytes }: FileRef, page: 
         return renderer.picture(source, { page, quarterTurns: 0, longSide: LONG_SIDE });
       })
       .then(
-        (picture) => current && setDrawn({ wanted, picture }),
+        (picture) => current && startTransition(() => setDrawn({ wanted, picture })),
         (failure) => current && setDrawn({ wanted, failure }),
       );
     return () => {
