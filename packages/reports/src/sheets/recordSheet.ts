@@ -2,6 +2,7 @@ import { answersOf } from '@emberseal/domain/forms/answers';
 import { labelledPhotos } from '@emberseal/domain/forms/digest';
 import type { Area, Drawing as PlanDrawing } from '@emberseal/domain/plans/model';
 
+import { paced } from '../paced';
 import { heading, paragraph } from '../pdf/blocks';
 import { GAP, INKS, TYPE } from '../pdf/look';
 import { drawMark } from '../pdf/marks';
@@ -63,10 +64,12 @@ export async function* readingAhead({ pictures }: Pages, entries: AsyncIterable<
 /** Answers on the left, the plan and photos beside them, and the history beneath. */
 export async function* drawRecordSheet(pages: Pages, entry: Entry, drawings: Drawings): Drawing {
   const { dossier, standing, work } = entry;
+  const { progress } = pages.source;
   pages.subject = standing.number;
   pages.addPage();
   pages.doc.outline.addItem(standing.number);
   if (!work || work.isLatest) pages.doc.addNamedDestination(dossier.item.id);
+  await progress();
   drawSheetHead(pages, entry);
 
   pages.need(EXTRACT_HEIGHT + CAPTION_HEIGHT);
@@ -80,6 +83,7 @@ export async function* drawRecordSheet(pages: Pages, entry: Entry, drawings: Dra
   );
   const topOf = (index: number) => side.top + extract + index * PHOTO_PITCH;
   await drawPhotos(pages, beside, (index) => ({ ...side, top: topOf(index) }));
+  await progress();
 
   const width = pages.width - PHOTO.width - 2 * GAP;
   const sections = work ? answersOf(work.template, work.record.values) : [];
@@ -90,6 +94,6 @@ export async function* drawRecordSheet(pages: Pages, entry: Entry, drawings: Dra
   drawLongAnswers(pages, sections);
   if (photos.length > 0) heading(pages, 'More photos', PHOTO.height);
   yield* photoGrid(pages, photos);
-  drawHistory(pages, dossier);
+  await paced(drawHistory(pages, dossier), progress);
   yield;
 }

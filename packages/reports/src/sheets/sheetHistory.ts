@@ -1,6 +1,7 @@
 import { dateTimeText } from '@emberseal/domain/calendar/dates';
 import { fingerprintText } from '@emberseal/domain/history/hashing';
 import { historyBreak, type Dossier } from '@emberseal/domain/history/verify';
+import type { Steps } from '@emberseal/domain/lists/steps';
 
 import { heading, notice } from '../pdf/blocks';
 import { GAP, TYPE } from '../pdf/look';
@@ -9,12 +10,12 @@ import { quiet, strong, Table, toned } from '../pdf/Table';
 
 const NOT_SYNCED = toned('waiting', 'Not synced');
 
-export function drawHistory(pages: Pages, dossier: Dossier): void {
+export function* drawHistory(pages: Pages, dossier: Dossier): Steps<void> {
   heading(pages, 'History', 30);
   const table = new Table(pages, [{ share: 22 }, { share: 50 }, { share: 28 }], { padding: 2 });
   for (const { editedAt, title, note, by, hash } of dossier.events) {
     const what = [title, note && quiet(note)];
-    table.row(quiet(dateTimeText(editedAt)), what, [by.name, !hash && NOT_SYNCED]);
+    yield table.row(quiet(dateTimeText(editedAt)), what, [by.name, !hash && NOT_SYNCED]);
   }
 
   const last = dossier.events.findLast(({ hash }) => hash);

@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { templateIdInUse, type Template } from '@emberseal/domain/forms/model';
@@ -38,12 +38,13 @@ function useSiteAsItIs(siteId: string) {
   }, [siteId, listOptions, systems, buildings, plans, items]);
 }
 
-type Asked = Readonly<{ register: Register; formId?: string; choices: Choices }>;
+type Given = Choices & { formId?: string };
+type Asked = Readonly<{ register: Register; choices: Given }>;
 
 function* previewing(asked: Asked, site: Omit<Destination, 'template'>, templates: Template[]) {
-  const { register, formId, choices } = asked;
+  const { register, choices } = asked;
   const template =
-    templates.find((one) => one.formId === formId) ??
+    templates.find((one) => one.formId === choices.formId) ??
     (yield* register.likeliestForm(templates, site.items));
   return template && { asked, preview: yield* register.preview({ ...site, template }, choices) };
 }
@@ -51,14 +52,14 @@ function* previewing(asked: Asked, site: Omit<Destination, 'template'>, template
 /** What importing a register would do, kept up to date with the manager's choices and the site. */
 export function usePreview(siteId: string, opened: Register) {
   const [extent, setExtent] = useState(opened.extent);
-  const [formId, setFormId] = useState<string>();
-  const [given, setGiven] = useState(NO_CHOICES);
+  const [given, setGiven] = useState<Given>(NO_CHOICES);
+  const latest = useRef(given);
   const templates = useTemplatesOnOffer();
   const site = useSiteAsItIs(siteId);
   const register = useWorkedOut(useMemo(() => opened.with(extent), [opened, extent])) ?? opened;
   const onlyBuilding = site?.buildings.length === 1 ? site.buildings[0]?.id : undefined;
   const choices = useMemo(() => ({ buildingId: onlyBuilding, ...given }), [onlyBuilding, given]);
-  const asked = useMemo(() => ({ register, formId, choices }), [register, formId, choices]);
+  const asked = useMemo(() => ({ register, choices }), [register, choices]);
   const answer = useWorkedOut(
     useMemo(
       () => site && templates && previewing(asked, site, templates),
@@ -69,8 +70,10 @@ export function usePreview(siteId: string, opened: Register) {
 
   const { preview } = answer;
   // Each choice redraws the whole page, which is too much to do within the tap.
-  const revise = (changeTo: (earlier: Choices) => Partial<Choices>) =>
-    startTransition(() => setGiven((earlier) => ({ ...earlier, ...changeTo(earlier) })));
+  function revise(changeTo: (earlier: Given) => Partial<Given>) {
+    latest.current = { ...latest.current, ...changeTo(latest.current) };
+    startTransition(() => setGiven(latest.current));
+  }
   return {
     register,
     extent,
@@ -78,13 +81,15 @@ export function usePreview(siteId: string, opened: Register) {
     preview,
     /** The preview is of earlier choices, and must not be imported. */
     behind: answer.asked !== asked || register.extent !== extent,
+    /** For a tap: whether a choice has been made that has yet to be drawn. */
+    isOvertaken: () => latest.current !== given,
     choices,
     /** Columns that read two ways, until each has its answer. */
     unanswered: preview.rows.columns.filter(
       ({ column, notation }) => notation?.doubt && !given.ways.has(column.name),
     ),
     choose: (change: Partial<Choices>) => revise(() => change),
-    setFormId: (id: string) => startTransition(() => setFormId(id)),
+    setFormId: (formId: string) => revise(() => ({ formId })),
     setExtent: (change: Partial<Extent>) => setExtent({ ...extent, ...change }),
     setWay: (column: string, way: Way) =>
       revise(({ ways }) => ({ ways: new Map(ways).set(column, way) })),

@@ -52,7 +52,7 @@ export function Matching({ siteId, opened, importing }: Props) {
     unanswered.length === 0 && {
       label: `Import ${counted(preview.fresh.length, 'item')}`,
       icon: 'tray-arrow-down',
-      onPress: () => importing.start(register, preview),
+      onPress: () => previewing.isOvertaken() || importing.start(register, preview),
     };
   const start = behind ? CHECKING : ready;
   const onward: Action | false = next
