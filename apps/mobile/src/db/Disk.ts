@@ -9,7 +9,7 @@ import type { KeyValues } from './KeyValues';
 export const ATOMIC_KEYS = 900;
 
 /** Each read costs a little to start, and an index of every site asks for hundreds. */
-const READS_AT_ONCE = 8;
+const READS_AT_ONCE = 40;
 
 export type Entry = [key: string, text: string];
 

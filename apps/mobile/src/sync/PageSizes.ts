@@ -6,6 +6,8 @@ const FIRST_ROWS = 500;
 // The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
 const MOST_ROWS = 1000;
 const MOST_CHARACTERS = 2_600_000;
+/** History comes last, while people are at work, and its rows vary most in size. */
+const MOST_EVENTS = 400;
 const STEP = 4;
 
 /**
@@ -16,13 +18,14 @@ export class PageSizes {
   private readonly sizes = new Map<Collection, number>();
 
   of(collection: Collection): number {
-    return this.sizes.get(collection) ?? FIRST_ROWS;
+    const size = this.sizes.get(collection) ?? FIRST_ROWS;
+    return Math.min(size, collection === 'events' ? MOST_EVENTS : MOST_ROWS);
   }
 
   filled(collection: Collection, rows: readonly StoredRow[]): void {
     const characters = sumOf(rows, ({ json }) => json?.length ?? 0);
     const growth = Math.min(STEP, MOST_CHARACTERS / characters);
-    this.sizes.set(collection, Math.min(MOST_ROWS, Math.ceil(rows.length * growth)));
+    this.sizes.set(collection, Math.ceil(rows.length * growth));
   }
 
   failed(collection: Collection, asked: number): void {
