@@ -1,14 +1,28 @@
+import { COMMANDS } from '@emberseal/domain/commands/registry';
+import { FormDesign } from '@emberseal/domain/forms/model';
+import { IssueValues } from '@emberseal/domain/issues/model';
 import { Attachment } from '@emberseal/domain/media/model';
 import { Id } from '@emberseal/domain/schema/primitives';
 import { fits } from '@emberseal/domain/schema/validator';
 
 import { nextSlice } from '../db/slices';
 
-const FIRST_CHECKS = [() => fits(Id, ''), () => fits(Attachment, {})];
+const EVERYDAY_COMMANDS = [
+  'result.give',
+  'inspection.start',
+  'record.stage',
+  'record.edit',
+  'record.create',
+] as const;
 
-/** A library's first use is slow. Each has its turn while the first screen is read, not in a tap. */
+/**
+ * The first use of a library or a schema is slow. Each has its turn while the first screen is being
+ * read, and not in a tap.
+ */
 export async function warmUp(libraries: readonly (() => unknown)[]): Promise<void> {
-  for (const firstUse of [...libraries, ...FIRST_CHECKS]) {
+  const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
+  const schemas = [Id, ...payloads, Attachment, IssueValues, FormDesign];
+  for (const firstUse of [...libraries, ...schemas.map((schema) => () => fits(schema, {}))]) {
     await nextSlice();
     firstUse();
   }

@@ -7,8 +7,10 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useIsWide } from '../theme/useIsWide';
+import type { Destination } from './destinations';
 import { Sidebar } from './Sidebar';
 import { HOME } from './tabs';
 import { onStack } from './useGo';
@@ -23,17 +25,12 @@ type Props = Readonly<{
 /** Lies around the whole stack, so that the sidebar stays in view on every screen. */
 export function Shell({ person, state, navigation, children }: Props) {
   const wide = useIsWide();
+  const open = useLatestCallback((name: Destination) => navigation.navigate(...onStack(name)));
   const top = state.routes[state.index];
   const showing = top?.name === HOME ? getFocusedRouteNameFromRoute(top) : top?.name;
   return (
     <View style={styles.shell}>
-      {wide && person && (
-        <Sidebar
-          person={person}
-          showing={showing ?? 'Portfolio'}
-          onOpen={(name) => navigation.navigate(...onStack(name))}
-        />
-      )}
+      {wide && person && <Sidebar person={person} showing={showing ?? 'Portfolio'} onOpen={open} />}
       <View role="main" style={styles.main}>
         {children}
       </View>

@@ -1,7 +1,7 @@
 import type { Access } from '@emberseal/domain/access/model';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 
 import { Logo } from '../components/Logo';
 import { Row } from '../components/Row';
@@ -16,19 +16,18 @@ import { useDestinationCounts } from './useDestinationCounts';
 
 type Props = Readonly<{ person: Access; showing: string; onOpen: (name: Destination) => void }>;
 
-export function Sidebar({ person, showing, onOpen }: Props) {
+export const Sidebar = memo(function Sidebar({ person, showing, onOpen }: Props) {
   const { colours } = useTheme();
   const { top, bottom, left } = useSafeAreaInsets();
   const counts = useDestinationCounts();
   const sync = useSyncLook();
   const section = showing in DESTINATIONS ? showing : (SECTIONS[showing] ?? 'Portfolio');
-  const open = useLatestCallback(onOpen);
   const link = (name: Destination) => ({
     ...DESTINATIONS[name],
     count: counts[name],
     selected: name === section,
     name,
-    onOpen: open,
+    onOpen,
   });
   return (
     <View
@@ -65,7 +64,7 @@ export function Sidebar({ person, showing, onOpen }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sidebar: { width: 232 },

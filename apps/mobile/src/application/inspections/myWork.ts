@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { addDays } from '@emberseal/domain/calendar/dates';
 import { DUE_DAYS } from '@emberseal/domain/inspections/agenda';
 import { dueInspectionsTally } from '@emberseal/domain/inspections/indexes';
@@ -12,7 +14,9 @@ export function useInspectionWork(): { due: number; overdue: number } {
   const { teamIds } = useMe();
   const summaries = useSiteSummaries();
   const today = useClock().today();
-  const dueBy = (day: string) =>
-    teamIds.reduce((sum, id) => sum + countDueBy(summaries, dueInspectionsTally(id), day), 0);
-  return { due: dueBy(addDays(today, DUE_DAYS)), overdue: dueBy(addDays(today, -1)) };
+  return useMemo(() => {
+    const dueBy = (day: string) =>
+      teamIds.reduce((sum, id) => sum + countDueBy(summaries, dueInspectionsTally(id), day), 0);
+    return { due: dueBy(addDays(today, DUE_DAYS)), overdue: dueBy(addDays(today, -1)) };
+  }, [summaries, teamIds, today]);
 }

@@ -26,7 +26,8 @@ export function useOpening(first: RecordRequest) {
   }, [workspace, request, mayWrite]);
 
   const reopen = useCallback(
-    (changes?: Partial<RecordRequest>) => setRequest((was) => ({ ...was, ...changes })),
+    (changes?: Partial<RecordRequest>) =>
+      startTransition(() => setRequest((was) => ({ ...was, ...changes }))),
     [],
   );
 
@@ -35,11 +36,13 @@ export function useOpening(first: RecordRequest) {
   const [early, setEarly] = useState(!downloaded);
   if (early && downloaded) {
     setEarly(false);
-    if (typeof opening !== 'object') reopen({ intent: first.intent });
+    if (typeof opening !== 'object') setRequest({ ...request, intent: first.intent });
   }
 
+  const read = () => startTransition(() => setOpening('read'));
+
   if (failure) throw failure.error;
-  return { opening: mayWrite ? opening : 'read', reopen, read: () => setOpening('read') } as const;
+  return { opening: mayWrite ? opening : 'read', reopen, read } as const;
 }
 
 export function useTemplateLoader() {

@@ -12,6 +12,7 @@ import { AttachmentsField } from '../../components/media/AttachmentsField';
 import { NotOnDevice } from '../../components/NotOnDevice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { Unhurried } from '../../components/Unhurried';
 import { EditIssueSheet } from './EditIssueSheet';
 import { IssueButtons } from './IssueButtons';
 import { IssueFacts } from './IssueFacts';
@@ -26,7 +27,15 @@ const PHOTO_SIDE = 168;
 
 type Props = Readonly<{ siteId: string; issueId: string }>;
 
-export const IssueDetail = memo(function IssueDetail({ siteId, issueId }: Props) {
+export const IssueDetail = memo(function IssueDetail(props: Props) {
+  return (
+    <Unhurried>
+      <OpenedIssue {...props} />
+    </Unhurried>
+  );
+});
+
+function OpenedIssue({ siteId, issueId }: Props) {
   const issue = useRow(siteId, 'issues', issueId);
   const site = useSiteSummary(siteId)?.site;
   const canEdit = useCan('issue.edit', siteId);
@@ -79,4 +88,4 @@ export const IssueDetail = memo(function IssueDetail({ siteId, issueId }: Props)
       )}
     </Screen>
   );
-});
+}
