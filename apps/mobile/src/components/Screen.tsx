@@ -1,8 +1,8 @@
-import { useRoute } from '@react-navigation/native';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHere } from '../navigation/Here';
 import { isTab } from '../navigation/tabs';
 import { contentWidth, space } from '../theme/scale';
 import { useGutter, useIsWide } from '../theme/useIsWide';
@@ -57,7 +57,7 @@ export function Screen({
   const padded = [column, { paddingHorizontal: gutter }];
   const floating = !wide && mainAction;
   const clearance = floating ? floatingClearance : 0;
-  const belowHeader = !isTab(useRoute().name) && !wide && styles.belowDivider;
+  const belowHeader = !isTab(useHere().name) && !wide && styles.belowDivider;
   useClearOfNotices('footer', footer ? footerHeight : 0);
 
   return (
@@ -128,7 +128,7 @@ export function Screen({
 function useSafeArea() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const wide = useIsWide();
-  const aboveTabBar = isTab(useRoute().name) && !wide;
+  const aboveTabBar = isTab(useHere().name) && !wide;
   return {
     paddingTop: top,
     paddingRight: right,

@@ -1,7 +1,8 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHere } from '../navigation/Here';
 import { isTab } from '../navigation/tabs';
 import { useGo } from '../navigation/useGo';
 import { space } from '../theme/scale';
@@ -31,7 +32,7 @@ type Props = ScreenHeaderProps & Readonly<{ column: StyleProp<ViewStyle> }>;
 
 export function ScreenHeader({ title, subtitle, large, trailing, actions, onBack, column }: Props) {
   const navigation = useNavigation();
-  const route = useRoute();
+  const route = useHere();
   const go = useGo();
   const wide = useIsWide();
   const detail = use(Pane) === 'detail';

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSession } from '../application/session';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Screen } from '../components/Screen';
+import { Here } from './Here';
 
 /** Keeps a fault inside its own screen, so that every other one still works. */
 export function RouteFrame({ children }: Readonly<{ children: ReactNode }>) {
@@ -13,12 +14,14 @@ export function RouteFrame({ children }: Readonly<{ children: ReactNode }>) {
   const covered = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={covered ? styles.covered : styles.frame}>
-      <ErrorBoundary
-        onError={services.reportError}
-        frame={(message) => <Screen title="Something went wrong">{message}</Screen>}
-      >
-        {children}
-      </ErrorBoundary>
+      <Here>
+        <ErrorBoundary
+          onError={services.reportError}
+          frame={(message) => <Screen title="Something went wrong">{message}</Screen>}
+        >
+          {children}
+        </ErrorBoundary>
+      </Here>
     </View>
   );
 }

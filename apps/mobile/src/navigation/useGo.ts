@@ -1,6 +1,7 @@
-import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { useHere } from './Here';
 import type { Params, RouteName } from './routes';
 import { SECTIONS } from './sections';
 import { HOME, isTab } from './tabs';
@@ -20,8 +21,8 @@ export function onStack(name: RouteName, params?: object): [string, object | und
 /** Typed moves between screens. */
 export function useGo() {
   const navigation = useNavigation();
-  const { name: here, params: own } = useRoute();
-  const siteId = own && 'siteId' in own && here !== 'Site' ? own.siteId : undefined;
+  const { name: here, siteId: own } = useHere();
+  const siteId = here === 'Site' ? undefined : own;
 
   return useMemo(() => {
     const backTo = (name: RouteName, params?: object) =>
