@@ -62,7 +62,7 @@ async function* drawPlan(pages: Pages, subject: PlanSubject): Drawing {
     if (item.pin) pinned.push({ item, pin: item.pin, tagSize: tagSizeOf(pages, item) });
     await progress(0);
   }
-  const sheets = await paced(planSheets(plan, WINDOW, pinned), () => progress(0));
+  const sheets = await paced(planSheets(plan, WINDOW, pinned), pages.source.progress);
 
   const nameOf = (part: Part) => `Detail ${sheets.findIndex((sheet) => sheet.part === part)}`;
   const squares = new Map<Item, string>();

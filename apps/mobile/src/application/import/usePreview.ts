@@ -38,6 +38,11 @@ function useSiteAsItIs(siteId: string) {
   }, [siteId, listOptions, systems, buildings, plans, items]);
 }
 
+function useWithin(opened: Register, extent: Extent): Register {
+  const steps = useMemo(() => opened.with(extent), [opened, extent]);
+  return useWorkedOut(steps) ?? opened;
+}
+
 type Given = Choices & { formId?: string };
 type Asked = Readonly<{ register: Register; choices: Given }>;
 
@@ -56,7 +61,7 @@ export function usePreview(siteId: string, opened: Register) {
   const latest = useRef(given);
   const templates = useTemplatesOnOffer();
   const site = useSiteAsItIs(siteId);
-  const register = useWorkedOut(useMemo(() => opened.with(extent), [opened, extent])) ?? opened;
+  const register = useWithin(opened, extent);
   const onlyBuilding = site?.buildings.length === 1 ? site.buildings[0]?.id : undefined;
   const choices = useMemo(() => ({ buildingId: onlyBuilding, ...given }), [onlyBuilding, given]);
   const asked = useMemo(() => ({ register, choices }), [register, choices]);
