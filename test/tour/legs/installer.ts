@@ -84,6 +84,14 @@ export const installerStops = [
         () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
       ),
   ),
+  stop(
+    'document-pages',
+    'Site',
+    (at) => ({ ...at.site, tab: 'documents' }),
+    /fire strategy/,
+    'Page 1 of',
+  ),
+  stop('history-before', 'History', (at) => ({ ...at.repaired, asAt: '2001-01-01' })),
   stop('sent-back', 'SentBack'),
   stop('record-follow-up', 'Record', (at) => at.approved, 'Follow up'),
   stop('record-new-work', 'Record', (at) => ({
@@ -129,6 +137,7 @@ export const installerStops = [
 export const offlineStops = [
   stop('audit-fail', 'Inspection', (at) => at.audit, loseSignal, 'Fail$', see(/ failed$/)),
   stop('plan-offline', 'NewRecord', newSeal, loseSignal, type('Room', 'Riser 2'), 'Save draft'),
+  stop('photo-offline', 'Record', (at) => at.warned, loseSignal, 'Open photo 1: Far face'),
   stop('portfolio-offline', 'Portfolio', null, loseSignal),
   stop('sync-offline', 'Sync', null, loseSignal),
   stop('sign-out-offline', 'Settings', null, loseSignal, 'Sign out'),
