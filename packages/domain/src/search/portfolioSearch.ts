@@ -2,7 +2,7 @@ import { inBatches } from '../lists/inBatches';
 import { sortedBy } from '../lists/sortedBy';
 import type { Steps } from '../lists/steps';
 import { fold, foldEach, searcher } from './matching';
-import { ROWS_A_STEP, textsByItem, type RecordText } from './textsByItem';
+import { ROWS_A_STEP } from './textsByItem';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
 type ItemLike = Readonly<{ id: string; number: string; labelCode: string | null }>;
@@ -10,8 +10,8 @@ type ItemLike = Readonly<{ id: string; number: string; labelCode: string | null 
 interface Sources<Site, Item, Issue> {
   sites: readonly Site[];
   items: readonly Item[];
-  /** `text` is already folded, here and in `issues`. */
-  records: readonly RecordText[];
+  /** What an item's records say. It is already folded, and so is each issue's `text`. */
+  answersOf: (item: Item) => string | undefined;
   issues: readonly Issue[];
 }
 
@@ -41,15 +41,14 @@ export function* portfolioSearch<
   Site extends SiteLike,
   Item extends ItemLike,
   Issue extends { text: string },
->({ sites, items, records, issues }: Sources<Site, Item, Issue>) {
-  const answers = yield* textsByItem(records);
+>({ sites, items, answersOf, issues }: Sources<Site, Item, Issue>) {
   const findSites = searcher(sites, ({ name, reference }) => fold(`${name}\n${reference}`));
   const byName: Find<Item>[] = [];
   const byAnything: Find<Item>[] = [];
   for (const some of inBatches(items, ROWS_A_STEP)) {
     const names = foldEach(some.map(nameOf));
     byName.push(searcher(some, (_, place) => names[place] ?? ''));
-    byAnything.push(searcher(some, ({ id }, place) => `${names[place]}\n${answers.get(id) ?? ''}`));
+    byAnything.push(searcher(some, (item, place) => `${names[place]}\n${answersOf(item) ?? ''}`));
     yield;
   }
   const byText = inBatches(issues, ROWS_A_STEP).map((some) => searcher(some, ({ text }) => text));

@@ -1,4 +1,5 @@
 import { portfolioSearch } from '@emberseal/domain/search/portfolioSearch';
+import { textsByItem } from '@emberseal/domain/search/textsByItem';
 import { useMemo } from 'react';
 
 import type { Query, View } from '../../db/View';
@@ -45,9 +46,14 @@ export function usePortfolioSearch(query: string) {
   const sites = useSites();
   const indexes = useFollowed(useMemo(() => searchedIn(view), [view]));
   const { items, records, issues } = indexes ?? {};
+  const texts = useWorkedOut(useMemo(() => records && textsByItem(records), [records]));
   const preparing = useMemo(
-    () => items && records && issues && portfolioSearch({ sites, items, records, issues }),
-    [sites, items, records, issues],
+    () =>
+      items &&
+      texts &&
+      issues &&
+      portfolioSearch({ sites, items, issues, answersOf: ({ id }) => texts.get(id) }),
+    [sites, items, texts, issues],
   );
   const search = useWorkedOut(preparing);
   return useWorkedOut(useMemo(() => search?.(query), [search, query]));

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { fold, matcher, searcher } from '../matching';
 import { portfolioSearch } from '../portfolioSearch';
 import { recordText } from '../recordText';
+import { textsByItem } from '../textsByItem';
 
 describe('matching', () => {
   it.each([
@@ -62,6 +63,12 @@ it('reads a record’s words, in repeating groups too, but no ids, dates or sign
 });
 
 describe('the portfolio’s search', () => {
+  const texts = atOnce(
+    textsByItem([
+      { itemId: 'first', text: 'riser' },
+      { itemId: 'first', text: 'beside k7-0002' },
+    ]),
+  );
   const prepared = atOnce(
     portfolioSearch({
       sites: [{ name: 'Harbour View', reference: 'HV-01' }],
@@ -70,10 +77,7 @@ describe('the portfolio’s search', () => {
         { id: 'suffixed', number: 'K7-0002A', labelCode: null },
         { id: 'second', number: 'K7-0002', labelCode: null },
       ],
-      records: [
-        { itemId: 'first', text: 'riser' },
-        { itemId: 'first', text: 'beside k7-0002' },
-      ],
+      answersOf: ({ id }) => texts.get(id),
       issues: [{ text: 'gap in the riser' }],
     }),
   );
@@ -97,8 +101,8 @@ describe('the portfolio’s search', () => {
       number: `K7-${count}`,
       labelCode: count === 5 ? 'A\0B' : null,
     }));
-    const records = crowd.map(({ id }) => ({ itemId: id, text: 'flat 201' }));
-    const inCrowd = atOnce(portfolioSearch({ sites: [], items: crowd, records, issues: [] }));
+    const answersOf = () => 'flat 201';
+    const inCrowd = atOnce(portfolioSearch({ sites: [], items: crowd, answersOf, issues: [] }));
     const found = atOnce(inCrowd('201')).items;
     expect([found[0]?.number, found.length]).toEqual(['K7-201', 300]);
   });
