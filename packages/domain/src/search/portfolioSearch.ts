@@ -1,7 +1,7 @@
 import { inBatches } from '../lists/inBatches';
 import { sortedBy } from '../lists/sortedBy';
 import type { Steps } from '../lists/steps';
-import { fold, foldEach, searcher } from './matching';
+import { fold, namesIn, searcher } from './matching';
 import { ROWS_A_STEP } from './textsByItem';
 
 type SiteLike = Readonly<{ name: string; reference: string }>;
@@ -46,9 +46,9 @@ export function* portfolioSearch<
   const byName: Find<Item>[] = [];
   const byAnything: Find<Item>[] = [];
   for (const some of inBatches(items, ROWS_A_STEP)) {
-    const names = foldEach(some.map(nameOf));
-    byName.push(searcher(some, (_, place) => names[place] ?? ''));
-    byAnything.push(searcher(some, (item, place) => `${names[place]}\n${answersOf(item) ?? ''}`));
+    const names = namesIn(some.map(nameOf));
+    byName.push(searcher(some, () => '', names));
+    byAnything.push(searcher(some, (item) => answersOf(item) ?? '', names));
     yield;
   }
   const byText = inBatches(issues, ROWS_A_STEP).map((some) => searcher(some, ({ text }) => text));
