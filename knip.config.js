@@ -34,8 +34,10 @@ module.exports = {
         '**/*.web.{ts,tsx}',
         // Each is started by its address.
         '**/*.worker.ts',
-        // The navigator names these with require(), which Knip does not follow.
+        // These are evaluated on first use, in ways that Knip does not follow.
         'src/screens/*/*Screen.tsx',
+        'src/navigation/laterScreens.ts',
+        'src/sync/firebase/sdk/*.ts',
       ],
       ignoreDependencies: [
         // A native module of Bugsnag's, which Expo links only if the app lists it.

@@ -32,7 +32,7 @@ const photosIn = (answers: readonly Answer[]) =>
   answers.flatMap(({ field, value }) => (field.type === 'photo' ? attachmentsOf(value) : []));
 
 /** The pair that lists, Review and reports show. An unmarked form uses its first two photos. */
-export function beforeAndAfter(
+function beforeAndAfter(
   form: Questions,
   values: Values,
   answers = everyAnswerOf(form, values),
