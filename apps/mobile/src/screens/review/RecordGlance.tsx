@@ -75,34 +75,32 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
         )}
       </Text>
       {children}
-      <Unhurried>
-        <FollowUpNote {...{ siteId, record, template }} />
-        <PhotoPair {...answers} />
-        <Concerns {...subject} />
-        {facts.length > 0 && (
-          <Card gap="small">
-            {facts.map(({ label, text, failing }, index) => (
-              <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
-            ))}
-          </Card>
-        )}
-        {pin && (
-          <PlanExtract
-            withNeighbours
-            {...{ siteId, pin, itemId }}
-            height={EXTRACT_HEIGHT}
-            onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
-          />
-        )}
-        <ButtonRow>
-          <Button
-            variant="text"
-            label={inFull ? 'Hide answers' : 'All answers'}
-            icon={inFull ? 'chevron-up' : 'chevron-down'}
-            onPress={() => setInFull(!inFull)}
-          />
-        </ButtonRow>
-      </Unhurried>
+      <FollowUpNote {...{ siteId, record, template }} />
+      <PhotoPair {...answers} />
+      <Concerns {...subject} />
+      {facts.length > 0 && (
+        <Card gap="small">
+          {facts.map(({ label, text, failing }, index) => (
+            <KeyValue key={index} label={label} value={text} tone={failing ? 'bad' : undefined} />
+          ))}
+        </Card>
+      )}
+      {pin && (
+        <PlanExtract
+          withNeighbours
+          {...{ siteId, pin, itemId }}
+          height={EXTRACT_HEIGHT}
+          onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="text"
+          label={inFull ? 'Hide answers' : 'All answers'}
+          icon={inFull ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setInFull(!inFull)}
+        />
+      </ButtonRow>
       {inFull && (
         <Unhurried>
           <AnswersView {...answers} />

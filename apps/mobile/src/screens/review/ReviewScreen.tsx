@@ -2,6 +2,7 @@ import { counted } from '@emberseal/domain/text/counting';
 
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
+import { Unhurried } from '../../components/Unhurried';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsWide } from '../../theme/useIsWide';
 import { ReviewChips } from './ReviewChips';
@@ -14,7 +15,11 @@ export function ReviewScreen(props: ScreenProps<'Review'>) {
   const review = useReview(props);
   const { queue, filters, selection, bulk, current } = review;
 
-  const detail = current && <ReviewDetail key={current.recordId} entry={current} />;
+  const detail = current && (
+    <Unhurried key={current.recordId}>
+      <ReviewDetail entry={current} />
+    </Unhurried>
+  );
   if (detail && !wide) return detail;
   return (
     <SplitView
