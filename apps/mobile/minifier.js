@@ -1,3 +1,5 @@
+const { Buffer } = require('node:buffer');
+
 const { transform } = require('esbuild');
 
 /** Metro's minifier, on esbuild: its output is as small as Terser's, in a tenth of the time. */
