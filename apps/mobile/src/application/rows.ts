@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { SHARED, type Collection, type Rows } from '@emberseal/domain/commands/collections';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
@@ -49,8 +49,9 @@ export function useIndex<N extends IndexName>(
   return useFollowed(useMemo(() => view.index(name, siteId), [view, name, siteId]));
 }
 
-/** The text of records is large, so it is read only once someone searches. */
-export function useRecordText(searching: boolean, siteId?: string) {
+/** The text of records is large, so it is read only once a search's first key has shown. */
+export function useRecordText(wanted: boolean, siteId?: string) {
+  const searching = useDeferredValue(wanted);
   const { view } = useWorkspace().store;
   return useFollowed(
     useMemo<Watchable<readonly IndexEntry<'recordText'>[] | undefined>>(

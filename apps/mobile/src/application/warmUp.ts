@@ -19,11 +19,15 @@ const EVERYDAY_COMMANDS = [
  * The first use of a library or a schema is slow. Each has its turn while the first screen is being
  * read, and not in a tap.
  */
-export async function warmUp(libraries: readonly (() => unknown)[]): Promise<void> {
+export async function warmUp(
+  libraries: readonly (() => unknown)[],
+  signal: AbortSignal,
+): Promise<void> {
   const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
   const schemas = [Id, ...payloads, Attachment, IssueValues, FormDesign];
   for (const firstUse of [...libraries, ...schemas.map((schema) => () => fits(schema, {}))]) {
     await nextSlice();
+    if (signal.aborted) return;
     firstUse();
   }
 }

@@ -4,12 +4,15 @@ import { inBatches } from '@emberseal/domain/lists/inBatches';
 
 import { NotSaved, StoreClosed } from './errors';
 import type { KeyValues } from './KeyValues';
+import { nextSlice, sliceIsSpent } from './slices';
 
 /** SQLite on older phones binds at most 999 values to a statement. */
 export const ATOMIC_KEYS = 900;
 
 /** Each read costs a little to start, and an index of every site asks for hundreds. */
 const READS_AT_ONCE = 40;
+/** A browser takes a moment to ask for each key, and a large site has hundreds. */
+const KEYS_A_READ = 50;
 
 export type Entry = [key: string, text: string];
 
@@ -26,8 +29,11 @@ export class Disk {
 
   async read(keys: readonly string[]): Promise<(string | null)[]> {
     const texts = await Promise.all(
-      inBatches(keys, ATOMIC_KEYS).map(async (batch) => {
-        const found = await this.reading.runExclusive(() => this.storage.getMany(batch));
+      inBatches(keys, KEYS_A_READ).map(async (batch) => {
+        const found = await this.reading.runExclusive(async () => {
+          while (sliceIsSpent()) await nextSlice();
+          return this.storage.getMany(batch);
+        });
         return batch.map((key) => found[key] ?? null);
       }),
     );

@@ -3,12 +3,15 @@ import type { ComponentType } from 'react';
 import { warmUp } from '../application/warmUp';
 import type { RouteName } from './routes';
 
-export const warmUpLibraries = () =>
-  warmUp([
-    () => require('react-native-reanimated'),
-    () => require('react-native-gesture-handler'),
-    () => require('formik'),
-  ]);
+export const warmUpLibraries = (signal: AbortSignal) =>
+  warmUp(
+    [
+      () => require('react-native-reanimated'),
+      () => require('react-native-gesture-handler'),
+      () => require('formik'),
+    ],
+    signal,
+  );
 
 export type LaterName = Exclude<RouteName, 'SignIn' | 'Portfolio'>;
 

@@ -16,10 +16,12 @@ async function load() {
 }
 
 /** If this fails, the first screen that is needed tries again and shows its own failure. */
-export function preloadLaterScreens(): void {
+export function preloadLaterScreens(): () => void {
+  const life = new AbortController();
   load()
-    .then(({ warmUpLibraries }) => warmUpLibraries())
+    .then(({ warmUpLibraries }) => warmUpLibraries(life.signal))
     .catch(() => {});
+  return () => life.abort();
 }
 
 function LaterScreen(props: ScreenProps<LaterName>) {

@@ -1,6 +1,6 @@
 import { sum } from '@emberseal/domain/lists/sumOf';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { bytesIn, distinctFiles } from '@emberseal/domain/media/model';
 
@@ -33,7 +33,14 @@ export function useStorage() {
   const clearing = useLongJob();
   const held = useFollowed(queue.shelf).flatMap((upload) => upload.files.map(({ file }) => file));
 
-  const refresh = useCallback(() => measure(files).then(setUsage, () => setUsage(null)), [files]);
+  const refresh = useCallback(
+    () =>
+      measure(files).then(
+        (found) => startTransition(() => setUsage(found)),
+        () => setUsage(null),
+      ),
+    [files],
+  );
   useFocusEffect(
     useCallback(() => {
       let measuredAfter = lastDownloaded.get();

@@ -65,6 +65,7 @@ export function StorageScreen() {
           keyExtractor={({ site }) => site.id}
           renderItem={({ item }) => <SiteStorage {...item} />}
           separator="medium"
+          screenful={5}
           header={header}
           empty={
             <EmptyState
