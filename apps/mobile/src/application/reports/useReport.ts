@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { ReportRequest } from '@emberseal/reports/request';
-import type { Progress } from '@emberseal/reports/source';
+import type { Progress } from '@emberseal/reports/paced';
 
 import { useWorkspace } from '../session';
 import { useLongJob } from '../useLongJob';
