@@ -70,14 +70,15 @@ async function main() {
 
   // These keep every core busy between them. The browser tests have the machine to themselves.
   const stack = startSharedStack();
-  const [stopStack, jest, checks] = await Promise.all([
+  const [stopStack, jest, build, checks] = await Promise.all([
     stack,
     stack.then(jestTests),
-    checkInTurn('format:check', 'lint', 'typecheck', 'knip', 'build'),
+    check('build'),
+    checkInTurn('format:check', 'lint', 'typecheck', 'knip'),
   ]);
   const browser = await browserTests();
   await stopStack();
-  summarise([...checks, jest, browser]);
+  summarise([...checks, build, jest, browser]);
 }
 
 main().catch(exitWith);
