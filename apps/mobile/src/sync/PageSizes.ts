@@ -4,8 +4,8 @@ import type { StoredRow } from '@emberseal/domain/sync/wire';
 
 const FIRST_ROWS = 500;
 // The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
-const MOST_ROWS = 1000;
-const MOST_CHARACTERS = 2_600_000;
+const MOST_ROWS = 1500;
+const MOST_CHARACTERS = 4_000_000;
 /** History comes last, while people are at work, and its rows vary most in size. */
 const MOST_EVENTS = 400;
 const STEP = 4;
