@@ -11,6 +11,10 @@ OLD-1,Block A,GF,Riser 1,Blockwork,60,14/03/2019
 OLD-2,Block A,GF,Bin store,Concrete,1hr,15/03/2019
 OLD-3,Block A,L01,Lobby,Plasterboard,EI 60,31/02/2019`;
 
+const DOUBTFUL = `Ref,Location,Date
+C2-0002,Riser 1,03/04/2019
+OLD-9,Bin store,05/04/2019`;
+
 const choose = (text: string) => (page: Page) =>
   pickWith(page, 'Choose file', {
     name: 'Old register.csv',
@@ -38,5 +42,12 @@ export const importStops = [
     choose(' '),
     see('Old register.csv'),
     (_page, _scene, device) => device.waitForSync(),
+  ),
+  onFrom(
+    'import-questions',
+    choose(DOUBTFUL),
+    onPhone('Preview'),
+    see('Which is meant?'),
+    see('Already on this site'),
   ),
 ];

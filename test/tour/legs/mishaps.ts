@@ -93,6 +93,32 @@ const waitOutRetries: Step<NewSite> = async (page) => {
   await see('Needs a look')(page);
 };
 
+const saveOnFullDisk: Step<NewSite> = async (page) => {
+  const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+  });
+  await control(page, 'Save issue').click();
+  await see('storage is full')(page);
+  await put.evaluate((working) => void (IDBObjectStore.prototype.put = working));
+};
+
+const answerReadsWith =
+  (answer: 'newer' | 'failure'): Step<NewSite> =>
+  async (page, _at, device) => {
+    device.allowConsole(/saved by a newer version|The disk has failed/);
+    await page.addInitScript((kind) => {
+      const { get } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.get = function (key) {
+        if (kind === 'failure') throw new Error('The disk has failed.');
+        return Object.defineProperty(get.call(this, key), 'result', { value: '99' });
+      };
+    }, answer);
+    await page.goto('/');
+  };
+
 const withdrawAccess: Step<NewSite> = async (page, { organisation, siteId, teamId }, device) => {
   await organisation.setSiteTeams(siteId, { [teamId]: 'read' });
   await device.goOnline();
@@ -168,14 +194,14 @@ export const mishapStops = [
   stop('upload-retrying', 'Sync', null, see('Trying again soon')),
   next('upload-failed', waitOutRetries),
   stop(
-    'issue-raised',
+    'storage-full',
     'NewIssue',
     (at) => at.site,
     loseSignal,
     type('Title', 'Loose collar'),
-    'Save issue',
-    see('Loose collar'),
+    saveOnFullDisk,
   ),
+  next('issue-raised', 'Save issue', see('Loose collar')),
   stop('sync-refused', 'Sync', null, withdrawAccess),
   next('sync-refused-content', 'Loose collar'),
   next('sync-refused-discard', 'Close', 'Discard$'),
@@ -198,4 +224,6 @@ export const mishapStops = [
   ),
   next('password-link', followResetLink, see('New password')),
   next('other-tab', takeOverInAnotherTab, see('Open in another tab')),
+  next('storage-newer', answerReadsWith('newer'), see('Update Emberseal')),
+  next('storage-unreadable', answerReadsWith('failure'), see('Storage could not be read')),
 ];
