@@ -29,6 +29,9 @@ async function selectThree(page: Page) {
   await page.keyboard.press('ArrowDown');
 }
 
+/** Until the next reload, so that a progress sheet stays up. */
+const stallWorkers = (page: Page) => page.evaluate('void (Worker.prototype.postMessage = Boolean)');
+
 export const managerStops = [
   stop('portfolio', 'Portfolio'),
   stop('search', 'Portfolio', null, type('Search sites, items and issues', 'riser')),
@@ -47,8 +50,9 @@ export const managerStops = [
   stop('site-inspections', 'Site', (at) => ({ ...at.site, tab: 'inspections' })),
   stop('site-documents', 'Site', (at) => ({ ...at.site, tab: 'documents' })),
   stop('plan-upload', 'UploadPlan', (at) => at.building),
-  onFrom('plan-upload-refused', chooseNoDrawing, see('Notes.pdf')),
   onFrom('plan-upload-chosen', chooseDrawing, see('Plan name')),
+  onFrom('plan-preparing', stallWorkers, 'Add plan', see('Preparing the drawing')),
+  onFrom('plan-upload-refused', (page) => page.reload(), chooseNoDrawing, see('Notes.pdf')),
   stop(
     'plan-replace',
     'UploadPlan',
