@@ -1,5 +1,3 @@
-import { inBatches } from '@emberseal/domain/lists/inBatches';
-
 import type { Disk } from './Disk';
 import { Unreadable } from './errors';
 import { FORMAT_KEY, migrate, MIGRATIONS } from './migrations';
@@ -8,12 +6,9 @@ import { eachInSlices } from './slices';
 
 type Thing = { id: string };
 
-const THINGS_A_READ = 50;
-
 async function readShelves(disk: Disk): Promise<Map<string, Thing[]>> {
   const keys = (await disk.keys()).filter((key) => key !== FORMAT_KEY);
-  const batches = inBatches(keys, THINGS_A_READ).map((batch) => disk.read(batch));
-  const texts = (await Promise.all(batches)).flat();
+  const texts = await disk.read(keys);
   const shelves = new Map<string, Thing[]>();
   await eachInSlices(keys.entries(), ([place, key]) => {
     const name = key.slice(0, key.indexOf('/'));
