@@ -107,7 +107,14 @@ test('a seal is finished from My drafts, and the next one like it takes 10 taps 
   await expect(
     page.getByText('Opening width of 600 mm is over the tested 500 mm.').last(),
   ).toBeVisible();
-  await typeAnswer(page, 'Width', '450');
+  // A busy browser hands over the first key before any timer has run.
+  await answerBox(page, 'Width').evaluate((box) => {
+    box.focus();
+    document.execCommand('insertText', false, '4');
+    return new Promise((resolve) => setTimeout(resolve));
+  });
+  await page.keyboard.type('50');
+  await expect(answerBox(page, 'Width')).toHaveValue('450');
   await expect(page.getByText('No mismatch found')).toBeVisible();
   await pickAnswer(page, 'Materials', ['Double batt']);
   await typeAnswer(page, 'Depth', '100');
@@ -163,6 +170,25 @@ test('a seal is finished from My drafts, and the next one like it takes 10 taps 
       services: [{ values: { service: 'Cable bundle', serviceSize: 40, quantity: 1 } }],
     },
   });
+});
+
+test('two quick ticks in a long list of options are both kept', async ({ site, openDevice }) => {
+  const options = [...'ABCDEFGHIJ'];
+  await site.admin.run(
+    'form.publish',
+    SHARED,
+    version(0, field('Bays', 'multiSelect', { options })),
+  );
+  const url = `/sites/${site.siteId}/new-record/seal?formId=trial`;
+  const { page } = await openDevice(site.inspector, { url });
+  await button(page, 'Bays: Choose').click();
+  await page.getByRole('checkbox', { name: 'B' }).waitFor();
+  // The rows are not redrawn between the two.
+  await page.getByRole('checkbox').evaluateAll(async (boxes: HTMLElement[]) => {
+    for (const box of boxes.slice(0, 2)) await Promise.resolve(box.click());
+  });
+  await button(page, 'Done').click();
+  await expect(button(page, 'Bays: A, B')).toBeVisible();
 });
 
 test('a form filled in offline survives a closed browser, and reads the same in Auckland', async ({

@@ -8,6 +8,7 @@ import { numberOf, textOf } from '@emberseal/domain/forms/values';
 import { space } from '../../theme/scale';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
+import { selectOnFocus } from '../selectOnFocus';
 import { TextField } from '../TextField';
 import type { ControlProps } from './controls';
 
@@ -34,7 +35,7 @@ export function NumberAnswer({ field, value, onChange, frame, inputRef }: Contro
         unit={unit}
         error={typing ? undefined : frame.error}
         keyboardType={keypadFor(field)}
-        selectTextOnFocus
+        {...selectOnFocus}
         autoCorrect={false}
         value={typing ? typed : String(numberOf(value) ?? textOf(value) ?? '')}
         onChangeText={(text) => {
