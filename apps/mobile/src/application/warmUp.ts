@@ -1,5 +1,6 @@
 import { COMMANDS } from '@emberseal/domain/commands/registry';
 import { FormDesign } from '@emberseal/domain/forms/model';
+import { hashOf } from '@emberseal/domain/history/hashing';
 import { IssueValues } from '@emberseal/domain/issues/model';
 import { Attachment } from '@emberseal/domain/media/model';
 import { Id } from '@emberseal/domain/schema/primitives';
@@ -25,7 +26,8 @@ export async function warmUp(
 ): Promise<void> {
   const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
   const schemas = [Id, ...payloads, Attachment, IssueValues, FormDesign];
-  for (const firstUse of [...libraries, ...schemas.map((schema) => () => fits(schema, {}))]) {
+  const checks = schemas.map((schema) => () => fits(schema, {}));
+  for (const firstUse of [...libraries, ...checks, () => hashOf('')]) {
     await nextSlice();
     if (signal.aborted) return;
     firstUse();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/palette';
@@ -15,7 +16,12 @@ type Props = BadgeLook &
     'aria-label'?: string;
   }>;
 
-export function Badge({ label, tone = 'neutral', icon, 'aria-label': meaning }: Props) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  'aria-label': meaning,
+}: Props) {
   const { tints } = useTheme();
   return (
     <View
@@ -28,7 +34,7 @@ export function Badge({ label, tone = 'neutral', icon, 'aria-label': meaning }: 
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme';
 import { InButtonRow } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useAction } from './useAction';
@@ -29,7 +30,13 @@ type Props = Action &
     'aria-label'?: string;
   }>;
 
-export function Button({ label, icon, onPress, variant = 'filled', ...props }: Props) {
+export const Button = steady(function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'filled',
+  ...props
+}: Props) {
   const { colours } = useTheme();
   const sharesRow = use(InButtonRow);
   const action = useAction(() => (props.busy ? undefined : onPress()));
@@ -59,7 +66,7 @@ export function Button({ label, icon, onPress, variant = 'filled', ...props }: P
       )}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

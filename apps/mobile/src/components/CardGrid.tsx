@@ -26,7 +26,7 @@ export function CardGrid<Item>({ data, keyOf, children, ...list }: Props<Item>) 
       data={inBatches(data, columns.length)}
       keyExtractor={(line) => line.slice(0, 1).map(keyOf).join()}
       separator="medium"
-      screenful={4}
+      screenful={5 - columns.length}
       renderItem={({ item: line }) => (
         <Row gap="medium" align="stretch">
           {columns.map((column) => {

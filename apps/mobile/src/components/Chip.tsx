@@ -5,6 +5,7 @@ import { textScale } from '../theme/textScale';
 import { useIsWide } from '../theme/useIsWide';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { toggleProps } from './toggleProps';
@@ -21,7 +22,15 @@ type Props = Readonly<{
   'aria-label'?: string;
 }>;
 
-export function Chip({ label, onPress, selected, icon, even, role = 'button', ...props }: Props) {
+export const Chip = steady(function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  even,
+  role = 'button',
+  ...props
+}: Props) {
   const { colours, tints } = useTheme();
   const answer = role !== 'button';
   const fills = !useIsWide() && answer;
@@ -51,7 +60,7 @@ export function Chip({ label, onPress, selected, icon, even, role = 'button', ..
       </View>
     </Tappable>
   );
-}
+});
 
 const INSET = 6;
 

@@ -82,6 +82,7 @@ export function ChoiceSheet<Value extends string>(props: Props<Value>) {
       {long ? (
         <List
           data={found}
+          criteria={query}
           extraData={selected}
           keyExtractor={(option) => option.value}
           renderItem={({ item }) => <OptionRow {...row(item)} />}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { afterTap } from '../application/afterTap';
 import { Chip } from './Chip';
 import { ChoiceSheet } from './ChoiceSheet';
 import type { Option } from './options';
@@ -34,8 +35,8 @@ export function FilterChip<Value extends string>({
           title={label}
           options={options}
           selected={chosen ? [chosen.value] : []}
-          onPick={onChange}
-          onClear={() => onChange(undefined)}
+          onPick={afterTap(onChange)}
+          onClear={afterTap(() => onChange(undefined))}
           onClose={() => setOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { iconSize } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
@@ -16,7 +17,13 @@ type Props = Readonly<{
   label?: string;
 }>;
 
-export function Icon({ name, size = 'regular', tone = 'text', colour, label }: Props) {
+export const Icon = memo(function Icon({
+  name,
+  size = 'regular',
+  tone = 'text',
+  colour,
+  label,
+}: Props) {
   const { colours } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -26,4 +33,4 @@ export function Icon({ name, size = 'regular', tone = 'text', colour, label }: P
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
     />
   );
-}
+});

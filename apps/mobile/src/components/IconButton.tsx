@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, touchTarget } from '../theme/scale';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 import type { TextTone } from './Text';
 import { toggleProps } from './toggleProps';
@@ -20,7 +21,15 @@ type Props = Readonly<{
   disabled?: boolean;
 }>;
 
-export function IconButton({ icon, label, onPress, tone, selected, raised, disabled }: Props) {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  selected,
+  raised,
+  disabled,
+}: Props) {
   const { colours, tints } = useTheme();
   return (
     <Tappable
@@ -38,7 +47,7 @@ export function IconButton({ icon, label, onPress, tone, selected, raised, disab
       <Icon name={icon} tone={selected ? 'accent' : tone} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 import { useListLayout, type ListProps } from './useListLayout';
 
@@ -8,6 +8,8 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
   useImperativeHandle(ref, () => ({
     scrollToIndex: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
   }));
+  const criteria = JSON.stringify(props.criteria);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [criteria]);
   return (
     <FlashList
       ref={list}

@@ -34,16 +34,29 @@ export function List<Item>(props: ListProps<Item>) {
   );
 }
 
+/** Scrolling back would first redraw all the rows far down, so a scrolled list is made anew. */
+function useFreshStart(criteria: string | undefined) {
+  const [{ round, scrolledOn }, set] = useState<{ round: number; scrolledOn?: string }>({
+    round: 0,
+  });
+  if (scrolledOn !== undefined && scrolledOn !== criteria) set({ round: round + 1 });
+  const onScroll = () => scrolledOn !== criteria && set({ round, scrolledOn: criteria });
+  return { round, onScroll };
+}
+
 function Rows<Item>({ list, wanted }: Readonly<{ list: ListProps<Item>; wanted?: Wanted }>) {
   const { screenful = 10 } = list;
   const rows = useRef<FlatList<Item>>(null);
+  const { round, onScroll } = useFreshStart(JSON.stringify(list.criteria));
   useEffect(() => {
     if (!wanted || wanted.index >= (rows.current?.props.data?.length ?? 0)) return;
     rows.current?.scrollToIndex({ ...wanted, viewPosition: 0.5, animated: false });
   }, [wanted]);
   return (
     <FlatList
+      key={round}
       ref={rows}
+      onScroll={onScroll}
       {...useListLayout(list)}
       ListHeaderComponent={list.header && Header}
       ListFooterComponent={list.footer && Footer}

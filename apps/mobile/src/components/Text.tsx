@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { Tone } from '../theme/palette';
@@ -21,7 +22,7 @@ type Props = Readonly<
   }
 >;
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   heading,
@@ -49,7 +50,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(
   Object.fromEntries(

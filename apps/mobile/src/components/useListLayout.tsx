@@ -14,6 +14,8 @@ export type ListProps<Item> = Readonly<{
   /** Rows of one type are recycled for each other on phones. */
   getItemType?: (item: Item) => string;
   extraData?: unknown;
+  /** The search, filters and order that `data` answers. A change takes the list to its top. */
+  criteria?: unknown;
   header?: ReactElement | null;
   footer?: ReactElement | null;
   empty?: ReactElement | null;

@@ -10,7 +10,7 @@ import { nextSlice, sliceIsSpent } from './slices';
 export const ATOMIC_KEYS = 900;
 
 /** Each read costs a little to start, and an index of every site asks for hundreds. */
-const READS_AT_ONCE = 40;
+const READS_AT_ONCE = 12;
 /** A browser takes a moment to ask for each key, and a large site has hundreds. */
 const KEYS_A_READ = 50;
 

@@ -20,7 +20,7 @@ import { isDue, Outbox, type Queued, type Remedy } from './Outbox';
 import { Overlay } from './Overlay';
 import { pageKey, readParts, type Slot } from './pages';
 import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
-import { eachInSlices, giveWay } from './slices';
+import { eachInSlices, giveWay, nextSlice } from './slices';
 import { gapsIn, type Gap } from './summaries';
 import { Damaged } from './Table';
 import { View } from './View';
@@ -73,6 +73,8 @@ export class Store {
   enqueue(entries: readonly Pick<Queued, 'command' | 'clock'>[]): Promise<void> {
     const scopes = [...new Set(entries.map(({ command }) => command.scope))];
     return this.onceReplayed(scopes, URGENT, async () => {
+      // The tap that asked for this has a screen to redraw.
+      await nextSlice();
       const trials = new Map<string, Overlay>();
       for (const scope of scopes) {
         const commands = entries.flatMap(({ command }) => (command.scope === scope ? command : []));

@@ -89,12 +89,14 @@ export class Table {
   }
 
   async fetchAll(): Promise<void> {
+    const held = this.pages;
     await this.fetchPages(this.numbers());
     // Made afresh from the rows' own ids, so that none is held twice.
-    this.directory = new Map();
-    for (const [number, page] of this.pages) {
-      for (const slot of page.slots) this.directory.set(slot[0], number);
-    }
+    const directory = new Map<string, number>();
+    await eachInSlices(this.pages, ([number, { slots }]) => {
+      for (const slot of slots) directory.set(slot[0], number);
+    });
+    if (held === this.pages) this.directory = directory;
   }
 
   /** The rows whose ids pass a test. Pages that are read for them do not stay in memory. */

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import { usePerson } from '../application/account/person';
 import { ResumeTyping } from '../screens/record/ResumeTyping';
@@ -51,6 +52,8 @@ export function AppNavigator({ afterSignOut }: Props) {
           // On iOS 26, dragging a plan or a signature to the right would otherwise swipe it away.
           fullScreenGestureEnabled: false,
           animation: still ? 'none' : 'default',
+          // Leaves the hiding of covered screens to `RouteFrame`, so that Back lays nothing out.
+          presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
         }}
       >
         {person && <Stack.Screen name={HOME} component={HomeTabs} />}

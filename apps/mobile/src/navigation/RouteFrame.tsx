@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useSession } from '../application/session';
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -10,10 +10,10 @@ import { Here } from './Here';
 /** Keeps a fault inside its own screen, so that every other one still works. */
 export function RouteFrame({ children }: Readonly<{ children: ReactNode }>) {
   const { services } = useSession();
-  // A browser would let the Tab key walk into the tabs that lie behind this one.
+  // A browser would let the Tab key walk into the screens that lie behind this one.
   const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={covered ? styles.covered : styles.frame}>
+    <View style={[styles.frame, covered && styles.covered]}>
       <Here>
         <ErrorBoundary
           onError={services.reportError}
@@ -26,4 +26,8 @@ export function RouteFrame({ children }: Readonly<{ children: ReactNode }>) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, covered: { display: 'none' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // Unlike `display: none`, this keeps the layout for when the screen is shown again.
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
+});

@@ -2,8 +2,9 @@ import type { Collection } from '@emberseal/domain/commands/collections';
 import { sumOf } from '@emberseal/domain/lists/sumOf';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
-const FIRST_ROWS = 500;
+const FIRST_ROWS = 250;
 // The SDK reads a whole reply in one piece, and no tap is heard meanwhile.
+const LONGEST_STALL_MS = 60;
 const MOST_ROWS = 1500;
 const MOST_CHARACTERS = 4_000_000;
 /** History comes last, while people are at work, and its rows vary most in size. */
@@ -12,7 +13,8 @@ const STEP = 4;
 
 /**
  * How many rows to ask for. Pages grow while they arrive, so that a large site takes few round
- * trips, and shrink when they do not, so that large rows on a weak signal still get through.
+ * trips, and shrink when they do not, so that large rows on a weak signal still get through. On a
+ * slow device they stay small.
  */
 export class PageSizes {
   private readonly sizes = new Map<Collection, number>();
@@ -22,10 +24,11 @@ export class PageSizes {
     return Math.min(size, collection === 'events' ? MOST_EVENTS : MOST_ROWS);
   }
 
-  filled(collection: Collection, rows: readonly StoredRow[]): void {
+  filled(collection: Collection, rows: readonly StoredRow[], stallMs: number): void {
     const characters = sumOf(rows, ({ json }) => json?.length ?? 0);
-    const growth = Math.min(STEP, MOST_CHARACTERS / characters);
-    this.sizes.set(collection, Math.ceil(rows.length * growth));
+    const carried = rows.length * Math.min(STEP, MOST_CHARACTERS / characters);
+    const unnoticed = Math.max(FIRST_ROWS, (rows.length * LONGEST_STALL_MS) / stallMs);
+    this.sizes.set(collection, Math.ceil(Math.min(carried, unnoticed)));
   }
 
   failed(collection: Collection, asked: number): void {

@@ -6,6 +6,7 @@ import type { Store } from '../db/Store';
 import type { Gap } from '../db/summaries';
 import type { PageSizes } from './PageSizes';
 import { Unreachable, type Server } from './Server';
+import { withLongestStall } from './withLongestStall';
 
 const REQUESTS_AT_ONCE = 6;
 /** After this many pages of one collection, the device looks again at what is most urgent. */
@@ -40,13 +41,14 @@ async function readPage(source: Source, { scope, gap }: Need): Promise<Arrival> 
   const { server, orgId, pageSizes, shortfalls } = source;
   const { collection, cursor: after, latest } = gap;
   const limit = pageSizes.of(collection);
-  const rows = await server.readRows({ orgId, scope, collection, after, limit }).catch((error) => {
+  const reading = server.readRows({ orgId, scope, collection, after, limit });
+  const [rows, stallMs] = await withLongestStall(reading).catch((error) => {
     pageSizes.failed(collection, limit);
     throw error;
   });
   const last = rows.at(-1) ?? after;
   const isFull = rows.length === limit;
-  if (isFull) pageSizes.filled(collection, rows);
+  if (isFull) pageSizes.filled(collection, rows, stallMs);
   if (isFull || last.seq >= latest) {
     // A reply can end early with no error, so only the server's mark or an empty page ends a commit.
     const isWhole = rows.length === 0 || rows.at(-1)?.endsCommit;

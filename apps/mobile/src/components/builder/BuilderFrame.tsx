@@ -1,5 +1,5 @@
 import { dotted } from '@emberseal/domain/text/dotted';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { counted } from '@emberseal/domain/text/counting';
@@ -20,6 +20,7 @@ import { Row } from '../Row';
 import { Screen } from '../Screen';
 import { Stack } from '../Stack';
 import { Tabs } from '../Tabs';
+import { useUnhurriedState } from '../useUnhurriedState';
 import { ColumnHeading } from './ColumnHeading';
 import { DraftBanners } from './DraftBanners';
 import { ProblemList, type Problem } from './ProblemList';
@@ -48,7 +49,7 @@ export function BuilderFrame<K extends DraftKind>(props: Props<K>) {
   const { colours } = useTheme();
   const wide = useIsWide();
   const go = useGo();
-  const [wanted, setTab] = useState<'outline' | 'preview' | 'problems'>('outline');
+  const [wanted = 'outline', setTab] = useUnhurriedState<'outline' | 'preview' | 'problems'>();
   const tab = wide && wanted === 'preview' ? 'outline' : wanted;
 
   function publish() {

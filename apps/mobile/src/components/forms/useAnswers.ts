@@ -5,6 +5,7 @@ import { withAnswerAt } from '@emberseal/domain/forms/filling/typing';
 import type { Questions, Values } from '@emberseal/domain/forms/model';
 import { problemsIn } from '@emberseal/domain/forms/validation';
 
+import { afterTap } from '../../application/afterTap';
 import { haptic } from '../haptics';
 import { dismissNotice, notifyError } from '../notices';
 import type { OnAnswer } from './controls';
@@ -79,7 +80,7 @@ export function useAnswers({ form, initialValues, startAt, onChange, onSubmit }:
       // Formik would come to the same answer, and redraw the form three more times on the way.
       return setFormikState((state) => ({ ...state, submitCount: state.submitCount + 1 }));
     }
-    await submitForm();
+    await afterTap(submitForm)();
   }
 
   return {

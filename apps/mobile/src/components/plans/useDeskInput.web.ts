@@ -19,7 +19,10 @@ export function useDeskInput(
     const element: unknown = view.current;
     if (!(element instanceof HTMLElement)) return;
     element.style.setProperty('cursor', aiming ? 'crosshair' : 'grab');
-    if (aiming) element.focus();
+    if (!aiming) return;
+    // Focusing lays the page out, which is the coming frame's work and not the tap's.
+    const frame = requestAnimationFrame(() => element.focus());
+    return () => cancelAnimationFrame(frame);
   }, [view, aiming]);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { SHARED } from '@emberseal/domain/commands/collections';
 import { designProblems } from '@emberseal/domain/forms/design/problems';
@@ -6,6 +6,7 @@ import { designProblems } from '@emberseal/domain/forms/design/problems';
 import type { Drafting } from '../../application/builder/useDrafting';
 import { useFormLibrary } from '../../application/forms/library';
 import { useRows } from '../../application/rows';
+import { useUnhurriedState } from '../../components/useUnhurriedState';
 
 export type FormBuilder = ReturnType<typeof useFormBuilder>;
 
@@ -13,7 +14,7 @@ export function useFormBuilder({ design, edit }: Drafting<'form'>) {
   const library = useFormLibrary();
   const workflows = useRows(SHARED, 'workflows');
   const lists = useRows(SHARED, 'lists');
-  const [selected, select] = useState<string>();
+  const [selected, select] = useUnhurriedState<string>();
   const problems = useMemo(() => {
     if (!workflows || !lists) return [];
     const hasWorkflow = (workflowId: string) => workflows.some(({ id }) => id === workflowId);

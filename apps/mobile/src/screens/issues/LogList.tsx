@@ -59,6 +59,7 @@ export function LogList({ view, openId, onOpen, onClearFilters }: Props) {
   return (
     <List
       data={found}
+      criteria={[view.query, filters]}
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       separator="line"

@@ -63,6 +63,7 @@ export function RecordsTab({ siteId }: Props) {
         separator="line"
         keyExtractor={({ id }) => id}
         extraData={opened}
+        criteria={[search.value, sorting.order, filtering.filters]}
         header={deleted ? null : <Unpinned siteId={siteId} count={filtering.counts.unpinned} />}
         empty={
           <EmptyState

@@ -7,6 +7,7 @@ import { SplitView } from '../../components/SplitView';
 import { Stack } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
 import { useRowOpener } from '../../components/useRowOpener';
+import { useUnhurriedState } from '../../components/useUnhurriedState';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useIsWide } from '../../theme/useIsWide';
@@ -39,7 +40,7 @@ function UsersAndTeams({ directory, route, navigation }: Props) {
   const wide = useIsWide();
   const { create } = useTeamActions(directory);
   const [filter, setFilter] = useState(EVERYONE);
-  const [inviting, setInviting] = useState(false);
+  const [inviting, setInviting] = useUnhurriedState<boolean>();
   const narrow = (change: Partial<PeopleFilter>) => setFilter({ ...filter, ...change });
   const [closed, setClosed] = useState(false);
   function close() {

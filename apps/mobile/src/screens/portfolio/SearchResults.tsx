@@ -56,6 +56,7 @@ export const SearchResults = memo(function SearchResults({ query }: Readonly<{ q
         ...section('Items', found.items, (item) => <FoundItem item={item} />),
         ...section('Issues', found.issues, (issue) => <FoundIssue issue={issue} />),
       ]}
+      criteria={query}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={({ item }) => item.element}

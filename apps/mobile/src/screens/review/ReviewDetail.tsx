@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Item } from '@emberseal/domain/items/model';
@@ -22,7 +23,7 @@ import { useKeys } from './useKeys';
 /** A decision lands on the next record, which the second half of a double tap must not approve. */
 const GLANCE_MS = 300;
 
-export function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
+export const ReviewDetail = memo(function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
   const { siteId, step } = entry;
   const me = useMe();
   const item = useRow(siteId, 'items', entry.id);
@@ -53,7 +54,7 @@ export function ReviewDetail({ entry }: Readonly<{ entry: Waiting }>) {
       )}
     </RecordGlance>
   );
-}
+}, dequal);
 
 type DecisionProps = Readonly<{ siteId: string; item: Item; record: ItemRecord; onward: Step }>;
 

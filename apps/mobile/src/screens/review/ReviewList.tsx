@@ -12,6 +12,8 @@ import type { Review } from './useReview';
 
 export function ReviewList({
   queue,
+  filters,
+  bulk,
   selection,
   current,
   open,
@@ -27,6 +29,7 @@ export function ReviewList({
     <List
       ref={listRef}
       data={queue.shown}
+      criteria={[filters, bulk.underWay]}
       separator="line"
       keyExtractor={({ recordId }) => recordId}
       extraData={[selection, current]}

@@ -53,5 +53,5 @@ export function useBulkApproval({ entries, only }: TickedRecords) {
   ) : (
     skipped
   );
-  return { action, report };
+  return { action, report, underWay: Boolean(progress) };
 }

@@ -42,7 +42,7 @@ test('pages grow while they keep arriving, but never past what can be read in a 
   const reading = jest.spyOn(phone.services.server, 'readRows');
   await phone.setOnline(true);
 
-  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([500, 1500]);
+  expect(reading.mock.calls.map(([{ limit }]) => limit)).toEqual([250, 1000, 1500]);
   expect(await stored()).toHaveLength(1601);
 });
 

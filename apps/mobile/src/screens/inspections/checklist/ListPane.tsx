@@ -74,7 +74,11 @@ export function ListPane({
         ))
       }
     >
-      <StopList checklist={checklist} stops={filters.stops} ticks={ticks} onChosen={onChosen} />
+      <StopList
+        {...{ checklist, ticks, onChosen }}
+        stops={filters.stops}
+        criteria={filters.criteria}
+      />
     </Screen>
   );
 }

@@ -14,11 +14,12 @@ import type { ListHandle } from '../../../components/useListLayout';
 import { StopRow } from './StopRow';
 import type { PartProps } from './useChecklist';
 
-type Props = PartProps & Readonly<{ stops: readonly Stop[]; ticks: Ticks; onChosen: () => void }>;
+type Props = PartProps &
+  Readonly<{ stops: readonly Stop[]; criteria: unknown; ticks: Ticks; onChosen: () => void }>;
 
 const MOST_SHOWN_BEHIND = 8;
 
-export function StopList({ checklist, stops: all, ticks, onChosen }: Props) {
+export function StopList({ checklist, stops: all, criteria, ticks, onChosen }: Props) {
   const { siteId, inspection, jumpTo } = checklist;
   const showingId = checklist.stop?.itemId;
   const list = useRef<ListHandle>(null);
@@ -61,6 +62,7 @@ export function StopList({ checklist, stops: all, ticks, onChosen }: Props) {
     <List
       ref={list}
       data={stops}
+      criteria={criteria}
       header={
         earlier > 0 ? (
           <Button

@@ -37,6 +37,7 @@ export function useListFilters({ walk, inspection }: ChecklistState, choosing: b
 
   return {
     stops,
+    criteria: [query, floorKey, result],
     query: { value: query, onChangeText: setQuery },
     floor: { value: floorKey, onChange: setFloorKey },
     result: { value: result, onChange: setResult },

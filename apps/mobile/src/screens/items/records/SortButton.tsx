@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Order } from '@emberseal/domain/items/listing';
 
+import { afterTap } from '../../../application/afterTap';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { IconButton } from '../../../components/IconButton';
 import type { Option } from '../../../components/options';
@@ -27,7 +28,7 @@ export function SortButton({
           title="Sort"
           options={ORDERS}
           selected={[order]}
-          onPick={onChange}
+          onPick={afterTap(onChange)}
           onClose={() => setOpen(false)}
         />
       )}

@@ -27,6 +27,7 @@ export function ItemChooser({ siteId, onPick, onClose }: Props) {
       {shown ? (
         <List
           data={shown}
+          criteria={query}
           separator="line"
           keyExtractor={({ id }) => id}
           empty={<EmptyState icon="magnify" title="No items match" />}

@@ -2,6 +2,7 @@ import { inOrder } from '@emberseal/domain/sites/buildings';
 import { CENSUS } from '@emberseal/domain/sites/model';
 import { Fragment } from 'react';
 
+import { afterTap } from '../../../application/afterTap';
 import { useRow, useRows } from '../../../application/rows';
 import { PlanRow } from '../../../components/plans/PlanRow';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -23,7 +24,7 @@ export function LevelSheet({ viewer, onClose }: Readonly<{ viewer: Viewer; onClo
 
   function switchTo(planId: string) {
     onClose();
-    if (planId !== viewer.plan.id) viewer.switchTo(planId);
+    if (planId !== viewer.plan.id) void afterTap(viewer.switchTo)(planId);
   }
 
   return (

@@ -13,6 +13,7 @@ import { SearchBox } from '../../../components/SearchBox';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
+import { Unhurried } from '../../../components/Unhurried';
 import { useFoundPins } from './useFoundPins';
 import type { Viewer } from './usePlanViewer';
 
@@ -62,38 +63,41 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
         />
       }
     >
-      <List
-        data={found ?? []}
-        keyExtractor={({ id }) => id}
-        header={elsewhere ? <SectionHeading title="On other plans" /> : null}
-        renderItem={({ item }) => (
-          <Row gap="medium">
-            <Stack grow>
-              <ItemRow siteId={viewer.siteId} item={item} onPress={choose} />
-            </Stack>
-            {movable && (
-              <IconButton
-                icon="cursor-move"
-                label={`Move pin ${item.number}`}
-                onPress={() => move(item)}
+      <Unhurried>
+        <List
+          data={found ?? []}
+          criteria={query}
+          keyExtractor={({ id }) => id}
+          header={elsewhere ? <SectionHeading title="On other plans" /> : null}
+          renderItem={({ item }) => (
+            <Row gap="medium">
+              <Stack grow>
+                <ItemRow siteId={viewer.siteId} item={item} onPress={choose} />
+              </Stack>
+              {movable && (
+                <IconButton
+                  icon="cursor-move"
+                  label={`Move pin ${item.number}`}
+                  onPress={() => move(item)}
+                />
+              )}
+            </Row>
+          )}
+          empty={
+            found && (
+              <EmptyState
+                icon="map-marker-question-outline"
+                title={query ? 'No pin matches' : 'No pins here'}
+                message={
+                  query
+                    ? 'Check the number. Items with no pin are in the site’s Records tab.'
+                    : 'Items that are pinned on this plan are listed here.'
+                }
               />
-            )}
-          </Row>
-        )}
-        empty={
-          found && (
-            <EmptyState
-              icon="map-marker-question-outline"
-              title={query ? 'No pin matches' : 'No pins here'}
-              message={
-                query
-                  ? 'Check the number. Items with no pin are in the site’s Records tab.'
-                  : 'Items that are pinned on this plan are listed here.'
-              }
-            />
-          )
-        }
-      />
+            )
+          }
+        />
+      </Unhurried>
     </Sheet>
   );
 }
