@@ -97,7 +97,7 @@ function NotReady({ why }: Readonly<{ why: 'loading' | 'noForms' }>) {
         <EmptyState
           icon="form-select"
           title="There is no form to import into"
-          message="Ask an administrator to publish one."
+          message="An admin publishes forms, under Forms."
         />
       )}
     </Screen>

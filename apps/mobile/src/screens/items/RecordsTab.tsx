@@ -110,10 +110,20 @@ function Unpinned({ siteId, count }: Props & Readonly<{ count: number }>) {
 
 function NoRecords({ siteId, action }: Props & Readonly<{ action: Action | false }>) {
   const downloading = useItemsToDownload(siteId);
+  if (downloading) {
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        title="Records are still to download"
+        message="They arrive by themselves while you have signal."
+        action={action}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={downloading ? 'cloud-download-outline' : 'clipboard-text-outline'}
-      title={downloading ? 'Records are still to download' : 'No records yet'}
+      icon="clipboard-text-outline"
+      title="No records yet"
       message={
         action
           ? 'Press and hold on a plan to record a seal there, or start a record now and pin it later.'

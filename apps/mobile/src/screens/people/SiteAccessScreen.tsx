@@ -2,7 +2,7 @@ import { counted } from '@emberseal/domain/text/counting';
 
 import type { Directory } from '../../application/people/directory';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
+import { NotOnDevice } from '../../components/NotOnDevice';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
@@ -21,13 +21,7 @@ export function SiteAccessScreen({ route }: ScreenProps<'SiteAccess'>) {
 function SiteAccess({ directory, siteId }: Readonly<{ directory: Directory; siteId: string }>) {
   const go = useGo();
   const site = directory.sites.find(({ id }) => id === siteId);
-  if (!site) {
-    return (
-      <Screen title="Site access">
-        <EmptyState icon="domain-off" title="This site is not on this device" />
-      </Screen>
-    );
-  }
+  if (!site) return <NotOnDevice thing="Site" />;
   const pairings = directory.teams.map(({ id, name }) => {
     const note = counted(directory.membersOf(id).length, 'member');
     return { id, name, note, siteId, teamId: id, level: site.teams[id] };

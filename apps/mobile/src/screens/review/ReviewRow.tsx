@@ -30,8 +30,8 @@ type Props = Readonly<{
 export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, onTick }: Props) {
   const wide = useIsWide();
   // A door check has no before photo, and must not look as if it had lost one.
-  const photoOrSpace = (file: Waiting['before'], label: string) =>
-    file ? (
+  const photoOrSpace = (file: Waiting['before'], label: string, always = false) =>
+    (file ?? always) ? (
       <Thumbnail scope={entry.siteId} size={THUMBNAIL_SIZE} {...{ file, label }} />
     ) : (
       <View style={styles.space} />
@@ -54,7 +54,7 @@ export const ReviewRow = memo(function ReviewRow({ entry, open, ticked, onOpen, 
       leading={
         <Row gap={wide ? 'medium' : 'tiny'}>
           {photoOrSpace(entry.before, 'Before')}
-          {photoOrSpace(entry.after, 'After')}
+          {photoOrSpace(entry.after, 'After', !entry.before)}
         </Row>
       }
       trailing={wide && badges}

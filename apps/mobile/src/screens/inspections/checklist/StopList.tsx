@@ -80,7 +80,7 @@ export function StopList({ checklist, stops: all, criteria, ticks, onChosen }: P
           icon="magnify"
           tone="neutral"
           title="No items to show"
-          message="Try another search or filter."
+          message={checklist.walk.stops.length > 0 ? 'Try another search or filter.' : undefined}
         />
       }
     />

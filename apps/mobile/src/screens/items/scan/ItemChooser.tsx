@@ -30,7 +30,13 @@ export function ItemChooser({ siteId, onPick, onClose }: Props) {
           criteria={query}
           separator="line"
           keyExtractor={({ id }) => id}
-          empty={<EmptyState icon="magnify" title="No items match" />}
+          empty={
+            <EmptyState
+              icon="magnify"
+              title="No items match"
+              message="Try its number, or a word from its room."
+            />
+          }
           renderItem={({ item }) => <ItemRow siteId={siteId} item={item} onPress={onPick} />}
         />
       ) : (

@@ -1,6 +1,7 @@
 import type { Plan } from '@emberseal/domain/plans/model';
 import { useState } from 'react';
 
+import { usePlanDrawing } from '../../../application/plans/usePlanDrawing';
 import { usePlanItems } from '../../../application/plans/usePlanItems';
 import type { PlansParams } from '../routes';
 import { usePinning } from './usePinning';
@@ -17,6 +18,7 @@ export function usePlanViewer(props: ViewerProps) {
   const { plan, params, setParams } = props;
   const items = usePlanItems(params.siteId, plan.id);
   const [earlierId, setEarlierId] = useState<string>();
+  const { drawing } = usePlanDrawing(params.siteId, plan.id);
   const selection = useSelectedItem(props, items);
   return {
     siteId: params.siteId,
@@ -25,7 +27,7 @@ export function usePlanViewer(props: ViewerProps) {
     filter: useStatusFilter(items, selection.item),
     selection,
     // A pin dropped on an old drawing could be in another room on the one in use.
-    pinning: usePinning(props, { readOnly: earlierId !== undefined }),
+    pinning: usePinning(props, { readOnly: earlierId !== undefined || drawing === null }),
     revision: {
       id: earlierId,
       show: (id?: string) => setEarlierId(id === plan.drawingIds.at(-1) ? undefined : id),
