@@ -1,7 +1,6 @@
-import { mishapStops } from './legs/mishaps';
 import { capture, resize, SIZES, type Size } from './looks';
 import type { NextStop } from './stop';
-import { tour } from './tour';
+import { STORIES, tour } from './tour';
 import { walk } from './walk';
 
 const wanted = new RegExp(process.env.STOPS ?? '');
@@ -10,9 +9,9 @@ const chosenSizes = (process.env.SIZES ?? 'phone,desk').split(',').map((size) =>
   throw new Error(`SIZES takes any of ${Object.keys(SIZES).join(', ')}, with commas between.`);
 });
 
-/** The wanted stops, with those that lead to them. Each mishap follows from all before it. */
+/** The wanted stops, with those that lead to them. */
 function routeThrough<Scene>(stops: readonly NextStop<Scene>[]) {
-  const inOrder = Object.is(stops, mishapStops);
+  const inOrder = STORIES.includes(stops);
   const isNeeded = (stop: NextStop<Scene>, index: number): boolean => {
     const after = stops[index + 1];
     const leadsOn = after !== undefined && (inOrder || !after.url);

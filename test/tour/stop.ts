@@ -44,7 +44,8 @@ function urlOf(route: RouteName, params: object): string {
 }
 
 /** The sheet on top, or else the page. */
-const foreground = (page: Page) => page.getByRole('main').or(page.getByRole('dialog')).last();
+const foreground = (page: Page) =>
+  page.locator('body').or(page.getByRole('main')).or(page.getByRole('dialog')).last();
 
 export function control(page: Page, words: string | RegExp) {
   const name = typeof words === 'string' ? new RegExp(`^${words}`) : words;

@@ -3,10 +3,12 @@ import { test } from '../e2e/support/fixtures';
 import { findLandmarks } from './landmarks';
 import { adminStops } from './legs/admin';
 import { longNameStops, seedAwkwardSite } from './legs/awkward';
+import { gapStops, seedGappySite } from './legs/gaps';
 import { installerStops, offlineStops } from './legs/installer';
 import { managerStops } from './legs/manager';
 import { mishapStops, seedNewSite } from './legs/mishaps';
 import { newcomerStops, signedOutStops } from './legs/newcomer';
+import { oddStops, seedOddSite } from './legs/oddities';
 import { viewerStops } from './legs/viewer';
 import type { Size } from './looks';
 import type { NextStop } from './stop';
@@ -26,11 +28,16 @@ const DEMO_LEGS = [
   { role: 'inspector', stops: [...installerStops, ...offlineStops], size: 'phone' },
 ] as const;
 
+/** Each stop of these follows from all before it. */
+export const STORIES: readonly unknown[] = [mishapStops, oddStops, gapStops];
+
 export const EVERY_STOP = [
   ...signedOutStops,
   ...newcomerStops,
   ...longNameStops,
   ...mishapStops,
+  ...oddStops,
+  ...gapStops,
   ...DEMO_LEGS.flatMap(({ stops }) => stops),
 ];
 
@@ -70,6 +77,16 @@ export function tour(guide: Guide, sizes?: readonly Size[]): void {
     test(`on a new site where things go wrong: ${size}`, async ({ organisation, openDevice }) => {
       const site = await seedNewSite(organisation);
       await guide(await openDevice(site.inspector, BROWSER), site, mishapStops, [size]);
+    });
+
+    test(`among rare things: ${size}`, async ({ organisation, openDevice }) => {
+      const site = await seedOddSite(organisation);
+      await guide(await openDevice(site.admin, BROWSER), site, oddStops, [size]);
+    });
+
+    test(`where things are missing: ${size}`, async ({ organisation, openDevice }) => {
+      const site = await seedGappySite(organisation);
+      await guide(await openDevice(site.admin, BROWSER), site, gapStops, [size]);
     });
   }
 }

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { Device } from '../e2e/support/Device';
 import { control, escape, type NextStop } from './stop';
@@ -66,6 +66,7 @@ export async function walk<Scene>(
       await inspect(name);
     } catch (error) {
       expect.soft(String(error), `${name} is reached`).toBe('');
+      await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
       await page.goto('/more');
       await page.getByRole('main').waitFor();
     }

@@ -12,6 +12,7 @@ import { linkMailedTo } from '../../e2e/steps/people';
 import { pointIn, planOn } from '../../e2e/steps/plans';
 import { seedPlan } from '../../e2e/support/plan';
 import { seedRecord } from '../../e2e/support/records';
+import { onFullDisk, withNo } from '../faults';
 import { control, loseSignal, onFrom, see, stopsIn, type, type Step } from '../stop';
 
 /** A site with a plan and no work. The rest of what it names is added along the way. */
@@ -60,21 +61,6 @@ const pressRing: Step<NewSite> = async (page) => {
   await page.mouse.click(x, y);
 };
 
-/** While the browser can make no text box, a screen that has one cannot be drawn. */
-const crashNewIssue: Step<NewSite> = async (page, _at, device) => {
-  device.allowConsole(/No text boxes today/);
-  await page.evaluate(() => {
-    const create = document.createElement.bind(document);
-    document.createElement = (tag: string) => {
-      if (tag === 'textarea') throw new Error('No text boxes today');
-      return create(tag);
-    };
-  });
-  await control(page, 'Raise an issue').click();
-  await see('could not be shown')(page);
-  await page.evaluate(() => Reflect.deleteProperty(document, 'createElement'));
-};
-
 const breakUploads: Step<NewSite> = async (page, _at, device) => {
   device.allowConsole(/status of 503/);
   await page.clock.install();
@@ -93,17 +79,10 @@ const waitOutRetries: Step<NewSite> = async (page) => {
   await see('Needs a look')(page);
 };
 
-const saveOnFullDisk: Step<NewSite> = async (page) => {
-  const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The disk is full.', 'QuotaExceededError');
-    };
-  });
+const saveOnFullDisk = onFullDisk(async (page) => {
   await control(page, 'Save issue').click();
   await see('storage is full')(page);
-  await put.evaluate((working) => void (IDBObjectStore.prototype.put = working));
-};
+});
 
 const answerReadsWith =
   (answer: 'newer' | 'failure'): Step<NewSite> =>
@@ -138,8 +117,14 @@ const openAfter =
     await page.reload();
   };
 
-const followResetLink: Step<NewSite> = async (page, { inspector }) =>
-  page.goto(await linkMailedTo(inspector.email, /password/));
+const followResetLinkInVain: Step<NewSite> = async (page, { inspector }, device) => {
+  device.allowConsole(/ERR_FAILED/);
+  const check = `${urlOf(testStack, 'functions')}/**/readLink`;
+  await device.context.route(check, (route) => route.abort());
+  await page.goto(await linkMailedTo(inspector.email, /password/));
+  await see('could not be checked')(page);
+  await device.context.unroute(check);
+};
 
 const takeOverInAnotherTab: Step<NewSite> = async (_page, _at, { context }) => {
   const other = await context.newPage();
@@ -185,7 +170,7 @@ export const mishapStops = [
   next('audit-done', 'Still present', see('Every item has a result')),
   next('audit-finish', 'Finish inspection'),
   stop('issue-evidence', 'Issue', (at) => at.issue, 'Add evidence', 'Save evidence'),
-  stop('crash', 'Record', (at) => at.item, crashNewIssue),
+  stop('crash', 'Record', (at) => at.item, withNo('textarea', 'Raise an issue')),
   stop('markup-next', 'NewRecord', newSeal('saved'), breakUploads, 'Both', (page) =>
     takePhoto(page, 'After photo'),
   ),
@@ -222,7 +207,9 @@ export const mishapStops = [
     'Send link',
     see('Check your e-mail'),
   ),
-  next('password-link', followResetLink, see('New password')),
+  next('password-link-unchecked', followResetLinkInVain),
+  next('crash-whole-app', withNo('input', 'Try again')),
+  next('password-link', 'Try again', see('New password')),
   next('other-tab', takeOverInAnotherTab, see('Open in another tab')),
   next('storage-newer', answerReadsWith('newer'), see('Update Emberseal')),
   next('storage-unreadable', answerReadsWith('failure'), see('Storage could not be read')),

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+
+import { control, see, type Step } from './stop';
+
+/** Takes a step while the browser refuses every write to its storage. */
+export const onFullDisk = (step: (page: Page) => Promise<unknown>) => async (page: Page) => {
+  const put = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+  });
+  await step(page);
+  await put.evaluate((working) => void (IDBObjectStore.prototype.put = working));
+};
+
+/** Presses a control while the browser can make no such element, which ends in a crash. */
+export const withNo =
+  (element: string, words: string): Step<unknown> =>
+  async (page, _scene, device) => {
+    device.allowConsole(/No such element today/);
+    await page.evaluate((lacking) => {
+      const create = document.createElement.bind(document);
+      document.createElement = (tag: string) => {
+        if (tag === lacking) throw new Error('No such element today');
+        return create(tag);
+      };
+    }, element);
+    await control(page, words).click();
+    await see('could not be shown')(page);
+    await page.evaluate(() => Reflect.deleteProperty(document, 'createElement'));
+  };
+
+/** Leaves requests for a collection unanswered, as a download that has got no further would. */
+export const holdUp =
+  (collection: string): Step<unknown> =>
+  (_page, _scene, { context }) =>
+    context.route(/:runQuery/, async (route) => {
+      if (!route.request().postData()?.includes(`"${collection}"`)) await route.continue();
+    });
