@@ -13,6 +13,7 @@ import { SignaturePad } from '../forms/SignaturePad';
 import { Menu } from '../Menu';
 import { NoticeHost } from '../NoticeHost';
 import { Sheet } from '../Sheet';
+import * as Tappables from '../Tappable';
 import { Text } from '../Text';
 
 jest.mock('@react-native-community/datetimepicker', () => {
@@ -30,6 +31,17 @@ afterEach(() => act(() => jest.runOnlyPendingTimers()));
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 
 const modals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
+it('does not redraw a control for a new handler, yet calls the new one', async () => {
+  const drawn = jest.spyOn(Tappables, 'Tappable');
+  const [earlier, later] = [jest.fn(), jest.fn()];
+  await render(<Chip label="Wall" onPress={earlier} />);
+  await screen.rerender(<Chip label="Wall" onPress={later} />);
+  expect(drawn).toHaveBeenCalledTimes(1);
+  await press('Wall');
+  expect([earlier.mock.calls.length, later.mock.calls.length]).toEqual([0, 1]);
+  drawn.mockRestore();
+});
 
 it('saves once however often Save is tapped, and says why a save failed', async () => {
   let fail = (_: Error) => {};

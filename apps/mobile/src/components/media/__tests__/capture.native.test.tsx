@@ -10,9 +10,11 @@ import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { captureRef } from 'react-native-view-shot';
 
+import { SHARED } from '@emberseal/domain/commands/collections';
 import { attachmentsIn } from '@emberseal/domain/forms/answers';
 
 import { evidenceForm } from '../../../../../../test/support/evidenceForm';
+import { field, formWith } from '../../../../../../test/support/forms';
 import { bytesOf, siteWithStore } from '../../../../../../test/support/media';
 import { memoryServices } from '../../../../../../test/support/memory/memoryServices';
 import { renderApp } from '../../../../../../test/support/renderApp';
@@ -50,9 +52,11 @@ const press = async (name: string) => fireEvent.press(await find(name));
 const told = (words: RegExp) => screen.findByText(words, {}, PATIENCE);
 const hosts = (prop: string) => screen.container.queryAll(({ props }) => prop in props);
 
-async function openForm() {
+type Publish = (site: Awaited<ReturnType<typeof siteWithStore>>) => Promise<{ blank: string }>;
+
+async function openForm(publish: Publish = evidenceForm) {
   const site = await siteWithStore();
-  const { blank } = await evidenceForm(site);
+  const { blank } = await publish(site);
   const services = { ...memoryServices(site.backend, site), openFiles };
   await renderApp(services, { as: site.inspector, url: blank });
   return {
@@ -110,6 +114,35 @@ test('a photo outlives a restart, an emptied cache and a moved document director
   expect([...sent(photo?.original)]).toEqual([...jpegOf(PIPE)]);
   expect(sceneIn(sent(photo?.view))).toMatchObject({ width: 1600, height: 1200 });
   documents.mockRestore();
+});
+
+test('Next leads from one photo’s Markup to the camera of the next photo that is owed', async () => {
+  const photos = ['Before', 'After'].map((name) => field(name, 'photo', { required: true }));
+  const { submit } = await openForm(async ({ admin, siteId }) => {
+    await admin.run('form.publish', SHARED, {
+      formId: 'two',
+      basedOn: 0,
+      design: formWith(...photos),
+    });
+    return { blank: `/sites/${siteId}/new-record/item?formId=two` };
+  });
+  mock(picker.launchCameraAsync)
+    .mockClear()
+    .mockResolvedValueOnce(shot(jpegOf(PIPE)));
+  await press('Take photo: Before');
+
+  let closeCamera = (_: object) => {};
+  mock(picker.launchCameraAsync).mockReturnValueOnce(new Promise((end) => (closeCamera = end)));
+  await fireEvent.press(await told(/Next: After/));
+  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalledTimes(2));
+  // iOS would not open its camera over a view that was closing.
+  expect(screen.getByText('Next: After')).toBeOnTheScreen();
+
+  await act(() => closeCamera(shot(jpegOf({ ...PIPE, width: 3024 }))));
+  await waitFor(() => expect(screen.queryByText('Next: After')).toBeNull(), PATIENCE);
+  await press('Save photo');
+  await find('Open photo 1: After');
+  expect(await submit()).toMatchObject([{ width: 4032 }, { width: 3024 }]);
 });
 
 test('a disk that fills at capture attaches nothing, says so, and spares earlier work', async () => {
