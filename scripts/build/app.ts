@@ -1,6 +1,5 @@
 import { inRoot } from '../root';
 import { runTool } from '../tools';
-import { addCompileHints } from './compileHints';
 import { addServiceWorker } from './serviceWorker';
 
 type AppExport = Readonly<{
@@ -16,6 +15,5 @@ export async function exportApp({ project, directory, flags, env }: AppExport) {
     cwd: inRoot(project),
     env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', ...env },
   });
-  await addCompileHints(directory);
   await addServiceWorker(directory);
 }
