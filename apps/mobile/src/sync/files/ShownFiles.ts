@@ -52,8 +52,10 @@ export class ShownFiles {
 
   watch(scope: string, file: FileRef): Watchable<ShownFile> {
     const key = this.library.keyOf(scope, file);
+    // Only a subscriber keeps the file open, so a slow render before that gets no address to outlive it.
+    let subscribed = false;
     return {
-      get: () => this.entries.get(key)?.shown.get() ?? LOADING,
+      get: () => (subscribed && this.entries.get(key)?.shown.get()) || LOADING,
       subscribe: (listener) => {
         const shown = new Observable<ShownFile>(LOADING);
         const entry = this.entries.get(key) ?? { scope, file, shown, viewers: 0, opening: false };
@@ -61,6 +63,7 @@ export class ShownFiles {
         this.entries.set(key, entry);
         clearTimeout(entry.closing);
         entry.viewers += 1;
+        subscribed = true;
         const unsubscribe = entry.shown.subscribe(listener);
         return () => {
           unsubscribe();

@@ -64,6 +64,16 @@ describe('a colleague’s photo on screen', () => {
     expect(get).toHaveBeenCalledTimes(1);
   });
 
+  test('is not given to a screen that is still being drawn, since it may close meanwhile', async () => {
+    const row = show(pipe.original);
+    await phone.idle();
+    row.hide();
+    const drawing = phone.workspace.transfers.shown.watch(siteId, pipe.original);
+    expect(drawing.get().uri).toBeNull();
+    drawing.subscribe(() => {});
+    expect(drawing.get().state).toBe('ready');
+  });
+
   test('stays open while anything shows it, and for a moment after', async () => {
     const [row, viewer] = [show(pipe.original), show(pipe.original)];
     viewer.hide();
