@@ -5,7 +5,7 @@ export class BlobFile implements LocalFile {
   readonly size: number;
 
   constructor(
-    readonly blob: Blob,
+    protected readonly blob: Blob,
     private url?: string,
   ) {
     this.size = blob.size;
@@ -15,8 +15,15 @@ export class BlobFile implements LocalFile {
     return (this.url ??= URL.createObjectURL(this.blob));
   }
 
-  async read(start?: number, end?: number): Promise<Uint8Array> {
-    return new Uint8Array(await this.blob.slice(start, end).arrayBuffer());
+  /** The content, to slice or to put in another Blob. */
+  async asPart(): Promise<Blob> {
+    return this.blob;
+  }
+
+  async read(start = 0, end = this.size): Promise<Uint8Array> {
+    const whole = start === 0 && end >= this.size;
+    const part = whole ? this.blob : (await this.asPart()).slice(start, end);
+    return new Uint8Array(await part.arrayBuffer());
   }
 
   release(): void {
@@ -26,7 +33,7 @@ export class BlobFile implements LocalFile {
 }
 
 export async function blobOf(content: Uint8Array | LocalFile, type = ''): Promise<Blob> {
-  if (content instanceof BlobFile) return new Blob([content.blob], { type });
+  if (content instanceof BlobFile) return new Blob([await content.asPart()], { type });
   const bytes = 'read' in content ? await content.read() : content;
   return new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
 }

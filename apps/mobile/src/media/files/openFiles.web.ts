@@ -3,8 +3,9 @@ import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import type { FileRef } from '@emberseal/domain/media/model';
 
-import { BlobFile, blobOf } from './BlobFile';
+import { blobOf } from './BlobFile';
 import { filesNamed, storedName, type OpenFiles } from './DeviceFiles';
+import { StoredBlobFile } from './StoredBlobFile';
 
 const keyOf = (scope: string, file: FileRef) => `${scope}/${storedName(file)}`;
 const endOf = (scope: string) => `${scope}/\uffff`;
@@ -27,7 +28,7 @@ export const openFiles: OpenFiles = (userId) => {
     has: async (scope, file) => (await keysIn(keyOf(scope, file))).length > 0,
     async open(scope, file) {
       const blob = await get<Blob>(keyOf(scope, file), store);
-      return blob ? new BlobFile(blob) : null;
+      return blob ? new StoredBlobFile(blob) : null;
     },
     async list(scope) {
       const files: FileRef[] = [];
