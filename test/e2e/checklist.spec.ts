@@ -67,7 +67,10 @@ test('with no signal an inspector revisits issues, checks a door, pins a defect 
 
   await goToItem(page, 'T1-0001');
   await press(page, 'Show the plan');
-  await expect(pinOn(page, 'T1-0002, Passed')).toBeAttached();
+  await expect(pinOn(page, 'T1-0001, Failed')).toBeInViewport();
+  await expect(pinOn(page, 'T1-0002')).not.toBeAttached();
+  await press(page, 'Fit to screen');
+  await expect(pinOn(page, 'T1-0002, Passed')).toBeInViewport();
   await findOnPlan(page, 0.5, 'Pin a defect');
   await pickAnswer(page, 'Defect', 'Unsealed penetration');
   await addPhoto(page, 'Photos');
