@@ -38,3 +38,35 @@ export const holdUp =
     context.route(/:runQuery/, async (route) => {
       if (!route.request().postData()?.includes(`"${collection}"`)) await route.continue();
     });
+
+declare const window: Window & { diskIsSlow?: boolean };
+
+/** Makes each use of storage wait its turn, and gives none while a progress sheet is up. */
+export const slowDisk = (page: Page) =>
+  page.evaluate(async () => {
+    window.diskIsSlow = true;
+
+    function takeTurns(database: IDBDatabase) {
+      if (!window.diskIsSlow) return database.close();
+      const [name = ''] = database.objectStoreNames;
+      const store = database.transaction(name, 'readwrite').objectStore(name);
+      let until: number | undefined;
+      const holdOn = () => {
+        until ??= performance.now() + 300;
+        const sheetIsUp = document.querySelector('[role=dialog] [role=progressbar]');
+        const held = window.diskIsSlow && (sheetIsUp || performance.now() < until);
+        if (held) store.count('').onsuccess = holdOn;
+        else takeTurns(database);
+      };
+      store.count('').onsuccess = holdOn;
+    }
+
+    for (const { name = '' } of await indexedDB.databases()) {
+      if (!/-(work|files)$/.test(name)) continue;
+      const opening = indexedDB.open(name);
+      await new Promise((opened) => (opening.onsuccess = opened));
+      takeTurns(opening.result);
+    }
+  });
+
+export const freeDisk = (page: Page) => page.evaluate(() => void (window.diskIsSlow = false));

@@ -65,6 +65,8 @@ export const escape = (page: Page) => page.keyboard.press('Escape');
 
 export const loseSignal: Step<unknown> = (_page, _scene, device) => device.goOffline();
 
+export const regainSignal: Step<unknown> = (_page, _scene, device) => device.goOnline();
+
 /** For a control that leads to what a desk shows already. */
 export const onPhone = (words: string | RegExp) => async (page: Page) => {
   if (await page.getByRole('navigation').isHidden()) await control(page, words).click();

@@ -2,6 +2,7 @@ import type { Device, DeviceOptions } from '../e2e/support/Device';
 import { test } from '../e2e/support/fixtures';
 import { findLandmarks } from './landmarks';
 import { adminStops } from './legs/admin';
+import { aftermathStops, seedLivedInSite } from './legs/aftermath';
 import { longNameStops, seedAwkwardSite } from './legs/awkward';
 import { gapStops, seedGappySite } from './legs/gaps';
 import { installerStops, offlineStops } from './legs/installer';
@@ -9,6 +10,7 @@ import { managerStops } from './legs/manager';
 import { mishapStops, seedNewSite } from './legs/mishaps';
 import { newcomerStops, signedOutStops } from './legs/newcomer';
 import { oddStops, seedOddSite } from './legs/oddities';
+import { seedSnaggedSite, snagStops } from './legs/snags';
 import { viewerStops } from './legs/viewer';
 import type { Size } from './looks';
 import type { NextStop } from './stop';
@@ -29,7 +31,13 @@ const DEMO_LEGS = [
 ] as const;
 
 /** Each stop of these follows from all before it. */
-export const STORIES: readonly unknown[] = [mishapStops, oddStops, gapStops];
+export const STORIES: readonly unknown[] = [
+  mishapStops,
+  oddStops,
+  gapStops,
+  aftermathStops,
+  snagStops,
+];
 
 export const EVERY_STOP = [
   ...signedOutStops,
@@ -38,6 +46,8 @@ export const EVERY_STOP = [
   ...mishapStops,
   ...oddStops,
   ...gapStops,
+  ...aftermathStops,
+  ...snagStops,
   ...DEMO_LEGS.flatMap(({ stops }) => stops),
 ];
 
@@ -87,6 +97,16 @@ export function tour(guide: Guide, sizes?: readonly Size[]): void {
     test(`where things are missing: ${size}`, async ({ organisation, openDevice }) => {
       const site = await seedGappySite(organisation);
       await guide(await openDevice(site.admin, BROWSER), site, gapStops, [size]);
+    });
+
+    test(`after approval: ${size}`, async ({ organisation, openDevice }) => {
+      const site = await seedLivedInSite(organisation);
+      await guide(await openDevice(site.manager, BROWSER), site, aftermathStops, [size]);
+    });
+
+    test(`among snags in setting up: ${size}`, async ({ organisation, openDevice }) => {
+      const site = await seedSnaggedSite(organisation);
+      await guide(await openDevice(site.admin, BROWSER), site, snagStops, [size]);
     });
   }
 }

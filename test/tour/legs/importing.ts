@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { pickWith } from '../../e2e/steps/controls';
 import type { Landmarks } from '../landmarks';
+import { chooseRegister } from '../steps';
 import { onFrom, onPhone, see, stopsIn } from '../stop';
 
 const stop = stopsIn<Landmarks>();
@@ -15,13 +13,6 @@ const DOUBTFUL = `Ref,Location,Date
 C2-0002,Riser 1,03/04/2019
 OLD-9,Bin store,05/04/2019`;
 
-const choose = (text: string) => (page: Page) =>
-  pickWith(page, 'Choose file', {
-    name: 'Old register.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
-
 export const importStops = [
   stop(
     'import-earlier',
@@ -30,7 +21,7 @@ export const importStops = [
     see('Imports on this site'),
   ),
   stop('import', 'Import', (at) => at.site),
-  onFrom('import-columns', choose(REGISTER), see('Where each column goes')),
+  onFrom('import-columns', chooseRegister(REGISTER), see('Where each column goes')),
   onFrom('import-column-match', 'Location'),
   onFrom('import-values', 'Close', 'Values'),
   onFrom('import-preview', onPhone('Preview')),
@@ -39,13 +30,13 @@ export const importStops = [
   onFrom(
     'import-refused',
     'Delete 2 items',
-    choose(' '),
+    chooseRegister(' '),
     see('Old register.csv'),
     (_page, _scene, device) => device.waitForSync(),
   ),
   onFrom(
     'import-questions',
-    choose(DOUBTFUL),
+    chooseRegister(DOUBTFUL),
     onPhone('Preview'),
     see('Which is meant?'),
     see('Already on this site'),

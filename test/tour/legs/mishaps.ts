@@ -13,7 +13,7 @@ import { pointIn, planOn } from '../../e2e/steps/plans';
 import { seedPlan } from '../../e2e/support/plan';
 import { seedRecord } from '../../e2e/support/records';
 import { onFullDisk, withNo } from '../faults';
-import { control, loseSignal, onFrom, see, stopsIn, type, type Step } from '../stop';
+import { control, loseSignal, onFrom, regainSignal, see, stopsIn, type, type Step } from '../stop';
 
 /** A site with a plan and no work. The rest of what it names is added along the way. */
 export async function seedNewSite(organisation: SeededOrganisation) {
@@ -200,13 +200,7 @@ export const mishapStops = [
   next('sign-in-offline', type('Password', 'any'), 'Sign in', (page) =>
     page.getByRole('alert').waitFor(),
   ),
-  next(
-    'forgot-password-sent',
-    (_page, _at, device) => device.goOnline(),
-    'Forgotten',
-    'Send link',
-    see('Check your e-mail'),
-  ),
+  next('forgot-password-sent', regainSignal, 'Forgotten', 'Send link', see('Check your e-mail')),
   next('password-link-unchecked', followResetLinkInVain),
   next('crash-whole-app', withNo('input', 'Try again')),
   next('password-link', 'Try again', see('New password')),

@@ -12,6 +12,7 @@ import { seedRecord } from '../../e2e/support/records';
 import { uploadAs } from '../../e2e/support/upload';
 import { evidenceForm } from '../../support/evidenceForm';
 import { onFullDisk } from '../faults';
+import { removeAll } from '../steps';
 import { loseSignal, onFrom, onPhone, see, stopsIn, type, type Step } from '../stop';
 
 async function damagedFiles({ organisation, inspector, siteId }: SeededSite) {
@@ -65,9 +66,8 @@ const next = onFrom<OddSite>;
 const item = (itemId: string) => (at: OddSite) => ({ ...at.site, itemId });
 const audit = (at: OddSite) => ({ ...at.site, inspectionId: 'audit' });
 
-const removeWorkflow: Step<OddSite> = async (_page, { organisation }, device) => {
-  const workflow = { scope: SHARED, collection: 'workflows', id: 'installation' } as const;
-  await organisation.write(SHARED, [{ ...workflow, row: null }]);
+const removeWorkflows: Step<OddSite> = async (_page, { organisation }, device) => {
+  await removeAll(organisation, SHARED, 'workflows');
   await device.goOnline();
   await device.waitForSync();
 };
@@ -128,7 +128,7 @@ export const oddStops = [
     loseSignal,
     'Publish',
     'Publish version',
-    removeWorkflow,
+    removeWorkflows,
     'Evidence',
     see('Your draft is safe'),
   ),

@@ -93,6 +93,7 @@ export function SystemPicker({ title, systems, facts, choice, onChange, onClose 
     >
       <List
         data={rankSystems(systemsMatching(systems, query), facts)}
+        criteria={query}
         keyExtractor={({ system }) => system.id}
         renderItem={({ item: { system, ...check } }) => (
           <OptionRow

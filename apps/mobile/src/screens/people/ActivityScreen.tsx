@@ -72,6 +72,7 @@ export function ActivityScreen() {
       {events?.length ? (
         <List
           data={found}
+          criteria={[query, kind]}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
             <ActivityRow event={item} startsDay={dayOf(item) !== dayOf(found[index - 1])} />

@@ -43,6 +43,7 @@ export function PeopleList({ people, filter, openId, onOpen, onClear }: Props) {
   return (
     <List
       data={shown}
+      criteria={filter}
       extraData={openId}
       separator="line"
       keyExtractor={({ id }) => id}

@@ -27,6 +27,7 @@ export function TeamList({ directory, query, openId, onOpen }: Props) {
   return (
     <List
       data={useSearched(teams, textOf, query)}
+      criteria={query}
       separator="line"
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -65,6 +65,7 @@ export function SystemsScreen({ route, navigation }: ScreenProps<'Systems'>) {
       {systems ? (
         <List
           data={found}
+          criteria={query}
           keyExtractor={({ id }) => id}
           separator="line"
           renderItem={({ item: system }) => (
