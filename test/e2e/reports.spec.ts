@@ -90,7 +90,7 @@ test('a viewer makes every report with no signal, and a printed label opens its 
   await button(page, 'History').click();
   await button(page, 'Share as a record sheet').click();
   await download(page);
-  await expect(page.getByText(/Made Test site - Record sheet T1-0001/)).toBeVisible();
+  await expect(page.getByText(/Made “Test site - Record sheet T1-0001/)).toBeVisible();
 });
 
 test('a long report shows its progress, and Cancel ends it with nothing downloaded', async ({

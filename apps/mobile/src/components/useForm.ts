@@ -36,5 +36,13 @@ export function useForm<Values extends FormikValues>({
     return { ...rest, onChangeText: onChange, onSubmitEditing: () => run() };
   }
 
-  return { values: form.values, dirty: form.dirty, field, text, submit: { onPress: run, busy } };
+  return {
+    values: form.values,
+    dirty: form.dirty,
+    field,
+    text,
+    submit: { onPress: run, busy },
+    /** Shows no problem until the next submit. */
+    startAgain: (values: Values) => form.resetForm({ values }),
+  };
 }

@@ -18,7 +18,8 @@ export function suggestedIssue(
 ): IssueValues {
   const { verdict, note, photos } = result?.values ?? {};
   const { formName = 'Item', location, summary } = item?.current ?? {};
-  const about = dotted(location, summary);
+  const saidAlready = summary && failing?.description.includes(summary);
+  const about = dotted(location, saidAlready ? undefined : summary);
   return {
     title:
       failing?.title ?? (item && verdict === 'fail' ? `${formName} ${item.number} failed` : ''),

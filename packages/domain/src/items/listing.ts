@@ -4,7 +4,7 @@ import { sortingBy } from '../lists/sortedBy';
 import { atOnce, filtering, visiting, type Steps } from '../lists/steps';
 import { naturalKey } from '../text/naturalKey';
 import type { Item } from './model';
-import { STATUSES, statusOf } from './status';
+import { needsPin, STATUSES, statusOf } from './status';
 
 export interface ItemFilters {
   building?: string;
@@ -36,7 +36,7 @@ export function filteringItems(items: readonly Item[], filters: ItemFilters, fac
     items,
     (item) =>
       (filters.deleted ? item.deletedIds : !item.deleted) &&
-      !(filters.unpinned && item.pin) &&
+      (!filters.unpinned || needsPin(item)) &&
       changedAt(item) >= earliest &&
       changedAt(item) <= latest &&
       chosen.every((facet) => facets[facet](item)[0] === filters[facet]),

@@ -40,3 +40,5 @@ export function statusOf(item: Item): Status {
 export function isStanding(item: Item): boolean {
   return !item.deleted && !item.removed && item.current?.state !== 'void';
 }
+
+export const needsPin = (item: Item) => !item.pin && isStanding(item);

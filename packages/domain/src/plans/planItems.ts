@@ -1,6 +1,6 @@
 import { sortItems } from '../items/listing';
 import type { Item } from '../items/model';
-import { isStanding, statusOf, type Status } from '../items/status';
+import { needsPin, statusOf, type Status } from '../items/status';
 import type { Plan } from './model';
 
 export function itemsOn(planId: string, items: readonly Item[]): Item[] {
@@ -13,8 +13,6 @@ export function byStatus(items: readonly Item[]): Partial<Record<Status, Item[]>
   for (const item of items) (groups[statusOf(item)] ??= []).push(item);
   return groups;
 }
-
-export const needsPin = (item: Item) => !item.pin && isStanding(item);
 
 /**
  * The unpinned items that may belong on a plan, those known to be on its level first. Items of

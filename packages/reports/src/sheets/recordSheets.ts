@@ -32,7 +32,7 @@ async function drawCover(pages: Pages, selection: Selection, title: string): Pro
   ];
   const table = new Table(pages, columns, { padding: 2.5 });
   for (const item of items) {
-    await source.progress({ message: 'Contents', done: 0, total: items.length });
+    await source.progress({ message: 'Listing the contents', done: 0, total: items.length });
     const { location, formName = 'Pinned defect' } = item.current ?? {};
     const place = placeText(source, item, location);
     table.row(strong(item.number), place, formName, statusCell(pages, item));

@@ -13,7 +13,7 @@ import {
 } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { levelsOn } from '@emberseal/domain/items/place';
-import { STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
+import { needsPin, STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
 import { filtering } from '@emberseal/domain/lists/steps';
 import { fold } from '@emberseal/domain/search/matching';
 import { preparingSearch } from '@emberseal/domain/search/preparingSearch';
@@ -67,7 +67,7 @@ function* surveying(items: readonly Item[], facets: Facets) {
   for (const facet of FACETS) {
     choices.push({ facet, options: yield* findingOptions(items, facets[facet]) });
   }
-  const unpinned = yield* filtering(items, ({ pin, deleted }) => !pin && !deleted);
+  const unpinned = yield* filtering(items, needsPin);
   const deleted = yield* filtering(items, ({ deletedIds }) => deletedIds);
   return { total: items.length, choices, unpinned: unpinned.length, deleted: deleted.length };
 }

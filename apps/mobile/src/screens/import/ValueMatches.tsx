@@ -34,7 +34,14 @@ export function ValueMatches({
     glossary?.terms.size ? { name: column.name, glossary } : [],
   );
   if (columns.length === 0) {
-    return <EmptyState icon="check" tone="good" title="No value needs matching" />;
+    return (
+      <EmptyState
+        icon="check"
+        tone="good"
+        title="No value needs matching"
+        message="None of these columns goes to a field with a list of options."
+      />
+    );
   }
   return (
     <>

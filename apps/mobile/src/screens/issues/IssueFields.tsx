@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Severity } from '@emberseal/domain/issues/model';
 
 import { Choice } from '../../components/Choice';
@@ -11,9 +13,10 @@ type Props<Basis> = Readonly<{
   siteId: string;
   form: IssueForm<Basis>;
   onSeverity?: (severity: Severity) => void;
+  belowSeverity?: ReactNode;
 }>;
 
-export function IssueFields<Basis>({ siteId, form, onSeverity }: Props<Basis>) {
+export function IssueFields<Basis>({ siteId, form, onSeverity, belowSeverity }: Props<Basis>) {
   const severity = form.field('severity');
   return (
     <>
@@ -24,6 +27,7 @@ export function IssueFields<Basis>({ siteId, form, onSeverity }: Props<Basis>) {
         value={severity.value}
         onChange={onSeverity ?? severity.onChange}
       />
+      {belowSeverity}
       <TextField required label="Title" {...form.text('title')} />
       <TextField multiline label="Description" {...form.text('description')} />
       <TextField label="Remedy" {...form.text('remedy')} />

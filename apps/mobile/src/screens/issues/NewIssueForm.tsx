@@ -82,13 +82,19 @@ export function NewIssueForm({ origin, subtitle, start, keeping }: Props) {
           onChange={chooseDefect}
         />
       )}
-      <IssueFields siteId={siteId} form={form} onSeverity={chooseSeverity} />
-      {form.values.severity === 'critical' && (
-        <Banner
-          tone="waiting"
-          message="Report a critical defect to the site straight away. Nobody else sees it here until you sync."
-        />
-      )}
+      <IssueFields
+        siteId={siteId}
+        form={form}
+        onSeverity={chooseSeverity}
+        belowSeverity={
+          form.values.severity === 'critical' && (
+            <Banner
+              tone="waiting"
+              message="Report a critical defect to the site straight away. Nobody else sees it here until you sync."
+            />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -55,5 +55,12 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>) {
 
 function Binding({ refusal }: Readonly<{ refusal?: string }>) {
   if (!refusal) return <Loading label="Binding the sticker" />;
-  return <Banner tone="bad" title="The sticker was not bound" message={refusal} />;
+  return (
+    <EmptyState
+      icon="qrcode-remove"
+      tone="bad"
+      title="The sticker was not bound"
+      message={refusal}
+    />
+  );
 }

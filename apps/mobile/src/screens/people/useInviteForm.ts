@@ -39,7 +39,7 @@ export function useInviteForm(onAllSent: () => void) {
       return notify(`${counted(outcome.sent, 'invitation')} sent`);
     }
     setReport(outcome);
-    form.field('list').onChange(inviteesText(outcome.remaining));
+    form.startAgain({ ...given, list: inviteesText(outcome.remaining) });
   }
 
   const { list } = form.values;

@@ -15,7 +15,12 @@ export function KeptFormCard({ form: { id, siteId, title, place } }: Readonly<{ 
   const site = useSiteSummary(siteId)?.site;
 
   async function discard() {
-    const question = { title: `Discard ${title}?`, confirmLabel: 'Discard', danger: true };
+    const question = {
+      title: 'Discard this draft?',
+      message: `What you entered in “${title}” will be lost.`,
+      confirmLabel: 'Discard',
+      danger: true,
+    };
     if (await confirm(question)) await shelf.remove(id);
   }
 

@@ -14,7 +14,7 @@ import { KeptFormCard } from './KeptFormCard';
 
 export function MyDraftsScreen() {
   const drafts = useMyDrafts();
-  const forms = useUnfinishedForms();
+  const unfinished = [...useUnfinishedForms(), ...(drafts ?? [])];
   const none = (
     <EmptyState
       icon="clipboard-check-outline"
@@ -25,11 +25,11 @@ export function MyDraftsScreen() {
   return (
     <Screen
       title="My drafts"
-      subtitle={drafts?.length ? `${counted(drafts.length, 'record')} to finish` : undefined}
+      subtitle={unfinished.length ? `${counted(unfinished.length, 'draft')} to finish` : undefined}
       scroll={false}
     >
       <List
-        data={[...forms, ...(drafts ?? [])]}
+        data={unfinished}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>
           'title' in item ? <KeptFormCard form={item} /> : <DraftCard draft={item} />

@@ -65,7 +65,7 @@ function SyncWarning({ siteId }: Readonly<{ siteId: string }>) {
 }
 
 function Outcome({ names, lacking }: Readonly<Shared>) {
-  const made = `Made ${names.length === 1 ? names[0] : counted(names.length, 'file')}`;
+  const made = `Made ${names.length === 1 ? `“${names[0]}”` : counted(names.length, 'file')}`;
   if (lacking === 0) return <Banner tone="good" icon="check-circle-outline" message={made} />;
   return (
     <Banner

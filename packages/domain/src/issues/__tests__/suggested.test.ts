@@ -12,6 +12,19 @@ test('an issue raised from a fail already says which item failed, and where', ()
   ).toMatchObject({ title: 'Seal K7-0001 failed', description: 'Riser' });
 });
 
+test('a failing answer that is also the item’s summary is given once', () => {
+  const item = new AuditedSite('K7-0001').get('items', 'K7-0001');
+  const summedUpAs = (summary: string) => ({
+    ...item,
+    current: item.current && { ...item.current, summary },
+  });
+  const failing = { title: 'Door', description: 'Closes: No' };
+  const descriptions = ['Closes: No', 'FD30'].map(
+    (summary) => suggestedIssue(summedUpAs(summary), null, failing, TODAY).description,
+  );
+  expect(descriptions).toEqual(['Closes: No\nRiser', 'Closes: No\nRiser · FD30']);
+});
+
 test('an issue about no item starts blank, of medium severity and due in 90 days', () => {
   expect(suggestedIssue(null, null, null, TODAY)).toEqual({
     title: '',

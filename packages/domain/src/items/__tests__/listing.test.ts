@@ -30,6 +30,11 @@ test.each<[ItemFilters, string[]]>([
   expect(numbers(atOnce(filteringItems(world.all('items'), filters, facets)))).toEqual(expected);
 });
 
+test('a removed item is not among those with no pin, since nobody can place it', () => {
+  const removed = world.all('items').map((item) => ({ ...item, removed: true }));
+  expect(atOnce(filteringItems(removed, { unpinned: true }, facets))).toEqual([]);
+});
+
 test('numbers and the choices of a filter sort as people count', () => {
   expect(numbers(sortItems(world.all('items'), 'number'))).toEqual(['A-1', 'A-9', 'A-10']);
   const levels = optionsAmong(['Level 10', '', 'Level 2', 'Level 2'], (level) => [level]);

@@ -39,19 +39,19 @@ export function ScheduleForm(start: ScheduleStart) {
         !form.saved && <Button label={start.inspection ? 'Save' : 'Schedule'} {...form.submit} />
       }
     >
-      <Card>
-        {!start.inspection && (
-          <Choice
-            required
-            label="Site"
-            options={form.sites.map(namedOption)}
-            {...form.field('siteId')}
-            onChange={chooseSite}
-          />
-        )}
-        {started ? (
-          <Banner message="It has started, so its type and what it covers are fixed." />
-        ) : (
+      {started ? (
+        <Banner message="It has started, so its type and what it covers are fixed." />
+      ) : (
+        <Card>
+          {!start.inspection && (
+            <Choice
+              required
+              label="Site"
+              options={form.sites.map(namedOption)}
+              {...form.field('siteId')}
+              onChange={chooseSite}
+            />
+          )}
           <Choice
             required
             label="Type"
@@ -59,8 +59,8 @@ export function ScheduleForm(start: ScheduleStart) {
             help={TYPE_HELP[type]}
             {...form.field('type')}
           />
-        )}
-      </Card>
+        </Card>
+      )}
       <Card>
         <DateField required label="Due date" {...form.field('dueDate')} />
         {siteId !== '' && form.teams?.length === 0 && (

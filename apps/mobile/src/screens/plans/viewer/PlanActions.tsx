@@ -1,4 +1,4 @@
-import { needsPin } from '@emberseal/domain/plans/planItems';
+import { needsPin } from '@emberseal/domain/items/status';
 import { counted } from '@emberseal/domain/text/counting';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';

@@ -1,6 +1,7 @@
 import type { Item } from '@emberseal/domain/items/model';
 import type { Plan, Point } from '@emberseal/domain/plans/model';
-import { itemsToPlaceOn, needsPin } from '@emberseal/domain/plans/planItems';
+import { needsPin } from '@emberseal/domain/items/status';
+import { itemsToPlaceOn } from '@emberseal/domain/plans/planItems';
 import { useMemo, useState } from 'react';
 
 import { useCommands } from '../../../application/commands';
