@@ -18,7 +18,7 @@ export function suggestedIssue(
 ): IssueValues {
   const { verdict, note, photos } = result?.values ?? {};
   const { formName = 'Item', location, summary } = item?.current ?? {};
-  const saidAlready = summary && failing?.description.includes(summary);
+  const saidAlready = summary && failing?.description?.includes(summary);
   const about = dotted(location, saidAlready ? undefined : summary);
   return {
     title:

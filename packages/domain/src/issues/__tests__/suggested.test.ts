@@ -22,7 +22,7 @@ test('a failing answer that is also the item’s summary is given once', () => {
   const descriptions = ['Closes: No', 'FD30'].map(
     (summary) => suggestedIssue(summedUpAs(summary), null, failing, TODAY).description,
   );
-  expect(descriptions).toEqual(['Closes: No\nRiser', 'Closes: No\nRiser · FD30']);
+  expect(descriptions).toEqual(['Closes: No', 'Closes: No\nFD30']);
 });
 
 test('an issue about no item starts blank, of medium severity and due in 90 days', () => {
