@@ -69,6 +69,11 @@ function* findingFaults(
   return faults;
 }
 
+/** Compiles the check of each field's answer, a step for each, so that no first answer waits for it. */
+export function* preparingChecks(form: Questions): Steps<void> {
+  for (const { shape } of valuesSchema(form).fields) yield void schemaErrors(shape, undefined);
+}
+
 function demandMessage({ keyword }: ErrorObject, field: Field, value?: Value): string {
   const { type, unit, least = 1 } = field;
   if (keyword === 'minimum' || keyword === 'maximum') return rangeMessage(field);

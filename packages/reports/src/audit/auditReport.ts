@@ -89,6 +89,7 @@ async function* drawAudit(pages: Pages, inspection: Inspection, summary: Summary
   await paced(reasonsTable(pages, summary), source.progress);
 
   const issues = chooseIssues(source, source.issues);
+  await source.progress();
   const found = issues.filter((issue) => isFoundIn(issue, id));
   const others = issues.filter((issue) => isOpen(issue) && !isFoundIn(issue, id));
   yield* issueTable(pages, 'Issues raised or found again', found);

@@ -76,6 +76,7 @@ export async function* issueTable(pages: Pages, title: string, issues: readonly 
   const { source } = pages;
   heading(pages, title, issues.length ? TALLEST_START : undefined);
   if (issues.length === 0) paragraph(pages, 'None.', TYPE.quiet);
+  await source.progress();
   const items = byId(source.items);
   const table = new Table(pages, COLUMNS, { padding: 6 });
   for (const [done, issue] of issues.entries()) {

@@ -53,7 +53,9 @@ async function frameOf(sheets: readonly Sheet[], progress: Pace) {
   // The compressor builds its tables at its first use, which would lengthen the library's one step.
   deflateSync(strToU8(TEXTS_PART));
   await progress();
-  const packed = await writeExcelFile(tabs).toArrayBuffer();
+  const workbook = writeExcelFile(tabs);
+  await progress();
+  const packed = await workbook.toArrayBuffer();
   await progress();
   return unzipSync(new Uint8Array(packed));
 }

@@ -12,7 +12,7 @@ import {
 import { copiesFor, withoutCopied } from '@emberseal/domain/forms/filling/copying';
 import { typedEdits, valuesToSave } from '@emberseal/domain/forms/filling/typing';
 import type { Template, Values } from '@emberseal/domain/forms/model';
-import { findingProblems } from '@emberseal/domain/forms/validation';
+import { findingProblems, preparingChecks } from '@emberseal/domain/forms/validation';
 import type { Item } from '@emberseal/domain/items/model';
 import type { Whereabouts } from '@emberseal/domain/items/place';
 import { BLANK, withEdits } from '@emberseal/domain/merge/cells';
@@ -20,7 +20,7 @@ import type { Edit, Stamped } from '@emberseal/domain/merge/model';
 import type { ItemRecord } from '@emberseal/domain/records/model';
 
 import { Observable } from '../../db/Observable';
-import { eachInSlices } from '../../db/slices';
+import { inSlices } from '../../db/slices';
 import type { Workspace } from '../../sync/Workspace';
 import { loadAnswers, loadRow } from './loadRow';
 import { lastAnswers } from './sameAsLast';
@@ -88,7 +88,8 @@ export class Editing {
     const editing = new Editing(workspace, typing, template, wasSubmitted);
     editing.show(await editing.loadFor(template, sameAs));
     // Compiles the form's rules, which its first render would otherwise do in one go.
-    await eachInSlices(findingProblems(template, editing.values), () => {});
+    await inSlices(findingProblems(template, editing.values));
+    void inSlices(preparingChecks(template));
     return editing;
   }
 
