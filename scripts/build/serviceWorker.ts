@@ -16,6 +16,12 @@ const NOT_FOR_BROWSERS = [
   'assets/*',
 ];
 
+/**
+ * Their names hold their hashes. Chromium compiles a script that is stored under its own address
+ * there and then, off the page's thread, so that no first tap waits for that.
+ */
+const PAGE_SCRIPTS = /\/(index|__common|later\w+|fileFormats)-[\da-f]{32}\.js$/;
+
 /** Makes an exported app keep all its files in the browser: lazy chunks, fonts and wasm too. */
 export async function addServiceWorker(directory: string) {
   const page = path.join(directory, 'index.html');
@@ -26,6 +32,7 @@ export async function addServiceWorker(directory: string) {
     globDirectory: directory,
     globPatterns: ['**/*'],
     globIgnores: NOT_FOR_BROWSERS,
+    dontCacheBustURLsMatching: PAGE_SCRIPTS,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   });
   // Workbox only warns of a file that it leaves out, which would then be missing on site.

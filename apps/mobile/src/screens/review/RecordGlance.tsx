@@ -37,7 +37,7 @@ const EXTRACT_HEIGHT = 180;
 type Subject = Readonly<{ siteId: string; item: Item; record: ItemRecord }>;
 type Props = Subject & Readonly<{ footer?: ReactNode; children?: ReactNode }>;
 
-/** A record at a glance: photos, warnings, the answers that matter, and its pin. */
+/** A record at a glance: photos, warnings, the answers that matter (or else all), and its pin. */
 export function RecordGlance({ footer, children, ...subject }: Props) {
   const { siteId, item, record } = subject;
   const go = useGo();
@@ -93,15 +93,17 @@ export function RecordGlance({ footer, children, ...subject }: Props) {
           onPress={() => go.to('Plan', { siteId, planId: pin.planId, itemId })}
         />
       )}
-      <ButtonRow>
-        <Button
-          variant="text"
-          label={inFull ? 'Hide answers' : 'All answers'}
-          icon={inFull ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setInFull(!inFull)}
-        />
-      </ButtonRow>
-      {inFull && (
+      {facts.length > 0 && (
+        <ButtonRow>
+          <Button
+            variant="text"
+            label={inFull ? 'Hide answers' : 'All answers'}
+            icon={inFull ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setInFull(!inFull)}
+          />
+        </ButtonRow>
+      )}
+      {(inFull || facts.length === 0) && (
         <Unhurried>
           <AnswersView {...answers} />
         </Unhurried>
