@@ -23,9 +23,19 @@ const reactNative = [
   'standard-navigation',
   '@shopify',
 ];
-/** These resolve to ES modules on a phone, and need nothing that only Babel does. */
-const plainOnPhone = [...modulesOnly, '@?firebase', 'pdfkit', 'png-js'];
-const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+/** These resolve to ES modules or TypeScript on a phone, and need nothing that only Babel does. */
+const plainOnPhone = [
+  ...modulesOnly,
+  '@?firebase',
+  'pdfkit',
+  'png-js',
+  'react-native-reanimated/',
+  '@react-navigation/',
+];
+const swc = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+];
 const compileOnly = (packages) => `/node_modules/(?!.*node_modules/)(?!${packages.join('|')})`;
 
 // Counts from two compilers do not add up, so each folder's coverage comes from one of them.
