@@ -8,6 +8,7 @@ const devPorts = {
   functions: 5001,
   // The Firebase CLI opens these for itself.
   hub: 4400,
+  logging: 4500,
   firestoreSocket: 9150,
   eventarc: 9299,
   tasks: 9499,

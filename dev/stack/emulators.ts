@@ -30,6 +30,7 @@ async function writeProject({ stack, listenOn, directory }: EmulatorOptions) {
       firestore: { ...on('firestore'), websocketPort: portOf(stack, 'firestoreSocket') },
       functions: on('functions'),
       hub: on('hub'),
+      logging: on('logging'),
       eventarc: on('eventarc'),
       tasks: on('tasks'),
       ui: { enabled: false },

@@ -4,6 +4,14 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 const TAKE_OVER = 'take-over';
 
+/** It reloads only once the new version is in charge: a request during the change can go unanswered. */
+const HANDING_OVER = `<link rel="icon" href="data:,"><script>
+  navigator.serviceWorker.oncontrollerchange = () => location.reload();
+  navigator.serviceWorker.ready.then(({ waiting }) =>
+    waiting ? waiting.postMessage('${TAKE_OVER}') : location.reload(),
+  );
+</script>`;
+
 clientsClaim();
 precache(self.__WB_MANIFEST);
 const openApp = createHandlerBoundToURL('/index.html');
@@ -19,8 +27,7 @@ registerRoute(
   new NavigationRoute(async (navigation) => {
     const { waiting } = self.registration;
     if (!waiting || !(await reloadsOnlyTab(navigation))) return openApp(navigation);
-    waiting.postMessage(TAKE_OVER);
-    return new Response('', { headers: { Refresh: '0', 'Content-Type': 'text/html' } });
+    return new Response(HANDING_OVER, { headers: { 'Content-Type': 'text/html' } });
   }),
 );
 addRoute();
