@@ -39,7 +39,7 @@ export function ValueMatches({
         icon="check"
         tone="good"
         title="No value needs matching"
-        message="None of these columns goes to a field with a list of options."
+        message="Nothing in this file has to be chosen from a list of options."
       />
     );
   }
