@@ -1,8 +1,8 @@
 import { BlobFile } from './BlobFile';
 
 /**
- * A file from IndexedDB. Chromium may end the page when a Blob is built over such a one, as by
- * `slice` (crbug.com/392376370), so parts come from a copy. That streams past the page's memory.
+ * A file from IndexedDB. Chromium may end the page ("Bad blob references") when a Blob is built over
+ * such a one, as by `slice`. So parts come from a copy, streamed so that it is never on the heap.
  */
 export class StoredBlobFile extends BlobFile {
   private copy?: Promise<Blob>;

@@ -15,8 +15,9 @@ import { useGo } from '../../navigation/useGo';
 
 export const SiteCard = memo(function SiteCard({ summary }: Readonly<{ summary: SiteSummary }>) {
   const go = useGo();
-  const { site, tallies, opening } = summary;
-  const buildings = tallies[BUILDINGS] ? counted(tallies[BUILDINGS], 'building') : 'No buildings';
+  const { site, tallies, opening, gaps } = summary;
+  const none = gaps.length === 0 && 'No buildings';
+  const buildings = tallies[BUILDINGS] ? counted(tallies[BUILDINGS], 'building') : none;
   return (
     <Card onPress={() => go.to('Site', { siteId: site.id })} style={styles.card}>
       <Row>
