@@ -14,12 +14,15 @@ export const SCREENS = { phone: { width: 390, height: 844 }, desk: { width: 1400
 export type DeviceOptions = BrowserContextOptions & { width?: keyof typeof SCREENS | number };
 export type Launch = (options: BrowserContextOptions) => Promise<BrowserContext>;
 
+/** Firestore asks for this when its stream breaks or times out, and tests can reach no such host. */
+const NETWORK_PROBE = /ERR_NAME_NOT_RESOLVED \(https:\/\/www\.google\.com\/images\/cleardot\.gif/;
+
 /** A browser with storage and a network of its own. */
 export class Device {
   page!: Page;
   private offline = false;
   private readonly complaints: string[] = [];
-  private readonly allowed: RegExp[] = [];
+  private readonly allowed: RegExp[] = [NETWORK_PROBE];
 
   constructor(
     private readonly launch: Launch,
