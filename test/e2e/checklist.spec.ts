@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { SHARED } from '@emberseal/domain/commands/collections';
-
-import { field, formWith } from '../support/forms';
 import { press } from './steps/controls';
 import {
   answerBox,
@@ -17,7 +14,7 @@ import { addPhoto } from './steps/media';
 import { pinOn, planOn, pointIn } from './steps/plans';
 import { expect, test } from './support/fixtures';
 import { seedPlan } from './support/plan';
-import { seedRecord } from './support/records';
+import { seedDoorCheck, seedRecord } from './support/records';
 
 async function findOnPlan(page: Page, x: number, choice: string) {
   const spot = await pointIn(planOn(page), { x, y: 0.5 });
@@ -42,8 +39,7 @@ test('with no signal an inspector revisits issues, checks a door, pins a defect 
     const values = { title: `Old ${issueId}`, severity: 'high', dueDate: '2026-01-01' } as const;
     await inspector.run('issue.raise', siteId, { issueId, itemId, inspectionId: null, values });
   }
-  const design = { ...formWith(field('Closes', 'yesNo', { failing: [false] })), check: true };
-  await site.admin.run('form.publish', SHARED, { formId: 'door', basedOn: 0, design });
+  await seedDoorCheck(site);
   const door = await seedRecord(site, { templateId: 'door_1', values: { Closes: true } });
   const device = await openDevice(inspector, { url: await seedInspection(site) });
   const { page } = device;

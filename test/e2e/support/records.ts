@@ -7,6 +7,7 @@ import { itemNumber } from '@emberseal/domain/items/numbers';
 import { BLANK, editsBetween } from '@emberseal/domain/merge/cells';
 
 import type { SeededSite } from '../../../dev/seed/site';
+import { field, formWith } from '../../support/forms';
 
 const FORM_ID = 'quick-seal';
 const QUICK_SEAL: FormDesign = {
@@ -30,6 +31,19 @@ const QUICK_SEAL: FormDesign = {
 export async function seedQuickForm({ admin }: SeededSite): Promise<void> {
   const payload = { formId: FORM_ID, basedOn: 0, design: QUICK_SEAL };
   await admin.runAll([{ id: admin.orgId, type: 'form.publish', scope: SHARED, payload }]);
+}
+
+/** Publishes "door", a check form whose one question, Closes, fails on No. */
+export async function seedDoorCheck({ admin }: SeededSite): Promise<void> {
+  const design = { ...formWith(field('Closes', 'yesNo', { failing: [false] })), check: true };
+  await admin.run('form.publish', SHARED, { formId: 'door', basedOn: 0, design });
+}
+
+/** Adds "batt", a tested system with no scope, to the library. */
+export async function seedSystem({ manager }: SeededSite): Promise<void> {
+  const name = { maker: 'Test maker', reference: 'TEST-1', revision: 'A' };
+  const details = { ...name, evidence: [], drawings: [], scope: [] };
+  await manager.run('system.save', SHARED, { systemId: 'batt', basedOn: 0, details });
 }
 
 const counts = new WeakMap<SeededSite, number>();

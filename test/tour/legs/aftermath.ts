@@ -1,4 +1,3 @@
-import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Values } from '@emberseal/domain/forms/model';
 import { eventId } from '@emberseal/domain/history/model';
 import { itemNumber } from '@emberseal/domain/items/numbers';
@@ -10,8 +9,8 @@ import { seedSite, type SeededSite } from '../../../dev/seed/site';
 import { seedInspection } from '../../e2e/steps/inspections';
 import { seedStage } from '../../e2e/steps/records';
 import { seedPlan } from '../../e2e/support/plan';
-import { seedRecord } from '../../e2e/support/records';
-import { field, formWith, photoNamed } from '../../support/forms';
+import { seedDoorCheck, seedRecord } from '../../e2e/support/records';
+import { photoNamed } from '../../support/forms';
 import { freeDisk, slowDisk } from '../faults';
 import { loseSignal, onFrom, regainSignal, see, stopsIn, type, type Step } from '../stop';
 
@@ -35,9 +34,8 @@ async function seedApprovedWithoutPhoto(site: SeededSite) {
 }
 
 async function seedFailedDoor(site: SeededSite) {
-  const { siteId, admin, manager } = site;
-  const design = { ...formWith(field('Closes', 'yesNo', { failing: [false] })), check: true };
-  await admin.run('form.publish', SHARED, { formId: 'door', basedOn: 0, design });
+  const { siteId, manager } = site;
+  await seedDoorCheck(site);
   await seedRecord(site, { ...named('door'), templateId: 'door_1', values: { Closes: false } });
   const values = { title: 'Door does not close', severity: 'high' } as const;
   const issueId = 'door';

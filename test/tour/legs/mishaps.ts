@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import { DAY } from '@emberseal/domain/calendar/dates';
-import { SHARED } from '@emberseal/domain/commands/collections';
 
 import type { SeededOrganisation } from '../../../dev/seed/organisation';
 import { seedSite } from '../../../dev/seed/site';
@@ -11,7 +10,7 @@ import { savePhoto, takePhoto } from '../../e2e/steps/media';
 import { linkMailedTo } from '../../e2e/steps/people';
 import { pointIn, planOn } from '../../e2e/steps/plans';
 import { seedPlan } from '../../e2e/support/plan';
-import { seedRecord } from '../../e2e/support/records';
+import { seedRecord, seedSystem } from '../../e2e/support/records';
 import { onFullDisk, withNo } from '../faults';
 import { control, loseSignal, onFrom, regainSignal, see, stopsIn, type, type Step } from '../stop';
 
@@ -40,11 +39,7 @@ const newSeal = (itemId: string) => (at: NewSite) => ({
   formId: 'penetration-seal',
 });
 
-const addSystem: Step<NewSite> = (_page, { manager }) => {
-  const name = { maker: 'Test maker', reference: 'TEST-1', revision: 'A' };
-  const details = { ...name, evidence: [], drawings: [], scope: [] };
-  return manager.run('system.save', SHARED, { systemId: 'batt', basedOn: 0, details });
-};
+const addSystem: Step<NewSite> = (_page, at) => seedSystem(at);
 
 const addWork: Step<NewSite> = async (_page, at) => {
   const pin = { planId: at.plan.planId, x: 0.5, y: 0.5 };

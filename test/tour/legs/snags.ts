@@ -1,28 +1,24 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { SHARED } from '@emberseal/domain/commands/collections';
-
 import type { SeededOrganisation } from '../../../dev/seed/organisation';
 import { seedSite } from '../../../dev/seed/site';
 import { choosePlanFiles } from '../../e2e/steps/plans';
 import { linkMailedTo } from '../../e2e/steps/people';
 import { seedPlan } from '../../e2e/support/plan';
-import { seedRecord } from '../../e2e/support/records';
+import { seedRecord, seedSystem } from '../../e2e/support/records';
 import { freeDisk, slowDisk } from '../faults';
 import { chooseRegister } from '../steps';
 import { control, onFrom, onPhone, see, stopsIn, type, type Step } from '../stop';
 
 export async function seedSnaggedSite(organisation: SeededOrganisation) {
   const site = await seedSite(organisation);
-  const { siteId, buildingId, manager } = site;
+  const { siteId } = site;
   const planId = await seedPlan(site);
   await seedRecord(site, { pin: { planId, x: 0.5, y: 0.5 } });
-  const name = { maker: 'Test maker', reference: 'TEST-1', revision: 'A' };
-  const details = { ...name, evidence: [], drawings: [], scope: [] };
-  await manager.run('system.save', SHARED, { systemId: 'batt', basedOn: 0, details });
+  await seedSystem(site);
   const guest = `guest-${siteId}@emberseal.test`.toLowerCase();
-  return { ...site, guest, site: { siteId }, plan: { siteId, planId }, buildingId };
+  return { ...site, guest, site: { siteId }, plan: { siteId, planId } };
 }
 
 type Snagged = Awaited<ReturnType<typeof seedSnaggedSite>>;
