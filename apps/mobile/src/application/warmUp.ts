@@ -2,9 +2,10 @@ import { COMMANDS } from '@emberseal/domain/commands/registry';
 import { FormDesign } from '@emberseal/domain/forms/model';
 import { hashOf } from '@emberseal/domain/history/hashing';
 import { IssueValues } from '@emberseal/domain/issues/model';
+import type { Steps } from '@emberseal/domain/lists/steps';
 import { Attachment } from '@emberseal/domain/media/model';
+import { compiling } from '@emberseal/domain/schema/compiling';
 import { Id } from '@emberseal/domain/schema/primitives';
-import { fits } from '@emberseal/domain/schema/validator';
 
 import { nextSlice } from '../db/slices';
 
@@ -16,20 +17,24 @@ const EVERYDAY_COMMANDS = [
   'record.create',
 ] as const;
 
+type Library = () => unknown;
+
+function* firstUses(libraries: readonly Library[]): Steps<void> {
+  for (const evaluate of libraries) yield void evaluate();
+  const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
+  yield;
+  for (const schema of [Id, Attachment, ...payloads, IssueValues, FormDesign]) {
+    yield* compiling(schema);
+  }
+  hashOf('');
+}
+
 /**
  * The first use of a library or a schema is slow. Each has its turn while the first screen is being
  * read, and not in a tap.
  */
-export async function warmUp(
-  libraries: readonly (() => unknown)[],
-  signal: AbortSignal,
-): Promise<void> {
-  const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
-  const schemas = [Id, ...payloads, Attachment, IssueValues, FormDesign];
-  const checks = schemas.map((schema) => () => fits(schema, {}));
-  for (const firstUse of [...libraries, ...checks, () => hashOf('')]) {
-    await nextSlice();
-    if (signal.aborted) return;
-    firstUse();
-  }
+export async function warmUp(libraries: readonly Library[], signal: AbortSignal): Promise<void> {
+  const steps = firstUses(libraries);
+  do await nextSlice();
+  while (!signal.aborted && !steps.next().done);
 }

@@ -2,6 +2,7 @@ import type { ErrorObject, SchemaObject } from 'ajv';
 
 import { LIMITS } from '../limits';
 import { atOnce, type Steps } from '../lists/steps';
+import { compiling } from '../schema/compiling';
 import { schemaErrors } from '../schema/validator';
 import { byteLength, counted, figure } from '../text/counting';
 import { everyFieldOf, fieldsByKey, pathOf, perForm, visibleValues } from './fields';
@@ -69,9 +70,9 @@ function* findingFaults(
   return faults;
 }
 
-/** Compiles the check of each field's answer, a step for each, so that no first answer waits for it. */
+/** Compiles the check of each field's answer in steps, so that no first answer waits for it. */
 export function* preparingChecks(form: Questions): Steps<void> {
-  for (const { shape } of valuesSchema(form).fields) yield void schemaErrors(shape, undefined);
+  for (const { shape } of valuesSchema(form).fields) yield* compiling(shape);
 }
 
 function demandMessage({ keyword }: ErrorObject, field: Field, value?: Value): string {

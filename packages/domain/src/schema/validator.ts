@@ -1,26 +1,13 @@
 import type { Static, TSchema } from '@sinclair/typebox';
-import { Ajv, type ErrorObject, type SchemaObject } from 'ajv';
+import type { ErrorObject, SchemaObject } from 'ajv';
 
-import { isCalendarDate } from '../calendar/dates';
 import { figure } from '../text/counting';
 import { keyWords } from '../text/keyWords';
+import { checkFor } from './compiling';
 
-let ajv: Ajv | undefined;
-
-/** Ajv keeps what it compiles by the schema's identity, so hold on to a schema to reuse it. */
+/** Hold on to a schema to reuse it: a new one is read afresh, though not compiled again. */
 export function schemaErrors(schema: SchemaObject, value: unknown): ErrorObject[] {
-  ajv ??= new Ajv({
-    allErrors: true,
-    ownProperties: true,
-    meta: false,
-    validateSchema: false,
-    strictTypes: false,
-    // These two make compiling quicker. The messages that users read are our own.
-    messages: false,
-    code: { optimize: false },
-    formats: { date: isCalendarDate },
-  });
-  const validate = ajv.compile(schema);
+  const validate = checkFor(schema);
   return validate(value) ? [] : (validate.errors ?? []);
 }
 
