@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 
 import { usePerson } from '../application/account/person';
@@ -12,7 +12,7 @@ import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { NotForYouScreen } from './NotForYouScreen';
 import { routeNames, routes } from './routes';
-import { preloadLaterScreens, screenOf } from './screenOf';
+import { Preloading, screenOf } from './screenOf';
 import { Shell } from './Shell';
 import { StackFrame } from './StackFrame';
 import { HOME, isTab } from './tabs';
@@ -27,7 +27,6 @@ type Props = Readonly<{
 export function AppNavigator({ afterSignOut }: Props) {
   const person = usePerson();
   const still = useReducedMotion();
-  useEffect(() => preloadLaterScreens(), []);
   const names = routeNames.filter(
     (name) => !isTab(name) && Boolean(routes[name].signedOut) === !person,
   );
@@ -66,6 +65,7 @@ export function AppNavigator({ afterSignOut }: Props) {
         ))}
       </Stack.Navigator>
       {person && <ResumeTyping />}
+      <Preloading />
     </NavigationContainer>
   );
 }

@@ -13,6 +13,8 @@ export const warmUpLibraries = (signal: AbortSignal) =>
     signal,
   );
 
+export const rehearsal = (): ComponentType => require('./Rehearsal').Rehearsal;
+
 export type LaterName = Exclude<RouteName, 'SignIn' | 'Portfolio'>;
 
 /**

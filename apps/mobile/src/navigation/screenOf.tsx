@@ -1,4 +1,12 @@
-import { createElement, startTransition, useEffect, useState, type ComponentType } from 'react';
+import {
+  createElement,
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { Platform } from 'react-native';
 
 import { Loading } from '../components/Loading';
 import { Unhurried } from '../components/Unhurried';
@@ -16,12 +24,19 @@ async function load() {
 }
 
 /** If this fails, the first screen that is needed tries again and shows its own failure. */
-export function preloadLaterScreens(): () => void {
-  const life = new AbortController();
-  load()
-    .then(({ warmUpLibraries }) => warmUpLibraries(life.signal))
-    .catch(() => {});
-  return () => life.abort();
+export function Preloading() {
+  const [rehearsal, setRehearsal] = useState<ReactNode>();
+  useEffect(() => {
+    const life = new AbortController();
+    async function preload() {
+      const chunk = await load();
+      await chunk.warmUpLibraries(life.signal);
+      if (Platform.OS === 'web') setRehearsal(createElement(chunk.rehearsal()));
+    }
+    preload().catch(() => {});
+    return () => life.abort();
+  }, []);
+  return rehearsal;
 }
 
 function LaterScreen(props: ScreenProps<LaterName>) {
