@@ -6,6 +6,8 @@ import { summaryOf } from '@emberseal/domain/inspections/summary';
 import { finalMarksOf, walkOf, type WalkSources } from '@emberseal/domain/inspections/walk/walk';
 import type { Item } from '@emberseal/domain/items/model';
 import { isStanding } from '@emberseal/domain/items/status';
+import { byId } from '@emberseal/domain/lists/keyBy';
+import { oncePer } from '@emberseal/domain/lists/oncePer';
 
 import type { Query } from '../../db/View';
 import { useRows } from '../rows';
@@ -25,22 +27,29 @@ const isPlacedAlike = (a: Item, b: Item | undefined) =>
     isStanding(a) === isStanding(b) &&
     dequal(a.pin, b.pin));
 
+const indexOf = oncePer((items: Items) => byId(items));
+
+function arePlacedAlike(kept: Items, list: Items): boolean {
+  if (kept === list) return true;
+  const before = indexOf(kept);
+  return (
+    kept.length === list.length && list.every((item) => isPlacedAlike(item, before.get(item.id)))
+  );
+}
+
 /**
  * Every result changes an item, and a tap must not cost a look at them all. So this looks only
  * once things go quiet, and keeps its answer unless an item has come, gone or moved.
  */
 function whenRearranged(items: Query<Items>): Query<Items> {
-  let kept: { list: Items; byId: Map<string, Item> } | undefined;
+  let kept: Items | undefined;
   return {
     load: items.load,
     get() {
       const list = items.get();
       if (!list) return undefined;
-      const alike =
-        list.length === kept?.list.length &&
-        list.every((item) => isPlacedAlike(item, kept?.byId.get(item.id)));
-      if (!alike) kept = { list, byId: new Map(list.map((item) => [item.id, item])) };
-      return kept?.list;
+      if (!kept || !arePlacedAlike(kept, list)) kept = list;
+      return kept;
     },
     subscribe(listener) {
       let timer: ReturnType<typeof setTimeout> | undefined;
