@@ -1,4 +1,4 @@
-import { createStore, delMany, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, promisifyRequest, set } from 'idb-keyval';
 
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import type { FileRef } from '@emberseal/domain/media/model';
@@ -17,17 +17,23 @@ const AT_ONCE = { listed: 1000, removed: 200 };
 /** Blobs in IndexedDB, which keeps them on disk and hands them back without reading them. */
 export const openFiles: OpenFiles = (userId) => {
   const store = createStore(`emberseal-${userId}-files`, 'files');
-  const keysIn = (range: string | IDBKeyRange, most = 1) =>
-    store('readonly', (files) => promisifyRequest(files.getAllKeys(range, most))).then((found) =>
-      found.map(String),
-    );
+  let opening: Promise<IDBObjectStore> | undefined;
+
+  /** Reads that are asked for together share a transaction, since each is slow to collect. */
+  async function read<T>(request: (files: IDBObjectStore) => IDBRequest<T>): Promise<T> {
+    opening ??= store('readonly', (files) => files).finally(() => (opening = undefined));
+    return promisifyRequest(request(await opening));
+  }
+
+  const keysIn = async (range: string | IDBKeyRange, most = 1) =>
+    (await read((files) => files.getAllKeys(range, most))).map(String);
 
   return {
     save: async (scope, file, content) =>
       set(keyOf(scope, file), await blobOf(content, file.type), store),
     has: async (scope, file) => (await keysIn(keyOf(scope, file))).length > 0,
     async open(scope, file) {
-      const blob = await get<Blob>(keyOf(scope, file), store);
+      const blob = await read<Blob | undefined>((files) => files.get(keyOf(scope, file)));
       return blob ? new StoredBlobFile(blob) : null;
     },
     async list(scope) {
