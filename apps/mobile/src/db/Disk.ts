@@ -13,12 +13,17 @@ export const ATOMIC_KEYS = 900;
 const READS_AT_ONCE = 12;
 /** A browser takes a moment to ask for each key, and a large site has hundreds. */
 const KEYS_A_READ = 50;
+/** What one read gives arrives in one piece. */
+export const PAGES_A_READ = 12;
+
+type SharedRead = Readonly<{ keys: string[]; found: ReturnType<KeyValues['getMany']> }>;
 
 export type Entry = [key: string, text: string];
 
 /** One named AsyncStorage, in batches that a phone accepts. Once closed, it writes nothing more. */
 export class Disk {
   private closed = false;
+  private waiting: SharedRead | undefined;
   private readonly reading = new Semaphore(READS_AT_ONCE);
 
   constructor(private readonly storage: KeyValues) {}
@@ -30,14 +35,21 @@ export class Disk {
   async read(keys: readonly string[]): Promise<(string | null)[]> {
     const texts = await Promise.all(
       inBatches(keys, KEYS_A_READ).map(async (batch) => {
-        const found = await this.reading.runExclusive(async () => {
-          while (sliceIsSpent()) await nextSlice();
-          return this.storage.getMany(batch);
-        });
+        const found = await this.inTurn(() => this.storage.getMany(batch));
         return batch.map((key) => found[key] ?? null);
       }),
     );
     return texts.flat();
+  }
+
+  /** Small reads that wait at the same time share one transaction, and fail together. */
+  async readWithOthers(keys: readonly string[]): Promise<(string | null)[]> {
+    if (keys.length === 0 || keys.length >= PAGES_A_READ) return this.read(keys);
+    const hasRoom = this.waiting && this.waiting.keys.length + keys.length <= PAGES_A_READ;
+    const shared = (hasRoom && this.waiting) || this.beginShared();
+    shared.keys.push(...keys);
+    const found = await shared.found;
+    return keys.map((key) => found[key] ?? null);
   }
 
   /** In order, and all or nothing up to `ATOMIC_KEYS` entries. */
@@ -54,6 +66,22 @@ export class Disk {
 
   close(): void {
     this.closed = true;
+  }
+
+  private beginShared(): SharedRead {
+    const keys: string[] = [];
+    const found = this.inTurn(() => {
+      if (this.waiting?.keys === keys) this.waiting = undefined;
+      return this.storage.getMany(keys);
+    });
+    return (this.waiting = { keys, found });
+  }
+
+  private inTurn<T>(read: () => Promise<T>): Promise<T> {
+    return this.reading.runExclusive(async () => {
+      while (sliceIsSpent()) await nextSlice();
+      return read();
+    });
   }
 
   private async change(work: () => Promise<void>): Promise<void> {

@@ -10,9 +10,11 @@ import { execute, type Execution, type Sender } from '@emberseal/domain/commands
 import { addressesIn } from '@emberseal/domain/commands/ordering';
 import type { Lookup } from '@emberseal/domain/commands/transaction';
 import { INDEXES, type IndexName } from '@emberseal/domain/indexes/registry';
+import type { IdMap } from '@emberseal/domain/lists/IdMap';
 import type { Command } from '@emberseal/domain/sync/wire';
 
 import type { Copy } from './Copy';
+import { idMap } from './idMap';
 import { entriesOf, entryOf, recount, type Indexed, type Tallies } from './projections';
 import { eachInSlices, giveWay } from './slices';
 
@@ -37,11 +39,11 @@ const writesOf = ({ result }: Run) => (result.status === 'applied' ? result.writ
 
 /** The rows of one scope that unsent commands have changed. */
 export class Overlay {
-  readonly rows = new Map<Collection, Map<string, Row | null>>();
+  readonly rows = new Map<Collection, IdMap<Row | null>>();
   /** What those changes add to the copy's tallies. */
   readonly tallies: Tallies = {};
   readonly runs = new Map<string, Run>();
-  private readonly indexes = new Map<IndexName, Map<string, Indexed>>();
+  private readonly indexes = new Map<IndexName, IdMap<Indexed>>();
 
   constructor(
     readonly scope: string,
@@ -62,7 +64,7 @@ export class Overlay {
 
   async fetchIndex(name: IndexName): Promise<void> {
     if (this.peekIndex(name)) return;
-    const entries = new Map<string, Indexed>();
+    const entries = idMap<Indexed>();
     await eachInSlices(this.rows.get(INDEXES[name].collection)?.values() ?? [], (row) => {
       const entry = entryOf(name, this.scope, row);
       if (entry) entries.set(entry.id, entry);
@@ -86,7 +88,7 @@ export class Overlay {
       const { scope, collection, id, row } = write;
       if (scope !== this.scope) continue;
       recount(this.tallies, collection, this.peek(write) ?? null, row);
-      const rows = this.rows.get(collection) ?? new Map<string, Row | null>();
+      const rows = this.rows.get(collection) ?? idMap<Row | null>();
       this.rows.set(collection, rows.set(id, row));
       this.indexes.forEach((entries, name) => {
         if (INDEXES[name].collection !== collection) return;

@@ -1,11 +1,15 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { IdMap } from '@emberseal/domain/lists/IdMap';
 import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { atOnce } from '@emberseal/domain/lists/steps';
 import type { StoredRow } from '@emberseal/domain/sync/wire';
 
-import type { Disk, Entry } from './Disk';
+import { PAGES_A_READ, type Disk, type Entry } from './Disk';
+import { idMap } from './idMap';
 import {
+  directoryOf,
+  idsIn,
   NO_CONTENTS,
   PAGE_SIZE,
   pageKey,
@@ -21,9 +25,6 @@ import {
 import { entriesOf, indexesOn, recount, type Indexed } from './projections';
 import { shareAlikeParts } from './sharing';
 import { eachInSlices, inSlices } from './slices';
-
-/** What one read gives arrives in one piece. */
-const PAGES_A_READ = 12;
 
 export class Damaged extends Error {
   constructor(readonly table: Table) {
@@ -42,7 +43,10 @@ export interface Staged {
 /** One collection of one scope, as the server last gave it, in pages that load on demand. */
 export class Table {
   private pages = new Map<number, Page>();
-  private directory: Map<string, number> | undefined;
+  /** The ids on each page, which is all that a search by a test needs. */
+  private ids: string[][] | undefined;
+  /** Made only once a row is asked for by its id. */
+  private directory: IdMap<number> | undefined;
   private readonly indexes = new Map<IndexName, Map<number, Indexed[]>>();
   /** Someone asked for every row, so new pages stay in memory too. */
   private wanted = false;
@@ -70,8 +74,8 @@ export class Table {
 
   /** The rows whose ids pass a test, once their pages have been fetched. */
   peekSome(wanted: Wanted): Row[] | undefined {
-    if (!this.directory) return this.contents().pages ? undefined : [];
-    return this.rowsOn(atOnce(pagesHolding(this.directory, wanted)), wanted);
+    if (!this.ids) return this.contents().pages ? undefined : [];
+    return this.rowsOn(atOnce(pagesHolding(this.ids, wanted)), wanted);
   }
 
   peekIndex(name: IndexName): Iterable<Indexed[]> | undefined {
@@ -92,21 +96,21 @@ export class Table {
     const held = this.pages;
     await this.fetchPages(this.numbers());
     // Made afresh from the rows' own ids, so that none is held twice.
-    const directory = new Map<string, number>();
-    await eachInSlices(this.pages, ([number, { slots }]) => {
-      for (const slot of slots) directory.set(slot[0], number);
-    });
-    if (held === this.pages) this.directory = directory;
+    const ids = this.numbers().map((number) => idsIn(held.get(number)?.slots ?? []));
+    const directory = await directoryOf(ids);
+    if (held === this.pages) [this.ids, this.directory] = [ids, directory];
   }
 
-  /** The rows whose ids pass a test. Pages that are read for them do not stay in memory. */
-  async borrow(wanted: Wanted): Promise<Row[]> {
+  /** The rows whose ids pass a test, or all. Pages that are read for them do not stay in memory. */
+  async borrow(wanted?: Wanted): Promise<Row[]> {
     const rows: Row[] = [];
-    for (const some of inBatches(await this.findPages(wanted), PAGES_A_READ)) {
+    const numbers = wanted ? await this.findPages(wanted) : this.numbers();
+    for (const some of inBatches(numbers, PAGES_A_READ)) {
       const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
       const missing = some.filter((number) => !this.pages.has(number));
       const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
-      for (const [id, , row] of [...held, ...read]) if (row && wanted(id)) rows.push(row);
+      for (const [id, , row] of [...held, ...read])
+        if (row && (wanted?.(id) ?? true)) rows.push(row);
     }
     return rows;
   }
@@ -120,7 +124,7 @@ export class Table {
   /** Frees the memory. Everything can be fetched again. */
   forget(): void {
     this.pages = new Map();
-    this.directory = undefined;
+    this.ids = this.directory = undefined;
     this.wanted = false;
   }
 
@@ -132,7 +136,7 @@ export class Table {
     await this.fetchPages(contents.pages ? [...homes, contents.pages - 1] : []);
 
     const drafts = new Map<number, Page>();
-    const moved = new Map<string, number>();
+    const moved = idMap<number>();
     const changed: Slot[] = [];
     const pageAt = (number: number) => drafts.get(number) ?? this.pages.get(number);
     const draftOf = (number: number): Page => {
@@ -193,12 +197,13 @@ export class Table {
 
     await eachInSlices(drafts, ([number, { slots }]) => {
       const text = JSON.stringify(slots);
-      const ids = slots.map((slot) => slot[0]);
+      const ids = idsIn(slots);
       entries.push(
         [this.key('rows', number), text],
         [this.key('ids', number), JSON.stringify(ids)],
       );
       afterwards.push(() => {
+        if (this.ids) this.ids[number] = ids;
         for (const id of ids) this.directory?.set(id, number);
         // A long download passes through memory without staying in it.
         const passing = !this.wanted && !this.pages.has(number) && drafts.size > 2;
@@ -219,18 +224,17 @@ export class Table {
     return { entries, contents: { ...contents, indexed }, adopt };
   }
 
-  private async fetchDirectory(): Promise<Map<string, number>> {
-    if (this.directory) return this.directory;
-    const directory = new Map<string, number>();
-    await eachInSlices(await this.read<string[]>('ids', this.numbers()), ([number, { value }]) => {
-      for (const id of value) directory.set(id, number);
-    });
-    this.directory = directory;
-    return directory;
+  private async fetchIds(): Promise<string[][]> {
+    this.ids ??= (await this.read<string[]>('ids', this.numbers())).map(([, { value }]) => value);
+    return this.ids;
+  }
+
+  private async fetchDirectory(): Promise<IdMap<number>> {
+    return (this.directory ??= await directoryOf(await this.fetchIds()));
   }
 
   private async findPages(wanted: Wanted): Promise<number[]> {
-    return inSlices(pagesHolding(await this.fetchDirectory(), wanted));
+    return inSlices(pagesHolding(await this.fetchIds(), wanted));
   }
 
   private async fetchPages(numbers: number[]): Promise<void> {

@@ -154,7 +154,7 @@ export class View {
 
   /** For work that passes over a whole site: no row changes while it runs, and none is kept after. */
   borrowing<T>(scope: string, work: (borrow: Borrow) => Promise<T>): Promise<T> {
-    const borrow: Borrow = async (collection, wanted = () => true) => {
+    const borrow: Borrow = async (collection, wanted) => {
       const stored = (await this.use(scope)?.table(collection).borrow(wanted)) ?? [];
       return this.withUnsent(scope, collection, stored, wanted);
     };
@@ -248,7 +248,7 @@ export class View {
   ) {
     const changed = this.overlays.get(scope)?.rows.get(collection);
     const rows = changed ? stored.filter(({ id }) => !changed.has(id)) : stored;
-    changed?.forEach((row, id) => row && wanted(id) && rows.push(row));
+    for (const row of changed?.values() ?? []) if (row && wanted(row.id)) rows.push(row);
     return rows as Rows[C][];
   }
 

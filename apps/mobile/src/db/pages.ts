@@ -1,9 +1,11 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { IdMap } from '@emberseal/domain/lists/IdMap';
 import type { Steps } from '@emberseal/domain/lists/steps';
 import type { Cursor } from '@emberseal/domain/sync/wire';
 
 import type { Disk } from './Disk';
+import { idMap } from './idMap';
 import type { Tallies } from './projections';
 import { eachInSlices } from './slices';
 
@@ -45,17 +47,27 @@ export function pageKey(scope: string, collection: Collection, part: Part, page:
 
 export type Wanted = (id: string) => boolean;
 
-const IDS_A_STEP = 2000;
+export const idsIn = (slots: readonly Slot[]) => slots.map((slot) => slot[0]);
 
-/** `directory` gives the page that each id is on. */
-export function* pagesHolding(directory: Map<string, number>, wanted: Wanted): Steps<number[]> {
-  const numbers = new Set<number>();
-  let seen = 0;
-  for (const id of directory.keys()) {
-    if (wanted(id)) numbers.add(directory.get(id) ?? 0);
-    if (++seen % IDS_A_STEP === 0) yield;
+const PAGES_A_STEP = 20;
+
+/** `ids` has a list for each page. */
+export function* pagesHolding(ids: readonly string[][], wanted: Wanted): Steps<number[]> {
+  const numbers: number[] = [];
+  for (const [number, onPage] of ids.entries()) {
+    if (onPage.some((id) => wanted(id))) numbers.push(number);
+    if ((number + 1) % PAGES_A_STEP === 0) yield;
   }
-  return [...numbers];
+  return numbers;
+}
+
+/** The page that each id is on. */
+export async function directoryOf(ids: readonly string[][]): Promise<IdMap<number>> {
+  const directory = idMap<number>();
+  await eachInSlices(ids.entries(), ([number, onPage]) => {
+    for (const id of onPage) directory.set(id, number);
+  });
+  return directory;
 }
 
 export interface Parsed<T> {
@@ -78,7 +90,7 @@ function parse<T>(text: string | null, finish?: (value: T) => void): Parsed<T> |
 export async function readParts<T>(disk: Disk, keys: string[], finish?: (value: T) => void) {
   const alone = (key: string) => disk.read([key]).catch(() => [null]);
   const texts = await disk
-    .read(keys)
+    .readWithOthers(keys)
     .catch(async () => (await Promise.all(keys.map(alone))).flat());
   const parts: (Parsed<T> | null)[] = [];
   await eachInSlices(texts, (text) => parts.push(parse(text, finish)));

@@ -3,7 +3,6 @@ import { ascending } from '../lists/sortedBy';
 import { filtering, sorting, type Steps } from '../lists/steps';
 import { fold } from '../search/matching';
 import { preparingSearch } from '../search/preparingSearch';
-import { textsByItem, type RecordText } from '../search/textsByItem';
 import type { Site } from '../sites/model';
 import { SEVERITIES } from './model';
 import { isOverdue, progressOf } from './progress';
@@ -59,13 +58,12 @@ export function* filteredIssues(
 export function* issueSearch(
   entries: readonly IssueEntry[],
   sites: readonly Pick<Site, 'id' | 'name' | 'reference'>[],
-  records: readonly RecordText[],
+  answersOf: (itemId: string) => string | undefined,
 ) {
   const siteTexts = new Map(
     sites.map((site) => [site.id, fold(`${site.name}\n${site.reference}`)]),
   );
-  const itemTexts = yield* textsByItem(records);
   return yield* preparingSearch(entries, ({ text, siteId, itemId }) =>
-    [text, siteTexts.get(siteId), itemTexts.get(itemId)].join('\n'),
+    [text, siteTexts.get(siteId), itemId && answersOf(itemId)].join('\n'),
   );
 }

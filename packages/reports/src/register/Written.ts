@@ -1,4 +1,5 @@
-import { Codebook } from './Codebook';
+import { Codebook } from '@emberseal/domain/lists/Codebook';
+
 import type { Cell, Filled } from './model';
 
 /** Odd spaces, accents typed apart, and the apostrophe that keeps text from being a formula. */

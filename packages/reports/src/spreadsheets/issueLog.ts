@@ -47,10 +47,14 @@ const COLUMNS: Record<string, (issue: Located, source: Source) => Cell> = {
 };
 
 async function issuesOn(site: Site, read: Read): Promise<Located[]> {
-  const issues = await read('issues');
-  const named = await read('items', among(issues.map(({ itemId }) => itemId)));
-  const items = byId(named);
-  const layout = { buildings: await read('buildings'), plans: await read('plans') };
+  const [issues, buildings, plans] = await Promise.all([
+    read('issues'),
+    read('buildings'),
+    read('plans'),
+  ]);
+  if (issues.length === 0) return [];
+  const items = byId(await read('items', among(issues.map(({ itemId }) => itemId))));
+  const layout = { buildings, plans };
   return issues.map((issue) => {
     const item = items.get(issue.itemId ?? '');
     return { ...issue, site, location: item && placeText(layout, item, item.current?.location) };

@@ -1,12 +1,29 @@
 import { useMemo } from 'react';
 
-import { filteredIssues, issueSearch, type IssueFilters } from '@emberseal/domain/issues/log';
+import {
+  filteredIssues,
+  issueSearch,
+  type IssueEntry,
+  type IssueFilters,
+} from '@emberseal/domain/issues/log';
 import { byId } from '@emberseal/domain/lists/keyBy';
+import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';
+import type { Site } from '@emberseal/domain/sites/model';
 
+import { idMap } from '../../db/idMap';
 import { useClock } from '../commands';
 import { useIndex, useRecordText, useSites } from '../rows';
 import { useFound } from '../useSearched';
 import { useWorkedOut } from '../useWorkedOut';
+
+function* searchingIssues(
+  issues: readonly IssueEntry[],
+  sites: readonly Site[],
+  records: readonly RecordText[],
+) {
+  const answers = yield* textsByItem(records, idMap());
+  return yield* issueSearch(issues, sites, (itemId) => answers.get(itemId));
+}
 
 /** An archived site's issues show only when that site is asked for. */
 export function useIssueLog(filters: IssueFilters, query: string) {
@@ -32,8 +49,8 @@ export function useIssueLog(filters: IssueFilters, query: string) {
     ),
   );
   const search = useMemo(
-    () => filtered && issueSearch(filtered, [...sites.values()], records ?? []),
-    [filtered, sites, records],
+    () => filtered && searchingIssues(filtered, siteRows, records ?? []),
+    [filtered, siteRows, records],
   );
   const found = useFound(search, query) ?? filtered;
   const stillLooking = searching && !records && found?.length === 0;

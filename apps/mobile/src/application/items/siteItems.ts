@@ -20,6 +20,7 @@ import { preparingSearch } from '@emberseal/domain/search/preparingSearch';
 import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';
 import { stageOf } from '@emberseal/domain/workflows/stages';
 
+import { idMap } from '../../db/idMap';
 import { useRecordText, useRows } from '../rows';
 import { useFound } from '../useSearched';
 import { useWorkedOut } from '../useWorkedOut';
@@ -55,7 +56,7 @@ function* arranging(items: readonly Item[], filters: ItemFilters, facets: Facets
 
 /** Until the text of records has loaded, their digests serve. */
 function* searchingItems(items: readonly Item[], records: readonly RecordText[]) {
-  const answers = yield* textsByItem(records);
+  const answers = yield* textsByItem(records, idMap());
   return yield* preparingSearch(items, ({ id, number, labelCode, level, current }) => {
     const digest = [number, labelCode, level, current?.formName, current?.location].join('\n');
     return [fold(digest), answers.get(id)].join('\n');

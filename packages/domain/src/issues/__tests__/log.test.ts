@@ -60,11 +60,12 @@ test.each([
   ['nothing of other items’ records', 'steel', []],
 ])('search finds an issue by %s', (_, query, ids) => {
   const sites = [{ id: 'clinic', name: 'Łódź Clinic', reference: 'NC-14' }];
-  const records = [
-    { itemId: 'K7-0088', text: fold('Copper pipe') },
-    { itemId: 'other', text: fold('Steel pipe') },
-  ];
-  expect(atOnce(issueSearch(entries, sites, records))(query).map(({ id }) => id)).toEqual(ids);
+  const answers = new Map([
+    ['K7-0088', fold('Copper pipe')],
+    ['other', fold('Steel pipe')],
+  ]);
+  const search = atOnce(issueSearch(entries, sites, (itemId) => answers.get(itemId)));
+  expect(search(query).map(({ id }) => id)).toEqual(ids);
 });
 
 test('the start-up counts leave out closed issues', () => {

@@ -64,10 +64,13 @@ it('reads a record’s words, in repeating groups too, but no ids, dates or sign
 
 describe('the portfolio’s search', () => {
   const texts = atOnce(
-    textsByItem([
-      { itemId: 'first', text: 'riser' },
-      { itemId: 'first', text: 'beside k7-0002' },
-    ]),
+    textsByItem(
+      [
+        { itemId: 'first', text: 'riser' },
+        { itemId: 'first', text: 'beside k7-0002' },
+      ],
+      new Map<string, string>(),
+    ),
   );
   const prepared = atOnce(
     portfolioSearch({

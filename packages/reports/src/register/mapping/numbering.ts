@@ -1,9 +1,9 @@
 import { plainCode } from '@emberseal/domain/items/labels';
 import type { Item } from '@emberseal/domain/items/model';
+import { Codebook } from '@emberseal/domain/lists/Codebook';
 import { byId } from '@emberseal/domain/lists/keyBy';
 import { mapping, visiting, type Steps } from '@emberseal/domain/lists/steps';
 
-import { Codebook } from '../Codebook';
 import { levelKey } from './levels';
 import type { Identified, Rows } from './Rows';
 

@@ -1,6 +1,6 @@
 /**
- * Numbers each different text. A Map keyed by the texts themselves takes longer to hash a
- * register's cells, which are all newly made strings, than the parser takes to make them.
+ * Numbers each different text. Chromium puts every text that a Map is asked about into one table of
+ * strings. That takes longer than parsing the text did, and lengthens each pause to collect garbage.
  */
 export class Codebook {
   private readonly texts: string[] = [];
