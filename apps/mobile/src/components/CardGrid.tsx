@@ -6,6 +6,7 @@ import { inBatches } from '@emberseal/domain/lists/inBatches';
 import { List } from './List';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { useGradually } from './useGradually';
 import type { ListProps } from './useListLayout';
 
 type Props<Item> = Pick<ListProps<Item>, 'data' | 'header' | 'empty'> &
@@ -17,16 +18,27 @@ function useColumns(): number[] {
   return width >= 720 ? [0, 1] : [0];
 }
 
+/** More than fill the tallest screen. */
+const LINES_FED = 8;
+
+/** A list draws all the lines that come into view at once, so wide ones are fed to it singly. */
+function useFed<Line>(lines: Line[], atFirst: number, wide: boolean): Line[] {
+  const fed = useGradually(wide ? LINES_FED - atFirst + 1 : 0, 1) + atFirst - 1;
+  return wide && fed < LINES_FED ? lines.slice(0, fed) : lines;
+}
+
 /** A virtualised list of cards, in as many columns as there is room for. */
 export function CardGrid<Item>({ data, keyOf, children, ...list }: Props<Item>) {
   const columns = useColumns();
+  const screenful = 5 - columns.length;
+  const lines = useFed(inBatches(data, columns.length), screenful, columns.length > 1);
   return (
     <List
       {...list}
-      data={inBatches(data, columns.length)}
+      data={lines}
       keyExtractor={(line) => line.slice(0, 1).map(keyOf).join()}
       separator="medium"
-      screenful={5 - columns.length}
+      screenful={screenful}
       renderItem={({ item: line }) => (
         <Row gap="medium" align="stretch">
           {columns.map((column) => {

@@ -86,7 +86,7 @@ function withDigests(docs: Documents, item: Item, record: ItemRecord): Item {
 function withRecordListed(item: Item, { id, deleted }: ItemRecord): Item {
   const { deletedIds: listed = [], ...rest } = item;
   const deletedIds = deleted ? [...new Set([...listed, id])] : listed.filter((each) => each !== id);
-  const recordIds = [...new Set([...item.recordIds, id])];
+  const recordIds = item.recordIds.includes(id) ? item.recordIds : [...item.recordIds, id];
   return deletedIds.length ? { ...rest, recordIds, deletedIds } : { ...rest, recordIds };
 }
 

@@ -8,6 +8,7 @@ import {
 } from '@emberseal/domain/issues/indexes';
 import { UNRESOLVED } from '@emberseal/domain/issues/log';
 import { SEVERITIES } from '@emberseal/domain/issues/model';
+import { useMemo } from 'react';
 
 import { useClock } from '../commands';
 import { useSiteSummaries } from '../rows';
@@ -17,17 +18,23 @@ import { countDueBy, totalOf } from '../sites/tallies';
 /** Counts from the start-up tallies, each with the filters that open its list in the issue log. */
 export function useIssueWork() {
   const me = useMe();
-  const summaries = useSiteSummaries().filter(({ site }) => !site.archived);
-  const total = (key: string) => totalOf(summaries, [key]);
-  return {
-    open: { count: total(OPEN_ISSUES), params: { status: UNRESOLVED } },
-    mine: { count: total(assignedTally(me.id)), params: { assigneeId: me.id, status: UNRESOLVED } },
-    newCritical: {
-      count: total(NEW_CRITICAL_ISSUES),
-      params: { severity: 'critical', status: 'open' },
-    },
-    ready: { count: total(READY_ISSUES), params: { status: 'ready' } },
-  };
+  const all = useSiteSummaries();
+  return useMemo(() => {
+    const summaries = all.filter(({ site }) => !site.archived);
+    const total = (key: string) => totalOf(summaries, [key]);
+    return {
+      open: { count: total(OPEN_ISSUES), params: { status: UNRESOLVED } },
+      mine: {
+        count: total(assignedTally(me.id)),
+        params: { assigneeId: me.id, status: UNRESOLVED },
+      },
+      newCritical: {
+        count: total(NEW_CRITICAL_ISSUES),
+        params: { severity: 'critical', status: 'open' },
+      },
+      ready: { count: total(READY_ISSUES), params: { status: 'ready' } },
+    };
+  }, [all, me.id]);
 }
 
 export function useOverdueIssues() {
