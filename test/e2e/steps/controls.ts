@@ -9,9 +9,14 @@ export const press = (within: Page | Locator, name: string | RegExp) =>
   button(within, name).click();
 
 /** Presses a button such as "Add document: Attachment", and answers the file picker that opens. */
-export async function pickWith(page: Page, name: string | RegExp, files: Files): Promise<void> {
+export async function pickWith(
+  page: Page,
+  name: string | RegExp,
+  files: Files,
+  pressing?: { delay: number },
+): Promise<void> {
   const choosing = page.waitForEvent('filechooser');
-  await press(page, name);
+  await button(page, name).click(pressing);
   await (await choosing).setFiles(files);
 }
 

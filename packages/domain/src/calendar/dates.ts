@@ -34,8 +34,9 @@ export function addDays(day: string, days: number): string {
   return dayjs(day).add(days, 'day').format(STORED);
 }
 
+/** A calendar date is parsed as UTC, in which every day is as long as the next. */
 export function daysBetween(from: string, to: string): number {
-  return dayjs(to).diff(from, 'day');
+  return (Date.parse(to) - Date.parse(from)) / DAY;
 }
 
 /** "8 Jan 2027", from a calendar date or an instant. */

@@ -1,4 +1,4 @@
-import { addDays } from '../calendar/dates';
+import { daysBetween } from '../calendar/dates';
 import { ascending } from '../lists/sortedBy';
 import type { Site } from '../sites/model';
 import { isOutstanding } from './indexes';
@@ -19,7 +19,7 @@ export function agendaGroupOf({ status, dueDate }: Entry, today: string): Agenda
   if (status === 'completed') return 'finished';
   if (status === 'cancelled') return 'cancelled';
   if (dueDate < today) return 'overdue';
-  return status === 'in_progress' || dueDate <= addDays(today, DUE_DAYS) ? 'due' : 'later';
+  return status === 'in_progress' || daysBetween(today, dueDate) <= DUE_DAYS ? 'due' : 'later';
 }
 
 /** Within a group: my teams' work first, then the most pressing or the most recently finished. */
@@ -38,5 +38,5 @@ export const isPlannedAudit = (entry: Entry) =>
   entry.type === 'annual_audit' && isOutstanding(entry);
 
 export function isAuditNear({ nextAuditDate }: Site, today: string): boolean {
-  return !nextAuditDate || nextAuditDate <= addDays(today, AUDIT_NEAR_DAYS);
+  return !nextAuditDate || daysBetween(today, nextAuditDate) <= AUDIT_NEAR_DAYS;
 }

@@ -1,4 +1,22 @@
+import { MB } from '@emberseal/domain/limits';
+
+import { giveWay } from '../../db/slices';
 import type { LocalFile } from '../LocalFile';
+
+const MOST_AT_ONCE = 16 * MB;
+
+/** Chromium fills an `arrayBuffer()` in one task, however large it is. */
+async function readInSlices(blob: Blob): Promise<Uint8Array> {
+  const bytes = new Uint8Array(blob.size);
+  let filled = 0;
+  function write(piece: Uint8Array) {
+    bytes.set(piece, filled);
+    filled += piece.length;
+    return giveWay();
+  }
+  await blob.stream().pipeTo(new WritableStream({ write }));
+  return bytes;
+}
 
 /** A browser's file. Its object URL is made only if something asks to show it. */
 export class BlobFile implements LocalFile {
@@ -23,7 +41,7 @@ export class BlobFile implements LocalFile {
   async read(start = 0, end = this.size): Promise<Uint8Array> {
     const whole = start === 0 && end >= this.size;
     const part = whole ? this.blob : (await this.asPart()).slice(start, end);
-    return new Uint8Array(await part.arrayBuffer());
+    return part.size > MOST_AT_ONCE ? readInSlices(part) : new Uint8Array(await part.arrayBuffer());
   }
 
   release(): void {
