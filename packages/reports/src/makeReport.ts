@@ -13,7 +13,6 @@ import { recordSheets } from './sheets/recordSheets';
 import type { Source } from './source';
 import { issueLog } from './spreadsheets/issueLog';
 import { register } from './spreadsheets/register';
-import { dayOf } from './wording';
 
 async function selectSome(source: Source, filters: Filters): Promise<Selection> {
   const selection = await select(source, filters);
@@ -65,10 +64,6 @@ async function* contentOf(source: Source, { content }: ReportFile) {
 
 /** The files of a report. Read each to its end before asking for the next. */
 export async function* makeReport(source: Source, request: ReportRequest) {
-  // The first date loads the time zone's rules, which is a step in itself.
-  await source.progress();
-  dayOf(source, source.now);
-  await source.progress();
   for await (const file of await filesFor(source, request)) {
     yield { ...file, content: contentOf(source, file) } satisfies ReportFile;
   }

@@ -1,3 +1,4 @@
+import { dayIn } from '@emberseal/domain/calendar/dates';
 import { COMMANDS } from '@emberseal/domain/commands/registry';
 import { FormDesign } from '@emberseal/domain/forms/model';
 import { hashOf } from '@emberseal/domain/history/hashing';
@@ -26,7 +27,8 @@ function* firstUses(libraries: readonly Library[]): Steps<void> {
   for (const schema of [Id, Attachment, ...payloads, IssueValues, FormDesign]) {
     yield* compiling(schema);
   }
-  hashOf('');
+  yield void hashOf('');
+  dayIn('UTC', 0);
 }
 
 /**

@@ -30,7 +30,7 @@ function useFed<Line>(lines: Line[], atFirst: number, wide: boolean): Line[] {
 /** A virtualised list of cards, in as many columns as there is room for. */
 export function CardGrid<Item>({ data, keyOf, children, ...list }: Props<Item>) {
   const columns = useColumns();
-  const screenful = 5 - columns.length;
+  const screenful = columns.length > 1 ? 1 : 4;
   const lines = useFed(inBatches(data, columns.length), screenful, columns.length > 1);
   return (
     <List

@@ -11,8 +11,9 @@ import { mayOpen } from './destinations';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { NotForYouScreen } from './NotForYouScreen';
+import { WarmingUp } from './preloading';
 import { routeNames, routes } from './routes';
-import { Preloading, screenOf } from './screenOf';
+import { screenOf } from './screenOf';
 import { Shell } from './Shell';
 import { StackFrame } from './StackFrame';
 import { HOME, isTab } from './tabs';
@@ -65,7 +66,7 @@ export function AppNavigator({ afterSignOut }: Props) {
         ))}
       </Stack.Navigator>
       {person && <ResumeTyping />}
-      <Preloading />
+      <WarmingUp />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FrontPage } from '../../components/FrontPage';
 import { Loading } from '../../components/Loading';
 import { AppNavigator } from '../../navigation/AppNavigator';
+import { useHeadStart } from '../../navigation/preloading';
 import { usePasswordLink } from '../../navigation/usePasswordLink';
 import { SetPasswordPage } from '../people/SetPasswordPage';
 
@@ -31,6 +32,7 @@ const OBSTACLES = {
 
 /** Shows the app once the device's store is open, or says what is in the way. */
 export function SessionGate() {
+  useHeadStart();
   const session = useSession();
   const state = useSessionState();
   const { code, leave } = usePasswordLink();
