@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
+import type { Device } from '../e2e/support/Device';
 import { control, see, type Step } from './stop';
 
 /** Takes a step while the browser refuses every write to its storage. */
@@ -31,13 +32,23 @@ export const withNo =
     await page.evaluate(() => Reflect.deleteProperty(document, 'createElement'));
   };
 
+const onReadsNaming = ({ context }: Device, text: string, answer: (route: Route) => unknown) =>
+  context.route(/:runQuery/, (route) =>
+    route.request().postData()?.includes(text) ? answer(route) : route.fallback(),
+  );
+
 /** Leaves requests for a collection unanswered, as a download that has got no further would. */
 export const holdUp =
   (collection: string): Step<unknown> =>
-  (_page, _scene, { context }) =>
-    context.route(/:runQuery/, async (route) => {
-      if (!route.request().postData()?.includes(`"${collection}"`)) await route.continue();
-    });
+  (_page, _scene, device) =>
+    onReadsNaming(device, `"${collection}"`, () => {});
+
+export const failReads =
+  (naming: string): Step<unknown> =>
+  (_page, _scene, device) => {
+    device.allowConsole(/ERR_FAILED|RPC 'RunQuery'/);
+    return onReadsNaming(device, naming, (route) => route.abort());
+  };
 
 declare const window: Window & { diskIsSlow?: boolean };
 

@@ -7,7 +7,7 @@ import { choosePlanFiles } from '../../e2e/steps/plans';
 import { linkMailedTo } from '../../e2e/steps/people';
 import { seedPlan } from '../../e2e/support/plan';
 import { seedRecord, seedSystem } from '../../e2e/support/records';
-import { freeDisk, slowDisk } from '../faults';
+import { failReads, freeDisk, slowDisk } from '../faults';
 import { chooseRegister } from '../steps';
 import { control, onFrom, onPhone, see, stopsIn, type, type Step } from '../stop';
 
@@ -51,15 +51,6 @@ const measureInVain: Step<Snagged> = async (page, _at, device) => {
   await see('could not be measured')(page);
   await page.evaluate(() => Reflect.deleteProperty(navigator.storage, 'estimate'));
 };
-
-const failReads =
-  (naming: string): Step<Snagged> =>
-  async (_page, _at, device) => {
-    device.allowConsole(/ERR_FAILED|RPC 'RunQuery'/);
-    await device.context.route(/:runQuery/, (route) =>
-      route.request().postData()?.includes(naming) ? route.abort() : route.fallback(),
-    );
-  };
 
 const inviteTwo: Step<Snagged> = async (page, { guest, viewer }) => {
   await type('E-mail addresses', `${guest}\n${viewer.email}`)(page);
