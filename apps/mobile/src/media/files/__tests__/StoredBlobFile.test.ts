@@ -1,3 +1,7 @@
+import { randomBytes } from 'node:crypto';
+
+import { MB } from '@emberseal/domain/limits';
+
 import { blobOf } from '../BlobFile';
 import { StoredBlobFile } from '../StoredBlobFile';
 
@@ -27,4 +31,13 @@ test('parts, and other Blobs, are made from one copy', async () => {
   expect(await file.asPart()).not.toBe(blob);
   expect(slice).not.toHaveBeenCalled();
   expect(stream).toHaveBeenCalledTimes(1);
+});
+
+test('a large file is read whole, though never in one piece', async () => {
+  const content = randomBytes(20 * MB);
+  const blob = new Blob([content.subarray(0, MB), content.subarray(MB)]);
+  const atOnce = jest.spyOn(blob, 'arrayBuffer');
+
+  expect(content.equals(await new StoredBlobFile(blob).read())).toBe(true);
+  expect(atOnce).not.toHaveBeenCalled();
 });
