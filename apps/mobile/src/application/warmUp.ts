@@ -20,11 +20,20 @@ const EVERYDAY_COMMANDS = [
 
 type Library = () => unknown;
 
+/** In a browser, a module is evaluated when it is first named. The first of these brings TypeBox. */
+const SCHEMAS = [
+  () => Id,
+  () => Attachment,
+  () => IssueValues,
+  () => FormDesign,
+  ...EVERYDAY_COMMANDS.map((type) => () => COMMANDS[type].schema),
+];
+
 function* firstUses(libraries: readonly Library[]): Steps<void> {
   for (const evaluate of libraries) yield void evaluate();
-  const payloads = EVERYDAY_COMMANDS.map((type) => COMMANDS[type].schema);
-  yield;
-  for (const schema of [Id, Attachment, ...payloads, IssueValues, FormDesign]) {
+  for (const evaluate of SCHEMAS) {
+    const schema = evaluate();
+    yield;
     yield* compiling(schema);
   }
   yield void hashOf('');

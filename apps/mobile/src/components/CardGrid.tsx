@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { inBatches } from '@emberseal/domain/lists/inBatches';
@@ -21,24 +21,25 @@ function useColumns(): number[] {
 /** More than fill the tallest screen. */
 const LINES_FED = 8;
 
-/** A list draws all the lines that come into view at once, so wide ones are fed to it singly. */
-function useFed<Line>(lines: Line[], atFirst: number, wide: boolean): Line[] {
-  const fed = useGradually(wide ? LINES_FED - atFirst + 1 : 0, 1) + atFirst - 1;
-  return wide && fed < LINES_FED ? lines.slice(0, fed) : lines;
+/** A list draws all the lines that come into view at once, so it is fed wide ones singly at first. */
+function useFed<Line>(lines: Line[], wide: boolean): Line[] {
+  const [singly] = useState(wide);
+  const fed = useGradually(singly ? LINES_FED : 1, 1);
+  return singly && fed < LINES_FED ? lines.slice(0, fed) : lines;
 }
 
 /** A virtualised list of cards, in as many columns as there is room for. */
 export function CardGrid<Item>({ data, keyOf, children, ...list }: Props<Item>) {
   const columns = useColumns();
-  const screenful = columns.length > 1 ? 1 : 4;
-  const lines = useFed(inBatches(data, columns.length), screenful, columns.length > 1);
+  const wide = columns.length > 1;
+  const lines = useFed(inBatches(data, columns.length), wide);
   return (
     <List
       {...list}
       data={lines}
       keyExtractor={(line) => line.slice(0, 1).map(keyOf).join()}
       separator="medium"
-      screenful={screenful}
+      screenful={wide ? 1 : 4}
       renderItem={({ item: line }) => (
         <Row gap="medium" align="stretch">
           {columns.map((column) => {

@@ -29,8 +29,8 @@ class CodedMap<Value> implements IdMap<Value> {
     this.size -= 1;
   }
 
-  *values(): Iterable<Value> {
-    for (const value of this.held) if (value !== undefined) yield value;
+  values(): Value[] {
+    return this.held.filter((value) => value !== undefined);
   }
 }
 

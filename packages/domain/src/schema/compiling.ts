@@ -66,6 +66,8 @@ export const checkFor = oncePer(
 
 /** Compiles a schema ahead of its first use, a part at a time. */
 export function* compiling(schema: SchemaObject): Steps<void> {
-  for (const name of partsOf(schema).names) yield void ajv().getSchema(name);
+  const { names } = partsOf(schema);
+  yield;
+  for (const name of names) yield void ajv().getSchema(name);
   yield void checkFor(schema);
 }

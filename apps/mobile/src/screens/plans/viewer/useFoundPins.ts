@@ -1,7 +1,7 @@
 import { sortingItems } from '@emberseal/domain/items/listing';
 import type { Item } from '@emberseal/domain/items/model';
 import { filtering } from '@emberseal/domain/lists/steps';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useRows } from '../../../application/rows';
 import { useSearched } from '../../../application/useSearched';
@@ -28,8 +28,10 @@ export function useFoundPins(
   query: string,
 ) {
   const all = useRows(siteId, 'items');
+  // The tap that opens the sheet has enough to do.
+  const opened = useDeferredValue(true, false);
   const own = useWorkedOut(
-    useMemo(() => items && sortingItems(items, 'number'), [items]),
+    useMemo(() => (opened ? items && sortingItems(items, 'number') : undefined), [opened, items]),
     { onInput: true },
   );
   const here = useSearched(own ?? NONE, textOf, query);
