@@ -150,9 +150,11 @@ export class Downloader {
     const room = (await this.library.files.freeBytes()) - bytesIn(files);
     if (room < ROOM_TO_LEAVE[tier]) this.full.add(tier);
 
-    await inLanes(FILES_AT_ONCE, files, async (file) => {
+    // Asked for together, these share one transaction.
+    const held = await Promise.all(files.map((file) => this.library.files.has(scope, file)));
+    await inLanes(FILES_AT_ONCE, [...files.entries()], async ([place, file]) => {
       try {
-        if (await this.library.files.has(scope, file)) stocktake.downloaded(file.hash);
+        if (held[place]) stocktake.downloaded(file.hash);
         else if (this.mayFetch(scope, tier)) await this.library.download(scope, file);
       } catch (error) {
         if (!(error instanceof FileAbsent)) throw error;
