@@ -36,7 +36,7 @@ module.exports = {
         '**/*.worker.ts',
         // These are evaluated on first use, in ways that Knip does not follow.
         'src/screens/*/*Screen.tsx',
-        'src/navigation/laterScreens.ts',
+        'src/navigation/{laterScreens.ts,Rehearsal.tsx}',
         'src/sync/firebase/sdk/*.ts',
       ],
       ignoreDependencies: [

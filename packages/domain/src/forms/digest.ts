@@ -17,10 +17,11 @@ export interface Digest {
 const WORDED: readonly FieldType[] = ['text', 'number', 'select', 'multiSelect', 'yesNo', 'system'];
 const UNMARKED_ANSWERS = 3;
 
-const lineOf = (answers: readonly Answer[]) =>
-  [...[...new Set(answers.map(briefText))].join(' · ').replace(/\s+/g, ' ')]
-    .slice(0, LIMITS.nameCharacters)
-    .join('');
+function lineOf(answers: readonly Answer[]): string {
+  // Not a Set: Chromium would keep every record's texts in its table of strings.
+  const texts = answers.map(briefText).filter((text, place, all) => all.indexOf(text) === place);
+  return [...texts.join(' · ').replace(/\s+/g, ' ')].slice(0, LIMITS.nameCharacters).join('');
+}
 
 const uses = (form: Questions, mark: Mark) =>
   everyFieldOf(form).some((field) => field.mark === mark);

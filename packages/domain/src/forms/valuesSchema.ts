@@ -88,25 +88,15 @@ function rulesOf(field: Field): SchemaObject[] {
   return [when(showIf, demandsOf(field)), ...rowRules];
 }
 
-// Fields and versions have much in common, and Ajv knows a schema by its identity.
-const byText = new Map<string, SchemaObject>();
-
-function shared(schema: SchemaObject): SchemaObject {
-  const text = JSON.stringify(schema);
-  const known = byText.get(text) ?? JSON.parse(text);
-  byText.set(text, known);
-  return known;
-}
-
 /**
  * The JSON Schema of a form's answers, field by field, since Ajv compiles a schema in one go.
  * `shape` says what any record may hold in a field, and `demands` what a submitted one must.
  */
 export const valuesSchema = perForm((form) => ({
-  keys: shared(answersShape(fieldsOf(form), () => ({}))),
+  keys: answersShape(fieldsOf(form), () => ({})),
   fields: fieldsOf(form).map((field) => ({
     key: field.key,
-    shape: shared(shapeOf(field)),
-    demands: shared({ allOf: rulesOf(field) }),
+    shape: shapeOf(field),
+    demands: { allOf: rulesOf(field) },
   })),
 }));

@@ -28,7 +28,7 @@ function added(part: SchemaObject): string {
   let name = partsByText.get(text);
   if (!name) {
     name = `part${partsByText.size}`;
-    ajv().addSchema(part, name);
+    ajv().addSchema(JSON.parse(text), name);
     partsByText.set(text, name);
   }
   return name;
