@@ -1,4 +1,5 @@
 import type { Payload } from '@emberseal/domain/commands/registry';
+import { sumOf } from '@emberseal/domain/lists/sumOf';
 
 import { nextSlice } from '../../db/slices';
 import type { Workspace } from '../session';
@@ -30,7 +31,7 @@ export async function importRows(
   let imported = 0;
   for await (const some of inWrites(payloads)) {
     await workspace.runAll(some.map((payload) => ({ type: 'item.import', scope, payload })));
-    for (const { items } of some) imported += items.length;
+    imported += sumOf(some, ({ items }) => items.length);
     onProgress(imported);
     if (signal.aborted) return;
   }

@@ -31,10 +31,9 @@ const indexOf = oncePer((items: Items) => byId(items));
 
 function arePlacedAlike(kept: Items, list: Items): boolean {
   if (kept === list) return true;
+  if (kept.length !== list.length) return false;
   const before = indexOf(kept);
-  return (
-    kept.length === list.length && list.every((item) => isPlacedAlike(item, before.get(item.id)))
-  );
+  return list.every((item) => isPlacedAlike(item, before.get(item.id)));
 }
 
 /**
