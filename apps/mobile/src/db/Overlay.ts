@@ -1,15 +1,11 @@
 import { dequal } from 'dequal';
 
-import {
-  addressKey,
-  type Address,
-  type Collection,
-  type Row,
-} from '@emberseal/domain/commands/collections';
+import type { Address, Collection, Row } from '@emberseal/domain/commands/collections';
 import { execute, type Execution, type Sender } from '@emberseal/domain/commands/execute';
 import { addressesIn } from '@emberseal/domain/commands/ordering';
-import type { Lookup } from '@emberseal/domain/commands/transaction';
+import { keyOf, type Lookup } from '@emberseal/domain/commands/transaction';
 import { INDEXES, type IndexName } from '@emberseal/domain/indexes/registry';
+import { CodedMap } from '@emberseal/domain/lists/CodedMap';
 import type { IdMap } from '@emberseal/domain/lists/IdMap';
 import type { Command } from '@emberseal/domain/sync/wire';
 
@@ -141,14 +137,14 @@ export class Overlay {
   private async run(command: Command, sender: Sender, copy: Copy): Promise<Run> {
     for (;;) {
       await giveWay();
-      const seen = new Map<string, Read>();
+      const seen = new CodedMap<Read>();
       const result = execute(command, sender, (address) => {
         const { scope, collection, id } = address;
         const row = this.peek(address);
-        seen.set(addressKey(address), { scope, collection, id, row });
+        seen.set(keyOf(address), { scope, collection, id, row });
         return row;
       });
-      if (result.status !== 'needs') return { command, sender, reads: [...seen.values()], result };
+      if (result.status !== 'needs') return { command, sender, reads: seen.values(), result };
       await copy.fetch(result.addresses);
     }
   }

@@ -1,5 +1,6 @@
 import { eventHash } from '../history/hashing';
 import { eventId, type ChainHead, type Happening, type HistoryEvent } from '../history/model';
+import { CodedMap } from '../lists/CodedMap';
 import { organisationIn } from '../organisation/organisationIn';
 import {
   addressKey,
@@ -27,11 +28,14 @@ export class NotFetched extends Error {
   }
 }
 
+/** Within one command, a row's scope follows from its collection. */
+export const keyOf = ({ collection, id }: Address) => `${collection}/${id}`;
+
 const NO_EVENTS: ChainHead = { length: 0, hash: '' };
 
 /** Collects what one command writes, touching nothing until the caller takes the result. */
 export class Transaction implements Documents {
-  private readonly writes = new Map<string, Write>();
+  private readonly writes = new CodedMap<Write>();
   private readonly happenings: [Named, Happening][] = [];
 
   constructor(
@@ -41,7 +45,7 @@ export class Transaction implements Documents {
 
   get<C extends Collection>(collection: C, id: string): Rows[C] | null {
     const address = addressOf(this.context.scope, [collection, id]);
-    const written = this.writes.get(addressKey(address));
+    const written = this.writes.get(keyOf(address));
     return (written ? written.row : this.stored(address)) as Rows[C] | null;
   }
 
@@ -59,7 +63,7 @@ export class Transaction implements Documents {
 
   /** Chains the events on to their subjects, and gives every row to store. */
   finish(): Write[] {
-    const chains = new Map<string, ChainHead>();
+    const chains = new CodedMap<ChainHead>();
     for (const [subject, happening] of this.happenings) {
       const address = addressOf(this.context.scope, subject);
       const row = address.scope === SHARED ? organisationIn(this) : this.get(...subject);
@@ -67,7 +71,7 @@ export class Transaction implements Documents {
 
       const before = this.stored(address);
       const stored = before && 'chain' in before ? before.chain : undefined;
-      const last = chains.get(addressKey(address)) ?? stored ?? NO_EVENTS;
+      const last = chains.get(keyOf(address)) ?? stored ?? NO_EVENTS;
       const event = this.eventAfter(last, row.id, happening);
       const collection = address.scope === SHARED ? 'activity' : 'events';
       // Subjects of different kinds could be given one id. A device keeps its history unread.
@@ -75,11 +79,11 @@ export class Transaction implements Documents {
         refuse('Something else with this id already has a history on this site.');
       }
       const chain = { length: event.position, hash: event.hash };
-      chains.set(addressKey(address), chain);
+      chains.set(keyOf(address), chain);
       this.put(collection, event);
       this.write(subject, { ...row, chain });
     }
-    return [...this.writes.values()];
+    return this.writes.values();
   }
 
   private eventAfter(last: ChainHead, subjectId: string, happening: Happening): HistoryEvent {
@@ -110,6 +114,6 @@ export class Transaction implements Documents {
 
   private write(named: Named, row: Row | null): void {
     const address = addressOf(this.context.scope, named);
-    this.writes.set(addressKey(address), { ...address, row });
+    this.writes.set(keyOf(address), { ...address, row });
   }
 }

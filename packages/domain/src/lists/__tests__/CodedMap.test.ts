@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { idMap } from '../idMap.web';
+import { CodedMap } from '../CodedMap';
 
 /** These two have the same hash. */
 const TWINS = ['b\u0001', 'a\u0084'];
@@ -9,10 +9,10 @@ const id = fc.oneof(fc.constantFrom('', 'seal', 'seal_1', ...TWINS), fc.uuid());
 const value = fc.option(fc.nat(3));
 const change = fc.tuple(fc.constantFrom('set', 'delete'), id, value);
 
-test('a browser’s map of ids answers as a Map does', () => {
+test('it answers as a Map does', () => {
   fc.assert(
     fc.property(fc.array(change), (changes) => {
-      const [ours, plain] = [idMap<number | null>(), new Map<string, number | null>()];
+      const [ours, plain] = [new CodedMap<number | null>(), new Map<string, number | null>()];
       for (const [kind, key, given] of changes) {
         for (const map of [ours, plain]) {
           if (kind === 'set') map.set(key, given);
