@@ -24,6 +24,10 @@ export class Topics {
     return [...this.listeners.keys()];
   }
 
+  isHeardUnder(prefix: string): boolean {
+    return this.heard().some((topic) => topic.startsWith(prefix));
+  }
+
   under(prefix: string): string[] {
     return [...this.heard(), ...this.answers.keys()].filter((topic) => topic.startsWith(prefix));
   }

@@ -165,8 +165,9 @@ export class View {
   announce(scope: string, addresses: readonly Address[]): void {
     if (addresses.length > ROWS_ANNOUNCED) return this.announceAll(scope);
     const collections = [...new Set(addresses.map(({ collection }) => collection))];
+    const shown = collections.filter((name) => this.topics.isHeardUnder(`${scope}/${name}/`));
     this.topics.announce([
-      ...addresses.map(addressKey),
+      ...addresses.filter(({ collection }) => shown.includes(collection)).map(addressKey),
       ...collections.map((collection) => `${scope}/${collection}`),
       ...collections.flatMap(indexesOn).map(indexTopic),
       summaryTopic(scope),
@@ -254,7 +255,7 @@ export class View {
 
   private allEntries(name: IndexName, scopes: readonly string[]): Indexed[] | undefined {
     const { collection } = INDEXES[name];
-    const entries: Indexed[] = [];
+    const lists: Indexed[][] = [];
     for (const scope of scopes) {
       const held = this.copy.scopes.get(scope);
       const pages = held ? held.table(collection).peekIndex(name) : [];
@@ -262,11 +263,11 @@ export class View {
       const unsent = overlay ? overlay.peekIndex(name) : [];
       if (!pages || !unsent) return undefined;
       const changed = overlay?.rows.get(collection);
-      for (const page of pages) {
-        for (const entry of page) if (!changed?.has(entry.id)) entries.push(entry);
-      }
-      for (const entry of unsent) entries.push(entry);
+      for (const page of pages)
+        lists.push(changed ? page.filter(({ id }) => !changed.has(id)) : page);
+      lists.push([...unsent]);
     }
-    return entries;
+    // Several times quicker than `flat`.
+    return new Array<Indexed>().concat(...lists);
   }
 }
