@@ -13,7 +13,7 @@ import type { Command, Cursor, Head, SyncReply } from '@emberseal/domain/sync/wi
 
 import { arrivalsOf } from './arrivalsOf';
 import { Copy } from './Copy';
-import { Disk } from './Disk';
+import { Disk, PAGES_A_READ } from './Disk';
 import type { OpenStorage } from './KeyValues';
 import { Observable, type Watchable } from './Observable';
 import { isDue, Outbox, type Queued, type Remedy } from './Outbox';
@@ -168,13 +168,18 @@ export class Store {
     return this.copy.scopes.get(scope)?.contents(collection).cursor;
   }
 
-  /** For background work: it neither waits its turn nor stays in memory. Null past the last page. */
-  async storedPage(scope: string, collection: Collection, page: number): Promise<Row[] | null> {
-    if (page >= (this.copy.scopes.get(scope)?.contents(collection).pages ?? 0)) return null;
-    const [part] = await readParts<Slot[]>(this.copyDisk, [
-      pageKey(scope, collection, 'rows', page),
-    ]);
-    return part?.value.flatMap((slot) => slot[2] ?? []) ?? [];
+  /**
+   * The rows of each page that one read holds, and no pages past the last read. For background work:
+   * it neither waits its turn nor stays in memory.
+   */
+  async storedPages(scope: string, collection: Collection, read: number): Promise<Row[][]> {
+    const pages = this.copy.scopes.get(scope)?.contents(collection).pages ?? 0;
+    const first = read * PAGES_A_READ;
+    const keys = Array.from({ length: Math.min(PAGES_A_READ, pages - first) }, (_, place) =>
+      pageKey(scope, collection, 'rows', first + place),
+    );
+    const parts = await readParts<Slot[]>(this.copyDisk, keys);
+    return parts.map((part) => part?.value.flatMap((slot) => slot[2] ?? []) ?? []);
   }
 
   /** Wipes what was downloaded for a scope. Its unsent commands stay. */

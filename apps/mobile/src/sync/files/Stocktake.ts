@@ -18,10 +18,12 @@ import type { Absence } from './Library';
 /** Past this many new rows it is cheaper to read the stored pages again than to hold on to them. */
 const ROWS_HELD = 300;
 const FILES_A_LOOK = 25;
+/** For this few, asking after each file costs less than a list of all that the site has. */
+const PAGES_UNLISTED = 2;
 
 /**
- * Finds which of a tier's files a site lacks. It reads the stored rows a page at a time, only as
- * far as the next missing file, and after that looks only at rows as they arrive.
+ * Finds which of a tier's files a site lacks. It reads the stored rows a few pages at a time, only
+ * as far as the next missing file, and after that looks only at rows as they arrive.
  */
 export class Stocktake {
   readonly missing = new Map<string, WantedFile>();
@@ -29,7 +31,7 @@ export class Stocktake {
   readonly tried = new Map<string, Absence>();
   /** Whether what is on disk for the next launch is up to date. */
   noted: boolean;
-  private readonly nextPage = new Map<Collection, number>();
+  private readonly nextRead = new Map<Collection, number>();
   private heard: { collection: Collection; json: string }[] = [];
   /** Files known to be here. Asking after each of thousands leaves much for a browser to collect. */
   private present: Set<string> | undefined;
@@ -46,12 +48,12 @@ export class Stocktake {
   ) {
     this.noted = missing !== undefined;
     if (missing) for (const wanted of missing) this.missing.set(wanted.file.hash, wanted);
-    else for (const collection of WITH_FILES) this.nextPage.set(collection, 0);
+    else for (const collection of WITH_FILES) this.nextRead.set(collection, 0);
   }
 
   /** Whether `missing` is the whole of what is lacking. */
   get finished(): boolean {
-    return !this.reading && this.nextPage.size === 0 && this.heard.length === 0;
+    return !this.reading && this.nextRead.size === 0 && this.heard.length === 0;
   }
 
   untried(): FileRef[] {
@@ -92,7 +94,7 @@ export class Stocktake {
         if (json?.includes('"bytes"')) this.heard.push({ collection, json });
     }
     if (this.heard.length <= ROWS_HELD) return;
-    for (const { collection } of this.heard.splice(0)) this.nextPage.set(collection, 0);
+    for (const { collection } of this.heard.splice(0)) this.nextRead.set(collection, 0);
   }
 
   /** A stocktake whose `advance` has thrown has skipped rows, and must be thrown away. */
@@ -103,26 +105,28 @@ export class Stocktake {
       filesWanted(JSON.parse(json), this.tier, wanted),
     );
     await this.look(wanted);
-    for (const collection of [...this.nextPage.keys()]) {
+    for (const collection of [...this.nextRead.keys()]) {
       let found = false;
-      while (!found && this.nextPage.has(collection) && !signal.aborted) {
-        found = await this.readPage(collection);
+      while (!found && this.nextRead.has(collection) && !signal.aborted) {
+        found = await this.readPages(collection);
       }
     }
-    if (this.nextPage.size === 0) this.present = undefined;
+    if (this.nextRead.size === 0) this.present = undefined;
     this.reading = false;
   }
 
-  private async readPage(collection: Collection): Promise<boolean> {
-    const number = this.nextPage.get(collection) ?? 0;
-    this.nextPage.set(collection, number + 1);
-    if (number > 1) {
+  private async readPages(collection: Collection): Promise<boolean> {
+    const number = this.nextRead.get(collection) ?? 0;
+    this.nextRead.set(collection, number + 1);
+    const pages = await this.store.storedPages(this.scope, collection, number);
+    // Back at 0, it was started again while these pages were being read.
+    if (pages.length === 0 && this.nextRead.get(collection) !== 0) this.nextRead.delete(collection);
+    if (pages.length > PAGES_UNLISTED) {
       this.present ??= new Set((await this.files.list(this.scope)).map(({ hash }) => hash));
     }
-    const rows = await this.store.storedPage(this.scope, collection, number);
-    // Back at page 0, it was started again while this page was being read.
-    if (!rows && this.nextPage.get(collection) !== 0) this.nextPage.delete(collection);
-    return this.look(filesWanted(rows, this.tier));
+    const wanted: WantedFile[] = [];
+    await eachInSlices(pages, (rows) => filesWanted(rows, this.tier, wanted));
+    return this.look(wanted);
   }
 
   private async look(wanted: readonly WantedFile[]): Promise<boolean> {

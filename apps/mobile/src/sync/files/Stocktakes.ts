@@ -10,6 +10,7 @@ import {
 } from '@emberseal/domain/media/wanted';
 
 import { readParts, scopePrefix } from '../../db/pages';
+import { eachInSlices } from '../../db/slices';
 import type { Store } from '../../db/Store';
 import type { Library } from './Library';
 import { Stocktake } from './Stocktake';
@@ -100,10 +101,10 @@ export class Stocktakes {
 
   private async eachRow(scope: string, among: readonly Collection[], visit: (row: Row) => void) {
     for (const collection of among) {
-      for (let page = 0; ; page += 1) {
-        const rows = await this.store.storedPage(scope, collection, page);
-        if (!rows) break;
-        rows.forEach(visit);
+      for (let read = 0; ; read += 1) {
+        const pages = await this.store.storedPages(scope, collection, read);
+        if (pages.length === 0) break;
+        await eachInSlices(pages, (rows) => rows.forEach(visit));
       }
     }
   }

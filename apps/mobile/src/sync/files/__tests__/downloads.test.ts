@@ -1,5 +1,6 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
 import type { Attachment, FileRef } from '@emberseal/domain/media/model';
+import { TIERS } from '@emberseal/domain/media/wanted';
 
 import {
   capture,
@@ -10,6 +11,8 @@ import {
 } from '../../../../../../test/support/media';
 import { memoryFile } from '../../../../../../test/support/memory/MemoryFiles';
 import { Phone } from '../../../../../../test/support/memory/Phone';
+import { newSeal } from '../../../../../../test/support/seals';
+import { PAGES_A_READ } from '../../../db/Disk';
 import { NotSaved } from '../../../db/errors';
 import type { MediaStore } from '../../../media/MediaStore';
 
@@ -145,6 +148,25 @@ describe('photos kept for use with no signal', () => {
       await settle(phone);
     }
     expect(await onPhone()).toHaveLength(80);
+  });
+
+  test('are found on every page of a large site, many pages to a read', async () => {
+    const room = 'r'.repeat(4000);
+    const seals = Array.from({ length: 500 }, (_, index) => newSeal(siteId, `s${index}`, room));
+    await site.manager.runAll(seals);
+    await photograph('duct');
+    phone = await site.phoneOf(site.manager);
+    const reads: string[][] = [];
+    phone.services.storage.before = ({ method, keys }) => {
+      if (method === 'getMany' && keys.some((key) => key.includes('/records/rows/')))
+        reads.push(keys);
+    };
+    await settle(phone);
+
+    expect(await onPhone()).toEqual(['duct thumbnail', 'duct view', ...PIPE]);
+    const pages = new Set(reads.flat()).size;
+    expect(pages).toBeGreaterThan(2 * PAGES_A_READ);
+    expect(reads).toHaveLength(TIERS.length * Math.ceil(pages / PAGES_A_READ));
   });
 
   test('are spared by Free up space, which takes only an original that was opened', async () => {
