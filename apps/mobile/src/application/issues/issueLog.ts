@@ -1,29 +1,12 @@
 import { useMemo } from 'react';
 
-import {
-  filteredIssues,
-  issueSearch,
-  type IssueEntry,
-  type IssueFilters,
-} from '@emberseal/domain/issues/log';
+import { filteredIssues, issueSearch, type IssueFilters } from '@emberseal/domain/issues/log';
 import { byId } from '@emberseal/domain/lists/keyBy';
-import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';
-import type { Site } from '@emberseal/domain/sites/model';
 
-import { idMap } from '../../db/idMap';
 import { useClock } from '../commands';
 import { useIndex, useRecordText, useSites } from '../rows';
-import { useFound } from '../useSearched';
+import { useFound, useTextsByItem } from '../useSearched';
 import { useWorkedOut } from '../useWorkedOut';
-
-function* searchingIssues(
-  issues: readonly IssueEntry[],
-  sites: readonly Site[],
-  records: readonly RecordText[],
-) {
-  const answers = yield* textsByItem(records, idMap());
-  return yield* issueSearch(issues, sites, (itemId) => answers.get(itemId));
-}
 
 /** An archived site's issues show only when that site is asked for. */
 export function useIssueLog(filters: IssueFilters, query: string) {
@@ -32,7 +15,7 @@ export function useIssueLog(filters: IssueFilters, query: string) {
   const siteRows = useSites();
   const index = useIndex('issues', siteId);
   const searching = query.trim() !== '';
-  const records = useRecordText(searching, siteId);
+  const texts = useTextsByItem(useRecordText(searching, siteId));
 
   const sites = useMemo(() => byId(siteRows), [siteRows]);
   const all = useMemo(
@@ -49,11 +32,11 @@ export function useIssueLog(filters: IssueFilters, query: string) {
     ),
   );
   const search = useMemo(
-    () => filtered && searchingIssues(filtered, siteRows, records ?? []),
-    [filtered, siteRows, records],
+    () => filtered && issueSearch(filtered, siteRows, (itemId) => texts?.get(itemId)),
+    [filtered, siteRows, texts],
   );
   const found = useFound(search, query) ?? filtered;
-  const stillLooking = searching && !records && found?.length === 0;
+  const stillLooking = searching && !texts && found?.length === 0;
 
   return { all, found: stillLooking ? undefined : found, sites, today };
 }

@@ -14,15 +14,14 @@ import {
 import type { Item } from '@emberseal/domain/items/model';
 import { levelsOn } from '@emberseal/domain/items/place';
 import { needsPin, STATUS_NAMES, statusOf } from '@emberseal/domain/items/status';
+import type { IdMap } from '@emberseal/domain/lists/IdMap';
 import { filtering } from '@emberseal/domain/lists/steps';
 import { fold } from '@emberseal/domain/search/matching';
 import { preparingSearch } from '@emberseal/domain/search/preparingSearch';
-import { textsByItem, type RecordText } from '@emberseal/domain/search/textsByItem';
 import { stageOf } from '@emberseal/domain/workflows/stages';
 
-import { idMap } from '../../db/idMap';
 import { useRecordText, useRows } from '../rows';
-import { useFound } from '../useSearched';
+import { useFound, useTextsByItem } from '../useSearched';
 import { useWorkedOut } from '../useWorkedOut';
 
 function useFacets(siteId: string): Facets {
@@ -55,11 +54,10 @@ function* arranging(items: readonly Item[], filters: ItemFilters, facets: Facets
 }
 
 /** Until the text of records has loaded, their digests serve. */
-function* searchingItems(items: readonly Item[], records: readonly RecordText[]) {
-  const answers = yield* textsByItem(records, idMap());
-  return yield* preparingSearch(items, ({ id, number, labelCode, level, current }) => {
+function searchingItems(items: readonly Item[], texts: IdMap<string> | undefined) {
+  return preparingSearch(items, ({ id, number, labelCode, level, current }) => {
     const digest = [number, labelCode, level, current?.formName, current?.location].join('\n');
-    return [fold(digest), answers.get(id)].join('\n');
+    return [fold(digest), texts?.get(id)].join('\n');
   });
 }
 
@@ -93,7 +91,7 @@ export function useSiteItems(siteId: string, { query, filters, order }: Listing)
   const listed = useWorkedOut(
     useMemo(() => all && arranging(all, filters, facets, order), [all, filters, facets, order]),
   );
-  const records = useRecordText(query.trim() !== '', siteId);
-  const search = useMemo(() => listed && searchingItems(listed, records ?? []), [listed, records]);
+  const texts = useTextsByItem(useRecordText(query.trim() !== '', siteId));
+  const search = useMemo(() => listed && searchingItems(listed, texts), [listed, texts]);
   return useFound(search, query) ?? listed;
 }

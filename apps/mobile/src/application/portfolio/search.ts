@@ -1,11 +1,10 @@
 import { portfolioSearch } from '@emberseal/domain/search/portfolioSearch';
-import { textsByItem } from '@emberseal/domain/search/textsByItem';
 import { useMemo } from 'react';
 
-import { idMap } from '../../db/idMap';
 import type { Query, View } from '../../db/View';
 import { useSites } from '../rows';
 import { useWorkspace } from '../session';
+import { useTextsByItem } from '../useSearched';
 import { useWorkedOut } from '../useWorkedOut';
 import { useFollowed } from '../watching';
 
@@ -47,7 +46,7 @@ export function usePortfolioSearch(query: string) {
   const sites = useSites();
   const indexes = useFollowed(useMemo(() => searchedIn(view), [view]));
   const { items, records, issues } = indexes ?? {};
-  const texts = useWorkedOut(useMemo(() => records && textsByItem(records, idMap()), [records]));
+  const texts = useTextsByItem(records);
   const preparing = useMemo(
     () =>
       items &&
