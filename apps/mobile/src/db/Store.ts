@@ -18,7 +18,7 @@ import type { OpenStorage } from './KeyValues';
 import { Observable, type Watchable } from './Observable';
 import { isDue, Outbox, type Queued, type Remedy } from './Outbox';
 import { Overlay } from './Overlay';
-import { pageKey, readParts, type Slot } from './pages';
+import { pageKey, readParts, rowsIn, type Slot } from './pages';
 import { BLANK_COVER, type Arrival, type ScopeCopy } from './ScopeCopy';
 import { eachInSlices, giveWay, nextSlice } from './slices';
 import { gapsIn, type Gap } from './summaries';
@@ -179,7 +179,7 @@ export class Store {
       pageKey(scope, collection, 'rows', first + place),
     );
     const parts = await readParts<Slot[]>(this.copyDisk, keys);
-    return parts.map((part) => part?.value.flatMap((slot) => slot[2] ?? []) ?? []);
+    return parts.map((part) => rowsIn(part?.value ?? []));
   }
 
   /** Wipes what was downloaded for a scope. Its unsent commands stay. */

@@ -66,10 +66,15 @@ export class Table {
     return page && (page.slots.find((slot) => slot[0] === id)?.[2] ?? null);
   }
 
-  peekAll(): Row[] | undefined {
+  /** All of them or none. A page is the same object until one of its rows changes. */
+  peekPages(): Page[] | undefined {
     if (this.pages.size < this.contents().pages) return undefined;
     this.wanted = true;
-    return this.rowsOn(this.numbers(), () => true);
+    return this.numbers().flatMap((number) => this.pages.get(number) ?? []);
+  }
+
+  peekAll(): Row[] | undefined {
+    return this.peekPages() && this.rowsOn(this.numbers(), () => true);
   }
 
   /** The rows whose ids pass a test, once their pages have been fetched. */

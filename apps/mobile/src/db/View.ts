@@ -13,13 +13,15 @@ import {
 import type { Lookup } from '@emberseal/domain/commands/transaction';
 import type { HistoryEvent } from '@emberseal/domain/history/model';
 import { INDEXES, type IndexEntry, type IndexName } from '@emberseal/domain/indexes/registry';
+import type { Item } from '@emberseal/domain/items/model';
+import { itemsOn } from '@emberseal/domain/plans/planItems';
 import type { Site } from '@emberseal/domain/sites/model';
 
 import { Backlog } from './Backlog';
 import type { Copy } from './Copy';
 import type { Watchable } from './Observable';
 import type { Overlay } from './Overlay';
-import type { Wanted } from './pages';
+import { itemsByPlan, type Wanted } from './pages';
 import { indexesOn, type Indexed } from './projections';
 import { BLANK_COVER } from './ScopeCopy';
 import { summarise, type SiteSummary } from './summaries';
@@ -106,6 +108,19 @@ export class View {
     const all = () => this.rowsIn(scope, collection);
     const get = () => this.topics.remember(topic, '', all);
     return this.query([scope], topic, get, () => this.use(scope)?.table(collection).fetchAll());
+  }
+
+  /** In no particular order. After a save, the rest of the site is not looked through again. */
+  itemsOn(siteId: string, planId: string): Query<readonly Item[]> {
+    const topic = `${siteId}/items`;
+    const pinned = () => {
+      const table = this.copy.scopes.get(siteId)?.table('items');
+      const pages = table ? table.peekPages() : [];
+      const stored = pages?.flatMap((page) => itemsByPlan(page).get(planId) ?? []);
+      return stored && itemsOn(planId, this.withUnsent(siteId, 'items', stored));
+    };
+    const get = () => this.topics.remember(topic, `plan:${planId}`, pinned);
+    return this.query([siteId], topic, get, () => this.use(siteId)?.table('items').fetchAll());
   }
 
   /** Every stored event of an item or other subject, oldest first. */

@@ -1,7 +1,11 @@
 import type { Collection, Row } from '@emberseal/domain/commands/collections';
 import type { IndexName } from '@emberseal/domain/indexes/registry';
+import type { Item } from '@emberseal/domain/items/model';
+import { groupBy } from '@emberseal/domain/lists/groupBy';
 import type { IdMap } from '@emberseal/domain/lists/IdMap';
+import { oncePer } from '@emberseal/domain/lists/oncePer';
 import type { Steps } from '@emberseal/domain/lists/steps';
+import { shownOn } from '@emberseal/domain/plans/planItems';
 import type { Cursor } from '@emberseal/domain/sync/wire';
 
 import type { Disk } from './Disk';
@@ -48,6 +52,11 @@ export function pageKey(scope: string, collection: Collection, part: Part, page:
 export type Wanted = (id: string) => boolean;
 
 export const idsIn = (slots: readonly Slot[]) => slots.map((slot) => slot[0]);
+
+export const rowsIn = (slots: readonly Slot[]) => slots.flatMap((slot) => slot[2] ?? []);
+
+/** For a page of items. */
+export const itemsByPlan = oncePer(({ slots }: Page) => groupBy(rowsIn(slots) as Item[], shownOn));
 
 const PAGES_A_STEP = 20;
 

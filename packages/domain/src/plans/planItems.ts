@@ -3,8 +3,11 @@ import type { Item } from '../items/model';
 import { needsPin, statusOf, type Status } from '../items/status';
 import type { Plan } from './model';
 
+/** The id of the plan that shows an item. */
+export const shownOn = ({ pin, deleted }: Item) => (deleted ? undefined : pin?.planId);
+
 export function itemsOn(planId: string, items: readonly Item[]): Item[] {
-  return items.filter(({ pin, deleted }) => pin?.planId === planId && !deleted);
+  return items.filter((item) => shownOn(item) === planId);
 }
 
 /** Sorted once when items change, so that a change of filter has nothing to sift. */

@@ -1,10 +1,10 @@
-import { itemsOn } from '@emberseal/domain/plans/planItems';
 import { useMemo } from 'react';
 
-import { useRows } from '../rows';
+import { useWorkspace } from '../session';
+import { useFollowed } from '../watching';
 
 /** The items pinned on a plan, or undefined while they load. */
 export function usePlanItems(siteId: string, planId: string) {
-  const all = useRows(siteId, 'items');
-  return useMemo(() => all && itemsOn(planId, all), [all, planId]);
+  const { view } = useWorkspace().store;
+  return useFollowed(useMemo(() => view.itemsOn(siteId, planId), [view, siteId, planId]));
 }

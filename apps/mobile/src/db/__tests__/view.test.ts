@@ -1,4 +1,5 @@
 import { SHARED } from '@emberseal/domain/commands/collections';
+import { TILE_SIZE } from '@emberseal/domain/plans/tiles';
 
 import { memorySite, type MemorySite } from '../../../../../test/support/memory/memorySite';
 import { Phone } from '../../../../../test/support/memory/Phone';
@@ -32,6 +33,56 @@ test('a report made offline has each record once, with unsent work, or only thos
     ['C', 'Riser'],
   ]);
   expect(await reported((id) => id === 'A-record')).toEqual([['A', 'Riser']]);
+});
+
+describe('a plan’s items', () => {
+  const pin = (itemId: string, planId: string | null) =>
+    phone.workspace.run('item.place', siteId, {
+      itemId,
+      pin: planId === null ? null : { planId, x: 0.5, y: 0.5 },
+    });
+  const idsOn = async (planId: string) =>
+    (await phone.view.itemsOn(siteId, planId).load()).map(({ id }) => id).sort();
+  const shown = async () => [await idsOn('roof'), await idsOn('cellar')];
+
+  beforeEach(async () => {
+    const tile = { hash: 'a'.repeat(64), type: 'image/jpeg', bytes: 1 } as const;
+    const layers = [{ width: 800, height: 600, tiles: [tile] }];
+    for (const id of ['roof', 'cellar']) {
+      const drawing = { id, fileName: '', tileSize: TILE_SIZE, layers, thumbnail: tile };
+      const plan = { planId: id, buildingId: site.buildingId, name: id, level: '', order: 0 };
+      await phone.workspace.run('plan.add', siteId, { ...plan, drawing });
+    }
+    await pin('A', 'roof');
+    await pin('B', 'roof');
+    await phone.sync();
+  });
+
+  test('follow a pin to another plan and off every plan, before and after it is sent', async () => {
+    expect(await shown()).toEqual([['A', 'B'], []]);
+    await phone.setOnline(false);
+    await pin('A', 'cellar');
+    await pin('B', null);
+    expect(await shown()).toEqual([[], ['A']]);
+
+    await phone.setOnline(true);
+    await phone.sync();
+    expect([phone.workspace.store.outbox.get(), await shown()]).toEqual([[], [[], ['A']]]);
+  });
+
+  test('are found after a save without a look at the site’s other items', async () => {
+    await site.manager.runAll([newSeal(siteId, 'C')]);
+    await phone.sync();
+    await phone.setOnline(false);
+    await shown();
+    const elsewhere = await phone.view.row(siteId, 'items', 'C').load();
+    const looks = jest.fn(() => null);
+    Object.defineProperty(elsewhere, 'pin', { get: looks });
+
+    await phone.workspace.runAll([roomEdit(siteId, 'A', 'Hall')]);
+    expect(await idsOn('roof')).toEqual(['A', 'B']);
+    expect(looks).not.toHaveBeenCalled();
+  });
 });
 
 test('screens left open on a site that is withdrawn find it empty, rather than load for ever', async () => {
