@@ -1,5 +1,6 @@
 import { addDays, localDay } from '@emberseal/domain/calendar/dates';
 import { WHOLE_SITE } from '@emberseal/domain/inspections/model';
+import type { ItemRecord } from '@emberseal/domain/records/model';
 import type { Backend } from '@emberseal/functions/Backend';
 
 import { foundCompany, type Company, type Founding } from './company';
@@ -117,3 +118,8 @@ export async function seedDataSet(backend: Backend, seed: number, founding: Foun
 
   return { ...company, largestSite, sites };
 }
+
+export const sealsAmong = ({ ledger }: Works, records: readonly ItemRecord[]) =>
+  records.filter(
+    ({ itemId }) => ledger.get('items', itemId).current?.formId === 'penetration-seal',
+  );
