@@ -15,6 +15,7 @@ import {
   pageKey,
   pagesHolding,
   readParts,
+  rowsIn,
   type Contents,
   type Page,
   type Parsed,
@@ -39,6 +40,9 @@ export interface Staged {
   changed: Slot[];
   adopt(): void;
 }
+
+/** A page is the same object until one of its rows changes, so a picker may remember its answer. */
+type Picker = (page: Page) => readonly Row[];
 
 /** One collection of one scope, as the server last gave it, in pages that load on demand. */
 export class Table {
@@ -66,21 +70,19 @@ export class Table {
     return page && (page.slots.find((slot) => slot[0] === id)?.[2] ?? null);
   }
 
-  /** All of them or none. A page is the same object until one of its rows changes. */
-  peekPages(): Page[] | undefined {
+  /** Every row, or those picked from each page, once all pages have been fetched. */
+  peekAll(pick: Picker = ({ slots }) => rowsIn(slots)): Row[] | undefined {
     if (this.pages.size < this.contents().pages) return undefined;
     this.wanted = true;
-    return this.numbers().flatMap((number) => this.pages.get(number) ?? []);
-  }
-
-  peekAll(): Row[] | undefined {
-    return this.peekPages() && this.rowsOn(this.numbers(), () => true);
+    return this.rowsOn(this.numbers(), pick);
   }
 
   /** The rows whose ids pass a test, once their pages have been fetched. */
   peekSome(wanted: Wanted): Row[] | undefined {
     if (!this.ids) return this.contents().pages ? undefined : [];
-    return this.rowsOn(atOnce(pagesHolding(this.ids, wanted)), wanted);
+    return this.rowsOn(atOnce(pagesHolding(this.ids, wanted)), ({ slots }) =>
+      rowsIn(slots, wanted),
+    );
   }
 
   peekIndex(name: IndexName): Iterable<Indexed[]> | undefined {
@@ -114,8 +116,7 @@ export class Table {
       const held = some.flatMap((number) => this.pages.get(number)?.slots ?? []);
       const missing = some.filter((number) => !this.pages.has(number));
       const read = (await this.read<Slot[]>('rows', missing)).flatMap(([, { value }]) => value);
-      for (const [id, , row] of [...held, ...read])
-        if (row && (wanted?.(id) ?? true)) rows.push(row);
+      for (const row of rowsIn([...held, ...read], wanted)) rows.push(row);
     }
     return rows;
   }
@@ -249,12 +250,12 @@ export class Table {
     }
   }
 
-  private rowsOn(numbers: readonly number[], wanted: Wanted): Row[] | undefined {
+  private rowsOn(numbers: readonly number[], pick: Picker): Row[] | undefined {
     const rows: Row[] = [];
     for (const number of numbers) {
       const page = this.pages.get(number);
       if (!page) return undefined;
-      for (const slot of page.slots) if (slot[2] && wanted(slot[0])) rows.push(slot[2]);
+      rows.push(...pick(page));
     }
     return rows;
   }

@@ -25,6 +25,7 @@ import { itemsByPlan, type Wanted } from './pages';
 import { indexesOn, type Indexed } from './projections';
 import { BLANK_COVER } from './ScopeCopy';
 import { summarise, type SiteSummary } from './summaries';
+import type { Table } from './Table';
 import { Topics } from './Topics';
 
 /** `get` gives undefined until the answer has been loaded from storage. */
@@ -105,7 +106,7 @@ export class View {
   /** In no particular order. */
   rows<C extends Collection>(scope: string, collection: C): Query<readonly Rows[C][]> {
     const topic = `${scope}/${collection}`;
-    const all = () => this.rowsIn(scope, collection);
+    const all = () => this.shown(scope, collection, (table) => table.peekAll());
     const get = () => this.topics.remember(topic, '', all);
     return this.query([scope], topic, get, () => this.use(scope)?.table(collection).fetchAll());
   }
@@ -114,10 +115,10 @@ export class View {
   itemsOn(siteId: string, planId: string): Query<readonly Item[]> {
     const topic = `${siteId}/items`;
     const pinned = () => {
-      const table = this.copy.scopes.get(siteId)?.table('items');
-      const pages = table ? table.peekPages() : [];
-      const stored = pages?.flatMap((page) => itemsByPlan(page).get(planId) ?? []);
-      return stored && itemsOn(planId, this.withUnsent(siteId, 'items', stored));
+      const items = this.shown(siteId, 'items', (table) =>
+        table.peekAll((page) => itemsByPlan(page).get(planId) ?? []),
+      );
+      return items && itemsOn(planId, items);
     };
     const get = () => this.topics.remember(topic, `plan:${planId}`, pinned);
     return this.query([siteId], topic, get, () => this.use(siteId)?.table('items').fetchAll());
@@ -142,7 +143,7 @@ export class View {
     const prefix = `${ownerId}_`;
     const wanted = (id: string) => id.startsWith(prefix);
     const rows = () => {
-      const found = this.rowsIn(scope, collection, wanted);
+      const found = this.shown(scope, collection, (table) => table.peekSome(wanted), wanted);
       return found && arrange(found);
     };
     const topic = `${scope}/${collection}`;
@@ -249,10 +250,14 @@ export class View {
     return this.copy.scopes.get(scope);
   }
 
-  private rowsIn<C extends Collection>(scope: string, collection: C, wanted?: Wanted) {
+  private shown<C extends Collection>(
+    scope: string,
+    collection: C,
+    peek: (table: Table) => Row[] | undefined,
+    wanted?: Wanted,
+  ) {
     const table = this.copy.scopes.get(scope)?.table(collection);
-    if (!table) return this.withUnsent(scope, collection, [], wanted);
-    const stored = wanted ? table.peekSome(wanted) : table.peekAll();
+    const stored = table ? peek(table) : [];
     return stored && this.withUnsent(scope, collection, stored, wanted);
   }
 

@@ -53,7 +53,11 @@ export type Wanted = (id: string) => boolean;
 
 export const idsIn = (slots: readonly Slot[]) => slots.map((slot) => slot[0]);
 
-export const rowsIn = (slots: readonly Slot[]) => slots.flatMap((slot) => slot[2] ?? []);
+export function rowsIn(slots: readonly Slot[], wanted?: Wanted): Row[] {
+  const rows: Row[] = [];
+  for (const slot of slots) if (slot[2] && (!wanted || wanted(slot[0]))) rows.push(slot[2]);
+  return rows;
+}
 
 /** For a page of items. */
 export const itemsByPlan = oncePer(({ slots }: Page) => groupBy(rowsIn(slots) as Item[], shownOn));
