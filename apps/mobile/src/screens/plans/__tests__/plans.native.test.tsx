@@ -103,7 +103,7 @@ test('Cancel stops the drawing at its next tile, and a web view that runs out of
   expect(await plans()).toEqual([]);
 });
 
-test('huge bitmap: a 7,200 px plan opens with its pin, and a long press starts a record at its exact fraction', async () => {
+async function openHugePlan(...numbers: string[]) {
   const site = await memorySite();
   const { siteId, buildingId } = site;
   const tile = { hash: 'a'.repeat(64), type: 'image/jpeg', bytes: 1 } as const;
@@ -115,13 +115,37 @@ test('huge bitmap: a 7,200 px plan opens with its pin, and a long press starts a
   const plan = { planId: 'plan', buildingId, name: 'Roof', level: '', order: 0, drawing };
   await site.manager.run('plan.add', siteId, plan);
   const pin = { planId: 'plan', x: 0.5, y: 0.5 };
-  await site.inspector.run('record.create', siteId, { ...newSeal(siteId, 'A1').payload, pin });
-
-  const holds = jest.spyOn(Gesture, 'LongPress');
+  for (const number of numbers) {
+    await site.inspector.run('record.create', siteId, { ...newSeal(siteId, number).payload, pin });
+  }
   await renderApp(memoryServices(site.backend), {
     as: site.inspector,
     url: `/sites/${siteId}/plans/plan`,
   });
+}
+
+test('Find by number goes to the one match, though Enter comes before the search has answered', async () => {
+  await openHugePlan('A1', 'B2');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Find by number' }));
+  await screen.findByText('2 pins');
+  const { onChangeText, onSubmitEditing } = screen.getByLabelText('Number, label or room').props;
+  const enter = (text: string) =>
+    act(() => {
+      onChangeText(text);
+      onSubmitEditing();
+    });
+
+  await enter('Z9');
+  await screen.findByText('No pin matches');
+  await enter('b2');
+  await screen.findByRole('button', { name: 'Open record' });
+  expect(screen.getByText('B2')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Number, label or room')).toBeNull();
+});
+
+test('huge bitmap: a 7,200 px plan opens with its pin, and a long press starts a record at its exact fraction', async () => {
+  const holds = jest.spyOn(Gesture, 'LongPress');
+  await openHugePlan('A1');
   const layout = { width: 400, height: 600 };
   let canvas = (await screen.findByText(/not been uploaded yet/)).parent;
   while (canvas && !canvas.props.onLayout) canvas = canvas.parent;

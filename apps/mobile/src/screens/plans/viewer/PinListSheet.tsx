@@ -2,7 +2,7 @@ import type { Item } from '@emberseal/domain/items/model';
 import { STATUS_NAMES } from '@emberseal/domain/items/status';
 import { counted } from '@emberseal/domain/text/counting';
 import { dotted } from '@emberseal/domain/text/dotted';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -27,13 +27,29 @@ type Props = Readonly<{
 export function PinListSheet({ viewer, finding, onClose }: Props) {
   const { plan, filter, selection, pinning } = viewer;
   const [query, setQuery] = useState('');
-  const { found, elsewhere } = useFoundPins(viewer, finding ? viewer.items : filter.shown, query);
+  const { found, elsewhere, sole } = useFoundPins(
+    viewer,
+    finding ? viewer.items : filter.shown,
+    query,
+  );
 
   function choose({ id, pin }: Item) {
     onClose();
     if (pin && pin.planId !== plan.id) viewer.switchTo(pin.planId, id);
     else if (finding) selection.zoomTo(id);
     else selection.open(id);
+  }
+
+  // A quick typist, or a label reader, presses Enter before the search has answered.
+  const [entered, setEntered] = useState(false);
+  const chooseEntered = useEffectEvent(choose);
+  useEffect(() => {
+    if (entered && sole) chooseEntered(sole);
+  }, [entered, sole]);
+
+  function retype(text: string) {
+    setQuery(text);
+    setEntered(false);
   }
 
   function move({ id }: Item) {
@@ -58,8 +74,8 @@ export function PinListSheet({ viewer, finding, onClose }: Props) {
           label="Number, label or room"
           autoFocus={finding}
           value={query}
-          onChangeText={setQuery}
-          onSubmitEditing={() => found?.length === 1 && found.forEach(choose)}
+          onChangeText={retype}
+          onSubmitEditing={() => setEntered(true)}
         />
       }
     >

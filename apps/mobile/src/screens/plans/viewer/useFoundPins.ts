@@ -44,5 +44,8 @@ export function useFoundPins(
   );
   const further = useSearched(others ?? NONE, textOf, query);
   const elsewhere = lookFurther && further.length > 0;
-  return { found: own && (elsewhere ? further : here), elsewhere };
+  const found = own && (elsewhere ? further : here);
+  // Until a search is prepared, it gives back the very list that it was handed.
+  const searched = found !== own && found !== others;
+  return { found, elsewhere, sole: searched && found?.length === 1 ? found[0] : undefined };
 }
