@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import { startTransition, use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useHere } from '../navigation/Here';
@@ -41,7 +41,7 @@ export function ScreenHeader({ title, subtitle, large, trailing, actions, onBack
   useBackKey(back);
 
   useEffect(() => {
-    if (!detail) navigation.setOptions({ title });
+    if (!detail) startTransition(() => navigation.setOptions({ title }));
   }, [navigation, detail, title]);
 
   return (

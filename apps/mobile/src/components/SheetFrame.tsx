@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ import { Text } from './Text';
 import { useFieldInView } from './useFieldInView';
 import { FootClearance } from './useListLayout';
 
-export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'> &
+export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'immediate' | 'onDismiss'> &
   Readonly<{
     subtitle?: string;
     onClose: () => void;
@@ -25,8 +25,6 @@ export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'
     scroll?: boolean;
     gap?: Space | 'none';
     width?: keyof typeof contentWidth;
-    /** Opens within the tap, which Safari asks of a field that is to bring up the keyboard. */
-    immediate?: boolean;
     toolbar?: ReactNode;
     footer?: ReactNode;
     children?: ReactNode;
@@ -34,20 +32,16 @@ export type SheetFrameProps = Pick<CoverProps, 'title' | 'visible' | 'onDismiss'
 
 type Props = SheetFrameProps & Pick<CoverProps, 'topmost'> & Readonly<{ overlay?: ReactNode }>;
 
-/** A browser draws an opening sheet in slices. A question must take the keys at once. */
-function useOpened({ visible = true, immediate, topmost }: Props): boolean {
-  const drawn = useDeferredValue(visible, false);
-  return visible && (drawn || Boolean(immediate ?? topmost) || Platform.OS !== 'web');
-}
-
-export function SheetFrame(props: Props) {
-  const { onDismiss, topmost, overlay, ...panel } = props;
-  const visible = useOpened(props);
+export function SheetFrame({ visible, immediate, onDismiss, topmost, overlay, ...panel }: Props) {
   const { colours } = useTheme();
   const wide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Cover {...{ visible, onDismiss, topmost }} title={panel.title} onClose={panel.onClose}>
+    <Cover
+      {...{ visible, immediate, onDismiss, topmost }}
+      title={panel.title}
+      onClose={panel.onClose}
+    >
       {/* A sheet takes no layout from the place where it happens to be rendered. */}
       <InButtonRow value={false}>
         <FootClearance value={0}>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { Unhurried } from '../components/Unhurried';
 import { useIsWide } from '../theme/useIsWide';
 import { RouteFrame } from './RouteFrame';
 import { screenOf } from './screenOf';
@@ -13,7 +14,13 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
-      tabBar={(props) => !wide && <TabBar {...props} />}
+      tabBar={(props) =>
+        !wide && (
+          <Unhurried>
+            <TabBar {...props} />
+          </Unhurried>
+        )
+      }
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <RouteFrame>{children}</RouteFrame>}
     >

@@ -9,6 +9,10 @@ export const warmUpLibraries = (signal: AbortSignal) =>
       () => require('react-native-reanimated'),
       () => require('react-native-gesture-handler'),
       () => require('formik'),
+      // A new style makes a browser restyle the whole page, which a first sheet's tap would wait for.
+      () => require('../components/SheetFrame'),
+      () => require('../components/Sheet'),
+      () => require('../components/SearchBox'),
     ],
     signal,
   );
