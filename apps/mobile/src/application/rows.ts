@@ -75,6 +75,9 @@ export function useSiteSummaries(): readonly SiteSummary[] {
   return useFollowed(useWorkspace().store.view.summaries);
 }
 
+/** For adding up every site's tallies, which a save's own redraw must not wait for. */
+export const useLaggingSummaries = () => useDeferredValue(useSiteSummaries());
+
 export function useSiteSummary(siteId: string): SiteSummary | null {
   const { view } = useWorkspace().store;
   return useFollowed(useMemo(() => view.summary(siteId), [view, siteId]));

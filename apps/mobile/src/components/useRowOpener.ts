@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { startTransition, useEffect, useEffectEvent } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useIsWide } from '../theme/useIsWide';
@@ -17,9 +17,10 @@ type Opening<Row> = Readonly<{
 export function useRowOpener<Row>({ beside, alone, first, opened }: Opening<Row>) {
   const wide = useIsWide();
   const empty = wide && !opened && first !== undefined;
-  const openFirst = useEffectEvent(() => first !== undefined && beside(first));
+  const openBeside = (row: Row) => startTransition(() => beside(row));
+  const openFirst = useEffectEvent(() => first !== undefined && openBeside(first));
   useEffect(() => {
     if (empty) openFirst();
   }, [empty]);
-  return useLatestCallback(wide ? beside : alone);
+  return useLatestCallback(wide ? openBeside : alone);
 }

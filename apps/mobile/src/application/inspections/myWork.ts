@@ -5,14 +5,14 @@ import { DUE_DAYS } from '@emberseal/domain/inspections/agenda';
 import { dueInspectionsTally } from '@emberseal/domain/inspections/indexes';
 
 import { useClock } from '../commands';
-import { useSiteSummaries } from '../rows';
+import { useLaggingSummaries } from '../rows';
 import { useMe } from '../session';
 import { countDueBy } from '../sites/tallies';
 
 /** My teams' unfinished inspections, from the start-up tallies. `due` includes the overdue. */
 export function useInspectionWork(): { due: number; overdue: number } {
   const { teamIds } = useMe();
-  const summaries = useSiteSummaries();
+  const summaries = useLaggingSummaries();
   const today = useClock().today();
   return useMemo(() => {
     const dueBy = (day: string) =>

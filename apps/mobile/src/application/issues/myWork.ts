@@ -11,14 +11,14 @@ import { SEVERITIES } from '@emberseal/domain/issues/model';
 import { useMemo } from 'react';
 
 import { useClock } from '../commands';
-import { useSiteSummaries } from '../rows';
+import { useLaggingSummaries } from '../rows';
 import { useMe } from '../session';
 import { countDueBy, totalOf } from '../sites/tallies';
 
 /** Counts from the start-up tallies, each with the filters that open its list in the issue log. */
 export function useIssueWork() {
   const me = useMe();
-  const all = useSiteSummaries();
+  const all = useLaggingSummaries();
   return useMemo(() => {
     const summaries = all.filter(({ site }) => !site.archived);
     const total = (key: string) => totalOf(summaries, [key]);
@@ -38,7 +38,7 @@ export function useIssueWork() {
 }
 
 export function useOverdueIssues() {
-  const summaries = useSiteSummaries();
+  const summaries = useLaggingSummaries();
   const yesterday = addDays(useClock().today(), -1);
   return SEVERITIES.map((severity) => ({
     severity,

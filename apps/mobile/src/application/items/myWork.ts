@@ -5,14 +5,14 @@ import { SHARED } from '@emberseal/domain/commands/collections';
 import { draftsTally, reviewTally, sentBackTally } from '@emberseal/domain/items/indexes';
 import { stepsAwaiting, type Step } from '@emberseal/domain/workflows/stages';
 
-import { useIndex, useRows, useSiteSummaries } from '../rows';
+import { useIndex, useRows, useLaggingSummaries } from '../rows';
 import { useMe } from '../session';
 import { totalOf } from '../sites/tallies';
 
 /** The sites on which this user can do something about a record. */
 export function useWorkSites() {
   const me = useMe();
-  const summaries = useSiteSummaries();
+  const summaries = useLaggingSummaries();
   return useMemo(
     () => summaries.filter(({ site }) => levelOn(site.teams, me) === 'write'),
     [summaries, me],

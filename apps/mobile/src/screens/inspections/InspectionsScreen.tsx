@@ -3,6 +3,7 @@ import { dotted } from '@emberseal/domain/text/dotted';
 
 import { useManagedSites } from '../../application/inspections/agenda';
 import { useInspectionWork } from '../../application/inspections/myWork';
+import { lagging } from '../../components/lagging';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,7 +11,10 @@ import { useGo } from '../../navigation/useGo';
 import { Agenda } from './Agenda';
 import { InspectionDetail } from './InspectionDetail';
 
-export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspections'>) {
+export const InspectionsScreen = lagging(function InspectionsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Inspections'>) {
   const { siteId, inspectionId } = route.params ?? {};
   const go = useGo();
   const { due, overdue } = useInspectionWork();
@@ -51,4 +55,4 @@ export function InspectionsScreen({ route, navigation }: ScreenProps<'Inspection
       }
     />
   );
-}
+});

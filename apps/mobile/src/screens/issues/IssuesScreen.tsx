@@ -4,6 +4,7 @@ import { counted, figure } from '@emberseal/domain/text/counting';
 
 import { useCan } from '../../application/commands';
 import { IconButton } from '../../components/IconButton';
+import { lagging } from '../../components/lagging';
 import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { useRowOpener } from '../../components/useRowOpener';
@@ -25,7 +26,10 @@ function countText({ all, found }: LogView) {
   return `${figure(all.length - closed)} open · ${figure(closed)} closed`;
 }
 
-export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
+export const IssuesScreen = lagging(function IssuesScreen({
+  route,
+  navigation,
+}: ScreenProps<'Issues'>) {
   const { issueId, ...filters } = route.params ?? {};
   const go = useGo();
   const wide = useIsWide();
@@ -88,4 +92,4 @@ export function IssuesScreen({ route, navigation }: ScreenProps<'Issues'>) {
       detail={shown && <IssueDetail key={shown.id} siteId={shown.siteId} issueId={shown.id} />}
     />
   );
-}
+});

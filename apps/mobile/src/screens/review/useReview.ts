@@ -30,13 +30,14 @@ export function useReview({ route, navigation }: ScreenProps<'Review'>) {
   const shown = queue?.shown ?? NONE;
   const selection = useTickedRecords(shown);
   const bulk = useBulkApproval(selection);
+  const { underWay } = bulk;
   const place = usePlaceInQueue(shown, openId);
   const current = wide || openId ? shown[place] : undefined;
 
   // Naming the open record keeps it on screen when newer ones arrive above it.
   useEffect(() => {
-    if (current && current.id !== openId) navigation.setParams({ open: current.id });
-  }, [navigation, current, openId]);
+    if (current && current.id !== openId && !underWay) navigation.setParams({ open: current.id });
+  }, [navigation, current, openId, underWay]);
 
   const open = useCallback(
     ({ id }: Waiting) => {

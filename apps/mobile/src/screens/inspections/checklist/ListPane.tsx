@@ -7,6 +7,7 @@ import { useRow } from '../../../application/rows';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { FilterChip } from '../../../components/FilterChip';
+import { lagging } from '../../../components/lagging';
 import { TickedButtons } from '../../../components/TickedButtons';
 import { useTicks, type Ticks } from '../../../components/useTicks';
 import { labelledOptions } from '../../../components/options';
@@ -23,7 +24,7 @@ import { useListFilters } from './useListFilters';
 
 const RESULT_OPTIONS = labelledOptions(['pending', ...VERDICTS] as const, RESULT_NAMES);
 
-export function ListPane({
+export const ListPane = lagging(function ListPane({
   checklist,
   onMode,
   onChosen,
@@ -81,7 +82,7 @@ export function ListPane({
       />
     </Screen>
   );
-}
+});
 
 type BulkProps = PartProps & Readonly<{ stops: readonly Stop[]; ticks: Ticks }>;
 

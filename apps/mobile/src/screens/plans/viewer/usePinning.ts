@@ -58,7 +58,8 @@ export function usePinning({ plan, params, setParams }: ViewerProps, { readOnly 
     item,
     onPressSpot: allowed ? onPressSpot : undefined,
     onLongPressSpot: allowed ? add : undefined,
-    takeAim: (next: Aim) => only({}, next),
+    takeAim: (next: Aim) =>
+      params.placeItemId || params.placeUnpinned ? only({}, next) : setAim(next),
     move: (placeItemId: string) => only({ placeItemId }),
     placeUnpinned: () => only({ placeUnpinned: true, itemId: undefined, savedItemId: undefined }),
     stop: () => only({}),
