@@ -22,9 +22,6 @@ export function ReviewList({
 }: Readonly<Review>) {
   const wide = useIsWide();
   if (!queue) return <Loading />;
-  if (queue.shown.length === 0) {
-    return <NothingToReview filtered={queue.total > 0} onClear={clearFilters} />;
-  }
   return (
     <List
       ref={listRef}
@@ -33,7 +30,8 @@ export function ReviewList({
       separator="line"
       keyExtractor={({ recordId }) => recordId}
       extraData={[selection, current]}
-      footer={wide ? <KeyHints /> : null}
+      empty={<NothingToReview filtered={queue.total > 0} onClear={clearFilters} />}
+      footer={wide && queue.shown.length > 0 ? <KeyHints /> : null}
       renderItem={({ item: entry }) => (
         <ReviewRow
           entry={entry}
