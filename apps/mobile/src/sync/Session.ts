@@ -7,6 +7,7 @@ import { daysLeft } from '@emberseal/domain/sync/clock';
 import { Device, type DeviceState } from '../db/Device';
 import { NewerStore, StoreClosed } from '../db/errors';
 import { Observable } from '../db/Observable';
+import { nextSlice } from '../db/slices';
 import { Account } from './Account';
 import { Denied, Unreachable, TokenLost } from './Server';
 import type { Services } from './Services';
@@ -216,7 +217,10 @@ export class Session {
   private async leave(next: SessionState): Promise<void> {
     const state = this.state.get();
     this.state.set(next);
-    if (state.phase === 'open') await state.workspace.close();
+    if (state.phase !== 'open') return;
+    // Taking the screens down is long, and so is stopping the server's listeners.
+    await nextSlice();
+    await state.workspace.close();
   }
 
   private async orFail(work: () => Promise<void>): Promise<void> {

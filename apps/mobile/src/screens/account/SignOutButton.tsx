@@ -1,5 +1,6 @@
 import { useSignOut } from '../../application/account/person';
 import { signOutWarning } from '../../application/account/signOutWarning';
+import { afterTap } from '../../application/afterTap';
 import { useIsOffline } from '../../application/syncState';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/dialogs';
@@ -16,7 +17,7 @@ export function SignOutButton() {
       cancelLabel: 'Stay signed in',
       danger: offline,
     });
-    if (sure) await signOut();
+    if (sure) await afterTap(signOut)();
   }
 
   return <Button variant="outlined" icon="logout" label="Sign out" onPress={askThenSignOut} />;
