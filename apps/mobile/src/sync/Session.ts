@@ -173,7 +173,8 @@ export class Session {
   private async end(because: 'deactivated' | 'ended' | null): Promise<void> {
     const { device, visitors } = this.opened();
     const userId = device.state.get().session?.access.id;
-    await this.leave({ phase: 'starting' });
+    // Taking the screens down is long, and so is stopping the server's listeners.
+    await this.leave({ phase: 'starting' }, nextSlice);
     await this.orFail(async () => {
       if (userId)
         await visitors.wipe(userId, because === 'deactivated' ? 'everything' : 'downloads');
@@ -214,12 +215,11 @@ export class Session {
     this.held = null;
   }
 
-  private async leave(next: SessionState): Promise<void> {
+  private async leave(next: SessionState, pause?: () => Promise<void>): Promise<void> {
     const state = this.state.get();
     this.state.set(next);
     if (state.phase !== 'open') return;
-    // Taking the screens down is long, and so is stopping the server's listeners.
-    await nextSlice();
+    if (pause) await pause();
     await state.workspace.close();
   }
 

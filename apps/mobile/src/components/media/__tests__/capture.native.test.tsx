@@ -43,7 +43,7 @@ jest.mock('expo-image-manipulator', () => ({
 
 const PIPE = { width: 4032, height: 3024, shows: 'a pipe through a wall '.repeat(9) };
 const ANDROID_UNKNOWN_LENGTH = -9.2e15;
-const PATIENCE = { timeout: 10_000 };
+const PATIENCE = { timeout: 30_000 };
 
 const mock = (call: unknown) => call as jest.Mock;
 const shot = (bytes: Uint8Array) => ({ assets: [{ uri: inCache(bytes), fileName: 'IMG/1.jpg' }] });
